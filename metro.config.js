@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+// NativeWind's own rem is 14, which would make every size an eighth smaller than designed.
+module.exports = withNativeWind(getDefaultConfig(__dirname), {
+  input: './global.css',
+  inlineRem: 16,
+  disableTypeScriptGeneration: true,
+});

@@ -1,0 +1,14 @@
+import { defineConfig } from 'vitest/config';
+
+const withDatabase = { globalSetup: 'tests/support/template-database.ts', testTimeout: 60_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  resolve: { alias: { '@': import.meta.dirname } },
+  test: {
+    projects: [
+      { extends: true, test: { name: 'rules', include: ['core/**/*.test.ts'], testTimeout: 60_000 } },
+      { extends: true, test: { name: 'api', include: ['{server,dev,tests/api}/**/*.test.ts'], ...withDatabase } },
+      { extends: true, test: { name: 'reference', include: ['tests/reference/**/*.test.ts'], ...withDatabase } },
+    ],
+  },
+});
