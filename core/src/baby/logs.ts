@@ -1,0 +1,3 @@
+import type { Log } from '../logs/log';
+
+export const babyLogs: Log[] = [];

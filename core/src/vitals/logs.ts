@@ -1,0 +1,5 @@
+import type { Log } from '../logs/log';
+import { vitalLog } from './reading';
+import { thresholdLog } from './threshold';
+
+export const vitalLogs: Log[] = [vitalLog, thresholdLog];
