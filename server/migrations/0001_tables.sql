@@ -1,0 +1,94 @@
+CREATE TABLE "one_time_codes" (
+	"subject_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"tries" integer NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "revoked_tokens" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"revoked_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"token_hash" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"phone_name" text,
+	"created_at" timestamp with time zone NOT NULL,
+	"last_used_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "facilities" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"kind" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"address" text NOT NULL,
+	"phone" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"verified" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "log_counters" (
+	"owner_id" uuid PRIMARY KEY NOT NULL,
+	"last_change" bigint NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "log_entries" (
+	"owner_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"id" uuid NOT NULL,
+	"change" bigint NOT NULL,
+	"edited_at" timestamp with time zone NOT NULL,
+	"sort_key" text NOT NULL,
+	"parent_id" uuid,
+	"data" jsonb,
+	CONSTRAINT "log_entries_key" PRIMARY KEY("owner_id","id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "moderator_log" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"moderator_id" uuid,
+	"action" text NOT NULL,
+	"subject" text NOT NULL,
+	"reason" text,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_counts" (
+	"key" text PRIMARY KEY NOT NULL,
+	"count" integer NOT NULL,
+	"resets_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"role" text DEFAULT 'patient' NOT NULL,
+	"standing" text DEFAULT 'active' NOT NULL,
+	"email" text NOT NULL,
+	"name" text,
+	"birth_date" date,
+	"sex" text,
+	"blood_group" text,
+	"patient_code" text NOT NULL,
+	"facility_id" uuid,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "users_email" UNIQUE("email"),
+	CONSTRAINT "users_patient_code" UNIQUE("patient_code")
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "log_counters" ADD CONSTRAINT "log_counters_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "moderator_log" ADD CONSTRAINT "moderator_log_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "users" ADD CONSTRAINT "users_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "log_entries_changes" ON "log_entries" USING btree ("owner_id","change");--> statement-breakpoint
+CREATE INDEX "log_entries_in_order" ON "log_entries" USING btree ("owner_id","kind","sort_key","id") WHERE data is not null;--> statement-breakpoint
+CREATE INDEX "log_entries_children" ON "log_entries" USING btree ("owner_id","parent_id") WHERE parent_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "log_entries_one_active_pregnancy" ON "log_entries" USING btree ("owner_id") WHERE kind = 'pregnancy' and data ->> 'status' = 'active';--> statement-breakpoint
+CREATE INDEX "moderator_log_in_order" ON "moderator_log" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "users_facility" ON "users" USING btree ("facility_id");

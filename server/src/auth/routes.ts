@@ -1,0 +1,34 @@
+import { noContent } from '@halewise/core/contracts/fields';
+import { codeAnswer, codeRequest, signedIn } from '@halewise/core/users/sign-in';
+import { eq } from 'drizzle-orm';
+import type { App } from '../http/app';
+import type { ServerParts } from '../parts';
+import { revokeSessions } from './sessions';
+import { requestSignInCode, signIn } from './sign-in';
+import { sessions } from './tables';
+
+export function authRoutes(app: App, parts: ServerParts): void {
+  app.post(
+    '/auth/request-code',
+    { config: { roles: 'anyone' }, schema: { body: codeRequest, response: { 204: noContent } } },
+    async (request, reply) => {
+      await requestSignInCode(parts, request.body.email, request.ip);
+      return reply.code(204).send();
+    },
+  );
+
+  app.post(
+    '/auth/verify',
+    { config: { roles: 'anyone' }, schema: { body: codeAnswer, response: { 200: signedIn } } },
+    (request) => signIn(parts, request.body, request.ip),
+  );
+
+  app.post(
+    '/auth/sign-out',
+    { config: { roles: 'signed-in' }, schema: { response: { 204: noContent } } },
+    async (request, reply) => {
+      await revokeSessions(parts.db, eq(sessions.id, request.sessionId), parts.now());
+      return reply.code(204).send();
+    },
+  );
+}

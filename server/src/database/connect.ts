@@ -1,0 +1,24 @@
+import { drizzle, type NodePgQueryResultHKT } from 'drizzle-orm/node-postgres';
+import type { PgDatabase } from 'drizzle-orm/pg-core';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+/** The pool or an open transaction: a query runs on either. */
+export type Database = PgDatabase<NodePgQueryResultHKT>;
+export type DatabasePool = Database & { $client: pg.Pool };
+
+const STATEMENT_TIMEOUT_MS = 10_000;
+
+export function connectDatabase(url: string, logger: Logger): DatabasePool {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: 16,
+    connectionTimeoutMillis: STATEMENT_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+  });
+  // Without these listeners a restart of PostgreSQL would end the process. The pool reconnects by itself.
+  const logLoss = (err: Error): void => logger.warn({ err }, 'Lost a database connection');
+  pool.on('error', logLoss);
+  pool.on('connect', (client) => client.on('error', logLoss));
+  return drizzle(pool, { casing: 'snake_case' });
+}

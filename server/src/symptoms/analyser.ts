@@ -1,0 +1,1 @@
+export type Analyser = object;

@@ -1,0 +1,5 @@
+import type { Analyser } from './analyser';
+
+export function builtInAnalyser(): Analyser {
+  return {};
+}

@@ -1,0 +1,3 @@
+export interface TileSource {
+  close(): Promise<void>;
+}

@@ -1,0 +1,4 @@
+import type { Feature } from '../feature';
+import { userRoutes } from './routes';
+
+export const usersFeature: Feature = { routes: userRoutes };
