@@ -1,0 +1,69 @@
+import { randomUUID } from 'expo-crypto';
+import { modelName } from 'expo-device';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { getLocales } from 'expo-localization';
+import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
+import { AppState, BackHandler, Linking, Platform } from 'react-native';
+import type { Device } from '../device';
+import { appearance } from './appearance';
+import { cipher } from './cipher';
+import { datePicker } from './date-picker';
+import { exchange } from './exchange';
+import { files } from './files';
+import { location } from './location';
+import { lock } from './lock';
+import { maps } from './maps';
+import { notifications } from './notifications';
+import { secureStore, storage } from './storage';
+import { tracking } from './tracking';
+
+const FEEDBACK = {
+  success: NotificationFeedbackType.Success,
+  warning: NotificationFeedbackType.Warning,
+  alarm: NotificationFeedbackType.Error,
+};
+
+export const nativeDevice: Device = {
+  name: modelName ?? Platform.OS,
+  region: getLocales()[0].regionCode,
+  httpAdapter: 'xhr',
+  now: () => new Date(),
+  randomId: randomUUID,
+  dial: (phoneNumber) => Linking.openURL(`tel:${phoneNumber.replace(/[^\d+]/g, '')}`),
+  openSystemSettings: () => Linking.openSettings(),
+  vibrate: (feeling) => void notificationAsync(FEEDBACK[feeling]),
+
+  watchConnection(listener) {
+    const report = ({ isConnected }: NetworkState): void => listener(isConnected !== false);
+    void getNetworkStateAsync().then(report);
+    const subscription = addNetworkStateListener(report);
+    return () => subscription.remove();
+  },
+  watchForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      // iOS is "inactive" under its own prompts, while the app is still in view.
+      if (state !== 'inactive') listener(state === 'active');
+    });
+    return () => subscription.remove();
+  },
+  interceptBack(handler) {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      handler();
+      return true;
+    });
+    return () => subscription.remove();
+  },
+
+  storage,
+  secureStore,
+  cipher,
+  appearance,
+  datePicker,
+  notifications,
+  exchange,
+  files,
+  location,
+  maps,
+  tracking,
+  lock,
+};

@@ -1,0 +1,3 @@
+import type { Tracking } from '../tracking';
+
+export const tracking: Tracking = {};
