@@ -1,0 +1,46 @@
+import type { Page } from '@halewise/core/contracts/page';
+import { createApi, type BaseQueryFn } from '@reduxjs/toolkit/query/react';
+import { ApiError, type ApiProblem } from './api-error';
+import type { ApiRequest, Http } from './http';
+
+/** The only answers that stay on the phone, to be read offline. The profile and the emergency number have slices. */
+export type KeptAnswer = 'records' | 'findings' | `drug/${string}`;
+
+export interface Query extends ApiRequest {
+  keepAs?: KeptAnswer;
+}
+
+/** What the store hands to every query. */
+export interface QueryTools {
+  http: Http;
+  keptAnswers: { read(name: KeptAnswer): Promise<unknown>; write(name: KeptAnswer, answer: unknown): Promise<void> };
+}
+
+const baseQuery: BaseQueryFn<Query, unknown, ApiProblem> = async ({ keepAs, ...request }, { extra, signal }) => {
+  const { http, keptAnswers } = extra as QueryTools;
+  try {
+    const data = await http.request({ signal, ...request });
+    if (keepAs) await keptAnswers.write(keepAs, data);
+    return { data };
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    const kept = keepAs && !error.isRefusal ? request.answer.safeParse(await keptAnswers.read(keepAs)) : null;
+    if (kept?.success) return { data: kept.data };
+    return { error: { status: error.status, code: error.code, message: error.message, fields: error.fields } };
+  }
+};
+
+/** Each resource adds its endpoints and tags in a module of its own beside this one. */
+export const api = createApi({
+  baseQuery,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  refetchOnMountOrArgChange: true,
+  endpoints: () => ({}),
+});
+
+/** The `infiniteQueryOptions` of any list that the server pages. */
+export const byCursor = {
+  initialPageParam: '',
+  getNextPageParam: (lastPage: Page<unknown>): string | null => lastPage.nextCursor,
+};
