@@ -1,0 +1,117 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import Svg, { Text as SvgText } from 'react-native-svg';
+import { VictoryArea, VictoryLine, VictoryScatter } from 'victory-native';
+import { useColors } from '../theme';
+import { FONTS } from '../tokens';
+import { useSize } from '../use-size';
+import type { ChartPicture } from './picture';
+
+interface ChartProps {
+  picture: ChartPicture;
+  /** What the chart shows, in a sentence, for a screen reader. */
+  summary: string;
+  height?: number;
+  /** Reports the x value under a finger. */
+  onTouch?(x: number): void;
+}
+
+const LETTERING = { fontFamily: FONTS.semibold, fontSize: 11 };
+const DASHED = { strokeWidth: 1, strokeDasharray: '4,4' };
+const SOLID = { strokeWidth: 2.25, strokeLinejoin: 'round', strokeLinecap: 'round' } as const;
+
+export function Chart({ picture, summary, height = 190, onTouch }: ChartProps): ReactNode {
+  const { xDomain, yDomain, xTicks, yTicks, lines, bands = [], limits = [], marks = [], notes = [] } = picture;
+  const colors = useColors();
+  const [{ width }, onLayout] = useSize();
+
+  const padding = { left: 32, right: notes.some(({ side }) => side === 'right') ? 24 : 8, top: 10, bottom: 26 };
+  const frame = { standalone: false, width, height, padding, domain: { x: xDomain, y: yDomain } };
+  const pointsPerX = (width - padding.left - padding.right) / (xDomain[1] - xDomain[0]);
+  const pointsPerY = (height - padding.top - padding.bottom) / (yDomain[1] - yDomain[0]);
+  const across = (x: number): number => padding.left + (x - xDomain[0]) * pointsPerX;
+  const baseline = (y: number): number => padding.top + (yDomain[1] - y) * pointsPerY + 4;
+  const limitLines = limits.map((y) => ({
+    points: xDomain.map((x) => ({ x, y })),
+    color: 'danger' as const,
+    isDashed: true,
+  }));
+
+  function anchorAt(x: number): 'start' | 'middle' | 'end' {
+    if (x <= xDomain[0]) return 'start';
+    return x >= xDomain[1] ? 'end' : 'middle';
+  }
+
+  return (
+    <View accessible role="img" aria-label={summary} onLayout={onLayout} style={{ height }}>
+      {width > 0 && (
+        <Svg width={width} height={height}>
+          {bands.map(({ points, color, opacity = 1 }, key) => (
+            <VictoryArea
+              key={key}
+              {...frame}
+              data={points}
+              y="high"
+              y0="low"
+              style={{ data: { fill: colors[color], opacity } }}
+            />
+          ))}
+          {[...limitLines, ...lines].map(({ points, color, isDashed }, key) => (
+            <VictoryLine
+              key={key}
+              {...frame}
+              data={points}
+              style={{ data: { stroke: colors[color], ...(isDashed ? DASHED : SOLID) } }}
+            />
+          ))}
+          {marks.length > 0 && (
+            <VictoryScatter
+              {...frame}
+              size={4.5}
+              data={marks.map(({ x, y, color }) => ({ x, y, fill: colors[color] }))}
+              style={{ data: { fill: ({ datum }) => datum.fill, stroke: colors.card, strokeWidth: 1.5 } }}
+            />
+          )}
+          {yTicks.map(({ value, label, color = 'caption' }) => (
+            <SvgText key={value} {...LETTERING} x={0} y={baseline(value)} fill={colors[color]}>
+              {label}
+            </SvgText>
+          ))}
+          {xTicks.map(({ value, label }) => (
+            <SvgText
+              key={value}
+              {...LETTERING}
+              x={across(value)}
+              y={height - 4}
+              textAnchor={anchorAt(value)}
+              fill={colors.caption}
+            >
+              {label}
+            </SvgText>
+          ))}
+          {notes.map(({ x, y, text, side, color = 'caption' }, key) => (
+            <SvgText
+              key={key}
+              {...LETTERING}
+              x={across(x) + (side === 'left' ? -6 : 6)}
+              y={baseline(y)}
+              textAnchor={side === 'left' ? 'end' : 'start'}
+              fill={colors[color]}
+            >
+              {text}
+            </SvgText>
+          ))}
+        </Svg>
+      )}
+      {onTouch && (
+        <Pressable
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
+          className="absolute inset-0"
+          onPressIn={({ nativeEvent }) => onTouch(xDomain[0] + (nativeEvent.locationX - padding.left) / pointsPerX)}
+        />
+      )}
+    </View>
+  );
+}

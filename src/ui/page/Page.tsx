@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { EndOfPage, PageFrame } from './PageFrame';
+import { PageHeader, type PageHeaderProps } from './PageHeader';
+import { usePullToRefresh } from './use-pull-to-refresh';
+
+interface PageBodyProps {
+  children?: ReactNode;
+  /** The screen's main button. */
+  footer?: ReactNode;
+  onRefresh?(): PromiseLike<unknown>;
+}
+
+export type PageProps = PageHeaderProps & PageBodyProps;
+
+/** A scrolling screen for one that draws its own header. */
+export function PageBody({ children, footer, onRefresh }: PageBodyProps): ReactNode {
+  return (
+    <PageFrame footer={footer}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        refreshControl={usePullToRefresh(onRefresh)}
+      >
+        <View className="gap-3 px-5 pt-4">
+          {children}
+          <EndOfPage hasFooter={Boolean(footer)} />
+        </View>
+      </ScrollView>
+    </PageFrame>
+  );
+}
+
+/** A scrolling screen: the header, then its children with the standard gap between them. */
+export function Page({ children, footer, onRefresh, ...header }: PageProps): ReactNode {
+  return (
+    <PageBody footer={footer} onRefresh={onRefresh}>
+      <PageHeader {...header} />
+      {children}
+    </PageBody>
+  );
+}
