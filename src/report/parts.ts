@@ -1,0 +1,31 @@
+import { markup, type Markup } from './markup';
+
+export function reportSection(title: string, ...content: (Markup | false)[]): Markup {
+  return markup`<section><h2>${title}</h2>${content.map((part) => markup`${part}`)}</section>`;
+}
+
+export function reportTable(headings: string[], rows: (string | Markup)[][]): Markup {
+  const head = headings.map((heading) => markup`<th>${heading}</th>`);
+  const body = rows.map((cells) => markup`<tr>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`);
+  return markup`<table><thead><tr>${head}</tr></thead><tbody>${body}</tbody></table>`;
+}
+
+export function reportFacts(facts: { label: string; value: string }[]): Markup {
+  return markup`<dl>${facts.map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
+}
+
+/** Figures side by side, two to a row. */
+export function reportFigures(figures: { title: string; picture: Markup }[]): Markup {
+  const each = figures.map(
+    ({ title, picture }) => markup`<figure><figcaption>${title}</figcaption>${picture}</figure>`,
+  );
+  return markup`<div class="figures">${each}</div>`;
+}
+
+export function reportNote(text: string): Markup {
+  return markup`<p class="note">${text}</p>`;
+}
+
+export function reportAlert(text: string): Markup {
+  return markup`<strong class="alert">${text}</strong>`;
+}
