@@ -1,0 +1,1 @@
+export { AddReadingScreen as default } from '@/src/vitals/entry/AddReadingScreen';

@@ -1,0 +1,1 @@
+export { VitalHistoryScreen as default } from '@/src/vitals/history/VitalHistoryScreen';

@@ -1,0 +1,1 @@
+export { GonePage as default } from '@/src/ui/page/GonePage';

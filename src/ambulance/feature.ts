@@ -1,0 +1,3 @@
+import type { PhoneFeature } from '@/src/notifications/phone-feature';
+
+export const ambulanceFeature: PhoneFeature = {};

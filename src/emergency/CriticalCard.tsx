@@ -1,0 +1,61 @@
+import { router } from 'expo-router';
+import Ambulance from 'lucide-react-native/icons/ambulance';
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { copy } from '@/src/i18n/copy';
+import { Button } from '@/src/ui/Button';
+import { Icon } from '@/src/ui/Icon';
+import { Text } from '@/src/ui/Text';
+import { TextButton, type TextButtonProps } from '@/src/ui/TextButton';
+import { useAnnouncement } from '@/src/ui/use-announcement';
+import { PhoneEmergencyButton } from './PhoneEmergencyButton';
+
+interface CriticalCardProps {
+  /** One word for the kind of alarm, such as "Critical". */
+  label: string;
+  figure?: string;
+  headline: string;
+  detail?: string;
+  /** Filled in as the ambulance request's note. */
+  reason: string;
+  actions?: TextButtonProps[];
+}
+
+/** The solid red card, with both ways to get help. */
+export function CriticalCard({ label, figure, headline, detail, reason, actions }: CriticalCardProps): ReactNode {
+  useAnnouncement([label, figure, headline].filter(Boolean).join('. '));
+  return (
+    <View role="alert" className="gap-3 rounded-card bg-critical p-5">
+      <View className="flex-row items-center gap-2">
+        <Icon icon={OctagonAlert} color="white" />
+        <Text variant="strong" color="white">
+          {label}
+        </Text>
+      </View>
+      {figure ? (
+        <Text variant="hero" color="white" className="-my-1">
+          {figure}
+        </Text>
+      ) : null}
+      <Text variant="heading" color="white">
+        {headline}
+      </Text>
+      {detail ? <Text color="white">{detail}</Text> : null}
+      <Button
+        variant="onCritical"
+        icon={Ambulance}
+        label={copy.common.callAmbulance}
+        onPress={() => router.push({ pathname: '/ambulance', params: { reason } })}
+      />
+      <PhoneEmergencyButton variant="whiteOutline" />
+      {actions && (
+        <View className="mt-1 flex-row flex-wrap justify-center gap-6">
+          {actions.map((action) => (
+            <TextButton key={action.label} color="white" {...action} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useSaveReadings } from '@/src/alerts/use-save-readings';
+import { copy } from '@/src/i18n/copy';
+import { useServices } from '@/src/store/hooks';
+import { useEntry, useNewId } from '@/src/store/logs/hooks';
+import { FormPage } from '@/src/ui/form/FormPage';
+import { GonePage } from '@/src/ui/page/GonePage';
+import { enteredReadings, readingForm, typedFrom, type CheckedReading } from './reading-form';
+import { ReadingFields } from './ReadingFields';
+
+const words = copy.vitals.form;
+
+function EditReading({ reading }: { reading: Reading }): ReactNode {
+  const { device, logs } = useServices();
+  const saveReadings = useSaveReadings();
+  const ids = { main: reading.id, pulse: useNewId() };
+  const form = useForm({ resolver: zodResolver(readingForm), defaultValues: typedFrom(reading) });
+
+  function save(values: CheckedReading): Promise<void> {
+    const { hasPreEclampsiaSigns } = reading;
+    const edited = enteredReadings(values, ids, device.now()).map((entered) => ({ ...entered, hasPreEclampsiaSigns }));
+    return saveReadings(edited, reading);
+  }
+
+  async function remove(): Promise<void> {
+    await logs.remove(vitalLog, reading.id);
+    // The screen behind this one shows the reading that has just gone.
+    if (router.canDismiss()) router.dismiss(2);
+    else router.replace('/vitals');
+  }
+
+  return (
+    <FormPage
+      overline={copy.vitals.names[reading.type]}
+      title={words.editTitle}
+      form={form}
+      submitLabel={words.save}
+      onSubmit={save}
+      deletion={{ label: words.delete, question: words.deleteQuestion, run: remove }}
+    >
+      <ReadingFields form={form} isNew={false} />
+    </FormPage>
+  );
+}
+
+export function EditReadingScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  // The form keeps the reading that it opened with, so it stays on screen while a deletion closes it.
+  const [reading] = useState(useEntry(vitalLog, id));
+  return reading ? <EditReading reading={reading} /> : <GonePage />;
+}

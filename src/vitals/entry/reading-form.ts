@@ -1,0 +1,76 @@
+import { vitalType, vitalUnit, type VitalType, type VitalUnit, type VitalValues } from '@halewise/core/vitals/measures';
+import { likelyMeant, valueErrors } from '@halewise/core/vitals/plausible';
+import { arm, mealTiming, posture, reading, type Reading } from '@halewise/core/vitals/reading';
+import type { UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import type { EnteredReading } from '@/src/alerts/judged';
+import { formatNumber } from '@/src/i18n/format';
+import { optionalTypedNumber, typedNumber } from '@/src/ui/form/typed-number';
+
+const typedValues = z.object({ type: vitalType, unit: vitalUnit, value1: typedNumber, value2: optionalTypedNumber });
+
+const asPulse = (value1: number): VitalValues => ({ type: 'hr', unit: 'bpm', value1 });
+
+export const readingForm = typedValues
+  .extend({
+    pulse: optionalTypedNumber,
+    /** Null stands for the moment of saving. */
+    takenAt: z.string().nullable(),
+    posture: posture.nullable(),
+    arm: arm.nullable(),
+    meal: mealTiming.nullable(),
+    note: reading.shape.note.unwrap(),
+  })
+  .superRefine((values, context) => {
+    const pulseError = values.pulse === undefined ? undefined : valueErrors(asPulse(values.pulse))?.value1;
+    for (const [field, message] of Object.entries({ ...valueErrors(values), pulse: pulseError })) {
+      if (message) context.addIssue({ code: 'custom', path: [field], message });
+    }
+  });
+
+export type TypedReading = z.input<typeof readingForm>;
+export type CheckedReading = z.output<typeof readingForm>;
+export type ReadingFormState = UseFormReturn<TypedReading, unknown, CheckedReading>;
+
+export function typedNumbers({ value1, value2 }: VitalValues): Pick<TypedReading, 'value1' | 'value2'> {
+  return { value1: formatNumber(value1), value2: value2 ? formatNumber(value2) : '' };
+}
+
+export function blankReading(type: VitalType, unit: VitalUnit): TypedReading {
+  return {
+    type,
+    unit,
+    value1: '',
+    value2: '',
+    pulse: '',
+    takenAt: null,
+    posture: null,
+    arm: null,
+    meal: null,
+    note: '',
+  };
+}
+
+export function typedFrom(saved: Reading): TypedReading {
+  const { type, unit, takenAt, posture = null, arm = null, meal = null, note = '' } = saved;
+  return { type, unit, ...typedNumbers(saved), pulse: '', takenAt, posture, arm, meal, note };
+}
+
+/** What the typed numbers were probably meant to be, when as they stand they are impossible. */
+export function suggestionFor(typed: Partial<TypedReading>): VitalValues | null {
+  const values = typedValues.safeParse(typed).data;
+  return values && valueErrors(values) ? likelyMeant(values) : null;
+}
+
+/** The form's reading, and a second one when a pulse came with the pressure. */
+export function enteredReadings(
+  form: CheckedReading,
+  ids: { main: string; pulse: string },
+  now: Date,
+): EnteredReading[] {
+  const { type, unit, value1, value2 } = form;
+  const takenAt = form.takenAt ?? now.toISOString();
+  const context = { posture: form.posture ?? undefined, arm: form.arm ?? undefined, meal: form.meal ?? undefined };
+  const main = { id: ids.main, type, unit, value1, value2, takenAt, note: form.note || undefined, ...context };
+  return form.pulse === undefined ? [main] : [main, { id: ids.pulse, takenAt, ...asPulse(form.pulse) }];
+}
