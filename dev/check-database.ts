@@ -1,0 +1,4 @@
+import { checkDatabaseServer } from './database';
+import { runScript } from './run-script';
+
+runScript(checkDatabaseServer);

@@ -1,0 +1,3 @@
+import type { Files } from '@/src/device/files';
+
+export const files: Files = {};

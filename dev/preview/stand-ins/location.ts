@@ -1,0 +1,3 @@
+import type { Location } from '@/src/device/location';
+
+export const location: Location = {};

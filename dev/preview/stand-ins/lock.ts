@@ -1,0 +1,3 @@
+import type { Lock } from '@/src/device/lock';
+
+export const lock: Lock = {};

@@ -1,0 +1,3 @@
+import type { Maps } from '@/src/device/maps';
+
+export const maps: Maps = {};

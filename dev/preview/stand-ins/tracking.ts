@@ -1,0 +1,3 @@
+import type { Tracking } from '@/src/device/tracking';
+
+export const tracking: Tracking = {};

@@ -1,0 +1,7 @@
+import type { Location } from '@/src/device/location';
+
+export type LocationStandIn = Location;
+
+export function locationStandIn(): LocationStandIn {
+  return {};
+}
