@@ -1,3 +1,9 @@
+CREATE TABLE "crews" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"unit_name" text NOT NULL,
+	"phone" text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "one_time_codes" (
 	"subject_hash" text PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
@@ -30,6 +36,18 @@ CREATE TABLE "facilities" (
 	"phone" text NOT NULL,
 	"time_zone" text NOT NULL,
 	"verified" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "inbox_notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"facility_id" uuid NOT NULL,
+	"subject_id" uuid NOT NULL,
+	"about" text NOT NULL,
+	"reason" text,
+	"at" timestamp with time zone NOT NULL,
+	"is_read" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "log_counters" (
@@ -80,12 +98,16 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_patient_code" UNIQUE("patient_code")
 );
 --> statement-breakpoint
+ALTER TABLE "crews" ADD CONSTRAINT "crews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_notices" ADD CONSTRAINT "inbox_notices_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "inbox_notices" ADD CONSTRAINT "inbox_notices_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_counters" ADD CONSTRAINT "log_counters_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderator_log" ADD CONSTRAINT "moderator_log_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "inbox_notices_in_order" ON "inbox_notices" USING btree ("patient_id","at","id");--> statement-breakpoint
 CREATE INDEX "log_entries_changes" ON "log_entries" USING btree ("owner_id","change");--> statement-breakpoint
 CREATE INDEX "log_entries_in_order" ON "log_entries" USING btree ("owner_id","kind","sort_key","id") WHERE data is not null;--> statement-breakpoint
 CREATE INDEX "log_entries_children" ON "log_entries" USING btree ("owner_id","parent_id") WHERE parent_id is not null;--> statement-breakpoint

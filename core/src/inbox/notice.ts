@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { id, instant } from '../contracts/fields';
+
+export const noticeKind = z.enum([
+  'record_published',
+  'record_withdrawn',
+  'appointment_confirmed',
+  'appointment_declined',
+  'appointment_cancelled',
+  'appointment_lapsed',
+]);
+export type NoticeKind = z.infer<typeof noticeKind>;
+
+export const inboxNotice = z.object({
+  id,
+  kind: noticeKind,
+  facilityName: z.string(),
+  /** The record or the appointment. */
+  subjectId: id,
+  /** The record's title, or the doctor's name. */
+  about: z.string(),
+  reason: z.string().nullable(),
+  at: instant,
+  isRead: z.boolean(),
+});
+export type InboxNotice = z.infer<typeof inboxNotice>;
