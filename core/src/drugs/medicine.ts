@@ -1,7 +1,10 @@
 import { z } from 'zod';
 import { longTermCondition } from '../users/health-profile';
 
-/** `topical` acts on the skin alone; `transdermal` is a patch or gel that reaches the whole body. */
+/**
+ * `topical` acts on the skin alone; `transdermal` is a patch or gel that reaches the whole body. `other` is for an
+ * imported label that names a rare route, or none.
+ */
 export const route = z.enum([
   'oral',
   'injection',
@@ -14,6 +17,7 @@ export const route = z.enum([
   'vaginal',
   'rectal',
   'implant',
+  'other',
 ]);
 export type Route = z.infer<typeof route>;
 
