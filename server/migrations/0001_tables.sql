@@ -29,13 +29,16 @@ CREATE TABLE "sessions" (
 CREATE TABLE "facilities" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
+	"search_name" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'))) STORED,
 	"kind" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"address" text NOT NULL,
 	"phone" text NOT NULL,
 	"time_zone" text NOT NULL,
-	"verified" boolean DEFAULT false NOT NULL
+	"verified" boolean DEFAULT false NOT NULL,
+	"rating_avg" double precision DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "inbox_notices" (
@@ -107,6 +110,7 @@ ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_owner_id_users_id_fk" FORE
 ALTER TABLE "moderator_log" ADD CONSTRAINT "moderator_log_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "facilities_place" ON "facilities" USING gist (cube(array[6371000::float8 * cosd("lat") * cosd("lng"), 6371000::float8 * cosd("lat") * sind("lng"), 6371000::float8 * sind("lat")]));--> statement-breakpoint
 CREATE INDEX "inbox_notices_in_order" ON "inbox_notices" USING btree ("patient_id","at","id");--> statement-breakpoint
 CREATE INDEX "log_entries_changes" ON "log_entries" USING btree ("owner_id","change");--> statement-breakpoint
 CREATE INDEX "log_entries_in_order" ON "log_entries" USING btree ("owner_id","kind","sort_key","id") WHERE data is not null;--> statement-breakpoint
