@@ -1,3 +1,4 @@
 import type { Log } from '../logs/log';
+import { babyLog } from './baby';
 
-export const babyLogs: Log[] = [];
+export const babyLogs: Log[] = [babyLog];

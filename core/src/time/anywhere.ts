@@ -1,0 +1,17 @@
+import type { FieldErrors } from '../contracts/error';
+import { latestDateAt, type CalendarDate } from './calendar';
+import { HOUR_MS } from './durations';
+
+/** The earliest date anywhere on Earth (UTC−12). */
+export function earliestDateAt(moment: Date): CalendarDate {
+  return new Date(moment.getTime() - 12 * HOUR_MS).toISOString().slice(0, 10);
+}
+
+/** Names the first of these fields whose date had not begun in any time zone. */
+export function futureDateErrors(
+  dates: Record<string, CalendarDate | null | undefined>,
+  madeAt: Date,
+): FieldErrors | null {
+  const future = Object.entries(dates).find(([, date]) => date && date > latestDateAt(madeAt));
+  return future ? { [future[0]]: 'That day is still to come.' } : null;
+}
