@@ -1,3 +1,9 @@
+import { reminderLogs } from '@halewise/core/reminders/logs';
 import type { Feature } from '../feature';
+import { serveLog } from '../logs/serve-log';
 
-export const remindersFeature: Feature = { routes: () => undefined };
+export const remindersFeature: Feature = {
+  routes(app, parts) {
+    for (const log of reminderLogs) serveLog(app, parts, log);
+  },
+};
