@@ -20,6 +20,7 @@ export function notificationsStandIn(): NotificationsStandIn {
     shown,
     respond: responses.set,
     watchResponses: responses.watch,
+    watchConditions: granted.watch,
     permission: async () => granted.get(),
     async askPermission() {
       if (granted.get() === 'undetermined') granted.set('granted');

@@ -30,11 +30,19 @@ async function request({ id, title, body, url }: Notice, trigger: Native.Notific
   await Native.scheduleNotificationAsync({ identifier: id, content, trigger });
 }
 
+const conditionListeners = new Set<() => void>();
+
 export const notifications: Notifications = {
   permission: async () => (await Native.getPermissionsAsync()).status,
   async askPermission() {
     await channelReady;
-    return (await Native.requestPermissionsAsync()).status;
+    const { status } = await Native.requestPermissionsAsync();
+    conditionListeners.forEach((listener) => listener());
+    return status;
+  },
+  watchConditions(listener) {
+    conditionListeners.add(listener);
+    return () => void conditionListeners.delete(listener);
   },
   pendingIds: async () => (await Native.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
   schedule: (notice) => request(notice, nativeTrigger(notice.trigger)),
