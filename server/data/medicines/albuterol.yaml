@@ -1,0 +1,20 @@
+name: Albuterol
+ingredients: [albuterol]
+route: inhaled
+class: Quick-relief inhaler
+category: breathing
+otherNames: [salbutamol, albuterol sulfate, blue inhaler]
+brands: [Ventolin, ProAir, Proventil, Salamol, Airomir, AccuNeb]
+setId: d617e361-5c03-45ac-9bbe-0fa418edb19f
+uses: Opens the airways within minutes to relieve wheeze and breathlessness, and prevents symptoms brought on by exercise.
+dosage: From age 4, take 2 puffs every 4 to 6 hours when needed, or 2 puffs 15 to 30 minutes before exercise. Shake the inhaler first. In an attack, follow your action plan.
+doseFacts:
+  - { label: Age 4 and over, value: 2 puffs }
+  - { label: 'When needed, every', value: 4–6 h }
+interactions: Beta blockers can cancel its effect and tighten the airways. Water tablets add to a fall in potassium, and MAOI or tricyclic antidepressants add to its effect on the heart.
+warnings: Needing it more than usual means your asthma is worsening and should be reviewed soon. Call an ambulance if it does not help or your breathing gets worse straight after. Shakiness and a fast pulse are common.
+pregnancy: The usual reliever in pregnancy. Well-controlled asthma matters for the baby, so keep it with you.
+breastfeeding: Blood levels after inhaling are very low, and it is routinely used while breastfeeding.
+pregnancyRisk: low
+breastfeedingRisk: low
+cautionWith: [heart_disease]
