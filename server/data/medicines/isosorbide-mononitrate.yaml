@@ -1,0 +1,21 @@
+name: Isosorbide mononitrate
+ingredients: [isosorbide]
+route: oral
+class: Nitrate for angina
+category: heart
+otherNames: [ISMN]
+brands: [Imdur, Monoket, Ismo, Monomil XL, Elantan, Isotard, Chemydur]
+setId: 55f240e1-3056-38cc-e063-6294a90a814e
+uses: Makes angina attacks less frequent. It acts too slowly to stop one that has begun.
+dosage: Ordinary tablets are taken as 20 mg twice a day, seven hours apart; the long overnight gap keeps them working. Slow-release brands are taken once a day at different strengths.
+doseFacts:
+  - { label: Ordinary tablets, value: 20 mg }
+  - { label: How often, value: Twice a day }
+  - { label: Doses apart by, value: 7 h }
+interactions: Never take sildenafil, tadalafil, vardenafil or riociguat with it, as blood pressure can collapse. Other blood pressure medicines add to dizziness.
+warnings: Headaches are common at first and usually fade. Get up slowly. Call an ambulance for chest pain that your fast-acting spray or tablet does not relieve.
+pregnancy: Animal studies showed no harm, but it has not been studied in pregnant women.
+breastfeeding: It is not known whether any reaches milk.
+pregnancyRisk: unknown
+breastfeedingRisk: unknown
+alcohol: Alcohol widens blood vessels further and can make you faint.
