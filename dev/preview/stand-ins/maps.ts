@@ -1,3 +1,0 @@
-import type { Maps } from '@/src/device/maps';
-
-export const maps: Maps = {};
