@@ -1,3 +1,4 @@
+import { facilityRoutes } from '../facilities/routes';
 import type { Feature } from '../feature';
 
-export const careFeature: Feature = { routes: () => undefined };
+export const careFeature: Feature = { routes: facilityRoutes };

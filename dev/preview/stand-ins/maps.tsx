@@ -1,0 +1,87 @@
+import { METRES_PER_DEGREE, pointBetween } from '@halewise/core/geo/area';
+import { areaSeenBy, cameraOn } from '@halewise/core/geo/camera';
+import { toRadians, type Point } from '@halewise/core/geo/point';
+import { SECOND_MS } from '@halewise/core/time/durations';
+import { Map as PigeonMap, type PigeonProps } from 'pigeon-maps';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Maps, MapSurfaceProps, Pin } from '@/src/device/maps';
+import { useSize } from '@/src/ui/use-size';
+
+const TILE_POINTS = 256;
+
+const metresPerPointAtZoom0 = (lat: number): number =>
+  (360 * METRES_PER_DEGREE * Math.cos(toRadians(lat))) / TILE_POINTS;
+
+function useGlidingPoint({ lat, lng }: Point, seconds = 0): Point {
+  const [shown, setShown] = useState({ lat, lng });
+  const shownNow = useEffectEvent(() => shown);
+
+  useEffect(() => {
+    if (seconds === 0) return;
+    const from = shownNow();
+    const startedAt = performance.now();
+    let frame = requestAnimationFrame(function step() {
+      const share = Math.min(1, (performance.now() - startedAt) / (seconds * SECOND_MS));
+      setShown(pointBetween(from, { lat, lng }, share));
+      if (share < 1) frame = requestAnimationFrame(step);
+    });
+    return () => cancelAnimationFrame(frame);
+  }, [lat, lng, seconds]);
+
+  return seconds === 0 ? { lat, lng } : shown;
+}
+
+/** The map hands `latLngToPixel` to each of its children. */
+function PinOverlay({ pin, latLngToPixel }: PigeonProps & { pin: Pin }): ReactNode {
+  const { lat, lng } = useGlidingPoint(pin.point, pin.glideSeconds);
+  const [left, top] = latLngToPixel?.([lat, lng]) ?? [];
+  return (
+    <div
+      role={pin.onPress ? 'button' : 'img'}
+      aria-label={pin.label}
+      onClick={() => pin.onPress?.()}
+      style={{ position: 'absolute', left, top, zIndex: pin.level, transform: 'translate(-50%, -50%)' }}
+    >
+      {pin.picture}
+    </div>
+  );
+}
+
+function Surface({ tileUrl, area, covered, pins, isInteractive, onSettle }: MapSurfaceProps): ReactNode {
+  const [size, onLayout] = useSize();
+  const frame = { ...size, ...covered };
+  const camera = cameraOn(area, frame);
+
+  return (
+    <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
+      <div data-map>
+        {size.width > 0 && (
+          <PigeonMap
+            key={tileUrl}
+            {...size}
+            center={[camera.lat, camera.lng]}
+            zoom={Math.log2(metresPerPointAtZoom0(camera.lat) / camera.metresPerPoint)}
+            maxZoom={20}
+            provider={(x, y, z) => tileUrl.replace('{z}/{x}/{y}', `${z}/${x}/${y}`)}
+            animate={false}
+            zoomSnap={false}
+            attribution={false}
+            mouseEvents={isInteractive}
+            touchEvents={isInteractive}
+            onBoundsChanged={({ center: [lat, lng], zoom, initial }) => {
+              if (!initial)
+                onSettle(areaSeenBy({ lat, lng, metresPerPoint: metresPerPointAtZoom0(lat) / 2 ** zoom }, frame));
+            }}
+          >
+            {pins.map((pin) => (
+              <PinOverlay key={pin.key} pin={pin} />
+            ))}
+          </PigeonMap>
+        )}
+      </div>
+    </View>
+  );
+}
+
+export const maps: Maps = { Surface };

@@ -1,0 +1,26 @@
+import type { Page } from '@halewise/core/contracts/page';
+import type { Facility } from '@halewise/core/facilities/facility';
+import type { User } from '@halewise/core/users/user';
+import { and, desc, eq, sql } from 'drizzle-orm';
+import type { Database } from '../database/connect';
+import { foundOr404, notFound } from '../http/refusal';
+import { folded, matchesTyped } from './name-search';
+import { facilities } from './tables';
+
+const MAX_NAMED = 8;
+
+/** The verified facilities whose names come closest to what was typed, wherever they are. */
+export async function facilitiesNamed(db: Database, typed: string): Promise<Page<Facility>> {
+  const items = await db
+    .select()
+    .from(facilities)
+    .where(and(eq(facilities.verified, true), matchesTyped(facilities.searchName, typed)))
+    .orderBy(desc(sql`similarity(${facilities.searchName}, ${folded(typed)})`), facilities.name)
+    .limit(MAX_NAMED);
+  return { items, nextCursor: null };
+}
+
+export async function workplaceOf(db: Database, { facilityId }: User): Promise<Facility> {
+  if (!facilityId) throw notFound('facility');
+  return foundOr404(await db.select().from(facilities).where(eq(facilities.id, facilityId)), 'facility');
+}
