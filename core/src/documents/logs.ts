@@ -1,3 +1,4 @@
 import type { Log } from '../logs/log';
+import { documentLog } from './document';
 
-export const documentLogs: Log[] = [];
+export const documentLogs: Log[] = [documentLog];

@@ -24,3 +24,10 @@ export const inboxNotice = z.object({
   isRead: z.boolean(),
 });
 export type InboxNotice = z.infer<typeof inboxNotice>;
+
+export const unreadCount = z.object({ unread: z.number() });
+export type UnreadCount = z.infer<typeof unreadCount>;
+
+/** `upTo` is the time of the newest notice shown, so that one arriving meanwhile stays unread. */
+export const readMark = z.object({ upTo: instant });
+export type ReadMark = z.infer<typeof readMark>;

@@ -1,4 +1,5 @@
 import type { Feature } from '../feature';
-import { mailNoticeJob } from './notify';
+import { mailUserJob } from './queue-mail';
+import { inboxRoutes } from './routes';
 
-export const inboxFeature: Feature = { routes: () => undefined, jobs: [mailNoticeJob] };
+export const inboxFeature: Feature = { routes: inboxRoutes, jobs: [mailUserJob] };

@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { recordRoutes } from './routes';
 
-export const recordsFeature: Feature = { routes: () => undefined };
+export const recordsFeature: Feature = { routes: recordRoutes };
