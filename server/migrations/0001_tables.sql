@@ -1,7 +1,29 @@
+CREATE TABLE "applications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"facility_id" uuid,
+	"crew_id" uuid,
+	"applicant_id" uuid,
+	"licence" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"reason" text,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "applications_facility" UNIQUE("facility_id"),
+	CONSTRAINT "applications_crew" UNIQUE("crew_id")
+);
+--> statement-breakpoint
 CREATE TABLE "crews" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"unit_name" text NOT NULL,
 	"phone" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"facility_id" uuid NOT NULL,
+	"invitee_id" uuid NOT NULL,
+	"inviter_id" uuid NOT NULL,
+	"expires_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "invitations_one_each" UNIQUE("invitee_id","facility_id")
 );
 --> statement-breakpoint
 CREATE TABLE "one_time_codes" (
@@ -39,6 +61,16 @@ CREATE TABLE "facilities" (
 	"verified" boolean DEFAULT false NOT NULL,
 	"rating_avg" double precision DEFAULT 0 NOT NULL,
 	"rating_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "files" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid,
+	"document_id" uuid,
+	"stored_as" uuid NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"expires_at" timestamp with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "inbox_notices" (
@@ -85,6 +117,36 @@ CREATE TABLE "rate_counts" (
 	"resets_at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "hospital_records" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"patient_id" uuid,
+	"facility_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"title" text NOT NULL,
+	"issued_at" date NOT NULL,
+	"file_key" uuid,
+	"amount" numeric(14, 2),
+	"currency" text,
+	"paid" boolean,
+	"is_new" boolean DEFAULT true NOT NULL,
+	"published_at" timestamp with time zone NOT NULL,
+	"published_by" uuid,
+	"withdrawn_at" timestamp with time zone,
+	"withdrawn_by" uuid,
+	"withdrawal_reason" text,
+	CONSTRAINT "hospital_records_file" UNIQUE("file_key")
+);
+--> statement-breakpoint
+CREATE TABLE "record_accesses" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"patient_id" uuid,
+	"staff_id" uuid,
+	"facility_id" uuid NOT NULL,
+	"record_id" uuid,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"role" text DEFAULT 'patient' NOT NULL,
@@ -101,20 +163,43 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_patient_code" UNIQUE("patient_code")
 );
 --> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_crew_id_crews_user_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."crews"("user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "applications" ADD CONSTRAINT "applications_applicant_id_users_id_fk" FOREIGN KEY ("applicant_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "crews" ADD CONSTRAINT "crews_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_notices" ADD CONSTRAINT "inbox_notices_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_notices" ADD CONSTRAINT "inbox_notices_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_counters" ADD CONSTRAINT "log_counters_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderator_log" ADD CONSTRAINT "moderator_log_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hospital_records" ADD CONSTRAINT "hospital_records_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hospital_records" ADD CONSTRAINT "hospital_records_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hospital_records" ADD CONSTRAINT "hospital_records_file_key_files_key_fk" FOREIGN KEY ("file_key") REFERENCES "public"."files"("key") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hospital_records" ADD CONSTRAINT "hospital_records_published_by_users_id_fk" FOREIGN KEY ("published_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "hospital_records" ADD CONSTRAINT "hospital_records_withdrawn_by_users_id_fk" FOREIGN KEY ("withdrawn_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_accesses" ADD CONSTRAINT "record_accesses_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_accesses" ADD CONSTRAINT "record_accesses_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_accesses" ADD CONSTRAINT "record_accesses_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "record_accesses" ADD CONSTRAINT "record_accesses_record_id_hospital_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."hospital_records"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "applications_in_order" ON "applications" USING btree ("status","at","id");--> statement-breakpoint
+CREATE INDEX "invitations_facility" ON "invitations" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "facilities_place" ON "facilities" USING gist (cube(array[6371000::float8 * cosd("lat") * cosd("lng"), 6371000::float8 * cosd("lat") * sind("lng"), 6371000::float8 * sind("lat")]));--> statement-breakpoint
+CREATE INDEX "files_owner" ON "files" USING btree ("owner_id","document_id");--> statement-breakpoint
+CREATE INDEX "files_unattached" ON "files" USING btree ("expires_at") WHERE expires_at is not null;--> statement-breakpoint
 CREATE INDEX "inbox_notices_in_order" ON "inbox_notices" USING btree ("patient_id","at","id");--> statement-breakpoint
 CREATE INDEX "log_entries_changes" ON "log_entries" USING btree ("owner_id","change");--> statement-breakpoint
 CREATE INDEX "log_entries_in_order" ON "log_entries" USING btree ("owner_id","kind","sort_key","id") WHERE data is not null;--> statement-breakpoint
 CREATE INDEX "log_entries_children" ON "log_entries" USING btree ("owner_id","parent_id") WHERE parent_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "log_entries_one_active_pregnancy" ON "log_entries" USING btree ("owner_id") WHERE kind = 'pregnancy' and data ->> 'status' = 'active';--> statement-breakpoint
 CREATE INDEX "moderator_log_in_order" ON "moderator_log" USING btree ("at","id");--> statement-breakpoint
+CREATE INDEX "hospital_records_of_patient" ON "hospital_records" USING btree ("patient_id","issued_at","published_at","id");--> statement-breakpoint
+CREATE INDEX "hospital_records_of_facility" ON "hospital_records" USING btree ("facility_id","issued_at","published_at","id");--> statement-breakpoint
+CREATE INDEX "record_accesses_in_order" ON "record_accesses" USING btree ("patient_id","at","id");--> statement-breakpoint
 CREATE INDEX "users_facility" ON "users" USING btree ("facility_id");

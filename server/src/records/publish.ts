@@ -1,5 +1,5 @@
 import type { HospitalRecord, RecordInput } from '@halewise/core/records/record';
-import { latestDateAt } from '@halewise/core/time/calendar';
+import { futureDateErrors } from '@halewise/core/time/anywhere';
 import type { User } from '@halewise/core/users/user';
 import { and, eq } from 'drizzle-orm';
 import { facilityIdOf } from '../accounts/workplace';
@@ -26,7 +26,8 @@ async function handOverFile(tx: Database, staff: User, key: string): Promise<voi
 /** Publishing the same upload to the same patient again answers with the record that it made the first time. */
 export async function publishRecord(db: Database, staff: User, input: RecordInput, now: Date): Promise<HospitalRecord> {
   const { lookUpId, ...details } = input;
-  if (details.issuedAt > latestDateAt(now)) throw invalid({ issuedAt: 'The date cannot be in the future.' });
+  const errors = futureDateErrors({ issuedAt: details.issuedAt }, now);
+  if (errors) throw invalid(errors);
   const parties = { patientId: await confirmedPatientId(db, staff, lookUpId, now), facilityId: facilityIdOf(staff) };
   const at = now.toISOString();
 

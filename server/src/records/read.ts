@@ -1,12 +1,12 @@
 import { calendarDate, id, instant } from '@halewise/core/contracts/fields';
 import type { Page } from '@halewise/core/contracts/page';
 import type { HospitalRecord, RecordsQuery } from '@halewise/core/records/record';
-import { foldText } from '@halewise/core/text/fold';
 import type { User } from '@halewise/core/users/user';
 import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Database } from '../database/connect';
+import { folded, matchesTyped } from '../facilities/name-search';
 import { facilities } from '../facilities/tables';
 import { readCursor, toPage } from '../http/paging';
 import { foundOr404 } from '../http/refusal';
@@ -45,22 +45,15 @@ async function readRecords(
   return user.role === 'staff' ? rows : rows.map((row) => ({ ...row, withdrawnByName: null, withdrawalReason: null }));
 }
 
-/** Staff search by title and patient, and a patient by title and facility. */
-function holdsWords(user: User, search: string): SQL {
-  const searched = sql`concat_ws(' ', ${records.title}, ${user.role === 'staff' ? users.name : facilities.name})`;
-  const folded = sql`lower(regexp_replace(normalize(${searched}, NFD), '[\u0300-\u036f]', '', 'g'))`;
-  const words = foldText(search).split(' ');
-  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return sql`${folded} like all(${sql.param(patterns)})`;
-}
-
 export async function pageOfRecords(db: Database, user: User, query: RecordsQuery): Promise<Page<HospitalRecord>> {
   const before = readCursor(query.cursor, pageKey);
+  const otherParty = user.role === 'staff' ? users.name : facilities.name;
+  const words = sql`concat_ws(' ', translate(${records.title}, '(/', '  '), ${otherParty})`;
   const which = and(
     before && sql`(${records.issuedAt}, ${records.publishedAt}, ${records.id}) < ${before}`,
     query.type && eq(records.type, query.type),
     query.facilityId ? eq(records.facilityId, query.facilityId) : undefined,
-    query.q ? holdsWords(user, query.q) : undefined,
+    matchesTyped(folded(words), query.q),
   );
   const rows = await readRecords(db, user, which, query.limit + 1);
   return toPage(rows, query.limit, (last) => [last.issuedAt, last.publishedAt, last.id]);

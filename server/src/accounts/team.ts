@@ -1,0 +1,43 @@
+import type { Team } from '@halewise/core/accounts/team';
+import type { User } from '@halewise/core/users/user';
+import { and, eq } from 'drizzle-orm';
+import type { Database } from '../database/connect';
+import { onlyRow } from '../database/errors';
+import { facilities } from '../facilities/tables';
+import { conflict, foundOr404 } from '../http/refusal';
+import { users } from '../users/tables';
+import { isOpenAt } from './invitations';
+import { invitations } from './tables';
+import { facilityIdOf, lockFacility } from './workplace';
+
+export async function readTeam(db: Database, staff: User, now: Date): Promise<Team> {
+  const facilityId = facilityIdOf(staff);
+  const [facility, members, invited] = await Promise.all([
+    db.select().from(facilities).where(eq(facilities.id, facilityId)).then(onlyRow),
+    db.select().from(users).where(eq(users.facilityId, facilityId)).orderBy(users.name),
+    db
+      .select({ id: invitations.id, email: users.email, expiresAt: invitations.expiresAt })
+      .from(invitations)
+      .innerJoin(users, eq(users.id, invitations.inviteeId))
+      .where(and(eq(invitations.facilityId, facilityId), isOpenAt(now)))
+      .orderBy(users.email),
+  ]);
+  return { facilityName: facility.name, members, invitations: invited };
+}
+
+/** Their open invitations go too, since one could be to a second address of their own. */
+export async function removeColleague(db: Database, staff: User, colleagueId: string): Promise<void> {
+  const facilityId = facilityIdOf(staff);
+  const worksHere = eq(users.facilityId, facilityId);
+  await db.transaction(async (tx) => {
+    await lockFacility(tx, facilityId);
+    const removed = await tx
+      .update(users)
+      .set({ standing: 'removed', facilityId: null })
+      .where(and(worksHere, eq(users.id, colleagueId)))
+      .returning();
+    foundOr404(removed, 'colleague');
+    if ((await tx.$count(users, worksHere)) === 0) throw conflict('last_member', 'A team needs at least one person.');
+    await tx.delete(invitations).where(eq(invitations.inviterId, colleagueId));
+  });
+}
