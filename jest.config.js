@@ -25,6 +25,8 @@ function project(platform, testMatch) {
       '/react-native-(reanimated|worklets)/plugin/',
     ],
     modulePathIgnorePatterns: ['<rootDir>/dev/preview/dist'],
+    // renderRouter fakes timers for a moment, and clearing a fake immediate afterwards stalls Node's real ones.
+    fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask'] },
     setupFilesAfterEnv: ['<rootDir>/tests/support/phone-mocks.ts'],
   };
 }
@@ -34,6 +36,6 @@ const acceptance = '<rootDir>/tests/acceptance/*.test.tsx';
 module.exports = {
   globalSetup: '<rootDir>/tests/support/phone-setup.ts',
   globalTeardown: '<rootDir>/tests/support/phone-teardown.ts',
-  testTimeout: 120_000,
+  testTimeout: 90_000,
   projects: [project('ios', [acceptance, '<rootDir>/src/**/*.test.{ts,tsx}']), project('android', [acceptance])],
 };
