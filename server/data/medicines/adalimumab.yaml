@@ -18,5 +18,4 @@ pregnancy: Studies have not reliably linked it to birth defects. It crosses the 
 breastfeeding: Only traces appear in milk, and no harm to babies has been reported.
 pregnancyRisk: low
 breastfeedingRisk: low
-isWeekly: true
 cautionWith: [weak_immune_system, heart_failure, cancer]

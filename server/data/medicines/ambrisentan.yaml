@@ -6,7 +6,7 @@ category: heart
 otherNames: []
 brands: [Letairis, Volibris]
 setId: a7dcdea4-d3da-4dc1-9193-6ebdb5b4e690
-boxedWarning: It may cause major birth defects. Pregnancy must be ruled out first, and prevented during treatment and for a month afterwards.
+boxedWarning: A baby exposed to it could be born with serious defects. Pregnancy must be ruled out first, and prevented during treatment and for a month afterwards.
 uses: Treats high pressure in the lung arteries, helping people stay active and slowing the disease.
 dosage: Adults start on 5 mg once a day, which may go up to 10 mg after 4 weeks. Swallow the tablets whole.
 doseFacts:

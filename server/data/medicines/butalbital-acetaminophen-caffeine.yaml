@@ -10,7 +10,7 @@ boxedWarning: Its acetaminophen can cause liver failure, mostly when the day's t
 uses: Relieves tension headaches.
 dosage: Take one or 2 tablets every 4 hours when needed, up to 6 in a day. It is meant for occasional use.
 doseFacts:
-  - { label: Dose, value: 1–2 tablets }
+  - { label: Most per dose, value: 2 tablets }
   - { label: Every, value: 4 h }
   - { label: Daily limit, value: 6 tablets }
 interactions: Opioids, sleeping tablets, tranquillisers and MAOI antidepressants deepen the drowsiness. Avoid other products with acetaminophen (paracetamol).

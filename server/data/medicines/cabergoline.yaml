@@ -17,5 +17,4 @@ pregnancy: Tell your specialist when you conceive, as it is often paused. It is 
 breastfeeding: It stops milk production, so it is not for anyone who wants to breastfeed.
 pregnancyRisk: caution
 breastfeedingRisk: avoid
-isWeekly: true
 cautionWith: [high_blood_pressure, heart_disease]
