@@ -8,7 +8,7 @@ brands: [OxyContin, Roxicodone, OxyNorm, Xtampza ER, Oxaydo, Longtec, Shortec]
 setId: 928227bf-89c5-4c64-9823-0e84cc669388
 boxedWarning: It can cause addiction and fatal slowing of breathing, and a single dose can kill a child. Alcohol, benzodiazepines, other sedatives and medicines that slow its breakdown raise the danger. Long use in pregnancy causes withdrawal in the newborn.
 uses: Relieves severe pain when other painkillers are not enough.
-dosage: With quick-acting tablets, adults new to opioids start on 5 to 15 mg every 4 to 6 hours as needed, using the least that works for the shortest time. Slow-release forms follow a different schedule and must never be crushed or chewed.
+dosage: With quick-acting tablets, adults new to opioids start on 5 to 15 mg, repeated after 4 to 6 hours if the pain needs it, for as few days as possible. Slow-release forms follow a different schedule and must never be crushed or chewed.
 doseFacts:
   - { label: 'Quick-acting, start', value: 5–15 mg }
   - { label: Every, value: 4–6 h }

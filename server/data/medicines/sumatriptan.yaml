@@ -7,7 +7,7 @@ otherNames: [sumatriptan succinate]
 brands: [Imitrex, Imigran, Migraitan]
 setId: 1d2cd01c-05e7-44cf-a71d-0f474e826b7e
 uses: Relieves a migraine attack in adults once the headache has begun.
-dosage: Take 25, 50 or 100 mg. If the migraine lingers or comes back, you can take a second dose after at least 2 hours, up to 200 mg in 24 hours. With liver disease, no single dose should exceed 50 mg.
+dosage: Take 25, 50 or 100 mg. If the migraine lingers or comes back, you can take a second dose after at least 2 hours, up to 200 mg in 24 hours. Milder liver disease limits each dose to 50 mg, and severe liver disease rules it out.
 doseFacts:
   - { label: Adults, value: 25–100 mg }
   - { label: Repeat after, value: 2 h }
