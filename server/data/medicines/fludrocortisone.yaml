@@ -7,7 +7,7 @@ otherNames: []
 brands: [Florinef]
 setId: 933e28ef-05e8-419e-a786-21eab67f33a2
 uses: Replaces the hormone that holds salt and water in the body, in Addison's disease and salt-losing adrenal conditions.
-dosage: The usual dose in Addison's disease is 0.1 mg a day, generally with hydrocortisone. It ranges from 0.1 mg three times a week to 0.2 mg a day, guided by blood pressure and blood tests.
+dosage: The usual dose in Addison's disease is 0.1 mg a day, generally with hydrocortisone. Blood pressure and blood tests show whether you need as much as 0.2 mg a day, or a tablet on only three days a week.
 doseFacts:
   - { label: Usual dose, value: 0.1 mg }
   - { label: How often, value: Once a day }

@@ -15,7 +15,7 @@ doseFacts:
 interactions: Rifampicin, carbamazepine, phenytoin and St John's wort may make it less effective.
 warnings: The tablets are not a contraceptive. Get emergency care for chest pain, a swollen leg or sudden loss of sight. It is unsuitable after clots or breast cancer, or with liver disease.
 pregnancy: It should not be taken in pregnancy, so have a test first if your period is late.
-breastfeeding: Some passes into milk, without apparent effect on its amount or quality. Let your prescriber know you are feeding.
+breastfeeding: Some passes into milk, and the label for these tablets advises against taking them while nursing.
 pregnancyRisk: avoid
-breastfeedingRisk: low
+breastfeedingRisk: caution
 cautionWith: [blood_clots, stroke, heart_disease, liver_disease, cancer]

@@ -8,7 +8,7 @@ brands: [Glucophage, Glucophage XR, Glumetza, Fortamet, Riomet, Sukkarto]
 setId: 4d3dbf6f-1c8a-4daa-8343-8cd8f64a65cd
 boxedWarning: Rarely, lactic acid builds up in the blood, which can kill. Kidney or liver disease, heavy drinking, older age, surgery and scan dyes raise the risk. Get emergency care for unusual weakness or sleepiness with muscle aches, belly pain or hard breathing.
 uses: Lowers blood sugar in type 2 diabetes, alongside diet and exercise, in adults and in children from age 10.
-dosage: Adults start on 500 mg twice a day or 850 mg once a day, with meals, and build up over weeks to no more than 2550 mg a day in divided doses. Children from age 10 take at most 2000 mg a day. Slow-release tablets are dosed differently.
+dosage: Take it with meals. Adults start on 500 mg twice a day, or a single daily 850 mg tablet, and build up over weeks to no more than 2550 mg a day in divided doses. Children from age 10 take at most 2000 mg a day. Slow-release tablets are dosed differently.
 doseFacts:
   - { label: Adult start, value: 500 mg }
   - { label: How often, value: Twice a day }
