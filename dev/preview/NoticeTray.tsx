@@ -1,25 +1,32 @@
-import { useSyncExternalStore, type ReactNode } from 'react';
-import type { Notice } from '@/src/device/notifications';
+import { Fragment, useSyncExternalStore, type ReactNode } from 'react';
+import { NOTICE_BUTTONS } from '@/src/device/notifications';
+import { copy } from '@/src/i18n/copy';
 import { notifications } from './stand-ins/notifications';
 
 export function NoticeTray(): ReactNode {
   const shown = useSyncExternalStore(notifications.shown.watch, notifications.shown.get);
   const pending = useSyncExternalStore(notifications.pending.watch, notifications.pending.get);
 
-  function open(notice: Notice): void {
-    notifications.shown.set(shown.filter((other) => other !== notice));
-    notifications.respond({ url: notice.url });
-  }
-
   return (
     <>
       <h2>Notifications</h2>
       <small>{pending.length} scheduled</small>
       {shown.map((notice, place) => (
-        <button key={place} onClick={() => open(notice)}>
-          <b>{notice.title}</b>
-          {notice.body}
-        </button>
+        <Fragment key={place}>
+          <button onClick={() => notifications.open(notice)}>
+            <b>{notice.title}</b>
+            {notice.body}
+          </button>
+          {notice.subject && (
+            <div style={{ display: 'flex', gap: 6 }}>
+              {NOTICE_BUTTONS.map((button) => (
+                <button key={button} onClick={() => notifications.open(notice, button)}>
+                  {copy.notifications.buttons[button]}
+                </button>
+              ))}
+            </div>
+          )}
+        </Fragment>
       ))}
     </>
   );

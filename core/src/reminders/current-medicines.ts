@@ -8,6 +8,10 @@ export function phaseOf({ active, endDate }: Schedule, today: CalendarDate): Pha
   return active ? 'current' : 'paused';
 }
 
+export function byName(reminders: readonly Reminder[]): Reminder[] {
+  return [...reminders].sort((a, b) => a.drugName.localeCompare(b.drugName));
+}
+
 export interface CurrentMedicine {
   /** The reminder's id. */
   id: string;
@@ -19,8 +23,7 @@ export interface CurrentMedicine {
 
 /** What a person takes or is about to start, by name. Paused and finished medicines are left out. */
 export function currentMedicines(reminders: readonly Reminder[], today: CalendarDate): CurrentMedicine[] {
-  return reminders
+  return byName(reminders)
     .filter((reminder) => phaseOf(reminder, today) === 'current')
-    .map(({ id, drugName, drugId, dose }) => ({ id, name: drugName, drugId: drugId ?? null, dose }))
-    .sort((a, b) => a.name.localeCompare(b.name));
+    .map(({ id, drugName, drugId, dose }) => ({ id, name: drugName, drugId: drugId ?? null, dose }));
 }

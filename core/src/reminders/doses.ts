@@ -39,7 +39,7 @@ export function missedAt(slot: Slot): Date {
 }
 
 /** Oldest first, ending with the reminder as it stands. */
-function timelineOf(reminder: Reminder, versions: readonly KeptVersion[]): ScheduleVersion[] {
+export function timelineOf(reminder: Reminder, versions: readonly KeptVersion[]): ScheduleVersion[] {
   const earlier = versions.filter(({ reminderId, since }) => reminderId === reminder.id && since < reminder.since);
   return [...earlier.sort((a, b) => (a.since < b.since ? -1 : 1)), reminder];
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { FieldErrors } from '../contracts/error';
+import { fieldRule } from '../contracts/field-rule';
 import { calendarDate, clockTime, id, requiredText, text } from '../contracts/fields';
 import { defineLog, entryFields } from '../logs/log';
 
@@ -38,7 +39,7 @@ export const schedule = z.object({
 });
 export type Schedule = z.infer<typeof schedule>;
 
-export const scheduleVersion = schedule.extend({
+const scheduleVersion = schedule.extend({
   /** The phone's wall clock when this version was saved, so that travel cannot move a dose to another version. */
   since: z
     .string()
@@ -49,28 +50,26 @@ export const scheduleVersion = schedule.extend({
 });
 export type ScheduleVersion = z.infer<typeof scheduleVersion>;
 
-function scheduleErrors({ times, dailyLimit, startDate, endDate }: Schedule): FieldErrors {
+function scheduleErrors({ times, dailyLimit, startDate, endDate }: Schedule): FieldErrors | null {
   if (endDate && endDate < startDate) return { endDate: 'The last day cannot be before the first.' };
   if (dailyLimit && times.length > 0) return { times: 'A medicine taken as needed has no times.' };
   if (!dailyLimit && times.length === 0) return { times: 'Add at least one time.' };
-  return {};
+  return null;
 }
 
-function checkSchedule({ value, issues }: z.core.ParsePayload<Schedule>): void {
-  for (const [field, message] of Object.entries(scheduleErrors(value))) {
-    issues.push({ code: 'custom', path: [field], message, input: value });
-  }
-}
+const scheduleRule = fieldRule(scheduleErrors);
+
+export const checkedSchedule = schedule.check(scheduleRule);
 
 /** A medicine with its schedule as it stands now. */
-export const reminder = scheduleVersion.extend(entryFields).check(checkSchedule);
+export const reminder = scheduleVersion.extend(entryFields).check(scheduleRule);
 export type Reminder = z.infer<typeof reminder>;
 
 export const reminderLog = defineLog({ kind: 'reminder', path: '/reminders', entry: reminder });
 
 export const underReminder = { log: reminderLog, idOf: (entry: { reminderId: string }) => entry.reminderId };
 
-const keptVersion = scheduleVersion.extend({ ...entryFields, reminderId: id }).check(checkSchedule);
+const keptVersion = scheduleVersion.extend({ ...entryFields, reminderId: id }).check(scheduleRule);
 export type KeptVersion = z.infer<typeof keptVersion>;
 
 /** Each version of an edited reminder is an entry of its own, so that edits on two phones both stay in the history. */

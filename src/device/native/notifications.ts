@@ -1,20 +1,40 @@
+import { MINUTE_MS, SECOND_MS } from '@halewise/core/time/durations';
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Native from 'expo-notifications';
+import { AppState, Platform } from 'react-native';
 import { copy } from '@/src/i18n/copy';
-import type { Notice, Notifications, Trigger } from '../notifications';
+import { NOTICE_BUTTONS } from '../notifications';
+import type { Notice, NoticeResponse, Notifications, Permission, Trigger } from '../notifications';
 
 const channelId = 'reminders';
+const WITH_BUTTONS = 'dose';
+const ANDROID_12 = 31;
 const { DATE, DAILY, WEEKLY } = Native.SchedulableTriggerInputTypes;
+// expo-notifications gives a notification's date in seconds on iOS and in milliseconds on Android.
+const DATE_UNIT_MS = Platform.OS === 'ios' ? SECOND_MS : 1;
 
 Native.setNotificationHandler({
   handleNotification: () =>
     Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
 });
 
-// Android shows no permission prompt until a channel exists. iOS has no channels and ignores this.
-const channelReady = Native.setNotificationChannelAsync(channelId, {
-  name: copy.notifications.channel,
-  importance: Native.AndroidImportance.HIGH,
-});
+const ready = Promise.all([
+  // Android shows no permission prompt until a channel exists. iOS has no channels and ignores this.
+  Native.setNotificationChannelAsync(channelId, {
+    name: copy.notifications.channel,
+    importance: Native.AndroidImportance.HIGH,
+  }),
+  // iOS loses the press of a button that does not open the app, when the app is not running.
+  Native.setNotificationCategoryAsync(
+    WITH_BUTTONS,
+    NOTICE_BUTTONS.map((identifier) => ({
+      identifier,
+      buttonTitle: copy.notifications.buttons[identifier],
+      options: { opensAppToForeground: true },
+    })),
+  ),
+]);
 
 function nativeTrigger(trigger: Trigger): Native.NotificationTriggerInput {
   if (trigger.type === 'once') return { type: DATE, date: new Date(trigger.at), channelId };
@@ -24,26 +44,57 @@ function nativeTrigger(trigger: Trigger): Native.NotificationTriggerInput {
     : { type: WEEKLY, weekday: trigger.weekday + 1, ...clock };
 }
 
-async function request({ id, title, body, url }: Notice, trigger: Native.NotificationTriggerInput): Promise<void> {
-  await channelReady;
-  const content = { title, body, sound: true, data: { url } };
-  await Native.scheduleNotificationAsync({ identifier: id, content, trigger });
+async function request(notice: Notice, trigger: Native.NotificationTriggerInput): Promise<void> {
+  await ready;
+  const { id, title, body, url, subject } = notice;
+  const buttons = subject ? { categoryIdentifier: WITH_BUTTONS, data: { url, subject } } : { data: { url } };
+  await Native.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, ...buttons },
+    trigger,
+  });
 }
 
-const conditionListeners = new Set<() => void>();
+// Android 13 reports "denied" before it has ever asked, so the status alone cannot be trusted.
+function permissionOf({ status, granted, canAskAgain }: Native.NotificationPermissionsStatus): Permission {
+  return !granted && canAskAgain ? 'undetermined' : status;
+}
+
+function responseOf({ actionIdentifier, notification }: Native.NotificationResponse): NoticeResponse | null {
+  const { url, subject } = notification.request.content.data ?? {};
+  if (typeof url !== 'string') return null;
+  const button = NOTICE_BUTTONS.find((identifier) => identifier === actionIdentifier);
+  if (!button || typeof subject !== 'string') return { url };
+  return { url, press: { button, subject, shownAt: new Date(notification.date * DATE_UNIT_MS).toISOString() } };
+}
+
+async function openExactAlarmSetting(): Promise<void> {
+  const data = `package:${Constants.expoConfig?.android?.package}`;
+  await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data });
+}
+
+/** Neither React Native nor Expo has an event for a new time zone. */
+function watchTimeZone(listener: () => void): () => void {
+  let knownOffset = new Date().getTimezoneOffset();
+  const timer = setInterval(() => {
+    const offset = new Date().getTimezoneOffset();
+    if (offset !== knownOffset) listener();
+    knownOffset = offset;
+  }, MINUTE_MS);
+  return () => clearInterval(timer);
+}
+
+const permissionListeners = new Set<() => void>();
 
 export const notifications: Notifications = {
-  permission: async () => (await Native.getPermissionsAsync()).status,
+  permission: async () => permissionOf(await Native.getPermissionsAsync()),
   async askPermission() {
-    await channelReady;
-    const { status } = await Native.requestPermissionsAsync();
-    conditionListeners.forEach((listener) => listener());
-    return status;
+    await ready;
+    const answer = await Native.requestPermissionsAsync();
+    permissionListeners.forEach((listener) => listener());
+    return permissionOf(answer);
   },
-  watchConditions(listener) {
-    conditionListeners.add(listener);
-    return () => void conditionListeners.delete(listener);
-  },
+  openExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= ANDROID_12 ? openExactAlarmSetting : null,
   pendingIds: async () => (await Native.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
   schedule: (notice) => request(notice, nativeTrigger(notice.trigger)),
   showNow: (notice) => request(notice, { channelId }),
@@ -52,12 +103,24 @@ export const notifications: Notifications = {
     await Native.cancelAllScheduledNotificationsAsync();
     await Native.dismissAllNotificationsAsync();
   },
+  watchConditions(listener) {
+    // A launch counts too: a forced stop clears Android's alarms, though they are still listed as pending.
+    if (AppState.currentState === 'active') listener();
+    permissionListeners.add(listener);
+    const stopWatchingZone = watchTimeZone(listener);
+    return () => {
+      permissionListeners.delete(listener);
+      stopWatchingZone();
+    };
+  },
   watchResponses(listener) {
-    function report(response: Native.NotificationResponse | null): void {
-      const url = response?.notification.request.content.data?.url;
-      if (typeof url !== 'string') return;
+    function report(native: Native.NotificationResponse | null): void {
+      const response = native && responseOf(native);
+      if (!response) return;
       Native.clearLastNotificationResponse();
-      listener({ url });
+      // Android leaves a notification in the tray after one of its buttons is pressed.
+      void Native.dismissNotificationAsync(native.notification.request.identifier);
+      listener(response);
     }
     report(Native.getLastNotificationResponse());
     const subscription = Native.addNotificationResponseReceivedListener(report);
