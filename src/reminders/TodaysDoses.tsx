@@ -1,5 +1,79 @@
+import type { DoseEvent } from '@halewise/core/reminders/doses';
+import { doseAtHand, isWellAhead, msSinceDue, todaysDoses } from '@halewise/core/reminders/timing';
+import { addDays, localDate } from '@halewise/core/time/calendar';
+import { router } from 'expo-router';
+import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
+import { useNow } from '@/src/device/use-now';
+import { copy } from '@/src/i18n/copy';
+import { formatClockTime, formatTime, joinDetails } from '@/src/i18n/format';
+import { Button } from '@/src/ui/Button';
+import { Rows } from '@/src/ui/Card';
+import { Row } from '@/src/ui/Row';
+import { SectionLabel } from '@/src/ui/SectionLabel';
+import { Tick } from '@/src/ui/Tick';
+import { ofReminder, useDoseEvents } from './dose-logs';
+import { useDoseActions } from './doses/use-dose-actions';
+
+const words = copy.reminders.home;
+
+function describe(dose: DoseEvent, now: Date): string {
+  const time = formatClockTime(dose.time);
+  if (dose.status === 'skipped') return words.skipped(time);
+  if (dose.actedAt) return words.takenAt(formatTime(dose.actedAt));
+  if (dose.status === 'missed') return words.notMarked(time);
+  return msSinceDue(dose, now) < 0 ? words.nextAt(time) : words.dueAt(time);
+}
+
+function TakeButton({ dose, now }: { dose: DoseEvent; now: Date }): ReactNode {
+  const { take } = useDoseActions();
+  const isMissed = dose.status === 'missed';
+  const label = isMissed ? words.mark : words.take;
+  return (
+    <Button
+      size="small"
+      variant={isMissed || isWellAhead(dose, now) ? 'secondary' : 'primary'}
+      label={label}
+      spokenLabel={`${label} ${dose.drugName}, ${formatClockTime(dose.time)}`}
+      onPress={() => take([dose])}
+    />
+  );
+}
+
+/** One medicine's day: what happened last, what comes next, and a button for the dose at hand. */
+function MedicineToday({ doses, now }: { doses: DoseEvent[]; now: Date }): ReactNode {
+  const atHand = doseAtHand(doses, now);
+  const last = doses.findLast(({ status }) => status !== 'pending');
+  const next = doses.find(({ status }) => status === 'pending');
+  const told = doses.filter((dose) => [last, atHand, next].includes(dose));
+  return (
+    <Row
+      icon={Pill}
+      tone="violet"
+      title={(atHand ?? last)?.drugName ?? ''}
+      detail={joinDetails(...told.map((dose) => describe(dose, now)))}
+      trailing={doses.every(({ status }) => status === 'taken') && <Tick isDone />}
+      control={atHand && <TakeButton dose={atHand} now={now} />}
+    />
+  );
+}
 
 export function TodaysDoses(): ReactNode {
-  return null;
+  const now = useNow();
+  const today = localDate(now);
+  const doses = todaysDoses(useDoseEvents(addDays(today, -1), today), now).filter(({ isAsNeeded }) => !isAsNeeded);
+  if (doses.length === 0) return null;
+
+  const reminderIds = [...new Set(doses.map(({ reminderId }) => reminderId))];
+  const seeAll = { label: copy.common.seeAll, spokenLabel: words.seeAll, onPress: () => router.navigate('/medicines') };
+  return (
+    <>
+      <SectionLabel title={words.title} action={seeAll} />
+      <Rows>
+        {reminderIds.map((id) => (
+          <MedicineToday key={id} doses={ofReminder(doses, id)} now={now} />
+        ))}
+      </Rows>
+    </>
+  );
 }

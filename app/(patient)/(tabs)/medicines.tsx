@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/src/settings/SettingsScreen';
+export { MedicinesScreen as default } from '@/src/reminders/MedicinesScreen';

@@ -1,0 +1,1 @@
+export { EditReminderScreen as default } from '@/src/reminders/form/EditReminderScreen';

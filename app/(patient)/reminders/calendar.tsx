@@ -1,0 +1,1 @@
+export { DoseCalendarScreen as default } from '@/src/reminders/calendar/DoseCalendarScreen';

@@ -1,0 +1,57 @@
+import type { Page } from '@playwright/test';
+import { pick, tap, type } from '../../browser/phone';
+import type { Shot } from '../shot';
+
+async function openWarfarin(page: Page): Promise<void> {
+  await tap(page, /^Warfarin/);
+}
+
+export const shots: Shot[] = [
+  { name: 'doses', as: 'chronic', path: '/medicines' },
+  { name: 'empty', as: 'empty', path: '/medicines' },
+  { name: 'menu', as: 'chronic', path: '/medicines', act: openWarfarin },
+  { name: 'my-medicines', as: 'chronic', path: '/medicines?view=medicines' },
+  { name: 'medicine', as: 'chronic', path: '/medicines?view=medicines', act: openWarfarin },
+  {
+    name: 'stock',
+    as: 'chronic',
+    path: '/medicines?view=medicines',
+    async act(page) {
+      await openWarfarin(page);
+      await tap(page, /Enough for/);
+    },
+  },
+  {
+    name: 'calendar',
+    as: 'chronic',
+    path: '/reminders/calendar',
+    async act(page) {
+      await tap(page, 'Earlier month');
+      await tap(page, /: Missed$/);
+    },
+  },
+  {
+    name: 'add',
+    as: 'chronic',
+    path: '/reminders/new?drugId=furosemide&name=Furosemide',
+    async act(page) {
+      await type(page, 'Dose', '1 tablet');
+      await tap(page, 'Certain days');
+      await tap(page, 'Monday');
+      await tap(page, 'Thursday');
+      await tap(page, 'Add a time');
+      await pick(page, '14:00');
+    },
+  },
+  {
+    name: 'add-refused',
+    as: 'chronic',
+    path: '/reminders/new',
+    async act(page) {
+      await tap(page, 'As needed');
+      await tap(page, 'Save reminder');
+    },
+  },
+  { name: 'notification-settings', as: 'chronic', path: '/settings/notifications' },
+  { name: 'home', as: 'chronic', path: '/home' },
+];

@@ -1,0 +1,25 @@
+import { ADHERENCE_DAYS, type Adherence } from '@halewise/core/reminders/adherence';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { copy } from '@/src/i18n/copy';
+import { Ring } from '@/src/ui/Ring';
+import { Text } from '@/src/ui/Text';
+
+const words = copy.reminders.adherence;
+
+export function AdherenceSummary({ adherence }: { adherence: Adherence }): ReactNode {
+  const { percent } = adherence;
+  return (
+    <View accessible className="flex-row items-center gap-4">
+      <Ring size={68} progress={(percent ?? 0) / 100}>
+        <Text variant="strong" maxFontSizeMultiplier={1.2}>
+          {words.percent(percent)}
+        </Text>
+      </Ring>
+      <View className="flex-1">
+        <Text variant="strong">{words.title(ADHERENCE_DAYS)}</Text>
+        <Text variant="caption">{percent === null ? words.none : words.counts(adherence)}</Text>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,51 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Search from 'lucide-react-native/icons/search';
+import type { ReactNode } from 'react';
+import { copy } from '@/src/i18n/copy';
+import { SyncNotice } from '@/src/offline/SyncNotice';
+import { useServices } from '@/src/store/hooks';
+import { Button } from '@/src/ui/Button';
+import { ChipStrip, ChoiceChips } from '@/src/ui/Chip';
+import { Page } from '@/src/ui/page/Page';
+import { RoundButton } from '@/src/ui/RoundButton';
+import { DosesView } from './doses/DosesView';
+import { MyMedicinesView } from './medicines/MyMedicinesView';
+import { useDoseButtons } from './notices/use-dose-buttons';
+
+const words = copy.reminders;
+
+/** One chip each. `/medicines?view=` opens one by its value. */
+const VIEWS = [
+  { value: 'doses', label: words.views.doses, Content: DosesView },
+  { value: 'medicines', label: words.views.medicines, Content: MyMedicinesView },
+] as const;
+
+export function MedicinesScreen(): ReactNode {
+  const { sync } = useServices();
+  const { view } = useLocalSearchParams<{ view?: string }>();
+  const { value, Content } = VIEWS.find((candidate) => candidate.value === view) ?? VIEWS[0];
+  useDoseButtons();
+
+  const actions = (
+    <>
+      <RoundButton icon={Search} label={words.search} onPress={() => router.push('/drugs')} />
+      <Button
+        size="small"
+        icon={Plus}
+        label={copy.common.add}
+        spokenLabel={words.add}
+        onPress={() => router.push('/reminders/new')}
+      />
+    </>
+  );
+  return (
+    <Page isRoot title={words.title} actions={actions} onRefresh={sync.run}>
+      <ChipStrip>
+        <ChoiceChips options={[...VIEWS]} value={value} onChange={(chosen) => router.setParams({ view: chosen })} />
+      </ChipStrip>
+      <SyncNotice />
+      <Content />
+    </Page>
+  );
+}

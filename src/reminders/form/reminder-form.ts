@@ -1,0 +1,60 @@
+import { parseDecimal } from '@halewise/core/numbers/decimal';
+import { checkedSchedule, EVERY_WEEKDAY, type Schedule } from '@halewise/core/reminders/reminder';
+import type { CalendarDate } from '@halewise/core/time/calendar';
+import type { Control } from 'react-hook-form';
+import { z } from 'zod';
+
+export const RHYTHMS = ['daily', 'weekdays', 'interval', 'asNeeded'] as const;
+type Rhythm = (typeof RHYTHMS)[number];
+
+export interface ReminderValues extends Pick<Schedule, 'drugName' | 'dose' | 'times' | 'days' | 'active'> {
+  /** The directory's medicine that the name came from. It is kept only while the name still holds its name. */
+  picked: Pick<Schedule, 'drugName' | 'drugId' | 'labelSetId'>;
+  rhythm: Rhythm;
+  everyDays: string;
+  dailyLimit: string;
+  startDate: CalendarDate;
+  endDate: CalendarDate | null;
+}
+
+export type ReminderControl = Control<ReminderValues, unknown, Schedule>;
+
+function rhythmOf({ dailyLimit, everyDays, days }: Schedule): Rhythm {
+  if (dailyLimit) return 'asNeeded';
+  if (everyDays) return 'interval';
+  return days.length === EVERY_WEEKDAY.length ? 'daily' : 'weekdays';
+}
+
+export function valuesOf(schedule: Schedule): ReminderValues {
+  const { drugName, drugId, labelSetId, dose, times, days, everyDays, dailyLimit, startDate, endDate, active } =
+    schedule;
+  const rhythm = rhythmOf(schedule);
+  return {
+    drugName,
+    picked: { drugName, drugId, labelSetId },
+    dose,
+    rhythm,
+    times,
+    days: rhythm === 'weekdays' ? days : [],
+    everyDays: String(everyDays ?? ''),
+    dailyLimit: String(dailyLimit ?? ''),
+    startDate,
+    endDate: endDate ?? null,
+    active,
+  };
+}
+
+/** Leaves out the fields that the chosen rhythm hides. Text that is no number is left for the contract to refuse. */
+function scheduleOf({ picked, rhythm, ...values }: ReminderValues): Schedule {
+  const isStillPicked = values.drugName.toLowerCase().includes(picked.drugName.toLowerCase());
+  return {
+    ...(isStillPicked && picked),
+    ...values,
+    times: rhythm === 'asNeeded' ? [] : values.times,
+    days: rhythm === 'weekdays' ? values.days : EVERY_WEEKDAY,
+    everyDays: rhythm === 'interval' ? (parseDecimal(values.everyDays) ?? NaN) : null,
+    dailyLimit: rhythm === 'asNeeded' ? (parseDecimal(values.dailyLimit) ?? NaN) : null,
+  };
+}
+
+export const reminderForm = z.transform(scheduleOf).pipe(checkedSchedule);

@@ -1,0 +1,108 @@
+import { adherenceOf } from '@halewise/core/reminders/adherence';
+import { unmarkedDoses } from '@halewise/core/reminders/alarms';
+import { phaseOf } from '@halewise/core/reminders/current-medicines';
+import { timelineOf } from '@halewise/core/reminders/doses';
+import { versionLog, type Reminder } from '@halewise/core/reminders/reminder';
+import { doseInstant } from '@halewise/core/reminders/slots';
+import { addDays, localDate } from '@halewise/core/time/calendar';
+import { router } from 'expo-router';
+import AlarmClock from 'lucide-react-native/icons/alarm-clock';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import type { ReactNode } from 'react';
+import { useNow } from '@/src/device/use-now';
+import { copy } from '@/src/i18n/copy';
+import { formatDate, formatMoment, joinDetails } from '@/src/i18n/format';
+import { useAppSelector, useServices } from '@/src/store/hooks';
+import { useEntries } from '@/src/store/logs/hooks';
+import { Button } from '@/src/ui/Button';
+import { Card, Rows } from '@/src/ui/Card';
+import { GonePage } from '@/src/ui/page/GonePage';
+import { Page } from '@/src/ui/page/Page';
+import { Row } from '@/src/ui/Row';
+import { SectionLabel } from '@/src/ui/SectionLabel';
+import { Toggle } from '@/src/ui/Toggle';
+import { useAction } from '@/src/ui/use-action';
+import { AdherenceSummary } from '../AdherenceSummary';
+import { ofReminder, selectDoseLogs, useRecentDoses } from '../dose-logs';
+import { reviseReminder } from '../revise-reminder';
+import { StockRow } from '../stock/StockRow';
+import { useRoutedReminder } from '../use-routed-reminder';
+import { describeCourse, describeSchedule } from '../wording';
+
+const words = copy.reminders.medicine;
+
+function Changes({ reminder }: { reminder: Reminder }): ReactNode {
+  const timeline = timelineOf(reminder, useEntries(versionLog));
+  if (timeline.length === 1) return null;
+  return (
+    <>
+      <SectionLabel title={words.history} />
+      <Rows>
+        {timeline.reverse().map((version) => (
+          <Row
+            key={version.since}
+            title={formatDate(version.since.slice(0, 10))}
+            detail={version.active ? joinDetails(version.dose, describeSchedule(version)) : words.phases.paused}
+          />
+        ))}
+      </Rows>
+    </>
+  );
+}
+
+function PauseSwitch({ reminder }: { reminder: Reminder }): ReactNode {
+  const services = useServices();
+  const pause = useAction((isPaused: boolean) =>
+    reviseReminder(services, reminder, { ...reminder, active: !isPaused }),
+  );
+  const toggle = <Toggle label={words.pause} isOn={!reminder.active} onChange={pause.run} />;
+  return (
+    <Rows>
+      <Row title={words.pause} detail={words.pauseDetail} control={toggle} />
+    </Rows>
+  );
+}
+
+function Medicine({ reminder }: { reminder: Reminder }): ReactNode {
+  const { id, drugName, drugId, dose, dailyLimit } = reminder;
+  const now = useNow();
+  const today = localDate(now);
+  const logs = useAppSelector((state) => state.logs);
+  const adherence = adherenceOf(ofReminder(useRecentDoses(), id));
+  const [next] = unmarkedDoses({ ...selectDoseLogs({ logs }, addDays(today, -1)), reminders: [reminder] }, now);
+  const phase = phaseOf(reminder, today);
+
+  const edit = <Button label={words.edit} onPress={() => router.push(`/reminders/${id}/edit`)} />;
+  return (
+    <Page overline={words.phases[phase]} title={drugName} subtitle={dose} footer={edit}>
+      {!dailyLimit && (
+        <Card>
+          <AdherenceSummary adherence={adherence} />
+        </Card>
+      )}
+      <Rows>
+        <Row icon={CalendarDays} tone="violet" title={describeSchedule(reminder)} detail={describeCourse(reminder)} />
+        {next && (
+          <Row icon={AlarmClock} tone="violet" title={words.nextDose} detail={formatMoment(doseInstant(next), now)} />
+        )}
+        {phase !== 'finished' && <StockRow reminderId={id} />}
+        {drugId ? (
+          <Row
+            icon={BookOpen}
+            tone="violet"
+            title={words.readAbout}
+            onPress={() => router.push(`/drugs/${encodeURIComponent(drugId)}`)}
+          />
+        ) : null}
+      </Rows>
+      {phase !== 'finished' && <PauseSwitch reminder={reminder} />}
+      <Changes reminder={reminder} />
+    </Page>
+  );
+}
+
+export function MedicineScreen(): ReactNode {
+  const reminder = useRoutedReminder();
+  return reminder ? <Medicine reminder={reminder} /> : <GonePage />;
+}
