@@ -1,0 +1,119 @@
+# A large effect on the QT interval, or a label that rules out other QT-prolonging medicines.
+QT_HIGH_RISK:
+  - amiodarone
+  - disopyramide
+  - dofetilide
+  - dronedarone
+  - ibutilide
+  - procainamide
+  - quinidine
+  - sotalol
+  - anagrelide
+  - arsenic trioxide
+  - bedaquiline
+  - cisapride
+  - citalopram
+  - domperidone
+  - droperidol
+  - haloperidol
+  - iloperidone
+  - ivosidenib
+  - lumefantrine
+  - methadone
+  - moxifloxacin
+  - nilotinib
+  - pimozide
+  - quinine
+  - ribociclib
+  - saquinavir
+  - thioridazine
+  - toremifene
+  - vandetanib
+  - vemurafenib
+  - ziprasidone
+
+# The label warns of QT prolongation or torsades de pointes at usual doses.
+QT_KNOWN_RISK:
+  - MACROLIDES
+  - amisulpride
+  - asenapine
+  - ceritinib
+  - chloroquine
+  - chlorpromazine
+  - ciprofloxacin
+  - clozapine
+  - crizotinib
+  - escitalopram
+  - fingolimod
+  - flecainide
+  - fluconazole
+  - foscarnet
+  - gatifloxacin
+  - hydroxychloroquine
+  - ketoconazole
+  - lenvatinib
+  - levofloxacin
+  - lofexidine
+  - mefloquine
+  - mifepristone
+  - ofloxacin
+  - ondansetron
+  - osimertinib
+  - oxaliplatin
+  - paliperidone
+  - pasireotide
+  - pazopanib
+  - pentamidine
+  - pimavanserin
+  - posaconazole
+  - propafenone
+  - quetiapine
+  - sunitinib
+  - tetrabenazine
+  - voriconazole
+
+# A small effect, or one seen mainly in overdose or with other risks.
+QT_POSSIBLE_RISK:
+  - TRICYCLICS
+  - alfuzosin
+  - apomorphine
+  - atomoxetine
+  - buprenorphine
+  - dasatinib
+  - degarelix
+  - donepezil
+  - efavirenz
+  - fluoxetine
+  - fluphenazine
+  - goserelin
+  - granisetron
+  - hydroxyzine
+  - itraconazole
+  - ivabradine
+  - lapatinib
+  - leuprolide
+  - LITHIUM
+  - loperamide
+  - lopinavir
+  - mirtazapine
+  - olanzapine
+  - perphenazine
+  - primaquine
+  - prochlorperazine
+  - promethazine
+  - ranolazine
+  - rilpivirine
+  - risperidone
+  - sertraline
+  - solifenacin
+  - sorafenib
+  - tacrolimus
+  - tizanidine
+  - tolterodine
+  - tramadol
+  - trazodone
+  - trifluoperazine
+  - vardenafil
+  - venlafaxine
+
+HEART_SLOWERS: [BETA_BLOCKERS, RATE_SLOWING_CALCIUM_BLOCKERS, amiodarone, digoxin, dronedarone, ivabradine]

@@ -1,0 +1,155 @@
+- between: [atazanavir, nelfinavir, rilpivirine, velpatasvir]
+  and: [PROTON_PUMP_INHIBITORS]
+  severity: major
+  note: Without stomach acid the antiviral is poorly absorbed, so treatment can fail.
+  advice: Speak to your specialist before taking any acid medicine.
+  sources: [atazanavir, rilpivirine, ONC]
+
+- between: [bosutinib, dasatinib, erlotinib, gefitinib, neratinib, nilotinib, pazopanib]
+  and: [PROTON_PUMP_INHIBITORS]
+  severity: major
+  note: Without stomach acid the cancer medicine is poorly absorbed. Spacing the doses does not help.
+  advice: Ask your cancer team for another heartburn treatment.
+  sources: [dasatinib, erlotinib]
+
+- between: [atazanavir, dasatinib, pazopanib]
+  and: [H2_BLOCKERS]
+  severity: major
+  note: With less stomach acid, too little may be absorbed for the treatment to work.
+  advice: Speak to your specialist before taking any acid medicine.
+  sources: [dasatinib, atazanavir]
+
+- between:
+    - atazanavir
+    - bosutinib
+    - cefpodoxime
+    - cefuroxime
+    - dasatinib
+    - erlotinib
+    - gefitinib
+    - itraconazole
+    - ketoconazole
+    - ledipasvir
+    - nilotinib
+    - posaconazole
+    - rilpivirine
+    - velpatasvir
+  and: [PROTON_PUMP_INHIBITORS, H2_BLOCKERS, ANTACIDS]
+  severity: moderate
+  note: Less is absorbed when stomach acid is lowered.
+  advice: Ask a pharmacist how to time the doses, or for an alternative.
+  sources: [ketoconazole, rilpivirine, cefuroxime]
+
+- between: [HIV_INTEGRASE_INHIBITORS]
+  and: [BINDING_MINERALS]
+  except: [sodium bicarbonate]
+  severity: major
+  note: Minerals bind the HIV medicine in the gut, and too little may be absorbed to control the virus.
+  advice: Ask your HIV pharmacist how to space them before taking both.
+  sources: [dolutegravir, raltegravir]
+
+- between: [QUINOLONES, TETRACYCLINES]
+  and: [BINDING_MINERALS, bismuth subsalicylate, lanthanum, sevelamer]
+  severity: moderate
+  note: Minerals bind the antibiotic in the gut, so the infection may not clear.
+  advice: Take them several hours apart. A pharmacist can give the exact gap.
+  sources: [ciprofloxacin, doxycycline]
+
+- between: [THYROID_HORMONES]
+  and: [BINDING_MINERALS, orlistat, lanthanum, sevelamer]
+  severity: moderate
+  note: Less thyroid hormone is absorbed when they are taken together.
+  advice: Take them at least four hours apart.
+  sources: [levothyroxine]
+
+- between: [ORAL_BISPHOSPHONATES]
+  and: [BINDING_MINERALS]
+  severity: moderate
+  note: Minerals stop the bone medicine from being absorbed.
+  advice: Take the bone tablet on waking with plain water, and the other later in the day.
+  sources: [alendronate]
+
+- between: [IRON_SALTS]
+  and: [cefdinir, entacapone, levodopa, methyldopa]
+  severity: moderate
+  note: Iron binds the other medicine, so less of it is absorbed.
+  advice: Take them at least two hours apart.
+  sources: [cefdinir, levodopa, methyldopa]
+
+- between: [eltrombopag, penicillamine, baloxavir marboxil]
+  and: [BINDING_MINERALS]
+  severity: moderate
+  note: Minerals bind this medicine in the gut, so much less is absorbed.
+  advice: Ask a pharmacist how many hours to leave between them.
+  sources: [eltrombopag]
+
+- between: [IRON_SALTS]
+  and: [ANTACIDS, CALCIUM_SALTS, PROTON_PUMP_INHIBITORS, H2_BLOCKERS, zinc sulfate]
+  severity: minor
+  note: Somewhat less iron is absorbed.
+  advice: Take iron at another time of day, and mention it if your blood count is slow to rise.
+  sources: [omeprazole, INFERRED]
+
+- between: [vitamin b12]
+  and: [PROTON_PUMP_INHIBITORS, metformin]
+  severity: minor
+  note: Long use of this medicine lowers the vitamin B12 that you absorb.
+  advice: Taking both is fine. Your prescriber may check your level now and then.
+  sources: [metformin, omeprazole]
+
+- between: [aluminum hydroxide, magnesium hydroxide]
+  and:
+    - azithromycin
+    - bisacodyl
+    - chloroquine
+    - ethambutol
+    - fexofenadine
+    - gabapentin
+    - hydroxychloroquine
+    - nitrofurantoin
+    - rosuvastatin
+    - sotalol
+  severity: minor
+  note: The antacid can interfere with how the other medicine is absorbed.
+  advice: Take them at least two hours apart, or four for a malaria medicine.
+  sources: [gabapentin, rosuvastatin, chloroquine]
+
+- between: [BILE_ACID_BINDERS]
+  and:
+    - THYROID_HORMONES
+    - POTASSIUM_LOSING_DIURETICS
+    - MYCOPHENOLATES
+    - SULFONYLUREAS
+    - FIBRATES
+    - STATINS
+    - VITAMIN_D
+    - amiodarone
+    - digoxin
+    - ezetimibe
+    - valproate
+    - warfarin
+  severity: moderate
+  note: The binder traps other medicines in the gut.
+  advice: Take the other medicine at least four hours before it.
+  sources: [colesevelam, cholestyramine resin]
+
+- between: [orlistat]
+  and: [cyclosporine]
+  severity: major
+  note: Much less cyclosporine is absorbed, and a transplant can be rejected.
+  advice: Speak to your specialist before taking orlistat.
+  sources: [orlistat]
+
+- between: [orlistat]
+  and: [VITAMIN_D, HIV_PROTEASE_INHIBITORS, amiodarone, efavirenz, tenofovir disoproxil, vitamin a, vitamin k1]
+  severity: moderate
+  note: Orlistat can reduce how much is absorbed.
+  advice: Ask a pharmacist before taking both. Vitamins are best taken at bedtime.
+  sources: [orlistat]
+
+- between: [psyllium]
+  and: [THYROID_HORMONES, LITHIUM, carbamazepine, digoxin]
+  severity: minor
+  note: Fibre can reduce how much is absorbed.
+  advice: Take them at least two hours apart.
+  sources: [psyllium]

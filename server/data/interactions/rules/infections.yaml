@@ -1,0 +1,104 @@
+- between: [RETINOIDS, vitamin a]
+  and: [TETRACYCLINES]
+  severity: major
+  note: Pressure can build around the brain and damage sight.
+  advice: Ask your prescriber before taking both. A bad headache with blurred vision needs urgent care.
+  sources: [isotretinoin, acitretin]
+
+- between: [QUINOLONES]
+  and: [CORTICOSTEROIDS, fludrocortisone]
+  severity: major
+  note: A tendon can tear, most often the Achilles and in people over 60.
+  advice: Ask whether another antibiotic would do. At any tendon pain, rest and call your prescriber that day.
+  sources: [ciprofloxacin, levofloxacin]
+
+- between: [disulfiram]
+  and: [metronidazole, tinidazole]
+  severity: major
+  note: The pair can cause confusion and psychosis.
+  advice: Tell your prescriber if you have taken disulfiram in the last two weeks.
+  sources: [metronidazole]
+
+- between: [rifampin]
+  and: [isoniazid, pyrazinamide]
+  severity: major
+  note: Each can inflame the liver, and together the damage can be severe.
+  advice: They are paired on purpose for tuberculosis, so keep to your treatment. Report yellow skin, dark urine or vomiting the same day.
+  sources: [rifampin]
+
+- between: [acetaminophen]
+  and: [isoniazid, carbamazepine, PHENYTOINS, phenobarbital, rifampin]
+  severity: moderate
+  note: The liver is more easily harmed by large or regular doses of acetaminophen.
+  advice: Stay well within the daily limit, and ask a pharmacist about regular use.
+  sources: [isoniazid, INFERRED]
+
+- between: [rifabutin]
+  and: [STRONG_3A4_INHIBITORS, fluconazole]
+  severity: major
+  note: Rifabutin builds up, which can inflame the eyes and lower white cells.
+  advice: Ask your specialist about a lower dose. Report eye pain or blurred sight.
+  sources: [rifabutin]
+
+- between: [efavirenz, etravirine, nevirapine]
+  and: [HIV_PROTEASE_INHIBITORS, cobicistat, dolutegravir, velpatasvir, glecaprevir, grazoprevir]
+  severity: major
+  note: The other antiviral can fall too low to work.
+  advice: Take both only in doses that your HIV team has chosen for this pair.
+  sources: [efavirenz, etravirine, dolutegravir]
+
+- between: [methadone]
+  and: [efavirenz, nevirapine]
+  severity: major
+  note: Methadone levels can halve, bringing on withdrawal.
+  advice: Tell your methadone prescriber before starting or stopping it.
+  sources: [methadone, nevirapine]
+
+- between: [voriconazole]
+  and: [BOOSTERS, BARBITURATES]
+  severity: major
+  note: Voriconazole can fall too low to work.
+  advice: Speak to your specialist before taking both.
+  sources: [voriconazole]
+
+- between: [dexamethasone]
+  and: [rilpivirine, praziquantel]
+  severity: major
+  note: More than a single dose of dexamethasone can leave too little of the other medicine to work.
+  advice: Ask your prescriber about another steroid.
+  sources: [rilpivirine, praziquantel]
+
+- between: [STRONG_3A4_INHIBITORS]
+  and: [CYP3A4_INHIBITORS]
+  severity: moderate
+  note: Each can raise the level of the other. Some HIV treatments use this on purpose.
+  advice: Check that your specialist knows of both, and report new side effects.
+  sources: [ritonavir, ketoconazole, FDA]
+
+- between: [tenofovir disoproxil]
+  and: [atazanavir, darunavir, lopinavir, BOOSTERS, ledipasvir, velpatasvir]
+  severity: moderate
+  note: Tenofovir levels rise, which can strain the kidneys.
+  advice: They are often paired. Keep your kidney tests.
+  sources: [tenofovir disoproxil]
+
+- between: [PENICILLINS]
+  and: [TETRACYCLINES]
+  severity: moderate
+  note: The tetracycline can make the penicillin less effective.
+  advice: Check that one prescriber intended both.
+  sources: [doxycycline]
+
+- between: [dapsone, pyrimethamine, zidovudine]
+  and: [trimethoprim, sulfamethoxazole, dapsone, primaquine, pyrimethamine]
+  severity: moderate
+  note: Anaemia and other blood problems are likelier.
+  advice: Keep your blood tests. Report breathlessness, blue lips or unusual tiredness.
+  sources: [dapsone, pyrimethamine]
+
+- between: [ethinyl estradiol]
+  and: [PENICILLINS, TETRACYCLINES]
+  severity: minor
+  note: These antibiotics are not thought to weaken the pill, unless they cause vomiting or diarrhoea.
+  advice: If they do, follow the missed-pill advice and use condoms.
+  sources: [amoxicillin, INFERRED]
