@@ -1,0 +1,68 @@
+import type { DrugSections } from '@halewise/core/drugs/drug';
+import type { Severity } from '@halewise/core/drugs/interaction';
+import type { MaternalRisk } from '@halewise/core/drugs/medicine';
+import type { Finding } from '@halewise/core/drugs/review';
+import type { LongTermCondition } from '@halewise/core/users/health-profile';
+import type { Drug } from '../directory/drug';
+
+/** A finding about one medicine and the person who takes it. */
+export type OwnFinding = Omit<Finding, 'keys'>;
+
+type Stage = 'pregnancy' | 'breastfeeding';
+
+const CONDITION_NAMES: Record<LongTermCondition, string> = {
+  asthma: 'asthma',
+  copd: 'COPD',
+  diabetes: 'diabetes',
+  high_blood_pressure: 'high blood pressure',
+  heart_disease: 'heart disease',
+  heart_failure: 'heart failure',
+  stroke: 'a past stroke',
+  blood_clots: 'a history of blood clots',
+  kidney_disease: 'kidney disease',
+  liver_disease: 'liver disease',
+  stomach_ulcer: 'a stomach ulcer',
+  epilepsy: 'epilepsy',
+  migraine: 'migraine',
+  thyroid_disease: 'thyroid disease',
+  cancer: 'some cancers',
+  weak_immune_system: 'a weak immune system',
+  sickle_cell_disease: 'sickle cell disease',
+  depression_or_anxiety: 'depression or anxiety',
+};
+
+const MATERNAL_CONCERNS: Partial<Record<MaternalRisk, { severity: Severity; advice: string }>> = {
+  avoid: {
+    severity: 'major',
+    advice: 'Speak to your prescriber, midwife or a pharmacist today. Do not stop a prescription without their advice.',
+  },
+  caution: {
+    severity: 'moderate',
+    advice:
+      'Ask your prescriber or midwife whether it still suits you. Do not stop a prescription without their advice.',
+  },
+};
+
+function about({ ingredients, name, setId }: Drug): Pick<OwnFinding, 'ingredients' | 'source'> {
+  return { ingredients, source: setId ? `US labelling for ${name}` : null };
+}
+
+export function conditionFindings(drug: Drug, conditions: LongTermCondition[]): OwnFinding[] {
+  return (drug.entry?.cautionWith ?? [])
+    .filter((condition) => conditions.includes(condition))
+    .map((condition) => ({
+      ...about(drug),
+      kind: 'condition',
+      condition,
+      severity: 'moderate',
+      note: `It needs extra care in people with ${CONDITION_NAMES[condition]}, and does not suit them all.`,
+      advice: 'Check that your prescriber or pharmacist knows. Do not stop a prescription without their advice.',
+    }));
+}
+
+export function maternalFindings(drug: Drug, sections: DrugSections, stage: Stage): OwnFinding[] {
+  // We have not rated an imported medicine, and silence about it would read as reassurance.
+  const concern = MATERNAL_CONCERNS[drug.entry?.[`${stage}Risk`] ?? 'caution'];
+  const note = sections[stage] ?? `We have not rated this medicine for ${stage}. Its label may say more.`;
+  return concern ? [{ ...about(drug), ...concern, kind: stage, note }] : [];
+}

@@ -1,0 +1,71 @@
+import { worstFirst } from '@halewise/core/drugs/interaction';
+import type { Finding, OwnMedicine, Review, ReviewedMedicine, ReviewInput } from '@halewise/core/drugs/review';
+import type { Database } from '../../database/connect';
+import { currentDirectory } from '../directory/current';
+import { isCovered, type Directory } from '../directory/directory';
+import type { Drug } from '../directory/drug';
+import { correctedSections, readCorrections, type StoredCorrection } from '../directory/page';
+import { resolveName } from '../directory/search';
+import { keyWordsOf, wordsOf } from '../names/words';
+import { allergyFindings, allergyRisks } from './allergy-findings';
+import { everyPairOf, findingsBetween } from './pair-findings';
+import { readPairsAmong, type KnownPairs } from './pair-table';
+import { conditionFindings, maternalFindings } from './personal-findings';
+
+type Recognised = OwnMedicine & { drug: Drug };
+
+function recognise(directory: Directory, { drugId, name }: OwnMedicine): Drug | null {
+  return directory.byId.get(drugId ?? '') ?? resolveName(directory, name) ?? null;
+}
+
+function statusOf(directory: Directory, drug: Drug | null): ReviewedMedicine['status'] {
+  if (!drug) return 'not_recognised';
+  return isCovered(directory, drug) ? 'checked' : 'not_covered';
+}
+
+/** "Warfarin 3 mg" on weekdays and "Warfarin 5 mg" at weekends are one prescription, not a doubled ingredient. */
+function isOnePrescription(first: Recognised, second: Recognised): boolean {
+  const plainName = ({ name }: Recognised): string => keyWordsOf(wordsOf(name)).join();
+  return first.drug === second.drug && plainName(first) === plainName(second);
+}
+
+function findingsAmong(medicines: Recognised[], known: KnownPairs): Finding[] {
+  return everyPairOf(medicines)
+    .filter(([first, second]) => !isOnePrescription(first, second))
+    .flatMap(([first, second]) =>
+      findingsBetween(first.drug, second.drug, known).map((found) => ({ ...found, keys: [first.key, second.key] })),
+    );
+}
+
+function findingsForPerson(
+  directory: Directory,
+  medicines: Recognised[],
+  person: ReviewInput,
+  corrections: StoredCorrection[],
+): Finding[] {
+  const risksByAllergy = person.allergies.map((allergy) => allergyRisks(directory, allergy));
+  return medicines.flatMap(({ key, drug }) => {
+    const sections = correctedSections(drug, corrections);
+    return [
+      ...risksByAllergy.flatMap((risks) => allergyFindings(drug, risks)),
+      ...(person.isPregnant ? maternalFindings(drug, sections, 'pregnancy') : []),
+      ...(person.isBreastfeeding ? maternalFindings(drug, sections, 'breastfeeding') : []),
+      ...conditionFindings(drug, person.conditions),
+    ].map((found) => ({ ...found, keys: [key] }));
+  });
+}
+
+/** Checks a person's medicines against each other and against the person. Nothing that they send is kept. */
+export async function reviewMedicines(db: Database, input: ReviewInput): Promise<Review> {
+  const directory = await currentDirectory(db);
+  const medicines = input.medicines.map((medicine) => ({ ...medicine, drug: recognise(directory, medicine) }));
+  const recognised = medicines.filter((medicine): medicine is Recognised => medicine.drug !== null);
+  const drugs = recognised.map(({ drug }) => drug);
+  const [known, corrections] = await Promise.all([readPairsAmong(db, drugs), readCorrections(db, drugs)]);
+  const personal = findingsForPerson(directory, recognised, input, corrections);
+
+  return {
+    medicines: medicines.map(({ key, drug }) => ({ key, drug, status: statusOf(directory, drug) })),
+    findings: [...personal, ...findingsAmong(recognised, known)].sort(worstFirst),
+  };
+}

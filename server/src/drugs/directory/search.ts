@@ -1,0 +1,54 @@
+import type { Page } from '@halewise/core/contracts/page';
+import type { DrugMatch, DrugQuery } from '@halewise/core/drugs/drug';
+import { z } from 'zod';
+import { readCursor, toPage } from '../../http/paging';
+import { notFound } from '../../http/refusal';
+import { findAsSpelt, findByName } from '../names/find-by-name';
+import { ANY_FORM_WORD, FORM_WORDS, wordsOf } from '../names/words';
+import type { Directory } from './directory';
+import type { Drug } from './drug';
+
+function browse({ bundled }: Directory, { category, limit, cursor }: DrugQuery): Page<DrugMatch> {
+  const [after = ''] = readCursor(cursor, z.tuple([z.string()])) ?? [];
+  const listed = bundled
+    .filter(({ entry, name }) => (!category || entry?.category === category) && name.localeCompare(after, 'en') > 0)
+    .slice(0, limit + 1)
+    .map((drug) => ({ ...drug, matchedName: drug.name, isGuess: false }));
+  return toPage(listed, limit, ({ name }) => [name]);
+}
+
+function search({ nameIndexes }: Directory, { q, category, limit }: DrugQuery): Page<DrugMatch> {
+  const items = findByName(q, nameIndexes)
+    .filter(({ item }) => !category || item.entry?.category === category)
+    .slice(0, limit)
+    .map(({ item, matchedName, fit }) => ({ ...item, matchedName, isGuess: fit === 'guess' }));
+  return { items, nextCursor: null };
+}
+
+export function listDrugs(directory: Directory, query: DrugQuery): Page<DrugMatch> {
+  return query.q ? search(directory, query) : browse(directory, query);
+}
+
+export function drugOr404({ byId }: Directory, id: string): Drug {
+  const drug = byId.get(id);
+  if (!drug) throw notFound('medicine');
+  return drug;
+}
+
+const contentsOf = ({ ingredients }: Drug): string => [...ingredients].sort().join();
+
+/**
+ * The medicine that a freely typed name can only mean. A misspelling is never trusted, as many names differ by a
+ * letter or two. With no form given the oral one is taken, which errs towards warning.
+ */
+export function resolveName({ nameIndexes }: Directory, name: string): Drug | undefined {
+  const [best, ...others] = findAsSpelt(name, nameIndexes).filter(({ fit }) => fit === 'whole');
+  if (!best) return undefined;
+
+  const rivals = others.filter(({ cost, item }) => cost <= best.cost && item.isImported === best.item.isImported);
+  const isAmbiguous = rivals.some(({ item }) => contentsOf(item) !== contentsOf(best.item));
+  const fitting = [...FORM_WORDS[best.item.route], ...wordsOf(best.matchedName)];
+  const forms = wordsOf(name).filter((word) => ANY_FORM_WORD.has(word));
+  const isAnotherForm = forms.length > 0 && !forms.some((word) => fitting.includes(word));
+  return isAmbiguous || isAnotherForm ? undefined : best.item;
+}

@@ -1,0 +1,32 @@
+import type { NameIndex } from './name-index';
+
+const MIN_LETTERS = 4;
+const LETTERS_PER_EDIT = 2.5;
+
+/** Spellings that people write for one another because they sound alike. */
+const SOUND_ALIKES: [RegExp, string][] = [
+  [/ph/g, 'f'],
+  [/^x|z|c(?=[eiy])/g, 's'],
+  [/ch|ck|c|q/g, 'k'],
+  [/th/g, 't'],
+  [/[aeiouy]+/g, 'a'],
+  [/(.)\1+/g, '$1'],
+  [/a$/, ''],
+];
+
+const soundOf = (word: string): string => SOUND_ALIKES.reduce((sound, [from, to]) => sound.replace(from, to), word);
+const lettersOf = (word: string): string => [...word].sort().join('');
+
+/** Writing by ear and swapping two letters are likelier slips than others; a wrong first letter is a rarer one. */
+function slipSize(typed: string, word: string, edits: number): number {
+  if (soundOf(typed) === soundOf(word) || lettersOf(typed) === lettersOf(word)) return edits / 3;
+  return typed[0] === word[0] ? edits : edits + 0.5;
+}
+
+/** The indexed words that a typed word may be a misspelling of, each with the size of the slip. */
+export function nearWords(typed: string, indexes: NameIndex<unknown>[]): Map<string, number> {
+  if (typed.length < MIN_LETTERS) return new Map();
+  const forgiven = Math.floor(typed.length / LETTERS_PER_EDIT);
+  const near = indexes.flatMap(({ byWord, maxEdits }) => [...byWord.fuzzyGet(typed, Math.min(forgiven, maxEdits))]);
+  return new Map(near.map(([word, [, edits]]) => [word, slipSize(typed, word, edits)]));
+}
