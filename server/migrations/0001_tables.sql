@@ -48,6 +48,73 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_token_hash" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "bundled_drugs" (
+	"id" text PRIMARY KEY NOT NULL,
+	"entry" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "drug_corrections" (
+	"drug_id" text NOT NULL,
+	"section" text NOT NULL,
+	"text" text NOT NULL,
+	"editor_id" uuid,
+	"edited_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "drug_corrections_drug_id_section_pk" PRIMARY KEY("drug_id","section")
+);
+--> statement-breakpoint
+CREATE TABLE "drug_directory_state" (
+	"bundle_fingerprint" text PRIMARY KEY NOT NULL,
+	"revision" uuid DEFAULT gen_random_uuid() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "drug_label_brands" (
+	"label_id" text NOT NULL,
+	"brand" text NOT NULL,
+	CONSTRAINT "drug_label_brands_label_id_brand_pk" PRIMARY KEY("label_id","brand")
+);
+--> statement-breakpoint
+CREATE TABLE "drug_labels" (
+	"id" text PRIMARY KEY NOT NULL,
+	"precedence" text NOT NULL,
+	"set_id" text NOT NULL,
+	"effective_date" date,
+	"product_name" text NOT NULL,
+	"ingredients" text[] NOT NULL,
+	"route" text NOT NULL,
+	"class" text,
+	"is_over_the_counter" boolean NOT NULL,
+	"sections" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "interaction_edits" (
+	"drug_a" text NOT NULL,
+	"drug_b" text NOT NULL,
+	"severity" text NOT NULL,
+	"note" text NOT NULL,
+	"advice" text NOT NULL,
+	"source" text NOT NULL,
+	"is_removed" boolean NOT NULL,
+	"editor_id" uuid,
+	"edited_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "interaction_edits_drug_a_drug_b_pk" PRIMARY KEY("drug_a","drug_b")
+);
+--> statement-breakpoint
+CREATE TABLE "interaction_rules" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"severity" text NOT NULL,
+	"note" text NOT NULL,
+	"advice" text NOT NULL,
+	"source" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "interactions" (
+	"drug_a" text NOT NULL,
+	"drug_b" text NOT NULL,
+	"rule_id" integer NOT NULL,
+	CONSTRAINT "interactions_drug_a_drug_b_pk" PRIMARY KEY("drug_a","drug_b")
+);
+--> statement-breakpoint
 CREATE TABLE "facilities" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
@@ -171,6 +238,9 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_facility_id_facilities_id_
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drug_corrections" ADD CONSTRAINT "drug_corrections_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drug_label_brands" ADD CONSTRAINT "drug_label_brands_label_id_drug_labels_id_fk" FOREIGN KEY ("label_id") REFERENCES "public"."drug_labels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "interaction_edits" ADD CONSTRAINT "interaction_edits_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_notices" ADD CONSTRAINT "inbox_notices_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "inbox_notices" ADD CONSTRAINT "inbox_notices_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -202,4 +272,11 @@ CREATE INDEX "moderator_log_in_order" ON "moderator_log" USING btree ("at","id")
 CREATE INDEX "hospital_records_of_patient" ON "hospital_records" USING btree ("patient_id","issued_at","published_at","id");--> statement-breakpoint
 CREATE INDEX "hospital_records_of_facility" ON "hospital_records" USING btree ("facility_id","issued_at","published_at","id");--> statement-breakpoint
 CREATE INDEX "record_accesses_in_order" ON "record_accesses" USING btree ("patient_id","at","id");--> statement-breakpoint
-CREATE INDEX "users_facility" ON "users" USING btree ("facility_id");
+CREATE INDEX "users_facility" ON "users" USING btree ("facility_id");--> statement-breakpoint
+CREATE VIEW "public"."current_interactions" AS (
+  select drug_a, drug_b, severity, note, advice, source, is_removed, 'interaction' as kind, editor_id, edited_at
+  from interaction_edits
+  union all
+  select drug_a, drug_b, severity, note, advice, source, false, kind, null::uuid, null::timestamptz
+  from interactions pair join interaction_rules on id = rule_id
+  where not exists (select from interaction_edits where drug_a = pair.drug_a and drug_b = pair.drug_b));

@@ -5,13 +5,15 @@ import { onFirstUse, readDataFile } from '../bundle/files';
 import { classifiedIngredients, ingredientsIn, memberList } from '../bundle/groups';
 import type { Directory } from '../directory/directory';
 import { obscurityOf } from '../directory/drug-names';
-import { findAsSpelt, findByName, type NameMatch } from '../names/find-by-name';
+import { resolveName } from '../directory/search';
+import { findAsSpelt, findByName, ONE_SLIP, type NameMatch } from '../names/find-by-name';
 import { indexNames, SMALL_INDEX, type Named, type NameIndex } from '../names/name-index';
-import { capitalised } from '../names/words';
+import { capitalised, wordsOf } from '../names/words';
 
 const MAX_EXAMPLES = 3;
 const MAX_SUGGESTIONS = 12;
 const COMMON_CLASSES = 6;
+const MIN_LETTERS_FOR_SLIP = 6;
 
 const members = memberList.transform(ingredientsIn);
 
@@ -60,9 +62,15 @@ function allergenIndex(directory: Directory): NameIndex<Allergen> {
   return index;
 }
 
-/** The class or ingredient that the text names in full. */
-export function allergenNamed(directory: Directory, text: string): Allergen | undefined {
-  return findAsSpelt(text, [allergenIndex(directory)]).find(({ fit }) => fit === 'whole')?.item;
+/** The classes and ingredients in a freely typed allergy. A slip is forgiven, as a missed allergy is the worse error. */
+export function allergensNamedIn(directory: Directory, text: string): Allergen[] {
+  const index = [allergenIndex(directory)];
+  return [text, ...wordsOf(text)].flatMap((part) => {
+    const [best] = findByName(part, index);
+    const isSlip = part.length >= MIN_LETTERS_FOR_SLIP && best?.fit === 'guess' && best.cost <= ONE_SLIP;
+    if (best && (best.fit === 'whole' || isSlip)) return best.item;
+    return resolveName(directory, part)?.ingredients.map((key) => namedIngredient(key, directory).item) ?? [];
+  });
 }
 
 const asChosen = ({ item, matchedName }: NameMatch<Allergen>): Allergen => ({

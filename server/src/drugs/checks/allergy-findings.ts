@@ -2,8 +2,7 @@ import { worstFirst, type Severity } from '@halewise/core/drugs/interaction';
 import type { Allergy } from '@halewise/core/users/health-profile';
 import type { Directory } from '../directory/directory';
 import type { Drug } from '../directory/drug';
-import { resolveName } from '../directory/search';
-import { allergenNamed, allergyClasses, type AllergyClass } from './allergens';
+import { allergensNamedIn, allergyClasses, type AllergyClass } from './allergens';
 import type { OwnFinding } from './personal-findings';
 
 /** Ingredients that one recorded allergy makes risky. */
@@ -41,9 +40,7 @@ function risksOf(directory: Directory, { kind, key, name }: Allergy): Risk[] {
   if (chosenClass) return risksOfClass(chosenClass);
 
   // Typed freely, as it is when the phone is offline, it may still name a class or a medicine.
-  const allergen = allergenNamed(directory, name);
-  if (allergen) return risksOf(directory, allergen);
-  return resolveName(directory, name)?.ingredients.flatMap(risksOfIngredient) ?? [];
+  return allergensNamedIn(directory, name).flatMap((allergen) => risksOf(directory, allergen));
 }
 
 /** Worst first. */

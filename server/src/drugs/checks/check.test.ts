@@ -33,7 +33,7 @@ test.each([
   ['ciprofloxacin-eye-drops', 'warfarin', null],
   ['nitroglycerin-patch', 'sildenafil', 'major'],
   ['timolol-eye-drops', 'verapamil', 'major'],
-  ['miconazole', 'warfarin', 'major'],
+  ['miconazole-vaginal', 'warfarin', 'major'],
 ])('route counts: %s with %s is rated %s', async (one, other, severity) => {
   expect((await worstOf(one, other)).severity).toBe(severity);
 });

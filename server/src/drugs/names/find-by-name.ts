@@ -19,7 +19,16 @@ interface TypedWord {
   near: Map<string, number>;
 }
 
-const COST = { prefix: 2, slip: 2, fromAnotherName: 1, unmatchedDetail: 3, untypedWord: 1.5, notOwnName: 0.3 };
+const COST = {
+  prefix: 2,
+  slip: 2,
+  fromAnotherName: 1,
+  unmatchedDetail: 3,
+  missedWord: 10,
+  untypedWord: 1.5,
+  notOwnName: 0.3,
+};
+export const ONE_SLIP = COST.prefix + COST.slip;
 const MAX_GUESSED_WORDS = 8;
 /** Bounds the work for a word that thousands of imported products share, such as "relief". */
 const MAX_CANDIDATES = 200;
@@ -54,6 +63,7 @@ type Scored<Item> = NameMatch<Item> & { missed: number; order: number };
 
 function score<Item>(allTyped: TypedWord[], entry: Indexed<Item>): Scored<Item> {
   const typed = allTyped.filter((word) => !word.isKey || costAmong(word, entry.words) < Infinity);
+  const missed = allTyped.length - typed.length;
   const { name, cost } = entry.names
     .map((one) => ({ name: one, cost: nameCost(typed, one, entry) }))
     .reduce((best, next) => (next.cost < best.cost ? next : best));
@@ -64,8 +74,8 @@ function score<Item>(allTyped: TypedWord[], entry: Indexed<Item>): Scored<Item> 
     item: entry.item,
     matchedName: name.shown,
     fit: worstWord > COST.prefix ? 'guess' : sureFit,
-    cost,
-    missed: allTyped.length - typed.length,
+    cost: cost + COST.missedWord * missed,
+    missed,
     order: cost + entry.obscurity + (name.isOwn ? 0 : COST.notOwnName),
   };
 }
