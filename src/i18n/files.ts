@@ -1,1 +1,42 @@
-export const files = {};
+import { BYTES_PER_MB, MAX_FILE_MB, MAX_FILES } from '@halewise/core/files/file';
+import { formatNumber } from './format';
+
+export const files = {
+  label: 'Files',
+  limits: `Photos or PDFs. Up to ${MAX_FILES} files of ${MAX_FILE_MB} MB each.`,
+  sources: { camera: 'Camera', gallery: 'Photos', files: 'Files' },
+  photo: 'Photo',
+  pdf: 'PDF',
+  preparing: 'Preparing your files…',
+  remove: (name: string): string => `Remove ${name}`,
+  open: (name: string): string => `Open ${name}`,
+  size: (bytes: number): string =>
+    bytes < BYTES_PER_MB ? `${Math.ceil(bytes / 1024)} KB` : `${formatNumber(bytes / BYTES_PER_MB, 1)} MB`,
+  notAdded: 'Not added',
+  refusals: {
+    wrongType: (name: string): string => `${name} is not a photo or a PDF.`,
+    notPdf: (name: string): string => `${name} is not a PDF.`,
+    tooLarge: (name: string): string => `${name} is larger than ${MAX_FILE_MB} MB.`,
+    tooMany: (name: string): string => `${name} does not fit: a document holds ${MAX_FILES} files.`,
+  },
+  cameraOff: {
+    title: 'Halewise may not use the camera',
+    message: 'Pick a file instead, or allow the camera in your phone’s settings.',
+    action: 'Pick a file',
+  },
+
+  uploading: 'Uploading',
+  download: 'Download',
+  downloaded: 'Saved to the folder you chose',
+  notDownloaded: {
+    title: 'The file did not download',
+    message: 'Nothing of it was kept. Check your connection and try again.',
+  },
+  cannotShow: {
+    title: 'We cannot show this file',
+    message: 'It may be damaged or need a password. Download or share it to try another app.',
+  },
+  page: (page: number, pageCount: number): string => `Page ${page} of ${pageCount}`,
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+};

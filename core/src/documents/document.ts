@@ -9,16 +9,13 @@ export type DocumentKind = z.infer<typeof documentKind>;
 export const documentFile = fileRef.extend({ name: text(200).optional() });
 export type DocumentFile = z.infer<typeof documentFile>;
 
-export const documentDetails = z.object({
+export const personalDocument = z.object({
+  ...entryFields,
   kind: documentKind,
   title: requiredText(120, 'Give it a title.'),
   date: calendarDate,
   doctorName: text(100).nullish(),
   notes: text(4000).optional(),
-});
-
-export const personalDocument = documentDetails.extend({
-  ...entryFields,
   files: z
     .array(documentFile)
     .max(MAX_FILES, `A document holds ${MAX_FILES} files at most.`)

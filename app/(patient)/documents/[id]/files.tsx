@@ -1,0 +1,1 @@
+export { DocumentFilesScreen as default } from '@/src/documents/DocumentFilesScreen';

@@ -1,0 +1,47 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import type { Scratch } from '../../files';
+
+const OWN_FOLDER = 'scratch';
+const LIBRARY_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+
+export const scratch: Scratch = {
+  newUri() {
+    const folder = new Directory(Paths.cache, OWN_FOLDER);
+    folder.create({ idempotent: true });
+    return new File(folder, randomUUID()).uri;
+  },
+  async download(url, uri, options) {
+    await File.downloadFileAsync(url, new File(uri), options);
+  },
+  async inspect(uri, byteCount) {
+    const file = new File(uri);
+    const handle = file.open(FileMode.ReadOnly);
+    try {
+      return { sizeBytes: file.size, firstBytes: handle.readBytes(Math.min(byteCount, file.size)) };
+    } finally {
+      handle.close();
+    }
+  },
+  async toJpeg(uri, { maxPixels, quality }) {
+    const editor = ImageManipulator.manipulate(uri);
+    const original = await editor.renderAsync();
+    const scale = Math.min(1, Math.sqrt(maxPixels / (original.width * original.height)));
+    const fitted = await editor.resize({ width: Math.round(original.width * scale) }).renderAsync();
+    const saved = await fitted.saveAsync({ format: SaveFormat.JPEG, compress: quality });
+    // Each holds tens of megabytes that the garbage collector does not see.
+    for (const bitmap of [editor, original, fitted]) bitmap.release();
+    return saved.uri;
+  },
+  async discard(uri) {
+    const file = new File(uri);
+    if (file.exists) file.delete();
+  },
+  async clear() {
+    for (const name of [OWN_FOLDER, ...LIBRARY_FOLDERS]) {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    }
+  },
+};

@@ -1,0 +1,88 @@
+import type { DocumentFile } from '@halewise/core/documents/document';
+import { MAX_FILES } from '@halewise/core/files/file';
+import Camera from 'lucide-react-native/icons/camera';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Images from 'lucide-react-native/icons/images';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useDevice } from '@/src/device/context';
+import type { PickedFile } from '@/src/device/files';
+import { copy } from '@/src/i18n/copy';
+import { Banner } from '@/src/ui/Banner';
+import { Labelled } from '@/src/ui/form/field';
+import { Grid } from '@/src/ui/Grid';
+import { RoundButton } from '@/src/ui/RoundButton';
+import { Tile } from '@/src/ui/Tile';
+import { useAction } from '@/src/ui/use-action';
+import { CameraOffBanner } from './CameraOffBanner';
+import { takeIn } from './take-in';
+import { FileTile, nameOf } from './Thumbnail';
+
+const words = copy.files;
+
+interface Attaching {
+  files: DocumentFile[];
+  refusals: string[];
+  /** Picked files are being checked and re-encoded, and are not among `files` yet. */
+  isBusy: boolean;
+  add(pick: () => Promise<PickedFile[]>): void;
+  remove(file: DocumentFile): void;
+}
+
+export function useAttaching(files: DocumentFile[], onChange: (files: DocumentFile[]) => void): Attaching {
+  const device = useDevice();
+  const [refusals, setRefusals] = useState<string[]>([]);
+  const { run, isBusy } = useAction(async (pick: () => Promise<PickedFile[]>) => {
+    const room = MAX_FILES - files.length;
+    const outcome = await takeIn(device, await pick(), { shelf: 'documents', room, takesPhotos: true });
+    setRefusals(outcome.refusals);
+    onChange([...files, ...outcome.taken]);
+  });
+  return { files, refusals, isBusy, add: run, remove: ({ key }) => onChange(files.filter((file) => file.key !== key)) };
+}
+
+export function Attachments({ files, refusals, isBusy, add, remove }: Attaching): ReactNode {
+  const { pickers } = useDevice().files;
+  const [isCameraOff, setIsCameraOff] = useState(false);
+  const addFiles = (): void => add(() => pickers.files({ types: ['image/*', 'application/pdf'], multiple: true }));
+
+  async function takePhoto(): Promise<PickedFile[]> {
+    const isAllowed = await pickers.mayUseCamera();
+    setIsCameraOff(!isAllowed);
+    return isAllowed ? pickers.camera() : [];
+  }
+
+  return (
+    <>
+      <Labelled label={words.label} hint={isBusy ? words.preparing : words.limits}>
+        {files.length > 0 && (
+          <Grid columns={3}>
+            {files.map((file) => (
+              <View key={file.key}>
+                <FileTile file={file} />
+                {!isBusy && (
+                  <View className="absolute right-1 top-1">
+                    <RoundButton icon={X} label={words.remove(nameOf(file))} onPress={() => remove(file)} />
+                  </View>
+                )}
+              </View>
+            ))}
+          </Grid>
+        )}
+        <Grid columns={3}>
+          <Tile icon={Camera} tone="accent" label={words.sources.camera} onPress={() => add(takePhoto)} />
+          <Tile icon={Images} tone="violet" label={words.sources.gallery} onPress={() => add(pickers.gallery)} />
+          <Tile icon={FolderOpen} tone="blue" label={words.sources.files} onPress={addFiles} />
+        </Grid>
+      </Labelled>
+      {refusals.length > 0 && <Banner tone="danger" title={words.notAdded} message={refusals.join('\n')} />}
+      {isCameraOff && (
+        <CameraOffBanner
+          message={words.cameraOff.message}
+          instead={{ label: words.cameraOff.action, onPress: addFiles }}
+        />
+      )}
+    </>
+  );
+}
