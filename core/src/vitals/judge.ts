@@ -6,6 +6,7 @@ import {
   isLowLimit,
   LIMIT_NAMES,
   MATERNAL_LIMITS,
+  withOverrides,
   type Limits,
 } from './limits';
 import { measuresOf, standardValue, type Measure, type VitalValues } from './measures';
@@ -42,8 +43,7 @@ export function defaultLimits(measure: Measure, person: Pick<Person, 'ageMonths'
 export function ownLimits(measure: Measure, person: Person): Limits {
   const defaults = defaultLimits(measure, person);
   const own = person.thresholds.find(({ type }) => type === measure);
-  if (!own) return defaults;
-  return Object.fromEntries(LIMIT_NAMES.map((name) => [name, own[name] ?? defaults[name]]));
+  return own ? withOverrides(defaults, own) : defaults;
 }
 
 function crossings(measure: Measure, value: number, limits: Limits): Finding[] {
@@ -85,4 +85,19 @@ export function verdictOn(values: JudgedValues, person: Person): Pick<Reading, '
   if (!finding) return { alertLevel: 'none', crossed: undefined };
   const { level, ...crossed } = finding;
   return { alertLevel: level, crossed };
+}
+
+/** The values at which this person is first warned, low then high. */
+export function warningLimits(measure: Measure, person: Person): number[] {
+  const applying = [ownLimits(measure, person), person.isMaternal ? MATERNAL_LIMITS[measure] : {}];
+  const low = Math.max(...applying.map(({ warnLow }) => warnLow ?? -Infinity));
+  const high = Math.min(...applying.map(({ warnHigh }) => warnHigh ?? Infinity));
+  return [low, high].filter(Number.isFinite);
+}
+
+export function isRaisedForPregnancy(values: VitalValues): boolean {
+  const findings = measuresOf(values.type).flatMap((measure) =>
+    maternalCrossings(measure, standardValue(values, measure), values),
+  );
+  return values.type === 'bp' && findings.some(({ direction }) => direction === 'high');
 }

@@ -49,3 +49,13 @@ export function areInOrder(limits: Limits): boolean {
   const values = LIMIT_NAMES.flatMap((name) => limits[name] ?? []);
   return values.every((value, place) => value >= (values[place - 1] ?? value));
 }
+
+/** Limits with a person's own laid over them, field by field. */
+export function withOverrides(defaults: Limits, own: Limits): Limits {
+  return Object.fromEntries(LIMIT_NAMES.map((name) => [name, own[name] ?? defaults[name]]));
+}
+
+export function loosensCritical(before: Limits, after: Limits): boolean {
+  const lowersFloor = (after.critLow ?? -Infinity) < (before.critLow ?? -Infinity);
+  return lowersFloor || (after.critHigh ?? Infinity) > (before.critHigh ?? Infinity);
+}

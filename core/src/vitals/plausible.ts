@@ -1,5 +1,13 @@
 import type { FieldErrors } from '../contracts/error';
-import { fromStandardUnit, measuresOf, standardValue, UNITS, type Measure, type VitalValues } from './measures';
+import {
+  fromStandardUnit,
+  measuresOf,
+  standardValue,
+  UNITS,
+  type Measure,
+  type VitalUnit,
+  type VitalValues,
+} from './measures';
 
 // Wide on purpose: refusing a real emergency is worse than storing a typo.
 const POSSIBLE: Record<Measure, { name: string; min: number; max: number }> = {
@@ -12,6 +20,13 @@ const POSSIBLE: Record<Measure, { name: string; min: number; max: number }> = {
   resp: { name: 'Breathing', min: 1, max: 120 },
 };
 
+/** Checks a value in the standard unit, and words the range in the unit that the person uses. */
+export function rangeError(measure: Measure, value: number, unit: VitalUnit): string | null {
+  const { name, min, max } = POSSIBLE[measure];
+  if (value >= min && value <= max) return null;
+  return `${name} must be between ${fromStandardUnit(min, unit)} and ${fromStandardUnit(max, unit)} ${unit}.`;
+}
+
 /** Why no body could give these values, or null when one could. */
 export function valueErrors(values: VitalValues): FieldErrors | null {
   const { type, unit, value1, value2 } = values;
@@ -20,12 +35,8 @@ export function valueErrors(values: VitalValues): FieldErrors | null {
   if (type !== 'bp' && typeof value2 === 'number') return { value2: 'Only a pressure has a second number.' };
 
   for (const measure of measuresOf(type)) {
-    const { name, min, max } = POSSIBLE[measure];
-    const value = standardValue(values, measure);
-    if (value < min || value > max) {
-      const range = `${fromStandardUnit(min, unit)} and ${fromStandardUnit(max, unit)} ${unit}`;
-      return { [measure === 'diastolic' ? 'value2' : 'value1']: `${name} must be between ${range}.` };
-    }
+    const error = rangeError(measure, standardValue(values, measure), unit);
+    if (error) return { [measure === 'diastolic' ? 'value2' : 'value1']: error };
   }
   const isSwapped = typeof value2 === 'number' && value2 >= value1;
   return isSwapped ? { value2: 'The lower pressure must be below the upper one.' } : null;

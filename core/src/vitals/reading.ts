@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { fieldRule } from '../contracts/field-rule';
 import { instant, text } from '../contracts/fields';
 import { defineLog, entryFields } from '../logs/log';
 import { MINUTE_MS } from '../time/durations';
@@ -38,12 +39,7 @@ export const reading = z
     isBackdated: z.boolean().optional(),
     acknowledgedAt: instant.optional(),
   })
-  .check(({ value, issues }) => {
-    if (issues.length > 0) return;
-    for (const [field, message] of Object.entries(valueErrors(value) ?? {})) {
-      issues.push({ code: 'custom', path: [field], message, input: value });
-    }
-  });
+  .check(fieldRule(valueErrors));
 export type Reading = z.infer<typeof reading>;
 
 export const vitalLog = defineLog({

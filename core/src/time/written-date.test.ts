@@ -1,0 +1,41 @@
+import { beforeEach, expect, test, vi } from 'vitest';
+import { readWrittenMoment } from './written-date';
+
+beforeEach(() => {
+  vi.stubEnv('TZ', 'America/Montevideo');
+  return () => vi.unstubAllEnvs();
+});
+
+test.each([
+  '2026-03-04 14:20',
+  '2026/03/04 14:20:00',
+  '2026-03-04T14:20:00.000',
+  '2026-03-04T17:20:00Z',
+  '2026-03-04T18:20:00+01:00',
+  '20260304 14:20',
+  '04 Mar 2026 14:20',
+  '4-Mar-26 14:20',
+  'Mar 4, 2026 2:20 PM',
+  'Wednesday, March 4th 2026 2:20 p.m.',
+  '4. März 2026 14:20',
+  '4 de marzo de 2026 14:20',
+  '04.03.2026 - 14:20',
+  '4/3/26 14:20',
+  '1772644800000',
+  '1772644800',
+  '46085.597222',
+])('%s is 4 March 2026 at 14:20 in Montevideo', (written) => {
+  expect(readWrittenMoment(written, 'day-first')).toEqual(new Date('2026-03-04T17:20:00Z'));
+});
+
+test.each([
+  ['12:05 AM', 0],
+  ['12:05 PM', 12],
+  ['', 12],
+])('a time of %j is in hour %i', (time, hour) => {
+  expect(readWrittenMoment(`2026-03-04 ${time}`, 'day-first').getHours()).toBe(hour);
+});
+
+test.each(['', 'yesterday', '2026-02-30', '2026-03-04 25:00', '14:20'])('%j is not a date', (written) => {
+  expect(readWrittenMoment(written, 'day-first')).toBeNull();
+});
