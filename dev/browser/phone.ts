@@ -51,3 +51,12 @@ export async function signIn(page: Page, email: string): Promise<void> {
   await type(page, 'Six-digit code', TEST_CODE);
   await page.waitForURL(({ pathname }) => !['/', '/welcome', '/sign-in'].includes(pathname));
 }
+
+export async function completeProfile(page: Page): Promise<void> {
+  await type(page, 'Full name', 'Sofía Ramos');
+  await tap(page, /Birth date/);
+  await pick(page, '1990-05-01');
+  await tap(page, 'Female');
+  await tap(page, 'Continue');
+  await page.waitForURL('/home');
+}

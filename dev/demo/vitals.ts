@@ -33,7 +33,7 @@ const HABITS: Habit[] = [
   { login: 'pregnant', type: 'temp', time: '07:30', everyDays: 3, usual: [36.7], spread: 0.3 },
   { login: 'pregnant', type: 'glucose', time: '07:20', everyDays: 2, usual: [87], spread: 6, context: fasting },
   { login: 'pregnant', type: 'resp', time: '20:20', everyDays: 4, usual: [16], spread: 2 },
-  { login: 'chronic', type: 'bp', time: '08:10', everyDays: 1, usual: [131, 81], spread: 9, context: cuff },
+  { login: 'chronic', type: 'bp', time: '08:10', everyDays: 1, usual: [132, 81], spread: 9, context: cuff },
   { login: 'chronic', type: 'bp', time: '19:30', everyDays: 1, usual: [128, 79], spread: 8, context: cuff },
   { login: 'chronic', type: 'hr', time: '08:10', everyDays: 1, usual: [71], spread: 7 },
   { login: 'chronic', type: 'glucose', time: '07:50', everyDays: 1, usual: [124], spread: 18, context: fasting },

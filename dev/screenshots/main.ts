@@ -3,7 +3,7 @@ import { readdir } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { chromium, type Browser, type Page } from '@playwright/test';
 import { chromiumPath } from '../browser/chromium';
-import { openPhone, signIn } from '../browser/phone';
+import { completeProfile, openPhone, signIn } from '../browser/phone';
 import { setStage, type StageAddresses } from '../browser/stage';
 import { LOGINS, TEST_DOMAIN } from '../logins';
 import { runScript } from '../run-script';
@@ -33,10 +33,12 @@ function phoneRack(browser: Browser, stage: StageAddresses, faults: string[]): (
     page.setDefaultTimeout(20_000);
     collectConsoleFaults(page, faults);
     if (who === 'stranger') return page;
-    await signIn(page, who === 'newcomer' ? `${randomUUID().slice(0, 8)}@${TEST_DOMAIN}` : LOGINS[who].email);
+    const isNew = who === 'newcomer' || who === 'new patient';
+    await signIn(page, isNew ? `${randomUUID().slice(0, 8)}@${TEST_DOMAIN}` : LOGINS[who].email);
+    if (who === 'new patient') await completeProfile(page);
     // The shot reloads the page, which must not cut the first writes short.
     await page.waitForTimeout(1000);
-    if (who !== 'newcomer') signedIn.set(who, page);
+    if (!isNew) signedIn.set(who, page);
     return page;
   };
 }

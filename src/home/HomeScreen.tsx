@@ -11,6 +11,7 @@ import { TodaysDoses } from '@/src/reminders/TodaysDoses';
 import { useServices } from '@/src/store/hooks';
 import { PageBody } from '@/src/ui/page/Page';
 import { SectionLabel } from '@/src/ui/SectionLabel';
+import { DriftNotices } from '@/src/vitals/DriftNotices';
 import { CareTiles } from './CareTiles';
 import { FirstSteps } from './FirstSteps';
 import { HomeHeader } from './HomeHeader';
@@ -29,6 +30,7 @@ export function HomeScreen(): ReactNode {
       <HomeHeader />
       <OpenRequestCard />
       <OpenAlertBanner />
+      <DriftNotices />
       <SyncNotice />
       <PregnancyCard />
       <BabyCards />

@@ -16,12 +16,18 @@ import { Banner } from '@/src/ui/Banner';
 import { Rows } from '@/src/ui/Card';
 import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
+import { PreEclampsiaQuestion } from './follow-up/PreEclampsiaQuestion';
 
 /** The red banner or critical card for a reading outside its limits, and the steps to take. */
 export function AlertAdvice({ alert }: { alert: Reading }): ReactNode {
   const isMaternal = useWasMaternalAt(alert);
   const advice = adviceFor(alert, isMaternal);
-  const banner = <Banner tone="danger" title={alertTitle(alert)} message={alertMessage(alert, isMaternal)} />;
+  const banner = (
+    <>
+      <Banner tone="danger" title={alertTitle(alert)} message={alertMessage(alert, isMaternal)} />
+      <PreEclampsiaQuestion alert={alert} />
+    </>
+  );
   if (alert.isBackdated) return banner;
 
   const isCritical = alert.alertLevel === 'critical';

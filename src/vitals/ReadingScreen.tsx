@@ -16,6 +16,8 @@ import { Page } from '@/src/ui/page/Page';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
 import { AlertAdvice } from './AlertAdvice';
+import { FollowUp } from './follow-up/FollowUp';
+import { GlucoseTargets } from './history/GlucoseTargets';
 import { describeContext } from './reading-context';
 
 const words = copy.vitals.reading;
@@ -65,8 +67,10 @@ export function ReadingScreen(): ReactNode {
   return (
     <Page overline={formatMoment(reading.takenAt, now)} title={copy.vitals.names[reading.type]} footer={footer}>
       {isAlert && <AlertAdvice alert={reading} />}
+      {isAlert && <FollowUp alert={reading} />}
       {isAlert && <SectionLabel title={words.details} />}
       <ReadingCard reading={reading} />
+      <GlucoseTargets reading={reading} />
     </Page>
   );
 }

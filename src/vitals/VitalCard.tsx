@@ -1,3 +1,4 @@
+import type { Drift } from '@halewise/core/vitals/drift';
 import { daysBetween, localDate, type CalendarDate } from '@halewise/core/time/calendar';
 import { directionOf } from '@halewise/core/vitals/alerts';
 import { toStandardUnit, type VitalType } from '@halewise/core/vitals/measures';
@@ -25,19 +26,18 @@ function shortDay(date: CalendarDate, today: CalendarDate): string {
   return formatDate(date, daysAgo < 7 ? 'weekday' : 'medium');
 }
 
-function statusOf(latest: Reading, trend: string | undefined): { word: string; tone?: 'danger' | 'caution' } {
+function statusOf(latest: Reading, drift: Drift | undefined): { word: string; tone?: 'danger' | 'caution' } {
   if (latest.alertLevel === 'critical') return { word: copy.alerts.critical, tone: 'danger' };
   if (latest.alertLevel === 'warn') return { word: copy.alerts.directions[directionOf(latest)], tone: 'danger' };
-  if (trend) return { word: trend, tone: 'caution' };
+  if (drift) return { word: copy.vitals.drift.words[drift.direction], tone: 'caution' };
   return { word: latest.meal === 'fasting' ? copy.vitals.meals.fasting : copy.alerts.inRange };
 }
 
-/** A vital at a glance. `trend` is a word for its drift, if it has one. */
-export function VitalCard({ type, trend }: { type: VitalType; trend?: string }): ReactNode {
+export function VitalCard({ type, drift }: { type: VitalType; drift?: Drift }): ReactNode {
   const today = useToday();
   const recent = lastReadings(useMonths(vitalLog), type, SPARKLINE_READINGS);
   const latest = recent.at(-1);
-  const status = latest && statusOf(latest, trend);
+  const status = latest && statusOf(latest, drift);
 
   return (
     <Pressable

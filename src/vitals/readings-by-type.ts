@@ -26,3 +26,7 @@ export function lastReadings(months: Months<Reading>, type: VitalType, count: nu
   }
   return last;
 }
+
+export function firstReading(months: Months<Reading>, type: VitalType): Reading | undefined {
+  return sortedByType(months).find((month) => month[type].length > 0)?.[type][0];
+}

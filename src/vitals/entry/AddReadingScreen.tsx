@@ -12,7 +12,14 @@ import { useUnits } from '@/src/store/preferences';
 import { ChipStrip, ChoiceChips } from '@/src/ui/Chip';
 import { FormPage } from '@/src/ui/form/FormPage';
 import { optionsOf } from '@/src/ui/option';
-import { blankReading, enteredReadings, readingForm, type TypedReading } from './reading-form';
+import {
+  asPulse,
+  blankReading,
+  enteredReading,
+  readingForm,
+  type CheckedReading,
+  type TypedReading,
+} from './reading-form';
 import { ReadingFields } from './ReadingFields';
 
 const VITALS = optionsOf(vitalType.options, copy.vitals.names);
@@ -33,13 +40,15 @@ export function AddReadingScreen(): ReactNode {
     form.reset(typedEarlier.current.get(next) ?? blank(next));
   }
 
+  function save(values: CheckedReading): Promise<void> {
+    const main = enteredReading(values, ids.main, device.now());
+    const pulse =
+      values.pulse === undefined ? [] : [{ id: ids.pulse, takenAt: main.takenAt, ...asPulse(values.pulse) }];
+    return saveReadings([main, ...pulse]);
+  }
+
   return (
-    <FormPage
-      title={copy.vitals.addReading}
-      form={form}
-      submitLabel={copy.vitals.form.save}
-      onSubmit={(values) => saveReadings(enteredReadings(values, ids, device.now()))}
-    >
+    <FormPage title={copy.vitals.addReading} form={form} submitLabel={copy.vitals.form.save} onSubmit={save}>
       <ChipStrip>
         <ChoiceChips options={VITALS} value={type} onChange={switchTo} />
       </ChipStrip>

@@ -6,10 +6,10 @@ import { useForm } from 'react-hook-form';
 import { useSaveReadings } from '@/src/alerts/use-save-readings';
 import { copy } from '@/src/i18n/copy';
 import { useServices } from '@/src/store/hooks';
-import { useEntry, useNewId } from '@/src/store/logs/hooks';
+import { useEntry } from '@/src/store/logs/hooks';
 import { FormPage } from '@/src/ui/form/FormPage';
 import { GonePage } from '@/src/ui/page/GonePage';
-import { enteredReadings, readingForm, typedFrom, type CheckedReading } from './reading-form';
+import { enteredReading, readingForm, typedFrom, type CheckedReading } from './reading-form';
 import { ReadingFields } from './ReadingFields';
 
 const words = copy.vitals.form;
@@ -17,13 +17,11 @@ const words = copy.vitals.form;
 function EditReading({ reading }: { reading: Reading }): ReactNode {
   const { device, logs } = useServices();
   const saveReadings = useSaveReadings();
-  const ids = { main: reading.id, pulse: useNewId() };
   const form = useForm({ resolver: zodResolver(readingForm), defaultValues: typedFrom(reading) });
 
   function save(values: CheckedReading): Promise<void> {
     const { hasPreEclampsiaSigns } = reading;
-    const edited = enteredReadings(values, ids, device.now()).map((entered) => ({ ...entered, hasPreEclampsiaSigns }));
-    return saveReadings(edited, reading);
+    return saveReadings([{ ...enteredReading(values, reading.id, device.now()), hasPreEclampsiaSigns }], reading);
   }
 
   async function remove(): Promise<void> {

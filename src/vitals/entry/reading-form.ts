@@ -9,7 +9,7 @@ import { optionalTypedNumber, typedNumber } from '@/src/ui/form/typed-number';
 
 const typedValues = z.object({ type: vitalType, unit: vitalUnit, value1: typedNumber, value2: optionalTypedNumber });
 
-const asPulse = (value1: number): VitalValues => ({ type: 'hr', unit: 'bpm', value1 });
+export const asPulse = (value1: number): VitalValues => ({ type: 'hr', unit: 'bpm', value1 });
 
 export const readingForm = typedValues
   .extend({
@@ -62,15 +62,17 @@ export function suggestionFor(typed: Partial<TypedReading>): VitalValues | null 
   return values && valueErrors(values) ? likelyMeant(values) : null;
 }
 
-/** The form's reading, and a second one when a pulse came with the pressure. */
-export function enteredReadings(
-  form: CheckedReading,
-  ids: { main: string; pulse: string },
-  now: Date,
-): EnteredReading[] {
+export function enteredReading(form: CheckedReading, id: string, now: Date): EnteredReading {
   const { type, unit, value1, value2 } = form;
-  const takenAt = form.takenAt ?? now.toISOString();
   const context = { posture: form.posture ?? undefined, arm: form.arm ?? undefined, meal: form.meal ?? undefined };
-  const main = { id: ids.main, type, unit, value1, value2, takenAt, note: form.note || undefined, ...context };
-  return form.pulse === undefined ? [main] : [main, { id: ids.pulse, takenAt, ...asPulse(form.pulse) }];
+  return {
+    id,
+    type,
+    unit,
+    value1,
+    value2,
+    takenAt: form.takenAt ?? now.toISOString(),
+    note: form.note || undefined,
+    ...context,
+  };
 }

@@ -1,49 +1,97 @@
-import { localDate } from '@halewise/core/time/calendar';
-import { vitalType } from '@halewise/core/vitals/measures';
-import { vitalLog } from '@halewise/core/vitals/reading';
+import { localDate, type CalendarDate } from '@halewise/core/time/calendar';
+import { MIN_BASELINE_DAYS } from '@halewise/core/vitals/drift';
+import { vitalType, type VitalType } from '@halewise/core/vitals/measures';
+import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
 import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactNode } from 'react';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+import { useMemo, useState, type ReactNode } from 'react';
 import { formatWithUnit } from '@/src/alerts/wording';
 import { useToday } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
-import { formatDay } from '@/src/i18n/format';
+import { WhenHistoryKnown } from '@/src/offline/WhenHistoryKnown';
+import { useServices } from '@/src/store/hooks';
 import { useMonths } from '@/src/store/logs/hooks';
+import type { Months } from '@/src/store/logs/logs-slice';
 import { Button } from '@/src/ui/Button';
-import { Card } from '@/src/ui/Card';
-import { Chart } from '@/src/ui/chart/Chart';
+import { ChipStrip, ChoiceChips } from '@/src/ui/Chip';
+import { Empty } from '@/src/ui/Empty';
+import { Hint } from '@/src/ui/Hint';
+import { optionsOf } from '@/src/ui/option';
 import { ListPage } from '@/src/ui/page/ListPage';
-import { ReadingRow } from '../ReadingRow';
-import { lastReadings } from '../readings-by-type';
+import { RoundButton } from '@/src/ui/RoundButton';
+import { DriftNotices } from '../DriftNotices';
+import { VITAL_ICONS } from '../icons';
+import { dayOfReading, ReadingRow } from '../ReadingRow';
+import { firstReading } from '../readings-by-type';
+import { usePersonToday } from '../use-person';
+import { ChartCard } from './ChartCard';
+import { GlucoseTargets } from './GlucoseTargets';
+import { HomePressureCard } from './HomePressureCard';
+import { lastDays, type Period } from './period';
+import { vitalHistory } from './vital-history';
+
+const words = copy.vitals.history;
+const DAYS_IN = { day: 1, fortnight: 14, quarter: 91, year: 365 };
+type Range = keyof typeof DAYS_IN | 'all';
+const RANGES = optionsOf<Range>(['day', 'fortnight', 'quarter', 'year', 'all'], words.ranges);
+
+function periodOf(range: Range, months: Months<Reading>, type: VitalType, today: CalendarDate): Period {
+  if (range !== 'all') return lastDays(DAYS_IN[range], today);
+  const first = firstReading(months, type);
+  return { from: first ? localDate(new Date(first.takenAt)) : today, to: today };
+}
 
 export function VitalHistoryScreen(): ReactNode {
   const type = vitalType.catch('bp').parse(useLocalSearchParams().type);
+  const { sync } = useServices();
   const today = useToday();
-  const readings = lastReadings(useMonths(vitalLog), type, 30);
-  const points = readings.map(({ value1 }, x) => ({ x, y: value1 }));
+  const person = usePersonToday();
+  const months = useMonths(vitalLog);
+  const [range, setRange] = useState<Range>('fortnight');
+  const history = useMemo(
+    () => vitalHistory(months, type, periodOf(range, months, type, today), person),
+    [months, type, range, today, person],
+  );
+  const newestFirst = useMemo(() => [...(history?.readings ?? [])].reverse(), [history]);
+  const thresholdsUrl = type === 'bp' ? '/thresholds' : `/thresholds/${type}`;
+
   return (
     <ListPage
       overline={copy.vitals.title}
       title={copy.vitals.names[type]}
-      items={[...readings].reverse()}
-      sectionOf={({ takenAt }) => formatDay(localDate(new Date(takenAt)), today)}
+      actions={
+        <RoundButton
+          icon={SlidersHorizontal}
+          label={copy.vitals.thresholds.title}
+          onPress={() => router.push(thresholdsUrl)}
+        />
+      }
+      items={newestFirst}
+      sectionOf={(reading) => dayOfReading(reading, today)}
       renderItem={(reading) => <ReadingRow reading={reading} title={formatWithUnit(reading)} />}
+      empty={
+        <WhenHistoryKnown>
+          <Empty icon={VITAL_ICONS[type]} {...words.empty} />
+        </WhenHistoryKnown>
+      }
       footer={
         <Button icon={Plus} label={copy.vitals.addReading} onPress={() => router.push(`/vitals/add?type=${type}`)} />
       }
+      onRefresh={sync.run}
     >
-      <Card>
-        <Chart
-          summary={copy.vitals.names[type]}
-          picture={{
-            xDomain: [0, 30],
-            yDomain: [0, 200],
-            xTicks: [],
-            yTicks: [],
-            lines: [{ points, color: 'accent' }],
-          }}
-        />
-      </Card>
+      <ChipStrip>
+        <ChoiceChips options={RANGES} value={range} onChange={setRange} />
+      </ChipStrip>
+      {history && (
+        <>
+          <ChartCard key={range + history.latest.id} history={history} />
+          <DriftNotices only={type} />
+          {type === 'bp' && <HomePressureCard />}
+          <GlucoseTargets reading={history.latest} />
+          {!history.knowsUsual && <Hint>{words.tooLittle(MIN_BASELINE_DAYS)}</Hint>}
+        </>
+      )}
     </ListPage>
   );
 }

@@ -1,0 +1,1 @@
+export { EditThresholdScreen as default } from '@/src/vitals/thresholds/EditThresholdScreen';

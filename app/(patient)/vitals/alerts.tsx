@@ -1,0 +1,1 @@
+export { PastAlertsScreen as default } from '@/src/vitals/follow-up/PastAlertsScreen';

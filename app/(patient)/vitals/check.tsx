@@ -1,0 +1,1 @@
+export { UnwellScreen as default } from '@/src/vitals/check/UnwellScreen';

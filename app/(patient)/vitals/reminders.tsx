@@ -1,0 +1,1 @@
+export { MeasureRemindersScreen as default } from '@/src/vitals/follow-up/MeasureRemindersScreen';

@@ -1,0 +1,119 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { goTo, newDevice, openApp, pick, tap, type } from '@/tests/support/phone';
+
+async function savePressure(upper, lower) {
+  await type('Upper (systolic)', upper);
+  await type('Lower (diastolic)', lower);
+  await tap('Save reading');
+}
+
+const onServer = async (api) => (await api.get('/vitals')).data.items;
+
+test('from Home, a pressure takes two taps and its digits', async () => {
+  await openApp();
+
+  await tap('Add a reading');
+  await savePressure('124', '79');
+
+  expect(await screen.findByText('Reading saved. It is in range.')).toBeOnTheScreen();
+});
+
+test('a pulse typed with a pressure is a reading of its own', async () => {
+  const { api } = await openApp({ path: '/vitals/add' });
+
+  await type('Pulse', '72');
+  await savePressure('124', '79');
+
+  await waitFor(async () =>
+    expect(await onServer(api)).toContainEqual(expect.objectContaining({ type: 'hr', value1: 72 })),
+  );
+});
+
+test.each(['38,5', '38.5'])('a temperature of %s warns as 38.5 °C', async (typed) => {
+  await openApp({ path: '/vitals/add?type=temp' });
+
+  await type('Temperature', typed);
+  await tap('Save reading');
+
+  expect(await screen.findByText('Temperature is high: 38.5 °C')).toBeOnTheScreen();
+});
+
+test('in the United States, 103.1 is read as °F and is critical', async () => {
+  await openApp({ path: '/vitals/add?type=temp', device: Object.assign(newDevice(), { region: 'US' }) });
+
+  await type('Temperature', '103.1');
+  await tap('Save reading');
+
+  expect(await screen.findByText('Your fever is dangerously high. Get care now.')).toBeOnTheScreen();
+});
+
+test('80/120 is saved only once it is mended to 120/80', async () => {
+  const { api } = await openApp({ path: '/vitals/add' });
+  await savePressure('80', '120');
+
+  await tap('Use 120/80 mmHg');
+  await tap('Save reading');
+
+  await waitFor(async () => expect(await onServer(api)).toMatchObject([{ value1: 120, value2: 80 }]));
+});
+
+test('a critical reading is felt as well as seen', async () => {
+  const { device } = await openApp({ path: '/vitals/add' });
+
+  await savePressure('65', '40');
+
+  expect(device.vibrations).toEqual(['alarm']);
+});
+
+test('a warning does not wait for the disk', async () => {
+  const { device } = await openApp({ path: '/vitals/add' });
+  device.isOnline.set(false);
+  device.storage.setItem = () => new Promise(() => {});
+
+  await savePressure('190', '100');
+
+  expect(await screen.findByRole('button', { name: 'Call ambulance' })).toBeOnTheScreen();
+});
+
+test('a critical reading from long ago is marked, and offers no ambulance', async () => {
+  await openApp({ path: '/vitals/add' });
+  await tap(/^Time/);
+  await pick('2026-03-04');
+  await pick('08:00');
+
+  await savePressure('190', '100');
+
+  await screen.findByText('Blood pressure is critically high: 190/100');
+  expect(screen.queryByRole('button', { name: 'Call ambulance' })).toBeNull();
+});
+
+test('fixing a typo judges the reading again', async () => {
+  await openApp({ path: '/vitals/add' });
+  await savePressure('210', '80');
+
+  await tap('Fix a typo');
+  await savePressure('120', '80');
+
+  expect(await screen.findByText('In range')).toBeOnTheScreen();
+});
+
+test('a deleted reading leaves the server', async () => {
+  const { api } = await openApp({ path: '/vitals/add' });
+  await savePressure('150', '80');
+  await waitFor(async () => expect(await onServer(api)).toHaveLength(1));
+
+  await tap('Fix a typo');
+  await tap('Delete reading');
+  await tap('Delete');
+
+  await waitFor(async () => expect(await onServer(api)).toEqual([]));
+});
+
+test('going back asks before losing what was typed', async () => {
+  await openApp({ path: '/vitals/add' });
+  await type('Upper (systolic)', '124');
+
+  await tap('Back');
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
