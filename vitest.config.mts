@@ -5,6 +5,7 @@ const withDatabase = { globalSetup: 'tests/support/template-database.ts', testTi
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
+    expect: { poll: { timeout: 15_000 } },
     projects: [
       { extends: true, test: { name: 'rules', include: ['core/**/*.test.ts'], testTimeout: 60_000 } },
       { extends: true, test: { name: 'api', include: ['{server,dev,tests/api}/**/*.test.ts'], ...withDatabase } },

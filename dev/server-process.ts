@@ -5,7 +5,7 @@ import { createInterface } from 'node:readline';
 export interface ServerProcess {
   url: string;
   pid: number;
-  stop(signal?: NodeJS.Signals): Promise<void>;
+  stop(signal?: NodeJS.Signals): Promise<{ exitCode: number | null }>;
 }
 
 const LOCAL_SETTINGS = {
@@ -41,6 +41,7 @@ export async function startServerProcess(
     async stop(signal) {
       child.kill(signal);
       await exited;
+      return { exitCode: child.exitCode };
     },
   };
 }

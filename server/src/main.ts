@@ -36,7 +36,6 @@ async function serve(): Promise<void> {
   await prepareDatabase(parts.db);
   const app = await buildServer(parts, { https, trustProxy: settings.TRUST_PROXY });
   const worker = await startWorker(parts);
-  await app.listen({ host: settings.HOST, port: settings.PORT });
 
   closeWithGrace({ delay: SHUTDOWN_GRACE_MS, logger }, async ({ err }) => {
     if (err) logger.error({ err }, 'Stopping after an unexpected error');
@@ -45,6 +44,7 @@ async function serve(): Promise<void> {
     await parts.tiles.close();
     await parts.db.$client.end();
   });
+  await app.listen({ host: settings.HOST, port: settings.PORT });
 }
 
 try {

@@ -4,7 +4,7 @@ import { signedIn, type CodeAnswer, type CodeRequest, type SignedIn } from '@hal
 import { user, type ProfileInput, type User } from '@halewise/core/users/user';
 import { api } from './api';
 
-export const accountApi = api.enhanceEndpoints({ addTagTypes: ['Me'] }).injectEndpoints({
+export const accountApi = api.injectEndpoints({
   endpoints: (build) => ({
     serviceInfo: build.query<ServiceInfo, void>({
       query: () => ({ url: '/service', answer: serviceInfo }),

@@ -16,7 +16,10 @@ export interface QueryTools {
   keptAnswers: { read(name: KeptAnswer): Promise<unknown>; write(name: KeptAnswer, answer: unknown): Promise<void> };
 }
 
-const baseQuery: BaseQueryFn<Query, unknown, ApiProblem> = async ({ keepAs, ...request }, { extra, signal }) => {
+const baseQuery: BaseQueryFn<Query, unknown, ApiProblem> = async (
+  { keepAs, ...request },
+  { extra, signal, dispatch },
+) => {
   const { http, keptAnswers } = extra as QueryTools;
   try {
     const data = await http.request({ signal, ...request });
@@ -24,6 +27,8 @@ const baseQuery: BaseQueryFn<Query, unknown, ApiProblem> = async ({ keepAs, ...r
     return { data };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
+    // The account has been suspended or removed since it was last read.
+    if (error.code === 'inactive') dispatch(api.util.invalidateTags(['Me']));
     const kept = keepAs && !error.isRefusal ? request.answer.safeParse(await keptAnswers.read(keepAs)) : null;
     if (kept?.success) return { data: kept.data };
     return { error: { status: error.status, code: error.code, message: error.message, fields: error.fields } };
@@ -33,6 +38,7 @@ const baseQuery: BaseQueryFn<Query, unknown, ApiProblem> = async ({ keepAs, ...r
 /** Each resource adds its endpoints and tags in a module of its own beside this one. */
 export const api = createApi({
   baseQuery,
+  tagTypes: ['Me'],
   refetchOnFocus: true,
   refetchOnReconnect: true,
   refetchOnMountOrArgChange: true,

@@ -23,7 +23,7 @@ export interface Vault {
 export function createVault(device: DataDevice): Vault {
   const { storage, secureStore, cipher } = device;
   const disk = createSplitStorage(device);
-  const writes = new Map<string, { value: unknown; done: Promise<void> }>();
+  const writes = new Map<string, { value: unknown; done: Promise<void>; isOnDisk: boolean }>();
   let dataKey: string | null = null;
 
   async function install(): Promise<void> {
@@ -38,10 +38,18 @@ export function createVault(device: DataDevice): Vault {
     return dataKey;
   }
 
+  // A write that had to wait stores the newest value, so a burst of changes reaches the disk once.
+  async function storeNewest(key: string): Promise<void> {
+    const newest = writes.get(key);
+    if (!newest || newest.isOnDisk) return;
+    await disk.write(key, await cipher.seal(requireKey(), JSON.stringify(newest.value)));
+    newest.isOnDisk = true;
+  }
+
   function write(key: string, value: unknown): Promise<void> {
-    const store = async (): Promise<void> => disk.write(key, await cipher.seal(requireKey(), JSON.stringify(value)));
-    const done = writes.get(key)?.done.then(store, store) ?? store();
-    writes.set(key, { value, done });
+    const store = (): Promise<void> => storeNewest(key);
+    const done = (writes.get(key)?.done ?? Promise.resolve()).then(store, store);
+    writes.set(key, { value, done, isOnDisk: false });
     return done;
   }
 
