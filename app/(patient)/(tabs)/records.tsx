@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/src/settings/SettingsScreen';
+export { RecordsScreen as default } from '@/src/records/RecordsScreen';

@@ -1,0 +1,1 @@
+export { LookUpsScreen as default } from '@/src/records/LookUpsScreen';

@@ -1,0 +1,1 @@
+export { PatientCodeScreen as default } from '@/src/records/PatientCodeScreen';

@@ -1,0 +1,104 @@
+import type { HospitalRecord, RecordType } from '@halewise/core/records/record';
+import { hasEveryWord } from '@halewise/core/text/has-every-word';
+import { router } from 'expo-router';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactNode } from 'react';
+import { useToday } from '@/src/device/use-now';
+import { monthHeading } from '@/src/documents/month-heading';
+import { copy } from '@/src/i18n/copy';
+import { ConnectionNotice } from '@/src/offline/SyncNotice';
+import { useIsOnline } from '@/src/store/hooks';
+import { Banner } from '@/src/ui/Banner';
+import { Chip, ChipStrip, ChoiceChips } from '@/src/ui/Chip';
+import { Empty } from '@/src/ui/Empty';
+import { useChoose } from '@/src/ui/overlay/use-choose';
+import { ListPage } from '@/src/ui/page/ListPage';
+import type { PageProps } from '@/src/ui/page/Page';
+import { QueryView } from '@/src/ui/QueryView';
+import { useRefetchOnReturn } from '@/src/ui/use-refetch-on-return';
+import { RECORD_LOOKS, RecordRow } from './RecordRow';
+import { TYPE_FILTERS } from './type-filter';
+import { useMyRecords } from './use-my-records';
+
+const words = copy.records;
+const ANY_FACILITY = '';
+const SHOW_CODE = { icon: QrCode, label: words.empty.action, onPress: () => router.push('/patient-code') };
+
+interface FacilityChipProps {
+  records: HospitalRecord[];
+  facilityId: string;
+  onChange(facilityId: string): void;
+}
+
+function FacilityChip({ records, facilityId, onChange }: FacilityChipProps): ReactNode {
+  const choose = useChoose();
+  const names = new Map(records.map((record) => [record.facilityId, record.facilityName]));
+
+  async function chooseFacility(): Promise<void> {
+    const options = [...names].map(([value, label]) => ({ value, label }));
+    const any = { value: ANY_FACILITY, label: words.allFacilities };
+    onChange((await choose(words.facility, [any, ...options], facilityId)) ?? facilityId);
+  }
+
+  return (
+    <Chip
+      label={names.get(facilityId) ?? words.facility}
+      isSelected={facilityId !== ANY_FACILITY}
+      trailingIcon={ChevronDown}
+      onPress={chooseFacility}
+    />
+  );
+}
+
+export function RecordList({ search, children, ...page }: PageProps & { search: string }): ReactNode {
+  const { query, records } = useMyRecords();
+  const today = useToday();
+  const isOnline = useIsOnline();
+  const [type, setType] = useState<RecordType>();
+  const [facilityId, setFacilityId] = useState(ANY_FACILITY);
+  useRefetchOnReturn(query);
+
+  const shown = records
+    .filter((record) => !type || record.type === type)
+    .filter((record) => facilityId === ANY_FACILITY || record.facilityId === facilityId)
+    .filter((record) => hasEveryWord(search, [record.title, record.facilityName]));
+  const empty =
+    records.length === 0 ? (
+      <Empty {...RECORD_LOOKS.lab_report} {...words.empty} action={SHOW_CODE} />
+    ) : (
+      <Empty icon={SearchX} tone="blue" {...words.noMatch} />
+    );
+
+  return (
+    <ListPage
+      {...page}
+      items={shown}
+      sectionOf={({ issuedAt }) => monthHeading(issuedAt, today)}
+      renderItem={(record) => (
+        <RecordRow
+          record={record}
+          otherParty={record.facilityName}
+          isNew={record.isNew}
+          onPress={() => router.push(`/records/${record.id}`)}
+        />
+      )}
+      onRefresh={query.refetch}
+    >
+      {children}
+      {records.length > 0 && (
+        <ChipStrip>
+          <ChoiceChips options={TYPE_FILTERS} value={type} onChange={setType} />
+          <FacilityChip records={records} facilityId={facilityId} onChange={setFacilityId} />
+        </ChipStrip>
+      )}
+      {isOnline && <ConnectionNotice />}
+      {!isOnline && !query.error && (
+        <Banner tone="blue" icon={CloudOff} title={copy.offline.offline.title} message={copy.offline.savedCopy} />
+      )}
+      <QueryView query={query}>{() => shown.length === 0 && empty}</QueryView>
+    </ListPage>
+  );
+}
