@@ -15,6 +15,9 @@ export type LookUpInput = z.infer<typeof lookUpInput>;
 export const foundPatient = z.object({ lookUpId: id, name: z.string() });
 export type FoundPatient = z.infer<typeof foundPatient>;
 
+/** The code of the refusal to publish with a look-up that is too old, or is not the caller's. */
+export const LOOK_UP_NEEDED = 'look_up_needed';
+
 export const accessKind = z.enum(['look_up', 'failed_look_up', 'download']);
 export type AccessKind = z.infer<typeof accessKind>;
 

@@ -1,4 +1,4 @@
-import type { FoundPatient, LookUpInput } from '@halewise/core/records/look-up';
+import { LOOK_UP_NEEDED, type FoundPatient, type LookUpInput } from '@halewise/core/records/look-up';
 import { DAY_MS, HOUR_MS } from '@halewise/core/time/durations';
 import type { User } from '@halewise/core/users/user';
 import { and, eq, gt, type SQL } from 'drizzle-orm';
@@ -71,6 +71,6 @@ export async function confirmedPatientId(db: Database, staff: User, lookUpId: st
         madeWithin(LOOK_UP_LIFETIME_MS, now),
       ),
     );
-  if (!lookUp?.patientId) throw new Refusal(404, 'look_up_needed', 'A look-up lasts an hour. Find the patient again.');
+  if (!lookUp?.patientId) throw new Refusal(404, LOOK_UP_NEEDED, 'A look-up lasts an hour. Find the patient again.');
   return lookUp.patientId;
 }

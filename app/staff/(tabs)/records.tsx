@@ -1,0 +1,1 @@
+export { PublishedScreen as default } from '@/src/staff/records/PublishedScreen';

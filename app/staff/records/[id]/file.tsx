@@ -1,0 +1,1 @@
+export { PublishedFileScreen as default } from '@/src/staff/records/PublishedFileScreen';

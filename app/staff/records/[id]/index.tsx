@@ -1,0 +1,1 @@
+export { PublishedRecordScreen as default } from '@/src/staff/records/PublishedRecordScreen';
