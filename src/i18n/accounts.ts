@@ -1,1 +1,113 @@
-export const accounts = {};
+import { INVITATION_DAYS } from '@halewise/core/accounts/team';
+
+export const accounts = {
+  forWork: 'Here for work?',
+  oneRole: 'A work account holds no health data of your own. Use another e-mail address for that.',
+  applyAs: {
+    staff: { title: 'Register a facility', detail: 'A hospital, clinic or lab' },
+    crew: { title: 'Register a crew', detail: 'Answer ambulance requests' },
+  },
+  crew: 'Ambulance crew',
+  form: {
+    lead: 'A moderator checks these details before you can start.',
+    applicantName: 'Your full name',
+    licence: 'Licence or registration number',
+    licenceHint: 'As issued by your health authority.',
+    unitName: 'Name of the unit',
+    unitHint: 'Patients see it when you accept their request.',
+    phone: 'The crew’s phone',
+    facility: 'The facility',
+    submit: 'Send application',
+  },
+  invitation: {
+    row: (facility: string): string => `Join ${facility}`,
+    detail: 'You have been invited',
+    title: (facility: string): string => `Join ${facility}?`,
+    message: 'They have invited you to their team. This becomes a work account, with no health data of your own.',
+    yes: 'Join the team',
+    no: 'Not now',
+  },
+
+  waiting: {
+    title: 'Your account',
+    steps: ['Sent', 'In review', 'Verified'],
+    pending: {
+      title: 'We are checking your application',
+      message: 'A moderator may phone you. We will e-mail you the answer, and this screen will open by itself.',
+    },
+    rejected: { title: 'We could not verify you', message: 'You can mend the details and apply again.' },
+    suspended: { title: 'Your access is suspended', message: 'It stays closed until a moderator restores it.' },
+    removed: {
+      title: 'You are no longer on a team',
+      message: 'A colleague removed this account. A new invitation would appear here.',
+    },
+    reason: 'The moderator’s reason',
+    applyAgain: 'Apply again',
+  },
+
+  team: {
+    title: 'Team',
+    invite: 'Invite',
+    members: 'Colleagues',
+    invited: 'Invited',
+    you: 'You',
+    until: (date: string): string => `Open until ${date}`,
+    hint: 'Everyone here can publish records, answer requests, and invite or remove colleagues.',
+    inviteQuestion: {
+      title: 'Invite a colleague',
+      message: `They get an e-mail, and have ${INVITATION_DAYS} days to accept. Use an address that they do not use as a patient.`,
+      label: 'E-mail address',
+      yes: 'Send invitation',
+      isHarmless: true,
+    },
+    sent: 'Invitation sent',
+    remove: (name: string): string => `Remove ${name}`,
+    removeMessage: 'They lose access to your facility and its patients at once. What they published stays.',
+    removeYes: 'Remove from the team',
+    cancel: (email: string): string => `Cancel the invitation to ${email}`,
+    cancelled: 'Invitation cancelled',
+  },
+
+  verification: {
+    title: 'Verification',
+    search: 'Facility or crew',
+    statuses: { pending: 'Waiting', approved: 'Verified', suspended: 'Suspended', rejected: 'Rejected' },
+    nobodyWaiting: { title: 'Nobody is waiting', message: 'New facilities and crews appear here when they apply.' },
+    noMatch: { title: 'Nothing here', message: 'No facility or crew matches. Try another list, or other words.' },
+    applied: (age: string): string => `Applied ${age}`,
+    address: 'Address',
+    phone: 'Phone',
+    hint: 'Check the licence against the health authority’s register, and phone a number that you found yourself.',
+    decisions: {
+      approved: {
+        label: 'Approve',
+        title: 'Approve this application?',
+        message: 'They can start working with patients at once.',
+        yes: 'Yes, approve',
+        done: 'Approved',
+      },
+      rejected: {
+        label: 'Reject',
+        title: 'Reject this application?',
+        message: 'They will read your reason, and can apply again.',
+        yes: 'Yes, reject',
+        done: 'Rejected',
+      },
+      suspended: {
+        label: 'Suspend',
+        title: 'Suspend their access?',
+        message: 'Everyone there loses access to patients at once, and will read your reason.',
+        yes: 'Yes, suspend',
+        done: 'Suspended',
+      },
+      reinstated: {
+        label: 'Restore access',
+        title: 'Restore their access?',
+        message: 'They can work with patients again at once.',
+        yes: 'Yes, restore',
+        done: 'Access restored',
+      },
+    },
+    reason: 'Reason',
+  },
+};

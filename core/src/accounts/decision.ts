@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { text } from '../contracts/fields';
+import { requiredText } from '../contracts/fields';
 import { moderatorAction } from '../moderation/moderator-action';
 import type { ApplicationStatus } from './application';
 
@@ -17,10 +17,14 @@ export function decisionsOpenTo(status: ApplicationStatus): Decision[] {
   return decision.options.filter((one) => DECISIONS[one].from === status);
 }
 
+const NO_REASON = 'Give a reason.';
+
+export const decisionReason = requiredText(500, NO_REASON);
+
 export const decisionInput = z
-  .object({ decision, reason: text(500).optional() })
+  .object({ decision, reason: decisionReason.optional() })
   .refine((input) => input.reason || !DECISIONS[input.decision].needsReason, {
     path: ['reason'],
-    error: 'Give a reason.',
+    error: NO_REASON,
   });
 export type DecisionInput = z.infer<typeof decisionInput>;

@@ -1,0 +1,1 @@
+export { CrewApplicationScreen as default } from '@/src/accounts/ApplicationForms';

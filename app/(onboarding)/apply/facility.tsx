@@ -1,0 +1,1 @@
+export { FacilityApplicationScreen as default } from '@/src/accounts/ApplicationForms';

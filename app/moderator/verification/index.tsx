@@ -1,0 +1,1 @@
+export { VerificationScreen as default } from '@/src/moderation/verification/VerificationScreen';

@@ -1,0 +1,1 @@
+export { ApplyAgainScreen as default } from '@/src/accounts/ApplicationForms';
