@@ -1,4 +1,4 @@
-import { crewApplication, facilityApplication } from '@halewise/core/accounts/application';
+import { crewApplication, facilityApplication, type FacilityApplication } from '@halewise/core/accounts/application';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -29,7 +29,7 @@ interface ApplicationProps {
 
 export function FacilityApplicationScreen({ onSent }: ApplicationProps): ReactNode {
   const [apply] = useApplyForFacilityMutation();
-  const form = useForm({
+  const form = useForm<FacilityApplication>({
     resolver: zodResolver(facilityApplication),
     defaultValues: { ...blankFacility(), applicantName: useUser().name ?? '', licence: '' },
   });

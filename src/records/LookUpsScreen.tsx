@@ -34,7 +34,7 @@ export function LookUpsScreen(): ReactNode {
       subtitle={words.lead}
       query={query}
       sectionOf={({ at }) => formatDay(localDate(new Date(at)), today)}
-      renderItem={(access) => <AccessRow {...access} />}
+      renderItem={(access: RecordAccess) => <AccessRow {...access} />}
       empty={<Empty {...LOOKS.look_up} {...words.empty} />}
     />
   );

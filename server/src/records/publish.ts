@@ -14,7 +14,7 @@ import { readableBy, readRecord } from './read';
 import { hospitalRecords } from './tables';
 
 /** From here on the record, not the uploader, decides who reads the file. */
-async function handOverFile(tx: Database, staff: User, key: string): Promise<void> {
+export async function handOverFile(tx: Database, staff: User, key: string): Promise<void> {
   const handedOver = await tx
     .update(files)
     .set({ ownerId: null, expiresAt: null })
