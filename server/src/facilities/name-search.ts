@@ -1,23 +1,41 @@
 import { and, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 
 const MAX_WORDS = 6;
-// A shorter word shares half of its trigrams with too many others.
-const MIN_LETTERS_TO_FORGIVE = 5;
-const MIN_SHARED_TRIGRAMS = 0.5;
+const MIN_LETTERS_TO_FORGIVE = 4;
+/** The share of their trigrams that a typed word and a real one must have in common. */
+const LIKENESS = { exact: 1, oneSlip: 0.5, loose: 0.3 };
 
 /** Lower case without accents. PostgreSQL does it, so that a generated column can keep a name in this form. */
 export function folded(text: SQLWrapper | string): SQL {
   return sql`lower(regexp_replace(normalize(${text}, NFD), '[\\u0300-\\u036f]', '', 'g'))`;
 }
 
-function holdsWord(foldedText: SQLWrapper, word: string): SQL | undefined {
-  const startsAWord = sql`strpos(' ' || translate(${foldedText}, '-_''’', '    '), ' ' || ${folded(word)}) > 0`;
-  const isNearMiss = sql`word_similarity(${folded(word)}, ${foldedText}) >= ${MIN_SHARED_TRIGRAMS}`;
-  return word.length < MIN_LETTERS_TO_FORGIVE ? startsAWord : or(startsAWord, isNearMiss);
+function holdsWord(foldedText: SQLWrapper, word: string, likeness: number): SQL | undefined {
+  const startsAWord = sql`strpos(' ' || translate(${foldedText}, '-_.(/''’', '       '), ' ' || ${folded(word)}) > 0`;
+  if (likeness === LIKENESS.exact || word.length < MIN_LETTERS_TO_FORGIVE) return startsAWord;
+  return or(startsAWord, sql`strict_word_similarity(${folded(word)}, ${foldedText}) >= ${likeness}`);
 }
 
-/** Whether every typed word starts a word of the text or nearly is one, in any order. No words match everything. */
-export function matchesTyped(foldedText: SQLWrapper, typed = ''): SQL | undefined {
+/** Whether every typed word starts a word of the text or nearly is one, in any order. Undefined without words. */
+export function matchesTyped(foldedText: SQLWrapper, typed = '', likeness = LIKENESS.oneSlip): SQL | undefined {
   const words = typed.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return and(...words.slice(0, MAX_WORDS).map((word) => holdsWord(foldedText, word)));
+  return and(...words.slice(0, MAX_WORDS).map((word) => holdsWord(foldedText, word, likeness)));
+}
+
+export type Matcher = (foldedText: SQLWrapper) => SQL | undefined;
+
+/**
+ * Searches for the words as they were typed, and allows for typos only when that finds nothing:
+ * someone who asks for urology is not shown neurology. A later page says which of the two the first one was.
+ */
+export async function searchForgivingly<Row>(
+  typed: string,
+  search: (matches: Matcher) => Promise<Row[]>,
+  wasForgiving?: boolean,
+): Promise<{ rows: Row[]; isForgiving: boolean }> {
+  if (!wasForgiving) {
+    const rows = await search((text) => matchesTyped(text, typed, LIKENESS.exact));
+    if (rows.length > 0 || typed === '' || wasForgiving === false) return { rows, isForgiving: false };
+  }
+  return { rows: await search((text) => matchesTyped(text, typed, LIKENESS.loose)), isForgiving: true };
 }

@@ -4,20 +4,22 @@ import type { User } from '@halewise/core/users/user';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { foundOr404, notFound } from '../http/refusal';
-import { folded, matchesTyped } from './name-search';
+import { folded, searchForgivingly } from './name-search';
 import { facilities } from './tables';
 
 const MAX_NAMED = 8;
 
 /** The verified facilities whose names come closest to what was typed, wherever they are. */
 export async function facilitiesNamed(db: Database, typed: string): Promise<Page<Facility>> {
-  const items = await db
-    .select()
-    .from(facilities)
-    .where(and(eq(facilities.verified, true), matchesTyped(facilities.searchName, typed)))
-    .orderBy(desc(sql`similarity(${facilities.searchName}, ${folded(typed)})`), facilities.name)
-    .limit(MAX_NAMED);
-  return { items, nextCursor: null };
+  const { rows } = await searchForgivingly(typed, (matches) =>
+    db
+      .select()
+      .from(facilities)
+      .where(and(eq(facilities.verified, true), matches(facilities.searchName)))
+      .orderBy(desc(sql`similarity(${facilities.searchName}, ${folded(typed)})`), facilities.name)
+      .limit(MAX_NAMED),
+  );
+  return { items: rows, nextCursor: null };
 }
 
 export async function workplaceOf(db: Database, { facilityId }: User): Promise<Facility> {

@@ -4,12 +4,19 @@ import { boolean, doublePrecision, integer, pgTable, text, uuid } from 'drizzle-
 import { placeIndex } from '../geo/nearness';
 import { folded } from './name-search';
 
+/** What facilities and doctors share: both are found by name, and rated. */
+export const listingColumns = {
+  id: uuid().primaryKey().defaultRandom(),
+  name: text().notNull(),
+  searchName: text().generatedAlwaysAs(folded(sql`name`)),
+  ratingAvg: doublePrecision().notNull().default(0),
+  ratingCount: integer().notNull().default(0),
+};
+
 export const facilities = pgTable(
   'facilities',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    name: text().notNull(),
-    searchName: text().generatedAlwaysAs(folded(sql`name`)),
+    ...listingColumns,
     kind: text().$type<FacilityKind>().notNull(),
     lat: doublePrecision().notNull(),
     lng: doublePrecision().notNull(),
@@ -17,8 +24,6 @@ export const facilities = pgTable(
     phone: text().notNull(),
     timeZone: text().notNull(),
     verified: boolean().notNull().default(false),
-    ratingAvg: doublePrecision().notNull().default(0),
-    ratingCount: integer().notNull().default(0),
   },
   (table) => [placeIndex('facilities_place', table)],
 );
