@@ -26,7 +26,7 @@ export const staffReason = z.object({ reason: requiredText(300, 'Give the patien
 export const appointment = facilityTime.extend({
   id,
   patientId: id,
-  patientName: z.string().nullable(),
+  patientName: z.string(),
   doctorId: id,
   doctorName: z.string(),
   specialty,

@@ -63,6 +63,7 @@ async function readAppointments(
   const items = rows.map(({ stored, ...joined }) => ({
     ...stored,
     ...joined,
+    patientName: joined.patientName ?? '',
     ...onClockIn(joined.facility.timeZone, stored.start),
     status: statusAt(stored, now),
   }));
