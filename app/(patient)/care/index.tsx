@@ -1,0 +1,1 @@
+export { FindCareScreen as default } from '@/src/care/find/FindCareScreen';
