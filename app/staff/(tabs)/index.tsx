@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/src/settings/SettingsScreen';
+export { TodayScreen as default } from '@/src/staff/today/TodayScreen';

@@ -1,0 +1,1 @@
+export { EditDoctorScreen as default } from '@/src/staff/doctors/EditDoctorScreen';

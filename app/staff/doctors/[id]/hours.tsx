@@ -1,0 +1,1 @@
+export { WeeklyHoursScreen as default } from '@/src/staff/doctors/WeeklyHoursScreen';

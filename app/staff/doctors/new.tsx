@@ -1,0 +1,1 @@
+export { NewDoctorScreen as default } from '@/src/staff/doctors/NewDoctorScreen';

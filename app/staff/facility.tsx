@@ -1,0 +1,1 @@
+export { FacilityDetailsScreen as default } from '@/src/staff/FacilityDetailsScreen';

@@ -1,0 +1,27 @@
+import type { DoctorInput } from '@halewise/core/care/doctor';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useEditDoctorMutation, useOwnDoctorQuery } from '@/src/api/workplace';
+import { WhenLoaded } from '@/src/care/WhenLoaded';
+import { copy } from '@/src/i18n/copy';
+import { goBack } from '@/src/ui/go-back';
+import { DoctorForm } from './DoctorForm';
+
+const title = copy.staff.doctors.edit;
+
+export function EditDoctorScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useOwnDoctorQuery(id);
+  const [editDoctor] = useEditDoctorMutation();
+
+  async function save(input: DoctorInput): Promise<void> {
+    await editDoctor({ id, ...input }).unwrap();
+    goBack();
+  }
+
+  return (
+    <WhenLoaded title={title} query={query}>
+      {(doctor) => <DoctorForm title={title} doctor={doctor} onSubmit={save} />}
+    </WhenLoaded>
+  );
+}

@@ -1,0 +1,31 @@
+import type { DoctorInput } from '@halewise/core/care/doctor';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useAddDoctorMutation, useOwnDoctorsQuery } from '@/src/api/workplace';
+import { WhenLoaded } from '@/src/care/WhenLoaded';
+import { copy } from '@/src/i18n/copy';
+import { DoctorForm } from './DoctorForm';
+
+const title = copy.staff.doctors.add;
+
+export function NewDoctorScreen(): ReactNode {
+  const colleagues = useOwnDoctorsQuery();
+  const [addDoctor] = useAddDoctorMutation();
+
+  async function add(input: DoctorInput): Promise<void> {
+    const { id } = await addDoctor(input).unwrap();
+    router.replace(`/staff/doctors/${id}`);
+  }
+
+  return (
+    <WhenLoaded title={title} query={colleagues}>
+      {({ items }) => (
+        <DoctorForm
+          title={title}
+          doctor={{ currency: items.find(({ currency }) => currency)?.currency }}
+          onSubmit={add}
+        />
+      )}
+    </WhenLoaded>
+  );
+}

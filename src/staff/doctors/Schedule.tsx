@@ -1,0 +1,46 @@
+import type { Slot } from '@halewise/core/care/slot';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
+import type { ReactNode } from 'react';
+import { useEditSlotMutation, useRemoveUnusedSlotsMutation } from '@/src/api/workplace';
+import { SlotCalendar } from '@/src/care/booking/SlotCalendar';
+import { TimeButton } from '@/src/care/booking/TimeButton';
+import { copy } from '@/src/i18n/copy';
+import { Button } from '@/src/ui/Button';
+import { Empty } from '@/src/ui/Empty';
+import { Hint } from '@/src/ui/Hint';
+import { useConfirm } from '@/src/ui/overlay/use-confirm';
+import { itemsOf, type ListQuery } from '@/src/ui/page/QueryListPage';
+import { useAction } from '@/src/ui/use-action';
+
+const words = copy.staff.slots;
+
+function SlotSwitch({ slot: { id, time, status } }: { slot: Slot }): ReactNode {
+  const [editSlot] = useEditSlotMutation();
+  const toggle = useAction(() => editSlot({ id, status: status === 'blocked' ? 'open' : 'blocked' }).unwrap());
+  return <TimeButton role="button" time={time} look={status} note={words.statuses[status]} onPress={toggle.run} />;
+}
+
+export function Schedule({ doctorId, query }: { doctorId: string; query: ListQuery<Slot> }): ReactNode {
+  const confirm = useConfirm();
+  const [removeUnusedSlots] = useRemoveUnusedSlotsMutation();
+  const remove = useAction(async () => {
+    if (await confirm(words.removeQuestion)) await removeUnusedSlots(doctorId).unwrap();
+  });
+
+  return (
+    <>
+      <SlotCalendar
+        query={query}
+        timesTitle={words.title}
+        renderSlot={(slot) => <SlotSwitch slot={slot} />}
+        empty={<Empty icon={CalendarPlus} {...words.empty} />}
+      />
+      {itemsOf(query).length > 0 && (
+        <>
+          <Hint>{words.hint}</Hint>
+          <Button variant="secondary" label={words.remove} className="mt-2" onPress={remove.run} />
+        </>
+      )}
+    </>
+  );
+}
