@@ -48,6 +48,52 @@ CREATE TABLE "sessions" (
 	CONSTRAINT "sessions_token_hash" UNIQUE("token_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "appointments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	"slot_id" uuid,
+	"start" timestamp with time zone NOT NULL,
+	"reason" text NOT NULL,
+	"status" text NOT NULL,
+	"staff_reason" text,
+	"created_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "doctors" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"name" text NOT NULL,
+	"search_name" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'))) STORED,
+	"rating_avg" double precision DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"facility_id" uuid NOT NULL,
+	"specialty" text NOT NULL,
+	"fee" numeric,
+	"currency" text,
+	"is_retired" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	"text" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"written_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"doctor_id" uuid NOT NULL,
+	"start" timestamp with time zone NOT NULL,
+	"end" timestamp with time zone NOT NULL,
+	"status" text DEFAULT 'open' NOT NULL,
+	"held_by" uuid,
+	"held_until" timestamp with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "bundled_drugs" (
 	"id" text PRIMARY KEY NOT NULL,
 	"entry" jsonb NOT NULL
@@ -119,15 +165,15 @@ CREATE TABLE "facilities" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
 	"search_name" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(name, NFD), '[\u0300-\u036f]', '', 'g'))) STORED,
+	"rating_avg" double precision DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
 	"kind" text NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
 	"address" text NOT NULL,
 	"phone" text NOT NULL,
 	"time_zone" text NOT NULL,
-	"verified" boolean DEFAULT false NOT NULL,
-	"rating_avg" double precision DEFAULT 0 NOT NULL,
-	"rating_count" integer DEFAULT 0 NOT NULL
+	"verified" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "files" (
@@ -238,6 +284,13 @@ ALTER TABLE "invitations" ADD CONSTRAINT "invitations_facility_id_facilities_id_
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "appointments" ADD CONSTRAINT "appointments_slot_id_slots_id_fk" FOREIGN KEY ("slot_id") REFERENCES "public"."slots"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "doctors" ADD CONSTRAINT "doctors_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "slots" ADD CONSTRAINT "slots_held_by_users_id_fk" FOREIGN KEY ("held_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drug_corrections" ADD CONSTRAINT "drug_corrections_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drug_label_brands" ADD CONSTRAINT "drug_label_brands_label_id_drug_labels_id_fk" FOREIGN KEY ("label_id") REFERENCES "public"."drug_labels"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "interaction_edits" ADD CONSTRAINT "interaction_edits_editor_id_users_id_fk" FOREIGN KEY ("editor_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -260,6 +313,16 @@ ALTER TABLE "users" ADD CONSTRAINT "users_facility_id_facilities_id_fk" FOREIGN 
 CREATE INDEX "applications_in_order" ON "applications" USING btree ("status","at","id");--> statement-breakpoint
 CREATE INDEX "invitations_facility" ON "invitations" USING btree ("facility_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "appointments_one_live_a_slot" ON "appointments" USING btree ("slot_id") WHERE status not in ('declined', 'cancelled', 'lapsed');--> statement-breakpoint
+CREATE INDEX "appointments_slot" ON "appointments" USING btree ("slot_id");--> statement-breakpoint
+CREATE INDEX "appointments_patient" ON "appointments" USING btree ("patient_id","start");--> statement-breakpoint
+CREATE INDEX "appointments_doctor" ON "appointments" USING btree ("doctor_id","start");--> statement-breakpoint
+CREATE INDEX "appointments_waiting" ON "appointments" USING btree ("start") WHERE status = 'requested';--> statement-breakpoint
+CREATE INDEX "doctors_facility" ON "doctors" USING btree ("facility_id","specialty");--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_one_a_target" ON "reviews" USING btree ("author_id","target_type","target_id");--> statement-breakpoint
+CREATE INDEX "reviews_in_order" ON "reviews" USING btree ("target_id","written_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "slots_in_order" ON "slots" USING btree ("doctor_id","start");--> statement-breakpoint
+CREATE UNIQUE INDEX "slots_one_hold_a_patient" ON "slots" USING btree ("held_by") WHERE held_by is not null;--> statement-breakpoint
 CREATE INDEX "facilities_place" ON "facilities" USING gist (cube(array[6371000::float8 * cosd("lat") * cosd("lng"), 6371000::float8 * cosd("lat") * sind("lng"), 6371000::float8 * sind("lat")]));--> statement-breakpoint
 CREATE INDEX "files_owner" ON "files" USING btree ("owner_id","document_id");--> statement-breakpoint
 CREATE INDEX "files_unattached" ON "files" USING btree ("expires_at") WHERE expires_at is not null;--> statement-breakpoint

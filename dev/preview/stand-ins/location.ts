@@ -1,8 +1,7 @@
 import type { Permission } from '@/src/device/notifications';
 import { locationStandIn } from '../../stand-ins/location';
+import { LOCATION_ACCESS_KEY } from '../location-key';
 
-/** The tab's session storage keeps the permission under this key, so that it outlives a reload. */
-export const LOCATION_ACCESS_KEY = 'locationAccess';
 export const PERMISSIONS: Permission[] = ['granted', 'undetermined', 'denied'];
 
 export const location = locationStandIn();

@@ -1,0 +1,17 @@
+import { tap } from '../../browser/phone';
+import { doctorId } from '../../demo/care-places';
+import type { Shot } from '../shot';
+
+const FERREIRA = `/staff/doctors/${doctorId('Ana Ferreira')}`;
+
+export const shots: Shot[] = [
+  { name: 'today', as: 'staff', path: '/staff' },
+  { name: 'requests', as: 'staff', path: '/staff/requests' },
+  { name: 'decline', as: 'staff', path: '/staff', act: (page) => tap(page, /^Decline/) },
+  { name: 'visit', as: 'staff', path: '/staff', act: (page) => tap(page, /11:20/) },
+  { name: 'doctors', as: 'staff', path: '/staff/doctors' },
+  { name: 'schedule', as: 'staff', path: FERREIRA },
+  { name: 'hours', as: 'staff', path: `${FERREIRA}/hours` },
+  { name: 'edit-doctor', as: 'staff', path: `${FERREIRA}/edit` },
+  { name: 'facility', as: 'staff', path: '/staff/facility' },
+];
