@@ -1,5 +1,6 @@
 import { roundTo } from '@halewise/core/numbers/decimal';
 import { addDays, localMoment } from '@halewise/core/time/calendar';
+import { DAY_MS } from '@halewise/core/time/durations';
 import { verdictOn } from '@halewise/core/vitals/judge';
 import { decimalsOf, UNITS, type VitalType } from '@halewise/core/vitals/measures';
 import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
@@ -9,6 +10,7 @@ import { demoId, wobble, type Demo } from './demo';
 
 const DAYS_OF_HISTORY = 150;
 const CLIMB_DAYS = 9;
+const SWING_MS = 8 * DAY_MS;
 
 interface Habit {
   login: LoginName;
@@ -47,7 +49,8 @@ function readingOn(habit: Habit, today: string, daysAgo: number): Reading {
   const date = addDays(today, -daysAgo);
   const name = `vital/${login}/${type}/${date}/${time}`;
   const [unit] = UNITS[type];
-  const offset = wobble(name) * spread + climb * Math.max(0, 1 - daysAgo / CLIMB_DAYS);
+  const slowSwing = Math.sin(Date.parse(date) / SWING_MS);
+  const offset = (0.6 * wobble(name) + 0.5 * slowSwing) * spread + climb * Math.max(0, 1 - daysAgo / CLIMB_DAYS);
   const value1 = roundTo(usual[0] + offset, decimalsOf(unit));
   const values = { type, unit, value1, value2: usual[1] && Math.round(usual[1] + offset * 0.6) };
   const takenAt = localMoment(date, time).toISOString();

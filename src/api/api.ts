@@ -24,7 +24,8 @@ const baseQuery: BaseQueryFn<Query, unknown, ApiProblem> = async (
   try {
     const data = await http.request({ signal, ...request });
     if (keepAs) await keptAnswers.write(keepAs, data);
-    return { data };
+    // RTK Query takes an undefined answer for a mistake.
+    return { data: data ?? null };
   } catch (error) {
     if (!(error instanceof ApiError)) throw error;
     // The account has been suspended or removed since it was last read.

@@ -17,7 +17,7 @@ export const advice: Record<AdviceKey, Advice> = {
     critical: 'Your pressure is dangerously high. Act now.',
     why: 'Chest or back pain, breathlessness, weakness, or changed sight or speech needs an ambulance.',
     steps: [
-      ['Rest five minutes, measure again', 'Only if you have none of those signs'],
+      ['Rest five minutes, measure again', 'Chest pain, weakness or slurred speech? Don’t wait'],
       ['Still high? Call a doctor', 'Take no extra tablets unless told to'],
     ],
   },

@@ -20,8 +20,9 @@ export function Input({ variant = 'body', className = '', ...props }: InputProps
   const { classes, maxScale } = VARIANTS[variant];
   return (
     <TextInput
-      className={`min-w-0 text-ink outline-none placeholder:text-caption ${classes} ${className}`}
+      className={`min-w-0 text-ink outline-none ${classes} ${className}`}
       maxFontSizeMultiplier={maxScale}
+      placeholderTextColor={colors.caption}
       cursorColor={colors.accent}
       keyboardAppearance={useScheme()}
       {...props}

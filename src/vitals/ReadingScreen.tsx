@@ -7,6 +7,7 @@ import { formatValues } from '@/src/alerts/wording';
 import { useNow } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
 import { formatMoment, joinDetails } from '@/src/i18n/format';
+import { MissedDosesNote } from '@/src/reminders/MissedDosesNote';
 import { useEntry, useIsUnsent } from '@/src/store/logs/hooks';
 import { Button, ButtonRow } from '@/src/ui/Button';
 import { Card } from '@/src/ui/Card';
@@ -67,6 +68,7 @@ export function ReadingScreen(): ReactNode {
   return (
     <Page overline={formatMoment(reading.takenAt, now)} title={copy.vitals.names[reading.type]} footer={footer}>
       {isAlert && <AlertAdvice alert={reading} />}
+      <MissedDosesNote reading={reading} />
       {isAlert && <FollowUp alert={reading} />}
       {isAlert && <SectionLabel title={words.details} />}
       <ReadingCard reading={reading} />

@@ -30,6 +30,10 @@
         overflow: hidden;
         background: var(--page);
       }
+      /* Tailwind's reset for browsers would paint an empty field in a grey of its own. */
+      .phone :placeholder-shown {
+        color: var(--caption);
+      }
       .controls {
         display: none;
       }

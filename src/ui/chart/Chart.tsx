@@ -17,8 +17,16 @@ interface ChartProps {
 }
 
 const LETTERING = { fontFamily: FONTS.semibold, fontSize: 11 };
-const DASHED = { strokeWidth: 1, strokeDasharray: '4,4' };
-const SOLID = { strokeWidth: 2.25, strokeLinejoin: 'round', strokeLinecap: 'round' } as const;
+const CROWDED_FROM_POINTS = 60;
+
+function strokeOf(pointCount: number, isDashed?: boolean): Record<string, string | number> {
+  if (isDashed) return { strokeWidth: 1, strokeDasharray: '4,4' };
+  return {
+    strokeWidth: pointCount < CROWDED_FROM_POINTS ? 2.25 : 1.25,
+    strokeLinejoin: 'round',
+    strokeLinecap: 'round',
+  };
+}
 
 export function Chart({ picture, summary, height = 190, onTouch }: ChartProps): ReactNode {
   const { xDomain, yDomain, xTicks, yTicks, lines, bands = [], limits = [], marks = [], notes = [] } = picture;
@@ -61,7 +69,7 @@ export function Chart({ picture, summary, height = 190, onTouch }: ChartProps): 
               key={key}
               {...frame}
               data={points}
-              style={{ data: { stroke: colors[color], ...(isDashed ? DASHED : SOLID) } }}
+              style={{ data: { stroke: colors[color], ...strokeOf(points.length, isDashed) } }}
             />
           ))}
           {marks.length > 0 && (

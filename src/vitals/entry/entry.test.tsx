@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { goTo, newDevice, openApp, pick, tap, type } from '@/tests/support/phone';
+import { newDevice, openApp, pick, tap, type } from '@/tests/support/phone';
 
 async function savePressure(upper, lower) {
   await type('Upper (systolic)', upper);
