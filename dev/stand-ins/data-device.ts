@@ -1,6 +1,6 @@
-import { randomUUID, webcrypto } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import type { DataDevice } from '@/src/device/device';
-import { webCipher } from './cipher';
+import { nodeCipher } from './node-cipher';
 import { signal, type Signal } from './signal';
 
 /** What outlives a restart of the app. */
@@ -32,7 +32,7 @@ export function dataDeviceStandIn(httpAdapter: DataDevice['httpAdapter'], disk =
     isOnline,
     isInFront,
     httpAdapter,
-    cipher: webCipher(webcrypto as Crypto),
+    cipher: nodeCipher,
     randomId: () => randomUUID(),
     now: () => new Date(Date.now() + clockOffsetMs),
     setTime(instant) {

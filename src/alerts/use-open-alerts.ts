@@ -1,14 +1,11 @@
-import { decisiveReadings, openAlerts } from '@halewise/core/vitals/alerts';
 import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
 import { useNow } from '@/src/device/use-now';
 import { useServices } from '@/src/store/hooks';
 import { useMonths } from '@/src/store/logs/hooks';
-import { perMonth } from '@/src/store/logs/per-month';
-
-const decisiveByMonth = perMonth(decisiveReadings);
+import { standingAlerts } from './standing-alerts';
 
 export function useOpenAlerts(): Reading[] {
-  return openAlerts(decisiveByMonth(useMonths(vitalLog)).flat(), useNow());
+  return standingAlerts(useMonths(vitalLog), useNow());
 }
 
 /** Closes an alert, and with it the earlier warnings about the same vital. */

@@ -1,6 +1,6 @@
 /** Reads a number as people type it, with a decimal point or a decimal comma. Anything else is null. */
 export function parseDecimal(typed: string): number | null {
-  const plain = typed.trim().replace(',', '.');
+  const plain = typed.normalize('NFKC').trim().replace(',', '.');
   return /^(\d+\.?\d*|\.\d+)$/.test(plain) ? Number(plain) : null;
 }
 

@@ -1,9 +1,9 @@
 import axios from 'axios';
 import type { Device } from '@/src/device/device';
-import { webCipher } from '../../stand-ins/cipher';
 import { onlyWhileOnline } from '../../stand-ins/network';
 import { signal } from '../../stand-ins/signal';
 import { appearance } from './appearance';
+import { cipher } from './cipher';
 import { DateInput } from './DateInput';
 import { exchange } from './exchange';
 import { files } from './files';
@@ -38,7 +38,7 @@ export const previewDevice: Device = {
   },
   storage,
   secureStore,
-  cipher: webCipher(crypto),
+  cipher,
   appearance,
   datePicker: { Inline: DateInput },
   notifications,
