@@ -3,7 +3,7 @@ import { QueryView, shownData, type QueryState } from '../QueryView';
 import { Skeleton } from '../Skeleton';
 import { ListPage, type ListPageProps } from './ListPage';
 
-type Listed<Item> = { items: Item[] } | { pages: { items: Item[] }[] };
+type Listed<Item> = { items: Item[] } | { pages: readonly { items: Item[] }[] };
 
 /** A plain query of a list, or an infinite query of its pages. */
 export interface ListQuery<Item> extends QueryState<Listed<Item>> {
