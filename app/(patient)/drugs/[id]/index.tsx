@@ -1,0 +1,1 @@
+export { DrugScreen as default } from '@/src/drugs/page/DrugScreen';

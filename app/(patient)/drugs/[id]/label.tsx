@@ -1,0 +1,1 @@
+export { FullLabelScreen as default } from '@/src/drugs/page/FullLabelScreen';

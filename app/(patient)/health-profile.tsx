@@ -1,0 +1,1 @@
+export { HealthProfileScreen as default } from '@/src/drugs/profile/HealthProfileScreen';

@@ -1,0 +1,1 @@
+export { CheckerScreen as default } from '@/src/drugs/checker/CheckerScreen';

@@ -1,0 +1,51 @@
+import type { Page } from '@playwright/test';
+import { control, tap, type } from '../../browser/phone';
+import type { Shot } from '../shot';
+
+async function search(page: Page, text: string, found: RegExp): Promise<void> {
+  await type(page, 'Medicine or brand name', text);
+  await control(page, found).waitFor();
+}
+
+async function check(page: Page, names: string[]): Promise<void> {
+  for (const name of names) {
+    const match = new RegExp(`^${name} .*By mouth`);
+    await tap(page, 'Add a medicine');
+    await search(page, name, match);
+    await tap(page, match);
+  }
+  await page.getByText('What to do').first().waitFor();
+}
+
+async function findPairs(page: Page): Promise<void> {
+  await type(page, 'Find an ingredient', 'warfarin');
+  await type(page, 'Together with (optional)', 'ci');
+  await control(page, /^ciprofloxacin/).waitFor();
+}
+
+export const shots: Shot[] = [
+  { name: 'directory', as: 'chronic', path: '/drugs' },
+  { name: 'search', as: 'chronic', path: '/drugs', act: (page) => search(page, 'para', /^Paracetamol/) },
+  { name: 'misspelt', as: 'chronic', path: '/drugs', act: (page) => search(page, 'amoxicilan', /^Amoxicillin/) },
+  { name: 'category', as: 'chronic', path: '/drugs/categories/breathing' },
+  { name: 'own-drug', as: 'chronic', path: '/drugs/ibuprofen' },
+  { name: 'boxed-warning', as: 'pregnant', path: '/drugs/methotrexate' },
+  { name: 'jump', as: 'mother', path: '/drugs/warfarin', act: (page) => tap(page, 'Interactions') },
+  { name: 'allergy', as: 'chronic', path: '/drugs/amoxicillin', act: (page) => tap(page, 'What to do') },
+  { name: 'checker-empty', as: 'chronic', path: '/interactions' },
+  {
+    name: 'checker',
+    as: 'mother',
+    path: '/interactions',
+    act: (page) => check(page, ['Warfarin', 'Advil', 'Loratadine']),
+  },
+  { name: 'doubled', as: 'mother', path: '/interactions', act: (page) => check(page, ['Zocor', 'Simvastatin']) },
+  { name: 'picker', as: 'chronic', path: '/interactions', act: (page) => tap(page, 'Add a medicine') },
+  { name: 'health-profile', as: 'pregnant', path: '/health-profile' },
+  { name: 'add-allergy', as: 'mother', path: '/health-profile', act: (page) => tap(page, /^Add an allergy/) },
+  { name: 'pairs', as: 'moderator', path: '/moderator/interactions', act: findPairs },
+  { name: 'pair', as: 'moderator', path: '/moderator/interactions/pair?drugA=ibuprofen&drugB=warfarin' },
+  { name: 'new-pair', as: 'moderator', path: '/moderator/interactions/new', act: (page) => tap(page, 'Save pair') },
+  { name: 'drug-text', as: 'moderator', path: '/moderator/drugs/ibuprofen' },
+  { name: 'correction', as: 'moderator', path: '/moderator/drugs/ibuprofen/dosage' },
+];
