@@ -1,0 +1,1 @@
+export { DrugTextScreen as default } from '@/src/moderation/drugs/DrugTextScreen';

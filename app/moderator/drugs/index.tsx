@@ -1,0 +1,1 @@
+export { FindDrugScreen as default } from '@/src/moderation/drugs/FindDrugScreen';

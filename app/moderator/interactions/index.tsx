@@ -1,0 +1,1 @@
+export { PairsScreen as default } from '@/src/moderation/drugs/PairsScreen';

@@ -1,0 +1,1 @@
+export { NewPairScreen as default } from '@/src/moderation/drugs/NewPairScreen';

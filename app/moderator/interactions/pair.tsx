@@ -1,0 +1,1 @@
+export { EditPairScreen as default } from '@/src/moderation/drugs/EditPairScreen';
