@@ -76,6 +76,7 @@ describe('the list', async () => {
     ['filters by type', 'type=invoice', ['Cardiology visit']],
     ['filters by facility', `facilityId=${lab.user.facilityId}`, ['Ecografía', 'Lipids (LDL)']],
     ['is searched whatever the case and accents', 'q=parque+ECOGRAFIA', ['Ecografía']],
+    ['takes a percent sign as text', 'q=%25', []],
     ['finds a word in brackets', 'q=ldl', ['Lipids (LDL)']],
   ])('%s', async (_idea, query, titles) => {
     expect(await titlesAt(patient, query)).toEqual(titles);
