@@ -9,7 +9,7 @@ export const accounts = {
   },
   crew: 'Ambulance crew',
   form: {
-    lead: 'A moderator checks these details before you can start.',
+    lead: 'A moderator checks these details first.',
     applicantName: 'Your full name',
     licence: 'Licence or registration number',
     licenceHint: 'As issued by your health authority.',
@@ -33,7 +33,7 @@ export const accounts = {
     steps: ['Sent', 'In review', 'Verified'],
     pending: {
       title: 'We are checking your application',
-      message: 'A moderator may phone you. We will e-mail you the answer, and this screen will open by itself.',
+      message: 'A moderator may phone you. We will e-mail you as soon as there is an answer.',
     },
     rejected: { title: 'We could not verify you', message: 'You can mend the details and apply again.' },
     suspended: { title: 'Your access is suspended', message: 'It stays closed until a moderator restores it.' },

@@ -3,12 +3,12 @@ export const inbox = {
   withUnread: (unread: number): string => `Inbox, ${unread} new`,
   new: 'New',
   kinds: {
-    record_published: 'A record has arrived',
-    record_withdrawn: 'A record was withdrawn',
-    appointment_confirmed: 'Your visit is confirmed',
-    appointment_declined: 'Your request was declined',
-    appointment_cancelled: 'Your visit was cancelled',
-    appointment_lapsed: 'Your request was not answered in time',
+    record_published: (title: string): string => title,
+    record_withdrawn: (title: string): string => `Withdrawn: ${title}`,
+    appointment_confirmed: (doctor: string): string => `Visit with ${doctor} confirmed`,
+    appointment_declined: (doctor: string): string => `Visit with ${doctor} declined`,
+    appointment_cancelled: (doctor: string): string => `Visit with ${doctor} cancelled`,
+    appointment_lapsed: (doctor: string): string => `Your request for ${doctor} was not answered`,
   },
   empty: { title: 'Nothing new', message: 'News of your records and appointments arrives here.' },
 };

@@ -98,10 +98,6 @@ export const records = {
     title: 'Title',
     issuedAt: 'Date issued',
     amount: 'Amount',
-    amountErrors: {
-      unreadable: 'Enter the amount in figures, such as 2400 or 2400.50.',
-      ambiguous: 'That mark could mean thousands or decimals. Leave it out, or give two decimals.',
-    },
     currency: 'Currency',
     currencyExample: 'Such as USD',
     paid: 'Already paid',

@@ -11,7 +11,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useInboxInfiniteQuery, useMarkInboxReadMutation } from '@/src/api/inbox';
 import { useToday } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
-import { formatDay, joinDetails } from '@/src/i18n/format';
+import { formatDay, formatTime, joinDetails } from '@/src/i18n/format';
 import { Badge } from '@/src/ui/Badge';
 import { Empty } from '@/src/ui/Empty';
 import { itemsOf, QueryListPage } from '@/src/ui/page/QueryListPage';
@@ -28,12 +28,12 @@ const LOOKS = {
   appointment_lapsed: { icon: CalendarClock, tone: 'caution' },
 } as const;
 
-function NoticeRow({ kind, subjectId, about, facilityName, reason, isRead }: InboxNotice): ReactNode {
+function NoticeRow({ kind, subjectId, about, facilityName, reason, at, isRead }: InboxNotice): ReactNode {
   return (
     <Row
       {...LOOKS[kind]}
-      title={words.kinds[kind]}
-      detail={joinDetails(about, facilityName)}
+      title={words.kinds[kind](about)}
+      detail={joinDetails(facilityName, formatTime(at))}
       trailing={!isRead && <Badge label={words.new} />}
       onPress={() => router.push(kind.startsWith('record') ? `/records/${subjectId}` : '/appointments')}
     >

@@ -34,7 +34,7 @@ export function LookUpsScreen(): ReactNode {
       subtitle={words.lead}
       query={query}
       sectionOf={({ at }) => formatDay(localDate(new Date(at)), today)}
-      renderItem={(access: RecordAccess) => <AccessRow {...access} />}
+      renderItem={(access) => <AccessRow {...access} />}
       empty={<Empty {...LOOKS.look_up} {...words.empty} />}
     />
   );

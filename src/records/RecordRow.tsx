@@ -8,6 +8,7 @@ import { copy } from '@/src/i18n/copy';
 import { formatDate, formatMoney, joinDetails } from '@/src/i18n/format';
 import { Badge } from '@/src/ui/Badge';
 import { Row } from '@/src/ui/Row';
+import { Text } from '@/src/ui/Text';
 
 const { badges } = copy.records;
 
@@ -41,14 +42,21 @@ interface RecordRowProps {
 }
 
 export function RecordRow({ record, otherParty, isNew = false, onPress }: RecordRowProps): ReactNode {
+  const amount = amountOf(record);
   return (
     <Row
       {...RECORD_LOOKS[record.withdrawnAt ? 'withdrawn' : record.type]}
-      title={joinDetails(record.title, amountOf(record))}
+      title={record.title}
       titleColor={record.withdrawnAt ? 'caption' : 'ink'}
       detail={joinDetails(otherParty, formatDate(record.issuedAt, 'short'))}
       trailing={badgeOf(record, isNew)}
       onPress={onPress}
-    />
+    >
+      {amount && (
+        <Text variant="label" color="ink">
+          {amount}
+        </Text>
+      )}
+    </Row>
   );
 }

@@ -5,7 +5,6 @@ import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
 import { ADD_DOCUMENT, DocumentList } from '@/src/documents/DocumentList';
 import { copy } from '@/src/i18n/copy';
-import { Button } from '@/src/ui/Button';
 import { RoundButton } from '@/src/ui/RoundButton';
 import { SearchBox } from '@/src/ui/SearchBox';
 import { Segments } from '@/src/ui/Segments';
@@ -21,7 +20,7 @@ const FROM_HOSPITALS = {
 const MY_DOCUMENTS = {
   List: DocumentList,
   searchLabel: words.searchDocuments,
-  action: <Button {...ADD_DOCUMENT} size="small" label={copy.common.add} spokenLabel={ADD_DOCUMENT.label} />,
+  action: <RoundButton {...ADD_DOCUMENT} />,
 };
 const VIEWS = [
   { value: FROM_HOSPITALS, label: words.fromHospitals },

@@ -89,7 +89,7 @@ describe('a patient', () => {
     await givenRecord('/home');
 
     await tap('Inbox, 1 new');
-    await tap(/A record has arrived/);
+    await tap(/Thyroid panel/);
 
     expect(await screen.findByText('Page 1 of 1')).toBeOnTheScreen();
   });

@@ -7,7 +7,6 @@ export const invitationInput = z.object({ email });
 export type InvitationInput = z.infer<typeof invitationInput>;
 
 export const team = z.object({
-  facilityName: z.string(),
   members: z.array(z.object({ id, name: z.string().nullable(), email: z.string() })),
   invitations: z.array(z.object({ id, email: z.string(), expiresAt: instant })),
 });

@@ -2,8 +2,6 @@ import type { Team } from '@halewise/core/accounts/team';
 import type { User } from '@halewise/core/users/user';
 import { and, eq } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import { onlyRow } from '../database/errors';
-import { facilities } from '../facilities/tables';
 import { conflict, foundOr404 } from '../http/refusal';
 import { users } from '../users/tables';
 import { isOpenAt } from './invitations';
@@ -12,8 +10,7 @@ import { facilityIdOf, lockFacility } from './workplace';
 
 export async function readTeam(db: Database, staff: User, now: Date): Promise<Team> {
   const facilityId = facilityIdOf(staff);
-  const [facility, members, invited] = await Promise.all([
-    db.select().from(facilities).where(eq(facilities.id, facilityId)).then(onlyRow),
+  const [members, invited] = await Promise.all([
     db.select().from(users).where(eq(users.facilityId, facilityId)).orderBy(users.name),
     db
       .select({ id: invitations.id, email: users.email, expiresAt: invitations.expiresAt })
@@ -22,7 +19,7 @@ export async function readTeam(db: Database, staff: User, now: Date): Promise<Te
       .where(and(eq(invitations.facilityId, facilityId), isOpenAt(now)))
       .orderBy(users.email),
   ]);
-  return { facilityName: facility.name, members, invitations: invited };
+  return { members, invitations: invited };
 }
 
 /** Their open invitations go too, since one could be to a second address of their own. */

@@ -1,4 +1,4 @@
-import { applicationStatus, type Application, type ApplicationStatus } from '@halewise/core/accounts/application';
+import { applicationStatus, type ApplicationStatus } from '@halewise/core/accounts/application';
 import { router } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState, type ReactNode } from 'react';
@@ -29,7 +29,7 @@ export function VerificationScreen(): ReactNode {
     <QueryListPage
       title={words.title}
       query={query}
-      renderItem={({ id, kind, name, at }: Application) => (
+      renderItem={({ id, kind, name, at }) => (
         <Row
           {...lookOf(kind)}
           title={name}

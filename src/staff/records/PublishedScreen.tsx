@@ -4,7 +4,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { usePublishedRecordsInfiniteQuery } from '@/src/api/records';
-import { useTeamQuery } from '@/src/api/team';
+import { useWorkplaceQuery } from '@/src/api/workplace';
 import { useToday } from '@/src/device/use-now';
 import { monthHeading } from '@/src/documents/month-heading';
 import { copy } from '@/src/i18n/copy';
@@ -23,7 +23,7 @@ const PUBLISH = { icon: Plus, onPress: () => router.push('/staff/publish') };
 
 export function PublishedScreen(): ReactNode {
   const today = useToday();
-  const facilityName = useTeamQuery().data?.facilityName;
+  const facilityName = useWorkplaceQuery().data?.name;
   const [type, setType] = useState<RecordType>();
   const [search, setSearch] = useState('');
   const q = useDebounced(search);

@@ -2,6 +2,7 @@ import { invitationInput } from '@halewise/core/accounts/team';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useInviteColleagueMutation, useTeamQuery } from '@/src/api/team';
+import { useWorkplaceQuery } from '@/src/api/workplace';
 import { copy } from '@/src/i18n/copy';
 import { Button } from '@/src/ui/Button';
 import { Rows } from '@/src/ui/Card';
@@ -36,15 +37,10 @@ function InviteButton(): ReactNode {
 
 export function TeamScreen(): ReactNode {
   const query = useTeamQuery();
+  const facilityName = useWorkplaceQuery().data?.name;
   useRefetchOnReturn(query);
   return (
-    <Page
-      isRoot
-      overline={query.data?.facilityName}
-      title={words.title}
-      actions={<InviteButton />}
-      onRefresh={query.refetch}
-    >
+    <Page isRoot overline={facilityName} title={words.title} actions={<InviteButton />} onRefresh={query.refetch}>
       <QueryView query={query}>
         {({ members, invitations }) => (
           <>
