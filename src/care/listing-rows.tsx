@@ -28,16 +28,23 @@ interface DoctorRowProps {
   doctor: Doctor;
   /** The facility and how far it is, where the list does not already say. */
   where?: string;
+  /** A list of one specialty does not repeat it. */
+  isSpecialtyKnown?: boolean;
   href?: string;
 }
 
-export function DoctorRow({ doctor, where, href = `/care/doctors/${doctor.id}` }: DoctorRowProps): ReactNode {
+export function DoctorRow({
+  doctor,
+  where,
+  isSpecialtyKnown,
+  href = `/care/doctors/${doctor.id}`,
+}: DoctorRowProps): ReactNode {
   const { name, specialty, ratingAvg, ratingCount, nextFree } = doctor;
   return (
     <Row
       leading={<Monogram text={initialsOf(name)} />}
       title={name}
-      detail={copy.care.specialties[specialty]}
+      detail={isSpecialtyKnown ? undefined : copy.care.specialties[specialty]}
       trailing={ratingCount > 0 && <AverageRating average={ratingAvg} />}
       onPress={() => router.push(href)}
     >

@@ -2,7 +2,7 @@ import { METRES_PER_DEGREE, pointBetween } from '@halewise/core/geo/area';
 import { areaSeenBy, cameraOn } from '@halewise/core/geo/camera';
 import { toRadians, type Point } from '@halewise/core/geo/point';
 import { SECOND_MS } from '@halewise/core/time/durations';
-import { Map as PigeonMap, type PigeonProps } from 'pigeon-maps';
+import { Map as PigeonMap, type PigeonProps, type TileComponent } from 'pigeon-maps';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Maps, MapSurfaceProps, Pin } from '@/src/device/maps';
@@ -48,6 +48,17 @@ function PinOverlay({ pin, latLngToPixel }: PigeonProps & { pin: Pin }): ReactNo
   );
 }
 
+/** A pixel too large, which closes the seams at a fractional zoom. One that fails leaves the map blank, as on a phone. */
+const Tile: TileComponent = ({ tile: { url, left, top, width, height }, tileLoaded }) => (
+  <img
+    src={url}
+    alt=""
+    onLoad={tileLoaded}
+    onError={({ currentTarget }) => (currentTarget.style.visibility = 'hidden')}
+    style={{ position: 'absolute', left, top, width: width + 1, height: height + 1, maxWidth: 'none' }}
+  />
+);
+
 function Surface({ tileUrl, area, covered, pins, isInteractive, onSettle }: MapSurfaceProps): ReactNode {
   const [size, onLayout] = useSize();
   const frame = { ...size, ...covered };
@@ -56,6 +67,7 @@ function Surface({ tileUrl, area, covered, pins, isInteractive, onSettle }: MapS
   return (
     <View style={StyleSheet.absoluteFill} onLayout={onLayout}>
       <div data-map>
+        <style>{'[data-map] > div { background: none !important }'}</style>
         {size.width > 0 && (
           <PigeonMap
             key={tileUrl}
@@ -64,6 +76,7 @@ function Surface({ tileUrl, area, covered, pins, isInteractive, onSettle }: MapS
             zoom={Math.log2(metresPerPointAtZoom0(camera.lat) / camera.metresPerPoint)}
             maxZoom={20}
             provider={(x, y, z) => tileUrl.replace('{z}/{x}/{y}', `${z}/${x}/${y}`)}
+            tileComponent={Tile}
             animate={false}
             zoomSnap={false}
             attribution={false}

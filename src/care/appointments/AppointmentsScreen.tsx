@@ -1,4 +1,3 @@
-import type { Appointment } from '@halewise/core/care/appointment';
 import { router } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Plus from 'lucide-react-native/icons/plus';
@@ -22,7 +21,7 @@ export function AppointmentsScreen(): ReactNode {
   const query = useAppointmentsInfiniteQuery(when);
 
   return (
-    <QueryListPage<Appointment>
+    <QueryListPage
       title={words.title}
       actions={<RoundButton icon={Plus} {...findCare} />}
       query={{ ...query, data: query.currentData }}

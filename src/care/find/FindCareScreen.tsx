@@ -23,12 +23,13 @@ import { CareFilters, WIDEST_KM } from './CareFilters';
 import { facilityOf, useCareSearch } from './use-care-search';
 
 const words = copy.care.find;
-const FACILITIES_IN_VIEW = 5;
+const FACILITIES_IN_VIEW = 3;
 const WIDEST = { radius: WIDEST_KM * 1000, area: null };
 
-function MatchRow({ match }: { match: CareMatch }): ReactNode {
+function MatchRow({ match, isSpecialtyKnown }: { match: CareMatch; isSpecialtyKnown: boolean }): ReactNode {
   if (!('facility' in match)) return <FacilityRow facility={match} />;
-  return <DoctorRow doctor={match} where={joinDetails(match.facility.name, formatDistance(match.metres))} />;
+  const where = joinDetails(match.facility.name, formatDistance(match.metres));
+  return <DoctorRow doctor={match} where={where} isSpecialtyKnown={isSpecialtyKnown} />;
 }
 
 export function FindCareScreen(): ReactNode {
@@ -77,7 +78,7 @@ export function FindCareScreen(): ReactNode {
       filters={<CareFilters filters={choices} onChange={change} />}
       title={selected?.name ?? (matches.length > 0 ? found : words.title)}
       items={selected ? matches.filter((match) => facilityOf(match).id === selected.id) : matches}
-      renderItem={(match) => <MatchRow match={match} />}
+      renderItem={(match) => <MatchRow match={match} isSpecialtyKnown={choices.specialty !== 'any'} />}
       onRefresh={me.place ? query.refetch : me.locate}
       onEndReached={() => query.hasNextPage && !query.isFetching && !selected && query.fetchNextPage?.()}
     >

@@ -1,4 +1,4 @@
-import type { Review, ReviewSummary, ReviewTarget } from '@halewise/core/care/review';
+import type { ReviewSummary, ReviewTarget } from '@halewise/core/care/review';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useReviewsInfiniteQuery, useReviewSummaryQuery } from '@/src/api/reviews';
@@ -55,7 +55,7 @@ export function ReviewedPage({
   const refetch = (): Promise<unknown> => Promise.all([onRefresh?.(), summary.refetch(), reviews.refetch()]);
 
   return (
-    <QueryListPage<Review>
+    <QueryListPage
       {...page}
       query={{ ...reviews, refetch }}
       renderItem={({ firstName, stars, text, writtenAt }) => (

@@ -49,7 +49,7 @@ export function TodayScreen(): ReactNode {
   const visits = useVisitsOnInfiniteQuery(day, KEPT_FRESH);
 
   return (
-    <QueryListPage<Appointment>
+    <QueryListPage
       isRoot
       overline={workplace.data?.name}
       title={copy.staff.tabs.index}

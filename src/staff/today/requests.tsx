@@ -52,7 +52,7 @@ export function SoonestRequests({ query }: { query: ListQuery<Appointment> }): R
 
 export function RequestsScreen(): ReactNode {
   return (
-    <QueryListPage<Appointment>
+    <QueryListPage
       title={words.waiting}
       look="cards"
       query={useAppointmentRequestsInfiniteQuery(undefined, KEPT_FRESH)}
