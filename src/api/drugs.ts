@@ -13,6 +13,8 @@ import type { Category } from '@halewise/core/drugs/medicine';
 import { review, type Review, type ReviewInput } from '@halewise/core/drugs/review';
 import { api, byCursor } from './api';
 
+const BROWSED_AT_A_TIME = 60;
+
 const matchPage = pageOf(drugMatch);
 const allergenPage = pageOf(allergen);
 
@@ -27,7 +29,7 @@ export const drugsApi = api.enhanceEndpoints({ addTagTypes: ['DrugText'] }).inje
       infiniteQueryOptions: byCursor,
       query: ({ queryArg: category, pageParam: cursor }) => ({
         url: '/drugs',
-        params: { category, cursor },
+        params: { category, cursor, limit: BROWSED_AT_A_TIME },
         answer: matchPage,
       }),
     }),

@@ -2,7 +2,6 @@ import { count } from './plural';
 
 export const findings = {
   severities: { major: 'Major', moderate: 'Moderate', minor: 'Minor' },
-  duplicates: { same_ingredient: 'Same ingredient twice', same_kind: 'Two of the same kind' },
   together: (names: string[]): string => names.join(' + '),
   titles: {
     allergy: (name: string): string => `${name} + your allergy`,
@@ -38,7 +37,6 @@ export const checker = {
   question: 'Do they go together?',
   start: (least: number, most: number): string => `Add ${least} to ${most} medicines, and we check every pair.`,
   oneMore: (name: string): string => `Add what would be taken with ${name}.`,
-  find: 'Find a medicine',
   addMine: 'Add my medicines',
   full: (most: number): string => `${most} medicines is the most for one check. Remove one to add another.`,
   pairs: (amount: number): string => (amount === 1 ? '1 pair' : `${amount} pairs, worst first`),

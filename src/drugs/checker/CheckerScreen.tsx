@@ -63,7 +63,7 @@ export function CheckerScreen(): ReactNode {
           tone="violet"
           title={words.question}
           message={prompt}
-          action={doMineFit ? addMine : { label: words.find, onPress: add }}
+          action={doMineFit ? { ...addMine, variant: 'secondary' } : undefined}
         />
       )}
     </Page>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { copy } from '@/src/i18n/copy';
-import { Badge } from '@/src/ui/Badge';
 import { Card } from '@/src/ui/Card';
 import { Text } from '@/src/ui/Text';
 import { findingId, isMajor, type NamedFinding } from './named-finding';
@@ -11,14 +10,12 @@ import { findingExplanation, findingTitle } from './wording';
 const words = copy.drugs.findings;
 
 function FindingCard({ finding }: { finding: NamedFinding }): ReactNode {
-  const { kind, severity, advice, source } = finding;
-  const isDuplicate = kind === 'same_ingredient' || kind === 'same_kind';
+  const { severity, advice, source } = finding;
   return (
     <Card isUrgent={isMajor(finding)}>
       <View className="gap-2">
-        <View className="flex-row flex-wrap gap-2">
+        <View className="flex-row">
           <SeverityBadge severity={severity} />
-          {isDuplicate && <Badge tone="neutral" label={words.duplicates[kind]} />}
         </View>
         <Text role="heading" variant="heading">
           {findingTitle(finding)}

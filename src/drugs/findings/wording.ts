@@ -1,9 +1,8 @@
-import { foldText } from '@halewise/core/text/fold';
+import { plainName } from '@halewise/core/my-medicines/plain-name';
 import { copy } from '@/src/i18n/copy';
 import type { NamedFinding } from './named-finding';
 
 const words = copy.drugs.findings;
-const STRENGTH = /\s\d.*/;
 
 function causeOf({ allergy = '', condition }: NamedFinding): string {
   return condition ? copy.drugs.conditions[condition] : allergy;
@@ -49,7 +48,7 @@ export function findingExplanation({ kind, names, ingredients, note }: NamedFind
   if (kind !== 'interaction' && kind !== 'same_kind') return note;
   const contents = names.flatMap((name, place) => {
     const ingredient = ingredients[place];
-    const isPlain = !ingredient || ingredient.startsWith(foldText(name).replace(STRENGTH, ''));
+    const isPlain = !ingredient || ingredient.startsWith(plainName(name));
     return isPlain ? [] : words.contains(name, ingredient);
   });
   return [...contents, note].join(' ');

@@ -7,7 +7,7 @@ import { ROUTE_ICONS } from './icons';
 
 export function DrugRow({ match, onPick }: { match: DrugMatch; onPick(match: DrugMatch): void }): ReactNode {
   const { name, matchedName, route } = match;
-  const detail = joinDetails(matchedName === name ? match.class : name, copy.drugs.routes[route]);
+  const detail = joinDetails(copy.drugs.routes[route], matchedName === name ? match.class : name);
   return (
     <Row icon={ROUTE_ICONS[route]} tone="violet" title={matchedName} detail={detail} onPress={() => onPick(match)} />
   );
