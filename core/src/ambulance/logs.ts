@@ -1,3 +1,4 @@
 import type { Log } from '../logs/log';
+import { emergencyContactLog } from './emergency-card';
 
-export const ambulanceLogs: Log[] = [];
+export const ambulanceLogs: Log[] = [emergencyContactLog];
