@@ -1,6 +1,6 @@
 import { beforeEach } from 'vitest';
-import { crews } from '@/server/src/accounts/tables';
-import { ambulanceRequests, crewDuties } from '@/server/src/ambulance/tables';
+import { crews } from '@halewise/server/accounts/tables';
+import { ambulanceRequests, crewDuties } from '@halewise/server/ambulance/tables';
 
 export const HOME = { lat: -34.9, lng: -56.16 };
 /** 2.2 km from `HOME`. */

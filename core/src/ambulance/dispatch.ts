@@ -3,7 +3,7 @@ import { id, instant } from '../contracts/fields';
 import { point } from '../geo/point';
 import { MINUTE_MS } from '../time/durations';
 import { emergencyCard } from './emergency-card';
-import { jobStatus } from './status';
+import { jobStatus, type JobStatus } from './status';
 
 export const NEARBY_M = 30_000;
 /** A crew whose phone has sent no position for this long is not counted as on duty. */
@@ -11,6 +11,8 @@ export const SILENT_AFTER_MS = 2 * MINUTE_MS;
 
 export const crewAction = z.enum(['accept', 'decline', 'set-off', 'arrive', 'finish', 'hand-back']);
 export type CrewAction = z.infer<typeof crewAction>;
+
+export const NEXT_STEP: Record<JobStatus, CrewAction> = { accepted: 'set-off', en_route: 'arrive', on_scene: 'finish' };
 
 export const dutyInput = z.object({ isOnDuty: z.boolean() });
 

@@ -2,10 +2,12 @@ import { z } from 'zod';
 import { instant, requiredText, text } from '../contracts/fields';
 import { phoneNumber } from '../contracts/phone-number';
 import { defineLog, entryFields } from '../logs/log';
+import { DAY_MS } from '../time/durations';
 import { bloodGroup, sex } from '../users/user';
+import type { Reading } from '../vitals/reading';
 
 export const MAX_CARD_LINES = 100;
-export const MAX_CARD_ALERTS = 5;
+const MAX_CARD_ALERTS = 5;
 export const RECENT_ALERT_DAYS = 7;
 
 export const emergencyContact = z.object({
@@ -38,3 +40,12 @@ export const emergencyCard = z.object({
   contact: emergencyContact.nullable(),
 });
 export type EmergencyCard = z.infer<typeof emergencyCard>;
+
+/** From readings that are oldest first: the critical alerts and then the warnings, each newest first. */
+export function recentAlerts(readings: readonly Reading[], now: Date): Reading[] {
+  const since = new Date(now.getTime() - RECENT_ALERT_DAYS * DAY_MS).toISOString();
+  const recent = readings.filter(({ takenAt }) => takenAt >= since).reverse();
+  return ['critical', 'warn']
+    .flatMap((level) => recent.filter(({ alertLevel }) => alertLevel === level))
+    .slice(0, MAX_CARD_ALERTS);
+}
