@@ -1,3 +1,12 @@
-import type { PhoneFeature } from '@/src/notifications/phone-feature';
+import { emergencyContactLog } from '@halewise/core/ambulance/emergency-card';
+import { copy } from '@/src/i18n/copy';
+import { describeEntries, type PhoneFeature } from '@/src/notifications/phone-feature';
 
-export const ambulanceFeature: PhoneFeature = {};
+export const ambulanceFeature: PhoneFeature = {
+  describers: [
+    describeEntries(emergencyContactLog, () => ({
+      title: copy.ambulance.contact.title,
+      editUrl: '/emergency-card/contact',
+    })),
+  ],
+};

@@ -1,0 +1,54 @@
+import { MAX_NOTE_LENGTH } from '@halewise/core/ambulance/request';
+import { text } from '@halewise/core/contracts/fields';
+import { phoneNumber } from '@halewise/core/contracts/phone-number';
+import type { Point } from '@halewise/core/geo/point';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { z } from 'zod';
+import { useRequestAmbulanceMutation } from '@/src/api/ambulance';
+import { useLocalValue } from '@/src/store/hooks';
+import { defineLocalValue } from '@/src/store/local-values';
+import { useNewId } from '@/src/store/logs/hooks';
+import { useSubmit } from '@/src/ui/form/use-submit';
+import { useEmergencyCard } from '../card/use-emergency-card';
+import { followedRequest } from '../followed-request';
+
+const lastCallBackNumber = defineLocalValue('callBackNumber', z.string(), '');
+
+const requestForm = z.object({
+  note: text(MAX_NOTE_LENGTH),
+  callBackNumber: z
+    .string()
+    .transform((typed) => typed.trim() || undefined)
+    .pipe(phoneNumber.optional()),
+  sendsCard: z.boolean(),
+});
+
+export interface RequestDraft {
+  form: UseFormReturn<z.input<typeof requestForm>, unknown, z.output<typeof requestForm>>;
+  send(): void;
+  isSending: boolean;
+  /** Why the last attempt did not get through. */
+  error: unknown;
+  sentId: string | undefined;
+}
+
+export function useRequestForm(reason: string, point: Point | null): RequestDraft {
+  const id = useNewId();
+  const card = useEmergencyCard();
+  const [lastNumber, rememberNumber] = useLocalValue(lastCallBackNumber);
+  const [, follow] = useLocalValue(followedRequest);
+  const [requestAmbulance, { data, error, isLoading }] = useRequestAmbulanceMutation();
+  const form = useForm({
+    resolver: zodResolver(requestForm),
+    defaultValues: { note: reason.slice(0, MAX_NOTE_LENGTH), callBackNumber: lastNumber, sendsCard: true },
+  });
+
+  const send = useSubmit(form, async ({ sendsCard, ...typed }) => {
+    if (!point) return;
+    rememberNumber(typed.callBackNumber ?? '');
+    const sent = await requestAmbulance({ id, ...point, ...typed, card: sendsCard ? card : undefined }).unwrap();
+    follow(sent.id);
+  });
+  return { form, send, isSending: isLoading, error, sentId: data?.id };
+}

@@ -1,0 +1,53 @@
+import type { AmbulanceRequest } from '@halewise/core/ambulance/request';
+import { router, useFocusEffect } from 'expo-router';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { PhoneEmergencyButton } from '@/src/emergency/PhoneEmergencyButton';
+import { copy } from '@/src/i18n/copy';
+import { Button } from '@/src/ui/Button';
+import { Empty } from '@/src/ui/Empty';
+import { goBack } from '@/src/ui/go-back';
+import { Hint } from '@/src/ui/Hint';
+import { Page } from '@/src/ui/page/Page';
+import { useStopFollowing } from '../followed-request';
+import { PhoneNowScreen } from '../PhoneNowScreen';
+import { failureOf } from './failure';
+
+const words = copy.ambulance.ended;
+
+export function RequestEnded({
+  request,
+  status,
+}: {
+  request: AmbulanceRequest;
+  status: 'done' | 'cancelled';
+}): ReactNode {
+  useFocusEffect(useStopFollowing());
+  const failure = failureOf(request);
+  const again = {
+    label: words.again,
+    onPress: () => router.replace({ pathname: '/ambulance', params: { reason: request.note } }),
+  };
+
+  if (failure) {
+    return (
+      <PhoneNowScreen reason={failure} point={request}>
+        <Button variant="whiteOutline" {...again} />
+      </PhoneNowScreen>
+    );
+  }
+  return (
+    <Page
+      title={copy.ambulance.title}
+      footer={
+        <>
+          <Button label={copy.common.done} onPress={goBack} />
+          <PhoneEmergencyButton variant="destructive" size="small" />
+        </>
+      }
+    >
+      <Empty icon={CircleCheck} {...words[status]} action={{ ...again, variant: 'secondary' }} />
+      <Hint>{words.cardErased}</Hint>
+    </Page>
+  );
+}

@@ -1,0 +1,51 @@
+import { reasonToPhone } from '@halewise/core/ambulance/waiting';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { PhoneEmergencyButton } from '@/src/emergency/PhoneEmergencyButton';
+import { copy } from '@/src/i18n/copy';
+import { useIsOnline } from '@/src/store/hooks';
+import { Button } from '@/src/ui/Button';
+import { Page } from '@/src/ui/page/Page';
+import { Skeleton } from '@/src/ui/Skeleton';
+import { usePolledRequest } from '../followed-request';
+import { PhoneNowScreen } from '../PhoneNowScreen';
+import { useServerNow } from '../use-server-now';
+import { CancelButton } from './CancelButton';
+import { CrewComing } from './CrewComing';
+import { RequestEnded } from './RequestEnded';
+import { WaitingForCrew } from './WaitingForCrew';
+
+export function TrackingScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = usePolledRequest(id);
+  const now = useServerNow(query);
+  const isCutOff = !useIsOnline() || Boolean(query.error);
+  const request = query.currentData;
+
+  if (isCutOff && (!request || request.status === 'requested')) {
+    return (
+      <PhoneNowScreen reason="cutOff" point={request}>
+        <Button variant="whiteOutline" label={copy.common.tryAgain} onPress={query.refetch} />
+      </PhoneNowScreen>
+    );
+  }
+  if (!request) {
+    return (
+      <Page title={copy.ambulance.title} footer={<PhoneEmergencyButton />}>
+        <Skeleton />
+      </Page>
+    );
+  }
+
+  const { status } = request;
+  if (status === 'done' || status === 'cancelled') return <RequestEnded request={request} status={status} />;
+  if (status !== 'requested') return <CrewComing request={request} status={status} now={now} isCutOff={isCutOff} />;
+
+  const reason = reasonToPhone(request, now);
+  if (!reason) return <WaitingForCrew request={request} now={now} />;
+  return (
+    <PhoneNowScreen reason={reason} detail={copy.ambulance.phoneNow.stillOpen} point={request}>
+      <CancelButton id={id} variant="whiteQuiet" />
+    </PhoneNowScreen>
+  );
+}
