@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/src/settings/SettingsScreen';
+export { DispatchScreen as default } from '@/src/crew/DispatchScreen';

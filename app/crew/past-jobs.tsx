@@ -1,0 +1,1 @@
+export { PastJobsScreen as default } from '@/src/crew/PastJobsScreen';

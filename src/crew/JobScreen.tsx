@@ -1,0 +1,65 @@
+import type { CrewJob, Position } from '@halewise/core/ambulance/dispatch';
+import { isStale } from '@halewise/core/ambulance/tracking';
+import { formatCoordinates } from '@halewise/core/geo/coordinates';
+import { metresBetween } from '@halewise/core/geo/point';
+import { router } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { EmergencyCardView } from '@/src/ambulance/card/EmergencyCardView';
+import { Headline } from '@/src/ambulance/Headline';
+import { patientMarker } from '@/src/ambulance/patient-marker';
+import { PositionAge } from '@/src/ambulance/PositionAge';
+import { useServerNow } from '@/src/ambulance/use-server-now';
+import { useTripArea } from '@/src/ambulance/use-trip-area';
+import { copy } from '@/src/i18n/copy';
+import { joinDetails } from '@/src/i18n/format';
+import { formatDistance } from '@/src/map/distance';
+import { MapScreen } from '@/src/map/MapScreen';
+import { Hint } from '@/src/ui/Hint';
+import { Page } from '@/src/ui/page/Page';
+import { QueryView } from '@/src/ui/QueryView';
+import { SectionLabel } from '@/src/ui/SectionLabel';
+import { Text } from '@/src/ui/Text';
+import { JobButtons } from './JobButtons';
+import { useBoard } from './use-board';
+
+const words = copy.crew.job;
+
+function Job({ job, position, now }: { job: CrewJob; position: Position | null; now: Date }): ReactNode {
+  const focus = useTripArea(job, position);
+  const away = position && copy.ambulance.away(formatDistance(metresBetween(position, job)));
+
+  return (
+    <MapScreen
+      map={{ focus, me: position, markers: [patientMarker(job, words.patient)] }}
+      header={position && <PositionAge position={position} now={now} isLost={isStale(position, now)} />}
+      footer={<JobButtons job={job} />}
+    >
+      <Headline
+        overline={copy.ambulance.statuses[job.status]}
+        title={job.patientName ?? words.patient}
+        detail={joinDetails(away, formatCoordinates(job))}
+      />
+      <Text color="ink">{job.note || copy.crew.offer.noNote}</Text>
+      <SectionLabel title={copy.ambulance.card.title} />
+      {job.card ? <EmergencyCardView card={job.card} /> : <Hint>{words.noCard}</Hint>}
+    </MapScreen>
+  );
+}
+
+export function JobScreen(): ReactNode {
+  const query = useBoard();
+  const now = useServerNow(query);
+  const board = query.data;
+  const hasEnded = board?.job === null;
+
+  useEffect(() => {
+    if (hasEnded) router.dismissTo('/crew');
+  }, [hasEnded]);
+
+  if (board?.job) return <Job job={board.job} position={board.position} now={now} />;
+  return (
+    <Page title={words.current}>
+      <QueryView query={query}>{() => null}</QueryView>
+    </Page>
+  );
+}
