@@ -1,0 +1,1 @@
+export { StuckJobsScreen as default } from '@/src/moderation/jobs/StuckJobsScreen';
