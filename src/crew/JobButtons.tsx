@@ -11,20 +11,25 @@ import { useAction } from '@/src/ui/use-action';
 
 const words = copy.crew.job;
 
-// A jolt in a moving vehicle must not end the job.
-const QUESTIONS: Partial<Record<CrewAction, Question>> = {
-  finish: words.finishQuestion,
-  'hand-back': words.handBackQuestion,
-};
+const AT_THE_SCENE_M = 300;
+
+/** A jolt in a moving vehicle must not end the job, or tell the patient that the crew is there. */
+function questionBefore(action: CrewAction, metresAway: number | null): Question | null {
+  if (action === 'finish') return words.finishQuestion;
+  if (action === 'hand-back') return words.handBackQuestion;
+  const isFarOff = metresAway !== null && metresAway > AT_THE_SCENE_M;
+  return action === 'arrive' && isFarOff ? words.arriveQuestion : null;
+}
 
 const MINOR = { variant: 'secondary', size: 'small', className: 'grow' } as const;
 
-export function JobButtons({ job: { id, status, callBackNumber } }: { job: CrewJob }): ReactNode {
+export function JobButtons({ job, metresAway }: { job: CrewJob; metresAway: number | null }): ReactNode {
+  const { id, status, callBackNumber } = job;
   const dial = useDial();
   const confirm = useConfirm();
   const [act] = useCrewActionMutation();
   const { run, isBusy } = useAction(async (action: CrewAction) => {
-    const question = QUESTIONS[action];
+    const question = questionBefore(action, metresAway);
     if (!question || (await confirm(question))) await act({ id, action }).unwrap();
   });
 

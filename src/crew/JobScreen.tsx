@@ -26,13 +26,14 @@ const words = copy.crew.job;
 
 function Job({ job, position, now }: { job: CrewJob; position: Position | null; now: Date }): ReactNode {
   const focus = useTripArea(job, position);
-  const away = position && copy.ambulance.away(formatDistance(metresBetween(position, job)));
+  const metresAway = position && metresBetween(position, job);
+  const away = metresAway !== null && copy.ambulance.away(formatDistance(metresAway));
 
   return (
     <MapScreen
       map={{ focus, me: position, markers: [patientMarker(job, words.patient)] }}
       header={position && <PositionAge position={position} now={now} isLost={isStale(position, now)} />}
-      footer={<JobButtons job={job} />}
+      footer={<JobButtons job={job} metresAway={metresAway} />}
     >
       <Headline
         overline={copy.ambulance.statuses[job.status]}

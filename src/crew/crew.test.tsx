@@ -78,6 +78,7 @@ describe('a job', () => {
 
     await tap('We are en route');
     await tap('We are on scene');
+    await tap('Yes, we are here');
     await tap('Job done');
     await tap('Finish job');
     await tap('Past jobs');

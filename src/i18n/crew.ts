@@ -49,6 +49,13 @@ export const crew = {
       yes: 'Hand it back',
       no: 'Keep the job',
     },
+    arriveQuestion: {
+      title: 'Are you on scene?',
+      message: 'Your last position is still some way from the patient.',
+      yes: 'Yes, we are here',
+      no: 'Not yet',
+      isHarmless: true,
+    },
     finishQuestion: {
       title: 'Finish this job?',
       message: "You will no longer see the patient's card or number.",

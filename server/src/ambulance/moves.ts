@@ -4,7 +4,7 @@ import { lapseTime } from '@halewise/core/ambulance/waiting';
 import { and, eq, lte, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { conflict } from '../http/refusal';
-import { ambulanceRequests, crewPastJobs, type RequestRow } from './tables';
+import { ambulanceRequests, crewDuties, crewPastJobs, type RequestRow } from './tables';
 
 const NO_CREW = { crewId: null, acceptedAt: null, arrivedAt: null, crewLat: null, crewLng: null, crewAt: null };
 /** What was shared for the sake of the job is erased with its end. */
@@ -46,6 +46,14 @@ export async function lockRequest(tx: Database, ...conditions: SQL[]): Promise<R
   return request;
 }
 
+async function releaseCrew(tx: Database, job: RequestRow, outcome: JobOutcome, endedAt: string): Promise<void> {
+  const { crewId, acceptedAt, arrivedAt, crewLat, crewLng, crewAt } = job;
+  if (!crewId || !acceptedAt) return;
+
+  await tx.insert(crewPastJobs).values({ crewId, outcome, acceptedAt, arrivedAt, endedAt });
+  await tx.update(crewDuties).set({ crewLat, crewLng, crewAt }).where(eq(crewDuties.crewId, crewId));
+}
+
 /** Changes the status of a request that the transaction has locked, or refuses. */
 export async function makeMove(tx: Database, request: RequestRow, move: Move, now: Date): Promise<void> {
   const status = statusAfter(move, request.status);
@@ -57,11 +65,8 @@ export async function makeMove(tx: Database, request: RequestRow, move: Move, no
     .set({ ...effectsAt(now)[move], status, updatedAt: at })
     .where(eq(ambulanceRequests.id, request.id));
 
-  const { crewId, acceptedAt, arrivedAt } = request;
   const outcome = OUTCOMES[move];
-  if (outcome && crewId && acceptedAt) {
-    await tx.insert(crewPastJobs).values({ crewId, outcome, acceptedAt, arrivedAt, endedAt: at });
-  }
+  if (outcome) await releaseCrew(tx, request, outcome, at);
 }
 
 export async function lapseUnanswered(db: Database, now: Date): Promise<void> {

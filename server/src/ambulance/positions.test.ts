@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@halewise/core/time/durations';
 import { expect, test } from 'vitest';
-import { dispatchOn, STATION } from '@/tests/support/dispatch';
+import { dispatchOn, HOME, STATION } from '@/tests/support/dispatch';
 import { START, startTestServer } from '@/tests/support/test-server';
 import { tidyDispatchJob } from './tidy-job';
 
@@ -68,6 +68,13 @@ test('the patient sees no position once the job is over', async () => {
   await crew.put(`${url}/position`, STATION);
 
   expect(await seen()).toMatchObject({ crewLat: null, crewLng: null });
+});
+
+test('a crew that finishes a job is on duty where the job ended', async () => {
+  const { crew, url } = await requestThatIs('on_scene');
+  await crew.put(`${url}/position`, HOME);
+
+  expect((await crew.post(`${url}/finish`)).body.position).toMatchObject(HOME);
 });
 
 test('a duty that was never switched off is ended, and its position forgotten', async () => {

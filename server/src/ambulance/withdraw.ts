@@ -13,8 +13,8 @@ const { patientId, crewId, ending } = ambulanceRequests;
  */
 export function withdrawFromDispatch(db: Database, userId: string, now: Date): Promise<void> {
   return db.transaction(async (tx) => {
-    await endDuty(tx, userId);
     const request = await lockRequest(tx, isNull(ending), sql`${userId} in (${patientId}, ${crewId})`);
+    await endDuty(tx, userId);
     if (!request) return;
 
     const move = request.patientId === userId ? 'cancel' : 'hand-back';
