@@ -26,6 +26,51 @@ CREATE TABLE "invitations" (
 	CONSTRAINT "invitations_one_each" UNIQUE("invitee_id","facility_id")
 );
 --> statement-breakpoint
+CREATE TABLE "ambulance_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"patient_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"note" text NOT NULL,
+	"call_back_number" text,
+	"card" json,
+	"status" text DEFAULT 'requested' NOT NULL,
+	"ending" text,
+	"was_handed_back" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	"updated_at" timestamp with time zone NOT NULL,
+	"lapses_at" timestamp with time zone NOT NULL,
+	"crew_id" uuid,
+	"accepted_at" timestamp with time zone,
+	"arrived_at" timestamp with time zone,
+	"crew_lat" double precision,
+	"crew_lng" double precision,
+	"crew_at" timestamp with time zone,
+	CONSTRAINT "ambulance_requests_one_job" UNIQUE("crew_id")
+);
+--> statement-breakpoint
+CREATE TABLE "crew_declines" (
+	"request_id" uuid NOT NULL,
+	"crew_id" uuid NOT NULL,
+	CONSTRAINT "crew_declines_request_id_crew_id_pk" PRIMARY KEY("request_id","crew_id")
+);
+--> statement-breakpoint
+CREATE TABLE "crew_duties" (
+	"crew_id" uuid PRIMARY KEY NOT NULL,
+	"crew_lat" double precision,
+	"crew_lng" double precision,
+	"crew_at" timestamp with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "crew_past_jobs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"crew_id" uuid NOT NULL,
+	"outcome" text NOT NULL,
+	"accepted_at" timestamp with time zone NOT NULL,
+	"arrived_at" timestamp with time zone,
+	"ended_at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "one_time_codes" (
 	"subject_hash" text PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
@@ -283,6 +328,12 @@ ALTER TABLE "crews" ADD CONSTRAINT "crews_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_invitee_id_users_id_fk" FOREIGN KEY ("invitee_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_inviter_id_users_id_fk" FOREIGN KEY ("inviter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ambulance_requests" ADD CONSTRAINT "ambulance_requests_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ambulance_requests" ADD CONSTRAINT "ambulance_requests_crew_id_users_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_declines" ADD CONSTRAINT "crew_declines_request_id_ambulance_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."ambulance_requests"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_declines" ADD CONSTRAINT "crew_declines_crew_id_users_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_duties" ADD CONSTRAINT "crew_duties_crew_id_users_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "crew_past_jobs" ADD CONSTRAINT "crew_past_jobs_crew_id_users_id_fk" FOREIGN KEY ("crew_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "appointments" ADD CONSTRAINT "appointments_doctor_id_doctors_id_fk" FOREIGN KEY ("doctor_id") REFERENCES "public"."doctors"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -312,6 +363,10 @@ ALTER TABLE "record_accesses" ADD CONSTRAINT "record_accesses_record_id_hospital
 ALTER TABLE "users" ADD CONSTRAINT "users_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "applications_in_order" ON "applications" USING btree ("status","at","id");--> statement-breakpoint
 CREATE INDEX "invitations_facility" ON "invitations" USING btree ("facility_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "ambulance_requests_one_open" ON "ambulance_requests" USING btree ("patient_id") WHERE "ambulance_requests"."ending" is null;--> statement-breakpoint
+CREATE INDEX "ambulance_requests_patient" ON "ambulance_requests" USING btree ("patient_id");--> statement-breakpoint
+CREATE INDEX "ambulance_requests_waiting" ON "ambulance_requests" USING btree ("lapses_at") WHERE "ambulance_requests"."status" = 'requested';--> statement-breakpoint
+CREATE INDEX "crew_past_jobs_in_order" ON "crew_past_jobs" USING btree ("crew_id","ended_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "appointments_one_live_a_slot" ON "appointments" USING btree ("slot_id") WHERE status not in ('declined', 'cancelled', 'lapsed');--> statement-breakpoint
 CREATE INDEX "appointments_slot" ON "appointments" USING btree ("slot_id");--> statement-breakpoint

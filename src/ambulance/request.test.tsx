@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
+import { addDays, localDate } from '@halewise/core/time/calendar';
 import { healthProfileLog } from '@halewise/core/users/health-profile';
 import { act, screen } from '@testing-library/react-native';
-import { demoAccount, newPatient } from '@/tests/support/accounts';
+import { newPatient } from '@/tests/support/accounts';
 import { crewOnDutyAt, interceptCalls, lostOnTheWay, newTown, openAppAt } from '@/tests/support/crews';
 import { newDevice, openApp, restartApp, setOnline, tap, type } from '@/tests/support/phone';
 
@@ -123,7 +125,9 @@ describe('the emergency number', () => {
 
 describe('the emergency card', () => {
   test('gives the week of pregnancy after a restart offline', async () => {
-    await openApp({ account: await demoAccount('pregnant') });
+    const account = await newPatient();
+    await account.api.post('/pregnancies', { id: randomUUID(), lmpDate: addDays(localDate(new Date()), -226) });
+    await openApp({ account });
 
     await restartApp({ isOnline: false, path: '/emergency-card' });
 

@@ -1,7 +1,6 @@
 import type { CrewJob } from '@halewise/core/ambulance/dispatch';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StatusSteps } from '@/src/ambulance/StatusSteps';
 import { copy } from '@/src/i18n/copy';
 import { Button } from '@/src/ui/Button';
 import { Card } from '@/src/ui/Card';
@@ -13,10 +12,10 @@ const words = copy.crew.job;
 export function CurrentJobCard({ job }: { job: CrewJob }): ReactNode {
   return (
     <>
-      <SectionLabel title={words.current} />
+      <SectionLabel title={words.current} note={copy.ambulance.statuses[job.status]} />
       <Card isUrgent>
         <Text variant="heading">{job.patientName ?? words.patient}</Text>
-        <StatusSteps status={job.status} />
+        <Text>{job.note || copy.crew.offer.noNote}</Text>
         <Button size="large" label={words.open} onPress={() => router.navigate('/crew/job')} />
       </Card>
     </>

@@ -4,28 +4,26 @@ import { formatCoordinates } from '@halewise/core/geo/coordinates';
 import { metresBetween } from '@halewise/core/geo/point';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { EmergencyCardView } from '@/src/ambulance/card/EmergencyCardView';
 import { Headline } from '@/src/ambulance/Headline';
 import { patientMarker } from '@/src/ambulance/patient-marker';
 import { PositionAge } from '@/src/ambulance/PositionAge';
 import { useServerNow } from '@/src/ambulance/use-server-now';
 import { useTripArea } from '@/src/ambulance/use-trip-area';
 import { copy } from '@/src/i18n/copy';
-import { joinDetails } from '@/src/i18n/format';
 import { formatDistance } from '@/src/map/distance';
 import { MapScreen } from '@/src/map/MapScreen';
-import { Hint } from '@/src/ui/Hint';
 import { Page } from '@/src/ui/page/Page';
 import { QueryView } from '@/src/ui/QueryView';
-import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
 import { JobButtons } from './JobButtons';
+import { PatientCard } from './PatientCard';
 import { useBoard } from './use-board';
 
 const words = copy.crew.job;
 
 function Job({ job, position, now }: { job: CrewJob; position: Position | null; now: Date }): ReactNode {
   const focus = useTripArea(job, position);
+  const coordinates = formatCoordinates(job);
   const metresAway = position && metresBetween(position, job);
   const away = metresAway !== null && copy.ambulance.away(formatDistance(metresAway));
 
@@ -38,11 +36,10 @@ function Job({ job, position, now }: { job: CrewJob; position: Position | null; 
       <Headline
         overline={copy.ambulance.statuses[job.status]}
         title={job.patientName ?? words.patient}
-        detail={joinDetails(away, formatCoordinates(job))}
+        detail={away ? words.whereabouts(away, coordinates) : coordinates}
       />
       <Text color="ink">{job.note || copy.crew.offer.noNote}</Text>
-      <SectionLabel title={copy.ambulance.card.title} />
-      {job.card ? <EmergencyCardView card={job.card} /> : <Hint>{words.noCard}</Hint>}
+      <PatientCard job={job} />
     </MapScreen>
   );
 }

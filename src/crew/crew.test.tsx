@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createServices } from '@/src/create-services';
 import { crewOnDutyAt, newCrew, newTown, patientWaitingAt } from '@/tests/support/crews';
+import { CARD } from '@/tests/support/emergency-card';
 import { closeApp, newDevice, openApp, tap } from '@/tests/support/phone';
 
 const reach = (device, point) => device.tracking.report({ ...point, at: device.now().toISOString() });
@@ -16,7 +17,7 @@ async function givenOnDuty() {
 
 async function givenAnOffer() {
   const { town, device } = await givenOnDuty();
-  const patient = await patientWaitingAt(town.home, { callBackNumber: '099 123 456' });
+  const patient = await patientWaitingAt(town.home, { callBackNumber: '099 123 456', card: CARD });
   await reach(device, town.kmAway(1.9));
   return { town, device, patient };
 }
@@ -92,6 +93,14 @@ describe('a job', () => {
     await tap('Call patient');
 
     expect(device.dialled).toEqual(['099 123 456']);
+  });
+
+  test("comes with the patient's emergency card", async () => {
+    await givenAJob();
+
+    await tap(/Emergency card/);
+
+    expect(await screen.findByText('Asthma')).toBeOnTheScreen();
   });
 
   test('can be handed back', async () => {

@@ -8,7 +8,7 @@ export const ambulance = {
   title: 'Ambulance',
   nobodyYet: NOBODY_YET,
   statuses: {
-    requested: 'Requested',
+    requested: 'Sent',
     accepted: 'Accepted',
     en_route: 'En route',
     on_scene: 'On scene',
@@ -82,7 +82,7 @@ export const ambulance = {
   ended: {
     done: { title: 'The crew has finished', message: 'We hope you feel better soon.' },
     cancelled: { title: 'Request cancelled', message: 'No ambulance is coming.' },
-    cardErased: 'No crew can see your emergency card or number any more.',
+    cardErased: 'No crew can see your card or number now.',
     again: 'Request again',
   },
   home: {

@@ -12,7 +12,8 @@ export function newTown() {
 export async function newCrew() {
   const crew = await signInAs(newAddress());
   const form = { applicantName: 'Diego Test', licence: 'AMB 1', unitName: 'Unit 9', phone: '+598 5550 0109' };
-  const { data: application } = await crew.api.post('/applications/crew', form);
+  await crew.api.post('/applications/crew', form);
+  const { application } = (await crew.api.get('/me/application')).data;
   const moderator = await demoAccount('moderator');
   await moderator.api.post(`/applications/${application.id}/decision`, { decision: 'approved' });
   return { ...crew, user: (await crew.api.get('/me')).data };

@@ -1,22 +1,11 @@
 import { beforeEach } from 'vitest';
 import { crews } from '@halewise/server/accounts/tables';
 import { ambulanceRequests, crewDuties } from '@halewise/server/ambulance/tables';
+import { CARD } from './emergency-card';
 
 export const HOME = { lat: -34.9, lng: -56.16 };
 /** 2.2 km from `HOME`. */
 export const STATION = { lat: -34.88, lng: -56.16 };
-
-export const CARD = {
-  ageYears: 36,
-  sex: 'female',
-  bloodGroup: 'O+',
-  allergies: ['Penicillins'],
-  conditions: ['Asthma'],
-  medicines: [],
-  weeksPregnant: 32,
-  alerts: [],
-  contact: null,
-};
 
 const ACTIONS_TO_REACH = {
   requested: [],

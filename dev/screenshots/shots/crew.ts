@@ -47,6 +47,7 @@ export const shots: Shot[] = [
     offers: [{ ...REQUEST, metres: 1900, createdAt: subSeconds(now, 24).toISOString() }],
   })),
   onDuty('job', '/crew/job', () => ({ job: JOB })),
+  onDuty('on-scene', '/crew/job', () => ({ job: { ...JOB, status: 'on_scene' } })),
   onDuty('with-job', '/crew', () => ({ job: JOB })),
   { name: 'past-jobs', as: 'crew', path: '/crew/past-jobs' },
 ];

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@halewise/core/time/durations';
 import { describe, expect, test } from 'vitest';
-import { CARD, dispatchOn, HOME } from '@/tests/support/dispatch';
+import { dispatchOn, HOME } from '@/tests/support/dispatch';
+import { CARD } from '@/tests/support/emergency-card';
 import { START, startTestServer } from '@/tests/support/test-server';
 import { ambulanceRequests } from './tables';
 

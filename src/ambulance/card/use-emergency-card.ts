@@ -12,7 +12,7 @@ import { vitalLog } from '@halewise/core/vitals/reading';
 import { selectMaternityStatus } from '@/src/alerts/maternal';
 import { alertTitle } from '@/src/alerts/wording';
 import { useNow } from '@/src/device/use-now';
-import { healthProfileLog } from '@halewise/core/users/health-profile';
+import { selectHealthProfile } from '@/src/drugs/profile/health-profile';
 import { copy } from '@/src/i18n/copy';
 import { joinDetails } from '@/src/i18n/format';
 import { useAppSelector, useUser } from '@/src/store/hooks';
@@ -27,7 +27,7 @@ export function useEmergencyCard(): EmergencyCard {
   const now = useNow();
   const today = localDate(now);
   const { birthDate, sex, bloodGroup } = useUser();
-  const { allergies = [], conditions = [], otherConditions } = useEntries(healthProfileLog).at(-1) ?? {};
+  const { allergies, conditions, otherConditions } = useAppSelector(selectHealthProfile);
   const { weeksPregnant } = useAppSelector((state) => selectMaternityStatus(state, today));
   const medicines = currentMedicines(useEntries(reminderLog), today).slice(0, MAX_CARD_LINES);
   const lateReadings = useEntriesBetween(vitalLog, addMonths(today, -1), addDays(today, 2));
