@@ -35,6 +35,8 @@ export const baby = z
     dueDate: calendarDate.optional(),
     /** False for a father or an adoptive parent, whom the maternal limits do not concern. */
     ownerGaveBirth: z.boolean(),
+    /** Keeps the record, without a card on Home or any reminder. */
+    isQuiet: z.boolean().optional(),
   })
   .check(fieldRule(birthTimingErrors));
 export type Baby = z.infer<typeof baby>;

@@ -32,6 +32,8 @@ const pregnancyFields = z.object({
   expectedBabies: z.number().int().min(1).max(MAX_BABIES).optional(),
   heightCm: motherHeightCm.optional(),
   startWeightKg: motherWeightKg.optional(),
+  /** The day booked for the first visit. Each visit names the one after it. */
+  firstVisit: calendarDate.optional(),
 });
 export type Pregnancy = z.infer<typeof pregnancyFields>;
 
@@ -53,6 +55,11 @@ export function lmpErrors(lmpDate: CalendarDate, today: CalendarDate): FieldErro
   return daysBetween(lmpDate, today) > MAX_LMP_AGE_DAYS ? LMP_TOO_OLD : null;
 }
 
+/** Whether it is still within 300 days, by the last period or by a scan. */
+export function mayBeUnderWay({ lmpDate, dueDate }: Pick<Pregnancy, 'lmpDate' | 'dueDate'>, on: CalendarDate): boolean {
+  return Math.min(daysBetween(lmpDate, on), gestationDays(dueDate, on)) <= MAX_LMP_AGE_DAYS;
+}
+
 export const pregnancyLog = defineLog({
   kind: 'pregnancy',
   path: '/pregnancies',
@@ -60,7 +67,7 @@ export const pregnancyLog = defineLog({
   dateOf: ({ lmpDate }) => lmpDate,
   errorsAt({ lmpDate, dueDate, status, deliveryDate, endedOn }, madeAt) {
     // However long ago it began, a pregnancy can always be closed.
-    const isTooOld = status === 'active' && gestationDays(dueDate, earliestDateAt(madeAt)) > MAX_LMP_AGE_DAYS;
+    const isTooOld = status === 'active' && !mayBeUnderWay({ lmpDate, dueDate }, earliestDateAt(madeAt));
     return isTooOld ? LMP_TOO_OLD : futureDateErrors({ lmpDate, deliveryDate, endedOn }, madeAt);
   },
   // The end of one pregnancy must reach the server before the start of the next.

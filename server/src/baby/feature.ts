@@ -1,4 +1,7 @@
 import { babyLog } from '@halewise/core/baby/baby';
+import { growthLog } from '@halewise/core/baby/growth-entry';
+import { temperatureLog } from '@halewise/core/baby/temperature';
+import { vaccinationLog } from '@halewise/core/baby/vaccination';
 import type { Feature } from '../feature';
 import { serveLog } from '../logs/serve-log';
 
@@ -14,5 +17,8 @@ export const babyFeature: Feature = {
           })),
       },
     });
+    serveLog(app, parts, growthLog);
+    serveLog(app, parts, vaccinationLog);
+    serveLog(app, parts, temperatureLog);
   },
 };

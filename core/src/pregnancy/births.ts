@@ -1,0 +1,37 @@
+import type { Baby } from '../baby/baby';
+import { daysBetween, type CalendarDate } from '../time/calendar';
+import type { BirthRecords } from './maternity';
+import type { PostnatalCheck } from './postnatal-check';
+
+// Twins can arrive days apart; two pregnancies cannot end this close together.
+const SAME_BIRTH_WITHIN_DAYS = 90;
+const CHECKS_BELONG_FOR_DAYS = 365;
+
+/** One time that she gave birth, to one baby or several. */
+export interface Birth {
+  /** The pregnancy's id, or the first baby's when only the birth was entered. */
+  id: string;
+  pregnancyId: string | null;
+  date: CalendarDate;
+  babies: Baby[];
+}
+
+/** Her births, oldest first. The babies must come oldest first too. */
+export function birthsOf({ pregnancies, babies }: BirthRecords): Birth[] {
+  const births = pregnancies.flatMap(({ id, status, deliveryDate }): Birth[] =>
+    status === 'delivered' && deliveryDate ? [{ id, pregnancyId: id, date: deliveryDate, babies: [] }] : [],
+  );
+  for (const baby of babies.filter(({ ownerGaveBirth }) => ownerGaveBirth)) {
+    const birth = births.find(({ date }) => Math.abs(daysBetween(date, baby.birthDate)) <= SAME_BIRTH_WITHIN_DAYS);
+    if (birth) birth.babies.push(baby);
+    else births.push({ id: baby.id, pregnancyId: null, date: baby.birthDate, babies: [baby] });
+  }
+  return births.sort((a, b) => daysBetween(b.date, a.date));
+}
+
+/** The birth that a check followed: that of its pregnancy, or else the last in the year before it. */
+export function birthOfCheck(births: Birth[], { pregnancyId, date }: PostnatalCheck): Birth | undefined {
+  const nearby = births.filter((birth) => Math.abs(daysBetween(birth.date, date)) <= CHECKS_BELONG_FOR_DAYS);
+  // A corrected birth date can leave a check just before its birth.
+  return births.find(({ id }) => id === pregnancyId) ?? nearby.findLast((birth) => birth.date <= date) ?? nearby[0];
+}
