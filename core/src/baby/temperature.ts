@@ -14,7 +14,14 @@ const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
 const ALERT_STANDS_MS = DAY_MS;
 
 export const babyTemperature = z
-  .object({ ...entryFields, babyId: id, temperature: z.number(), temperatureUnit, takenAt: instant })
+  .object({
+    ...entryFields,
+    babyId: id,
+    temperature: z.number(),
+    temperatureUnit,
+    takenAt: instant,
+    isAcknowledged: z.boolean().optional(),
+  })
   .check(fieldRule(measuredErrors));
 export type BabyTemperature = z.infer<typeof babyTemperature>;
 
@@ -42,7 +49,18 @@ export function judgeTemperature(baby: BirthDates, reading: BabyTemperature): Te
   return finding && { ...finding, isYoungInfant: ageMonths < YOUNG_INFANT_MONTHS };
 }
 
-/** The last of `readings`, while it is recent enough to say how the baby is now. */
-export function currentTemperature(readings: readonly BabyTemperature[], now: Date): BabyTemperature | undefined {
-  return readings.findLast(({ takenAt }) => now.getTime() - Date.parse(takenAt) < ALERT_STANDS_MS);
+/**
+ * The alert that stands among the last day's readings, which are oldest first. As with a person's own vitals, a later
+ * reading in range ends a warning, but a critical alert must be acknowledged: a fever that falls still needs a doctor.
+ */
+export function openTemperatureAlert(
+  baby: BirthDates,
+  readings: readonly BabyTemperature[],
+  now: Date,
+): { reading: BabyTemperature; finding: TemperatureFinding } | null {
+  const recent = readings.filter(({ takenAt }) => now.getTime() - Date.parse(takenAt) < ALERT_STANDS_MS);
+  const lastCritical = recent.findLast((reading) => judgeTemperature(baby, reading)?.level === 'critical');
+  const reading = [lastCritical, recent.at(-1)].find((one) => one && !one.isAcknowledged);
+  const finding = reading && judgeTemperature(baby, reading);
+  return finding ? { reading, finding } : null;
 }

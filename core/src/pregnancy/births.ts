@@ -1,11 +1,10 @@
 import type { Baby } from '../baby/baby';
 import { daysBetween, type CalendarDate } from '../time/calendar';
-import type { BirthRecords } from './maternity';
+import { POSTNATAL_DAYS, type BirthRecords } from './maternity';
 import type { PostnatalCheck } from './postnatal-check';
 
 // Twins can arrive days apart; two pregnancies cannot end this close together.
 const SAME_BIRTH_WITHIN_DAYS = 90;
-const CHECKS_BELONG_FOR_DAYS = 365;
 
 /** One time that she gave birth, to one baby or several. */
 export interface Birth {
@@ -29,9 +28,15 @@ export function birthsOf({ pregnancies, babies }: BirthRecords): Birth[] {
   return births.sort((a, b) => daysBetween(b.date, a.date));
 }
 
-/** The birth that a check followed: that of its pregnancy, or else the last in the year before it. */
+/** The birth that a check followed: that of its pregnancy, or else the last one before it. */
 export function birthOfCheck(births: Birth[], { pregnancyId, date }: PostnatalCheck): Birth | undefined {
-  const nearby = births.filter((birth) => Math.abs(daysBetween(birth.date, date)) <= CHECKS_BELONG_FOR_DAYS);
-  // A corrected birth date can leave a check just before its birth.
-  return births.find(({ id }) => id === pregnancyId) ?? nearby.findLast((birth) => birth.date <= date) ?? nearby[0];
+  // A corrected birth date can leave a check a little before its birth.
+  const lastBefore = births.findLast((birth) => daysBetween(date, birth.date) <= SAME_BIRTH_WITHIN_DAYS);
+  return births.find(({ id }) => id === pregnancyId) ?? lastBefore;
+}
+
+/** A birth in the last 42 days, unless she has asked for its babies' records to be kept quiet. */
+export function recentBirth(births: Birth[], today: CalendarDate): Birth | undefined {
+  const isQuiet = ({ babies }: Birth): boolean => babies.length > 0 && babies.every((baby) => baby.isQuiet);
+  return births.findLast((birth) => daysBetween(birth.date, today) <= POSTNATAL_DAYS && !isQuiet(birth));
 }

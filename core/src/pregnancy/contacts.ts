@@ -40,6 +40,8 @@ const POSTNATAL = [
   { key: 'sixthWeek', opens: 28, from: 35, by: 42 },
 ] as const;
 
+const POSTNATAL_CATCH_UP_DAYS = 12 * 7;
+
 export type ContactWeek = (typeof ANTENATAL)[number]['week'];
 export type PostnatalStage = (typeof POSTNATAL)[number]['key'];
 export type AntenatalContact = Contact<ContactWeek, AntenatalVisit>;
@@ -98,7 +100,10 @@ export function postnatalContacts(
     dueFrom: day(from),
     dueBy: day(by),
   }));
-  return followPlan(plan, checks, today);
+  const isTooLate = today > day(POSTNATAL_CATCH_UP_DAYS);
+  return followPlan(plan, checks, today).map((contact) =>
+    isTooLate && contact.status === 'overdue' ? { ...contact, status: 'missed' } : contact,
+  );
 }
 
 /** The contact to go to now: the overdue one, or else the next. */

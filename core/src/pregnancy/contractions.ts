@@ -14,7 +14,7 @@ const CONTRACTIONS_IN_A_PATTERN = 3;
 export const contraction = z.object({ startedAt: instant, endedAt: instant.nullable() });
 export type Contraction = z.infer<typeof contraction>;
 
-export type LabourAdvice = 'preterm' | 'tooLong' | 'tooMany' | 'fiveMinutesApart' | 'keepTiming';
+export type LabourAdvice = 'preterm' | 'tooLong' | 'tooMany' | 'fiveMinutesApart';
 
 export function lengthMs({ startedAt, endedAt }: Contraction, now: Date): number {
   return (endedAt ? Date.parse(endedAt) : now.getTime()) - Date.parse(startedAt);
@@ -26,7 +26,7 @@ export function gapMs(earlier: Contraction, later: Contraction): number {
 }
 
 export function inLastHour(contractions: readonly Contraction[], now: Date): Contraction[] {
-  return contractions.filter(({ startedAt }) => now.getTime() - Date.parse(startedAt) <= HOUR_MS);
+  return contractions.filter(({ endedAt }) => !endedAt || now.getTime() - Date.parse(endedAt) <= HOUR_MS);
 }
 
 /** The mean gap between the last three, or null with fewer. */
@@ -42,7 +42,7 @@ function areTooMany(contractions: readonly Contraction[]): boolean {
   });
 }
 
-/** What the last hour's contractions, oldest first, call for. Null when there were none. */
+/** Why the last hour's contractions, oldest first, mean calling now. Null while they do not. */
 export function labourAdvice(all: readonly Contraction[], gestationDays: number, now: Date): LabourAdvice | null {
   const recent = inLastHour(all, now);
   if (recent.length === 0) return null;
@@ -51,5 +51,5 @@ export function labourAdvice(all: readonly Contraction[], gestationDays: number,
   if (areTooMany(recent)) return 'tooMany';
   // To the nearest minute, since nobody in labour taps to the second.
   const gap = Math.round((recentGapMs(recent) ?? Infinity) / MINUTE_MS) * MINUTE_MS;
-  return gap <= CALL_AT_GAP_MS ? 'fiveMinutesApart' : 'keepTiming';
+  return gap <= CALL_AT_GAP_MS ? 'fiveMinutesApart' : null;
 }

@@ -2,6 +2,8 @@ import { addDays, daysBetween, type CalendarDate } from '../time/calendar';
 
 export const TERM_DAYS = 280;
 export const PRETERM_BEFORE_DAYS = 37 * 7;
+/** WHO asks her to return in this week if she has not given birth. */
+export const LATE_FROM_WEEK = 41;
 
 export interface WeeksAndDays {
   weeks: number;
@@ -22,6 +24,11 @@ export function gestationDays(dueDate: CalendarDate, on: CalendarDate): number {
 export function gestationalAge(dueDate: CalendarDate, on: CalendarDate): WeeksAndDays {
   const total = gestationDays(dueDate, on);
   return { weeks: Math.floor(total / 7), days: total % 7 };
+}
+
+/** From 0 at the last period to 1 from the due date on. */
+export function shareOfTerm(dueDate: CalendarDate, on: CalendarDate): number {
+  return Math.min(1, gestationDays(dueDate, on) / TERM_DAYS);
 }
 
 export function firstDayOfWeek(dueDate: CalendarDate, week: number): CalendarDate {

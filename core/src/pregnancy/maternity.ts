@@ -1,7 +1,7 @@
 import type { Baby } from '../baby/baby';
 import { addDays, addMonths, daysBetween, type CalendarDate } from '../time/calendar';
 import { firstDayOfWeek, gestationalAge } from './gestation';
-import type { Feeding } from './postnatal-check';
+import { lastRecorded, type Feeding } from './postnatal-check';
 import { activePregnancy, endOf, type Pregnancy } from './pregnancy';
 
 /** WHO's postnatal period. */
@@ -53,6 +53,12 @@ export function isMaternalOn(periods: readonly MaternalPeriod[], date: CalendarD
   return periods.some(({ from, to }) => from <= date && (to === null || date <= to));
 }
 
+/** Whether a pregnancy ended without a birth in the last 42 days. */
+export function isAfterRecentLoss(pregnancies: readonly Pregnancy[], today: CalendarDate): boolean {
+  const ended = pregnancies.filter(({ status }) => status === 'ended');
+  return isMaternalOn(maternalPeriods({ pregnancies: ended, babies: [] }), today);
+}
+
 const latest = (dates: CalendarDate[]): CalendarDate | undefined => [...dates].sort().at(-1);
 
 function lastBirthDate({ pregnancies, babies }: BirthRecords): CalendarDate | undefined {
@@ -65,10 +71,10 @@ function lastBirthDate({ pregnancies, babies }: BirthRecords): CalendarDate | un
 /** The feeding that she last recorded, unless that was over two years ago or for an earlier baby. */
 export function currentFeeding(records: MaternityRecords, today: CalendarDate): Feeding | undefined {
   const since = lastBirthDate(records) ?? '';
-  return records.feedings
-    .filter(({ date, feeding }) => feeding && date >= since && addMonths(date, FEEDING_HOLDS_MONTHS) >= today)
-    .sort((a, b) => (a.date + a.editedAt < b.date + b.editedAt ? -1 : 1))
-    .at(-1)?.feeding;
+  const current = records.feedings.filter(
+    ({ date, feeding }) => feeding && date >= since && addMonths(date, FEEDING_HOLDS_MONTHS) >= today,
+  );
+  return lastRecorded(current)?.feeding;
 }
 
 export function maternityStatus(records: MaternityRecords, today: CalendarDate): MaternityStatus {

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { id, instant } from '../contracts/fields';
 import { defineLog, entryFields } from '../logs/log';
-import { HOUR_MS } from '../time/durations';
+import { localDate, type CalendarDate } from '../time/calendar';
+import { HOUR_MS, MINUTE_MS } from '../time/durations';
+import { gestationalAge } from './gestation';
 import { underPregnancy } from './pregnancy';
 
 export const MOVEMENTS_TO_COUNT = 10;
@@ -32,24 +34,24 @@ export const movementLog = defineLog<MovementCount>({
   parent: underPregnancy,
 });
 
-/** None of these means "all is well": no count is normal for every baby. */
-export type MovementOutcome = 'changed' | 'tooFew' | 'counted' | 'unfinished';
+export type MovementWorry = 'changed' | 'tooFew';
 
-export function countDurationMs({ startedAt, endedAt }: Counted): number {
-  return Date.parse(endedAt) - Date.parse(startedAt);
+export function countMinutes({ startedAt, endedAt }: Counted): number {
+  return Math.floor((Date.parse(endedAt) - Date.parse(startedAt)) / MINUTE_MS);
 }
 
-export function movementOutcome(count: Counted, week: number): MovementOutcome {
+/** Null never means "all is well": no count is normal for every baby. */
+export function worryIn(count: Counted, dueDate: CalendarDate): MovementWorry | null {
   if (count.feelsChanged) return 'changed';
-  const isExpected = week >= COUNTING_FROM_WEEK || (week >= FELT_BY_WEEK && count.movements === 0);
-  if (isExpected && countDurationMs(count) >= COUNT_WITHIN_MS) return 'tooFew';
-  return count.movements >= MOVEMENTS_TO_COUNT ? 'counted' : 'unfinished';
+  const { weeks } = gestationalAge(dueDate, localDate(new Date(count.startedAt)));
+  const isExpected = weeks >= COUNTING_FROM_WEEK || (weeks >= FELT_BY_WEEK && count.movements === 0);
+  return isExpected && countMinutes(count) * MINUTE_MS >= COUNT_WITHIN_MS ? 'tooFew' : null;
 }
 
 /** Why she should call now, if she should. A good count never takes back a worry from earlier that day. */
-export function reasonToCall(counts: readonly Counted[], week: number, now: Date): 'changed' | 'tooFew' | undefined {
+export function reasonToCall(counts: readonly Counted[], dueDate: CalendarDate, now: Date): MovementWorry | undefined {
   return counts
     .filter(({ endedAt }) => now.getTime() - Date.parse(endedAt) < CALL_STANDS_MS)
-    .map((count) => movementOutcome(count, week))
-    .findLast((outcome) => outcome === 'changed' || outcome === 'tooFew');
+    .flatMap((count) => worryIn(count, dueDate) ?? [])
+    .at(-1);
 }

@@ -3,6 +3,7 @@ import { fieldRule } from '../contracts/field-rule';
 import { calendarDate, id } from '../contracts/fields';
 import { defineLog, entryFields } from '../logs/log';
 import { futureDateErrors } from '../time/anywhere';
+import { daysBetween, type CalendarDate } from '../time/calendar';
 import { checkUp, measuredErrors, temperatureUnit } from './check-up';
 
 export const bleeding = z.enum(['none', 'light', 'moderate', 'heavy']);
@@ -30,6 +31,19 @@ export const postnatalLog = defineLog({
   dateOf: ({ date }) => date,
   errorsAt: ({ date }, madeAt) => futureDateErrors({ date }, madeAt),
 });
+
+/** Whether the bleeding that she last recorded, today or yesterday, was heavy. */
+export function isBleedingHeavily(checks: readonly PostnatalCheck[], today: CalendarDate): boolean {
+  const recent = checks.filter((check) => check.bleeding && daysBetween(check.date, today) <= 1);
+  return lastRecorded(recent)?.bleeding === 'heavy';
+}
+
+/** The entry with the latest date; of two on one day, the one written last. */
+export function lastRecorded<Entry extends { date: CalendarDate; editedAt: string }>(
+  entries: Entry[],
+): Entry | undefined {
+  return [...entries].sort((a, b) => (a.date + a.editedAt < b.date + b.editedAt ? -1 : 1)).at(-1);
+}
 
 export const feedingChange = z.object({ ...entryFields, date: calendarDate, feeding });
 export type FeedingChange = z.infer<typeof feedingChange>;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { FieldErrors } from '../contracts/error';
 import { fieldRule } from '../contracts/field-rule';
 import { calendarDate } from '../contracts/fields';
+import { phoneNumber } from '../contracts/phone-number';
 import { defineLog, entryFields } from '../logs/log';
 import { earliestDateAt, futureDateErrors } from '../time/anywhere';
 import { daysBetween, type CalendarDate } from '../time/calendar';
@@ -32,6 +33,8 @@ const pregnancyFields = z.object({
   expectedBabies: z.number().int().min(1).max(MAX_BABIES).optional(),
   heightCm: motherHeightCm.optional(),
   startWeightKg: motherWeightKg.optional(),
+  /** Her maternity unit's number. */
+  carePhone: phoneNumber.optional(),
   /** The day booked for the first visit. Each visit names the one after it. */
   firstVisit: calendarDate.optional(),
 });

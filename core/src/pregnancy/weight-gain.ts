@@ -19,6 +19,7 @@ export const weighInLog = defineLog<WeighIn>({
   errorsAt: ({ date }, madeAt) => futureDateErrors({ date }, madeAt),
 });
 
+type StartingPoint = Pick<Pregnancy, 'heightCm' | 'startWeightKg' | 'expectedBabies'>;
 export type GainKg = [low: number, high: number];
 export type GainStanding = 'early' | 'below' | 'within' | 'above';
 
@@ -34,14 +35,15 @@ const TOTALS: { fromBmi: number; single: GainKg; twins?: GainKg }[] = [
   { fromBmi: 30, single: [5, 9], twins: [11, 19] },
 ];
 
-export function startingBmi({ heightCm, startWeightKg }: Pick<Pregnancy, 'heightCm' | 'startWeightKg'>): number | null {
+export function startingBmi({ heightCm, startWeightKg }: StartingPoint): number | null {
   return heightCm && startWeightKg ? roundTo(startWeightKg / (heightCm / 100) ** 2, 1) : null;
 }
 
 /** Null where none is published: for twins below a BMI of 18.5, and for three babies or more. */
-export function advisedTotalGain(bmi: number, babies = 1): GainKg | null {
-  const totals = TOTALS.findLast(({ fromBmi }) => bmi >= fromBmi);
-  return [totals?.single, totals?.twins][babies - 1] ?? null;
+export function advisedTotalGain({ expectedBabies = 1, ...start }: StartingPoint): GainKg | null {
+  const bmi = startingBmi(start);
+  const totals = TOTALS.findLast(({ fromBmi }) => bmi !== null && bmi >= fromBmi);
+  return [totals?.single, totals?.twins][expectedBabies - 1] ?? null;
 }
 
 /** Straight lines from nothing, through the first trimester's gain, to the total. */
