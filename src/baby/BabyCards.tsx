@@ -1,5 +1,33 @@
+import { wholeYearsBetween } from '@halewise/core/time/calendar';
 import type { ReactNode } from 'react';
+import { useToday } from '@/src/device/use-now';
+import { useAppSelector } from '@/src/store/hooks';
+import { Rows } from '@/src/ui/Card';
+import { BabyRow } from './BabyRow';
+import { selectBabies } from './select';
+import { TemperatureAlert } from './temperature/TemperatureAlert';
 
+const ON_HOME_FOR_YEARS = 2;
+
+/** For Home: any child's temperature alert, and each baby until the second birthday. */
 export function BabyCards(): ReactNode {
-  return null;
+  const today = useToday();
+  const babies = useAppSelector(selectBabies);
+  const shown = babies.filter(
+    ({ birthDate, isQuiet }) => !isQuiet && wholeYearsBetween(birthDate, today) < ON_HOME_FOR_YEARS,
+  );
+  return (
+    <>
+      {babies.map((baby) => (
+        <TemperatureAlert key={baby.id} baby={baby} />
+      ))}
+      {shown.length > 0 && (
+        <Rows>
+          {shown.map((baby) => (
+            <BabyRow key={baby.id} baby={baby} />
+          ))}
+        </Rows>
+      )}
+    </>
+  );
 }

@@ -1,0 +1,1 @@
+export { EditBabyScreen as default } from '@/src/baby/details/BabyFormScreen';

@@ -1,0 +1,1 @@
+export { MeasurementScreen as default } from '@/src/baby/growth/MeasurementScreen';

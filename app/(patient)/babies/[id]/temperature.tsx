@@ -1,0 +1,1 @@
+export { TemperatureScreen as default } from '@/src/baby/temperature/TemperatureScreen';

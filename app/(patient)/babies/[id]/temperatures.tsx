@@ -1,0 +1,1 @@
+export { TemperaturesScreen as default } from '@/src/baby/temperature/TemperaturesScreen';

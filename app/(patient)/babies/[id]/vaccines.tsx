@@ -1,0 +1,1 @@
+export { VaccineCardScreen as default } from '@/src/baby/vaccines/VaccineCardScreen';

@@ -1,0 +1,1 @@
+export { BabyFormScreen as default } from '@/src/baby/details/BabyFormScreen';
