@@ -1,0 +1,1 @@
+export { DangerSignsScreen as default } from '@/src/pregnancy/signs/DangerSignsScreen';

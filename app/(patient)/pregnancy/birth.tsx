@@ -1,0 +1,1 @@
+export { BirthScreen as default } from '@/src/pregnancy/details/BirthScreen';

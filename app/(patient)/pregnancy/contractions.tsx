@@ -1,0 +1,1 @@
+export { ContractionsScreen as default } from '@/src/pregnancy/contractions/ContractionsScreen';

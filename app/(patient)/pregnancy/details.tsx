@@ -1,0 +1,1 @@
+export { PregnancyFormScreen as default } from '@/src/pregnancy/details/PregnancyFormScreen';

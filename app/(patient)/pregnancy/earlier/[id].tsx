@@ -1,0 +1,1 @@
+export { EarlierPregnancyScreen as default } from '@/src/pregnancy/details/EarlierPregnancyScreen';

@@ -1,0 +1,1 @@
+export { PregnancyScreen as default } from '@/src/pregnancy/PregnancyScreen';

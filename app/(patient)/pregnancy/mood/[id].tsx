@@ -1,0 +1,1 @@
+export { MoodStepScreen as default } from '@/src/pregnancy/mood/MoodStepScreen';

@@ -1,0 +1,1 @@
+export { PostnatalScreen as default } from '@/src/pregnancy/postnatal/PostnatalScreen';

@@ -1,0 +1,1 @@
+export { WeighInScreen as default } from '@/src/pregnancy/weight/WeighInScreen';

@@ -1,0 +1,101 @@
+import { count } from './plural';
+
+export const weight = {
+  title: 'Weight gain',
+  hubDetail: 'Against the range advised for you',
+  standings: { early: 'Early weeks', below: 'Below the range', within: 'In range', above: 'Above the range' },
+  advice: {
+    early: 'Weight changes little in the first trimester, and sickness can lower it.',
+    below: 'Mention it at your next visit, or sooner if you cannot keep food down.',
+    within: 'Your gain is inside the range advised for you.',
+    above: 'Do not diet, and mention it at your next visit. A sudden gain with swelling or headache needs care now.',
+  },
+  advised: (low: string, high: string, bmi: string): string => `${low} to ${high} in all for a starting BMI of ${bmi}`,
+  withTwins: 'with twins',
+  credit: 'Institute of Medicine, 2009',
+  noRange: 'No range has been published for this pregnancy. Ask your midwife or doctor what to aim for.',
+  weekTick: (week: number): string => `Wk ${week}`,
+  chartSummary: (gain: string): string => `Weight gain chart. ${gain} so far. Every weight is listed below.`,
+  needsStart: {
+    title: 'Add your starting point',
+    message: 'Your height and your weight before pregnancy give the range advised for you.',
+    action: 'Add height and weight',
+  },
+  empty: { title: 'No weights yet', message: 'Weights from your visits appear here, and you can add your own.' },
+  weights: 'Weights',
+  atVisit: 'at a visit',
+  add: 'Add a weight',
+  edit: 'Edit weight',
+  delete: 'Delete this weight',
+  deleteQuestion: { title: 'Delete this weight?', message: 'This cannot be undone.', yes: 'Delete' },
+  described: (date: string): string => `Weight of ${date}`,
+};
+
+export const movements = {
+  title: 'Movements',
+  rule: {
+    title: 'You know your baby best',
+    message: 'Fewer, weaker or different movements mean calling now, whatever any count shows.',
+  },
+  report: 'I have noticed a change',
+  early: 'Movements are first felt between weeks 16 and 24, and counting helps from week 28. None by week 24? Call.',
+  howTo: 'Unsure? Lie on your left side and tap for each kick, roll or flutter. Call if ten take over two hours.',
+  start: 'Start counting',
+  felt: 'I felt a movement',
+  outOf: (all: number): string => `of ${all}`,
+  progress: (felt: number, all: number): string => `${felt} of ${all} movements`,
+  running: (minutes: number): string => `Counting for ${minutes} min`,
+  finish: 'Finish',
+  question: 'Did this feel like your baby’s usual pattern?',
+  asUsual: 'Yes, as usual',
+  notAsUsual: 'No, or not sure',
+  call: {
+    changed:
+      'A change in movements needs a check now, day or night. Do not wait, and do not rely on a count or a home monitor.',
+    tooFew: 'Fewer than ten movements in two hours needs a check now, day or night.',
+  },
+  outcomes: {
+    changed: 'Movements felt different',
+    tooFew: 'Fewer than ten movements in two hours',
+  },
+  result: (felt: number, minutes: number): string => `${count(felt, 'movement')} in ${Math.max(1, minutes)} min`,
+  history: 'Earlier counts',
+  deleteQuestion: { title: 'Delete this count?', message: 'This cannot be undone.', yes: 'Delete' },
+  deleteOne: (when: string): string => `Delete the count of ${when}`,
+  described: 'Movement count',
+};
+
+export const contractions = {
+  title: 'Contractions',
+  start: 'A contraction is starting',
+  stop: 'It has ended',
+  lasting: 'This contraction',
+  sinceLast: 'Since the last one began',
+  ready: 'Ready when you are',
+  keepsRunning: 'The timer keeps going if you close the app.',
+  stats: { apart: 'Apart', length: 'Last one', lastHour: 'Last hour' },
+  none: '–',
+  call: {
+    preterm: 'Contractions before 37 weeks need a check now, even if they are mild or far apart.',
+    tooLong: 'A contraction has lasted over two minutes.',
+    tooMany: 'You have had six or more contractions in ten minutes.',
+    fiveMinutesApart: 'Your contractions are five minutes apart or closer.',
+  },
+  whenToCall: {
+    title: 'When to call',
+    atTerm: 'When they are five minutes apart. Call at once if your waters break, you bleed or your baby moves less.',
+    preterm: 'Before 37 weeks, call at once for contractions, broken waters, bleeding or fewer movements.',
+  },
+  reason: 'Having contractions',
+  timed: 'Timed so far',
+  lasted: (length: string): string => `Lasted ${length}`,
+  underWay: 'Under way',
+  apart: (gap: string): string => `${gap} apart`,
+  removeOne: (time: string): string => `Remove the contraction of ${time}`,
+  clear: 'Clear the timer',
+  clearQuestion: {
+    title: 'Clear the timer?',
+    message: 'Every contraction timed so far will be removed.',
+    yes: 'Clear',
+  },
+};

@@ -1,0 +1,67 @@
+import { birthOfCheck, birthsOf } from '@halewise/core/pregnancy/births';
+import { movementLog, type MovementCount } from '@halewise/core/pregnancy/movements';
+import { postnatalLog, type PostnatalCheck } from '@halewise/core/pregnancy/postnatal-check';
+import { activePregnancy, type Pregnancy } from '@halewise/core/pregnancy/pregnancy';
+import { questionLog, visitLog, type AntenatalVisit, type VisitQuestion } from '@halewise/core/pregnancy/visit';
+import { weighInLog, type WeighIn } from '@halewise/core/pregnancy/weight-gain';
+import { vitalLog } from '@halewise/core/vitals/reading';
+import { createSelector } from '@reduxjs/toolkit';
+import { selectBirthRecords } from '@/src/alerts/maternal';
+import { useAppSelector } from '@/src/store/hooks';
+import { allEntries, selectMonths } from '@/src/store/logs/select';
+import type { AppState } from '@/src/store/store';
+import { withLinkedReadings } from './check-ups/linked-readings';
+
+/** Each list is oldest first. */
+export interface PregnancyRecords {
+  visits: AntenatalVisit[];
+  questions: VisitQuestion[];
+  weighIns: WeighIn[];
+  movementCounts: MovementCount[];
+}
+
+export function selectActivePregnancy(state: AppState): Pregnancy | undefined {
+  return activePregnancy(selectBirthRecords(state).pregnancies);
+}
+
+export const selectBirths = createSelector(selectBirthRecords, birthsOf);
+
+export const selectPregnancyRecords = createSelector(
+  (state: AppState) => selectMonths(state, visitLog),
+  (state: AppState) => selectMonths(state, questionLog),
+  (state: AppState) => selectMonths(state, weighInLog),
+  (state: AppState) => selectMonths(state, movementLog),
+  (state: AppState) => selectMonths(state, vitalLog),
+  (_state: AppState, pregnancyId: string) => pregnancyId,
+  (visits, questions, weighIns, movementCounts, vitals, pregnancyId): PregnancyRecords => {
+    const isOwn = (entry: { pregnancyId: string }): boolean => entry.pregnancyId === pregnancyId;
+    return {
+      visits: allEntries(visits)
+        .filter(isOwn)
+        .map((visit) => withLinkedReadings(visit, vitals)),
+      questions: allEntries(questions).filter(isOwn),
+      weighIns: allEntries(weighIns).filter(isOwn),
+      movementCounts: allEntries(movementCounts).filter(isOwn),
+    };
+  },
+);
+
+/** The postnatal checks after one birth, oldest first. */
+export const selectChecks = createSelector(
+  (state: AppState) => selectBirths(state),
+  (state: AppState) => selectMonths(state, postnatalLog),
+  (state: AppState) => selectMonths(state, vitalLog),
+  (_state: AppState, birthId: string) => birthId,
+  (births, checks, vitals, birthId): PostnatalCheck[] =>
+    allEntries(checks)
+      .filter((check) => birthOfCheck(births, check)?.id === birthId)
+      .map((check) => withLinkedReadings(check, vitals)),
+);
+
+export function usePregnancyRecords(pregnancyId: string): PregnancyRecords {
+  return useAppSelector((state) => selectPregnancyRecords(state, pregnancyId));
+}
+
+export function useChecks(birthId: string): PostnatalCheck[] {
+  return useAppSelector((state) => selectChecks(state, birthId));
+}

@@ -1,0 +1,44 @@
+import { bookedVisit } from '@halewise/core/pregnancy/contacts';
+import { pregnancyLog } from '@halewise/core/pregnancy/pregnancy';
+import { visitLog } from '@halewise/core/pregnancy/visit';
+import { addDays, localDate, localMoment } from '@halewise/core/time/calendar';
+import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import type { ReactNode } from 'react';
+import { useToday } from '@/src/device/use-now';
+import { copy } from '@/src/i18n/copy';
+import { formatDay } from '@/src/i18n/format';
+import { useAskForNotices } from '@/src/notifications/use-notice-permission';
+import { useServices } from '@/src/store/hooks';
+import { useToast } from '@/src/ui/overlay/toast';
+import { usePickDate } from '@/src/ui/overlay/use-pick-date';
+import { Row } from '@/src/ui/Row';
+import { useAction } from '@/src/ui/use-action';
+import type { PregnancyProps } from '../for-pregnancy';
+import { usePregnancyRecords } from '../select';
+
+const words = copy.pregnancy.visits;
+
+export function NextVisitRow({ pregnancy }: PregnancyProps): ReactNode {
+  const { logs } = useServices();
+  const today = useToday();
+  const { visits } = usePregnancyRecords(pregnancy.id);
+  const pickDate = usePickDate();
+  const askForNotices = useAskForNotices();
+  const toast = useToast();
+  const booked = bookedVisit(pregnancy, visits, today);
+
+  const book = useAction(async () => {
+    const tomorrow = addDays(today, 1);
+    const value = localMoment(booked ?? tomorrow);
+    const picked = await pickDate({ label: words.next, mode: 'date', value, min: localMoment(tomorrow, '00:00') });
+    if (!picked) return;
+    const lastVisit = visits.at(-1);
+    if (lastVisit) await logs.save(visitLog, { ...lastVisit, nextVisit: localDate(picked) });
+    else await logs.save(pregnancyLog, { ...pregnancy, firstVisit: localDate(picked) });
+    await askForNotices();
+    toast(copy.common.saved);
+  });
+
+  const detail = booked ? formatDay(booked, today) : words.setNext;
+  return <Row icon={CalendarHeart} tone="rose" title={words.next} detail={detail} onPress={book.run} />;
+}
