@@ -36,6 +36,10 @@ export function vitalsOf(measured: Measured): Partial<Record<CheckUpVital, Vital
   };
 }
 
+export function hasSameValues(a: VitalValues, b: VitalValues): boolean {
+  return a.unit === b.unit && a.value1 === b.value1 && (a.value2 ?? null) === (b.value2 ?? null);
+}
+
 export function measuredErrors(measured: Measured): FieldErrors | null {
   const { bp, temp } = vitalsOf(measured);
   if (!bp && typeof measured.bpDia === 'number') return { bpSys: 'Enter the upper pressure too.' };

@@ -7,6 +7,11 @@ export function earliestDateAt(moment: Date): CalendarDate {
   return new Date(moment.getTime() - 12 * HOUR_MS).toISOString().slice(0, 10);
 }
 
+/** Whether a moment falls on a date in some time zone. */
+export function isSomewhereOn(date: CalendarDate, moment: Date): boolean {
+  return earliestDateAt(moment) <= date && date <= latestDateAt(moment);
+}
+
 /** Names the first of these fields whose date had not begun in any time zone. */
 export function futureDateErrors(
   dates: Record<string, CalendarDate | null | undefined>,

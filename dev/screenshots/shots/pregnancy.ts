@@ -11,8 +11,8 @@ function tapping(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
 
 /** For states that would spoil a demo login: a new account that has just started a pregnancy. */
 async function startAsNewcomer(page: Page, daysPregnant: number): Promise<void> {
-  await type(page, 'Name', 'Ana Silva');
-  await tap(page, /^Date of birth/);
+  await type(page, 'Full name', 'Ana Silva');
+  await tap(page, /^Birth date/);
   await pick(page, '1994-03-08');
   await tapping('Female', 'Continue', 'Pregnancy', 'Start a pregnancy', /^First day of your last period/)(page);
   await pick(page, addDays(localDate(new Date()), -daysPregnant));

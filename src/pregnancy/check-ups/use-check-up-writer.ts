@@ -1,6 +1,7 @@
 import type { Log } from '@halewise/core/logs/log';
 import {
   CHECK_UP_VITALS,
+  hasSameValues,
   readingKey,
   vitalsOf,
   type CheckUp,
@@ -17,8 +18,6 @@ import { useMonths, useNewId } from '@/src/store/logs/hooks';
 import { goBack } from '@/src/ui/go-back';
 import { useToast } from '@/src/ui/overlay/toast';
 import { findReading } from './linked-readings';
-
-const COMPARED_FIELDS = ['id', 'value1', 'value2', 'unit', 'takenAt'] as const;
 
 /** Both leave the form. Saving goes to the alert, when a new pressure or temperature raises one. */
 interface CheckUpWriter<Entry> {
@@ -53,7 +52,7 @@ export function useCheckUpWriter<Entry extends CheckUp>(log: Log<Entry>, saved?:
     const before = CHECK_UP_VITALS.flatMap((vital) => savedReading(vital) ?? []);
     const after = readingsOf(checkUp, device.now());
     const changed = after.filter(
-      (one) => !before.some((old) => COMPARED_FIELDS.every((field) => old[field] === one[field])),
+      (one) => !before.some((old) => hasSameValues(old, one) && old.takenAt === one.takenAt),
     );
     const cleared = before.filter((old) => !after.some((one) => one.id === old.id));
 
