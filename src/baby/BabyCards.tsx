@@ -5,7 +5,7 @@ import { useAppSelector } from '@/src/store/hooks';
 import { Rows } from '@/src/ui/Card';
 import { BabyRow } from './BabyRow';
 import { selectBabies } from './select';
-import { TemperatureAlert } from './temperature/TemperatureAlert';
+import { TemperatureAlerts } from './temperature/TemperatureAlert';
 
 const ON_HOME_FOR_YEARS = 2;
 
@@ -18,9 +18,7 @@ export function BabyCards(): ReactNode {
   );
   return (
     <>
-      {babies.map((baby) => (
-        <TemperatureAlert key={baby.id} baby={baby} />
-      ))}
+      <TemperatureAlerts />
       {shown.length > 0 && (
         <Rows>
           {shown.map((baby) => (

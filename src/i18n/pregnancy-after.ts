@@ -26,6 +26,7 @@ export const postnatal = {
     detail: 'Get help now. Lie down, and keep someone with you.',
     reason: 'Heavy bleeding after giving birth',
   },
+  bleedingEased: 'Eased? Log a new check',
   feeding: 'Feeding',
   feedings: { breast: 'Breast milk', mixed: 'Some breast milk', no_breast_milk: 'No breast milk' },
   feedingNow: 'How are you feeding now?',

@@ -2,7 +2,7 @@ export const signs = {
   title: 'Danger signs',
   overline: 'Any one of these needs care now',
   hubDetail: 'What needs care now',
-  groups: { pregnant: 'Pregnant', after: 'Afterwards', baby: 'Baby' },
+  groups: { pregnant: 'In pregnancy', after: 'After pregnancy', baby: 'Baby' },
   intros: {
     pregnant: 'Say that you are pregnant, and how many weeks. If something else feels wrong, call anyway.',
     after: 'These matter for a year after any pregnancy, so say that you were pregnant. If in doubt, call.',

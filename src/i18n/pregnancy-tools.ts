@@ -44,7 +44,7 @@ export const movements = {
   felt: 'I felt a movement',
   outOf: (all: number): string => `of ${all}`,
   progress: (felt: number, all: number): string => `${felt} of ${all} movements`,
-  running: (minutes: number): string => `Counting for ${minutes} min`,
+  running: (time: string): string => `Counting since ${time}`,
   finish: 'Finish',
   question: 'Did this feel like your baby’s usual pattern?',
   asUsual: 'Yes, as usual',

@@ -9,6 +9,7 @@ export const checkUp = {
   badges: { next: 'Next', overdue: 'Overdue', missed: 'Not logged' },
   doneCount: (done: number, all: number): string => `${done} of ${all} done`,
   from: (date: string): string => `from ${date}`,
+  wasFor: (purpose: string): string => `For: ${purpose}`,
   by: (date: string): string => `by ${date}`,
   deleteQuestion: {
     title: 'Delete this entry?',
@@ -46,7 +47,7 @@ export const visits = {
   noticesOff: 'We cannot remind you of your next visit.',
   haemoglobinOf: (value: string): string => `Hb ${value}`,
   proteinOf: (result: string): string => `protein ${result.toLowerCase()}`,
-  proteinResults: { none: 'Negative', trace: 'Trace', '1+': '1+', '2+': '2+', '3+': '3+ or more' },
+  proteinResults: { none: 'Negative', trace: 'Trace', '1+': '1+', '2+': '2+', '3+': '3+' },
   findings: {
     proteinWithPressure: {
       title: 'Raised pressure with protein in your urine',

@@ -1,5 +1,7 @@
 import { localMoment } from '@halewise/core/time/calendar';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { localValueSet } from '@/src/store/local-values';
+import { discreetNotices } from '@/src/store/preferences';
 import { choose, familyOn, pendingNotices } from '@/tests/support/family';
 import { goTo, pick, restartApp, returnAt, setOnline, tap, type } from '@/tests/support/phone';
 import { pregnancySection } from './report/pregnancy-section';
@@ -105,6 +107,15 @@ describe('a visit on 20 January', () => {
         ['Antenatal visit today', localMoment('2027-01-20', '07:00')],
       ]),
     );
+  });
+
+  test('gives nothing away when notices are discreet', async () => {
+    const { device, services } = await givenWeek(11, { visit: { nextVisit: '2027-01-20' } });
+    const discreet = { title: 'Halewise reminder', body: 'You have something planned. Open the app to see it.' };
+
+    await act(async () => services.store.dispatch(localValueSet(discreetNotices, true)));
+
+    await waitFor(() => expect(device.notifications.pending.get()).toMatchObject([discreet, discreet]));
   });
 
   test('is cancelled at once, with the week counter, by a birth recorded offline', async () => {

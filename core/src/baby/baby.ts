@@ -8,8 +8,8 @@ import { futureDateErrors } from '../time/anywhere';
 import { daysBetween, type CalendarDate } from '../time/calendar';
 import { sex } from '../users/user';
 
-export const MAX_NAME_LENGTH = 60;
-export const MAX_DAYS_BORN_EARLY = 20 * 7;
+const MAX_NAME_LENGTH = 60;
+const MAX_DAYS_BORN_EARLY = 20 * 7;
 
 const BIRTH_WEIGHT_RANGE = 'A birth weight must be between 0.2 and 7.5 kg (7 oz and 16 lb 8 oz).';
 export const birthWeightKg = z.number().min(0.2, BIRTH_WEIGHT_RANGE).max(7.5, BIRTH_WEIGHT_RANGE);

@@ -4,7 +4,7 @@ import { defineLog, entryFields } from '../logs/log';
 import { futureDateErrors } from '../time/anywhere';
 import { underBaby } from './baby';
 
-export const MAX_VACCINE_NAME_LENGTH = 80;
+const MAX_VACCINE_NAME_LENGTH = 80;
 
 /** The key of a dose on WHO's schedule, such as `dtp-2`, or the name of any other vaccine. */
 export const vaccineName = requiredText(MAX_VACCINE_NAME_LENGTH, 'Name the vaccine.');

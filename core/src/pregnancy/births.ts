@@ -35,8 +35,9 @@ export function birthOfCheck(births: Birth[], { pregnancyId, date }: PostnatalCh
   return births.find(({ id }) => id === pregnancyId) ?? lastBefore;
 }
 
-/** A birth in the last 42 days, unless she has asked for its babies' records to be kept quiet. */
+/** A birth in the last 42 days, unless she has deleted its babies' records or asked for them to be kept quiet. */
 export function recentBirth(births: Birth[], today: CalendarDate): Birth | undefined {
-  const isQuiet = ({ babies }: Birth): boolean => babies.length > 0 && babies.every((baby) => baby.isQuiet);
-  return births.findLast((birth) => daysBetween(birth.date, today) <= POSTNATAL_DAYS && !isQuiet(birth));
+  return births.findLast(
+    ({ date, babies }) => daysBetween(date, today) <= POSTNATAL_DAYS && babies.some(({ isQuiet }) => !isQuiet),
+  );
 }

@@ -5,7 +5,7 @@ import { entryFields } from '../logs/log';
 import type { VitalValues } from '../vitals/measures';
 import { valueErrors } from '../vitals/plausible';
 
-export const MAX_NOTES_LENGTH = 2000;
+const MAX_NOTES_LENGTH = 2000;
 
 export const CHECK_UP_VITALS = ['bp', 'temp'] as const;
 export type CheckUpVital = (typeof CHECK_UP_VITALS)[number];

@@ -1,6 +1,6 @@
 import { addDays, daysBetween, type CalendarDate } from '../time/calendar';
 
-export const TERM_DAYS = 280;
+const TERM_DAYS = 280;
 export const PRETERM_BEFORE_DAYS = 37 * 7;
 /** WHO asks her to return in this week if she has not given birth. */
 export const LATE_FROM_WEEK = 41;

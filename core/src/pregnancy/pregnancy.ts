@@ -9,7 +9,7 @@ import { daysBetween, type CalendarDate } from '../time/calendar';
 import { dueDateOf, gestationDays } from './gestation';
 
 export const MAX_LMP_AGE_DAYS = 300;
-export const MAX_SCAN_CORRECTION_DAYS = 12 * 7;
+const MAX_SCAN_CORRECTION_DAYS = 12 * 7;
 export const MAX_DAYS_BORN_LATE = 6 * 7;
 export const MAX_BABIES = 6;
 
@@ -19,7 +19,7 @@ const WEIGHT_RANGE = 'A weight must be between 25 and 300 kg (55 and 661 lb).';
 export const motherWeightKg = z.number({ error: 'Enter your weight.' }).min(25, WEIGHT_RANGE).max(300, WEIGHT_RANGE);
 
 const HEIGHT_RANGE = 'A height must be between 100 and 230 cm (40 and 90 in).';
-export const motherHeightCm = z.number().min(100, HEIGHT_RANGE).max(230, HEIGHT_RANGE);
+const motherHeightCm = z.number().min(100, HEIGHT_RANGE).max(230, HEIGHT_RANGE);
 
 const pregnancyFields = z.object({
   ...entryFields,

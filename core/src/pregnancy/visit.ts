@@ -6,7 +6,7 @@ import { futureDateErrors } from '../time/anywhere';
 import { checkUp, measuredErrors } from './check-up';
 import { motherWeightKg, underPregnancy } from './pregnancy';
 
-export const MAX_QUESTION_LENGTH = 300;
+const MAX_QUESTION_LENGTH = 300;
 
 export const urineProtein = z.enum(['none', 'trace', '1+', '2+', '3+']);
 export type UrineProtein = z.infer<typeof urineProtein>;

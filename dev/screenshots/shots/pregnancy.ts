@@ -38,10 +38,13 @@ export const shots: Shot[] = [
     act: tapping('Start counting', 'I felt a movement', 'I felt a movement', 'I felt a movement'),
   },
   {
-    name: 'movements-question',
-    as: 'pregnant',
-    path: '/pregnancy/movements',
-    act: tapping('Start counting', 'I felt a movement', 'Finish'),
+    name: 'movements-call',
+    as: 'newcomer',
+    path: '/about-you',
+    async act(page) {
+      await startAsNewcomer(page, 34 * 7);
+      await tapping('Movements', 'I have noticed a change', 'Start counting', 'I felt a movement', 'Finish')(page);
+    },
   },
   { name: 'contractions', as: 'pregnant', path: '/pregnancy/contractions' },
   {

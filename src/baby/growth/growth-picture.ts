@@ -15,6 +15,8 @@ const SHORTEST_CHARTED_CM = 45;
 const ROOM_TO_GROW_CM = 5;
 // Five labels need this share of the chart's height; with less, only three are shown.
 const ROOM_FOR_ALL_LABELS = 0.27;
+// More dots than this would hide the line, so then only the last is drawn.
+const MAX_MARKS = 40;
 const AGE_SPANS = [
   { months: 3, step: 1 },
   { months: 6, step: 2 },
@@ -102,7 +104,7 @@ export function growthPicture(
       .filter((band) => band.length > 1)
       .map((band) => ({ points: band, color: 'accent', opacity: 0.13 })),
     lines: lines.filter((one) => one.points.length > 1),
-    marks: points.map((point) => ({ ...point, color: 'ink' })),
+    marks: points.slice(points.length > MAX_MARKS ? -1 : 0).map((point) => ({ ...point, color: 'ink' })),
     notes: labelled.flatMap((percentile) => {
       const end = line(percentile).at(-1);
       return end ? { ...end, text: String(percentile), side: 'right' } : [];

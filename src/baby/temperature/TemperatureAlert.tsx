@@ -6,11 +6,11 @@ import { useNow } from '@/src/device/use-now';
 import { CriticalCard } from '@/src/emergency/CriticalCard';
 import { copy } from '@/src/i18n/copy';
 import { formatAge, joinDetails } from '@/src/i18n/format';
-import { useServices } from '@/src/store/hooks';
+import { useAppSelector, useServices } from '@/src/store/hooks';
 import { Banner } from '@/src/ui/Banner';
 import { useAction } from '@/src/ui/use-action';
 import type { BabyProps } from '../for-baby';
-import { useBabyRecords } from '../select';
+import { selectBabies, useBabyRecords } from '../select';
 import { describeAge, formatTemperature } from '../wording';
 
 const words = copy.baby.temperature;
@@ -52,4 +52,8 @@ export function TemperatureAlert({ baby }: BabyProps): ReactNode {
       actions={actions}
     />
   );
+}
+
+export function TemperatureAlerts(): ReactNode {
+  return useAppSelector(selectBabies).map((baby) => <TemperatureAlert key={baby.id} baby={baby} />);
 }

@@ -9,7 +9,7 @@ import { Row } from '@/src/ui/Row';
 import { Text } from '@/src/ui/Text';
 import { Tick } from '@/src/ui/Tick';
 
-const { badges } = copy.pregnancy.checkUp;
+const { badges, wasFor } = copy.pregnancy.checkUp;
 
 const BADGES: Partial<Record<ContactStatus, ReactNode>> = {
   next: <Badge tone="rose" label={badges.next} />,
@@ -27,7 +27,11 @@ export function PlannedRow({ status, ...row }: ContactRowProps & { status: Conta
   return <Row {...row} leading={<Tick isDone={false} />} trailing={BADGES[status]} />;
 }
 
-export function LoggedRow({ id, notes, detail, ...row }: ContactRowProps & Pick<CheckUp, 'id' | 'notes'>): ReactNode {
+interface LoggedRowProps extends ContactRowProps, Pick<CheckUp, 'id' | 'notes'> {
+  purpose?: string;
+}
+
+export function LoggedRow({ id, notes, purpose, detail, ...row }: LoggedRowProps): ReactNode {
   const isUnsent = useIsUnsent(id);
   return (
     <Row
@@ -35,8 +39,9 @@ export function LoggedRow({ id, notes, detail, ...row }: ContactRowProps & Pick<
       leading={<Tick isDone />}
       detail={joinDetails(detail || copy.common.done, isUnsent && copy.common.waitingToSync)}
     >
+      {purpose ? <Text variant="caption">{wasFor(purpose)}</Text> : null}
       {notes ? (
-        <Text variant="caption" color="secondary" numberOfLines={3}>
+        <Text variant="caption" color="ink" numberOfLines={3}>
           {notes}
         </Text>
       ) : null}

@@ -8,6 +8,7 @@ import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
 import { selectBirthRecords, selectIsMaternalOn } from '@/src/alerts/maternal';
 import { OpenAlertBanner } from '@/src/alerts/OpenAlertBanner';
+import { TemperatureAlerts } from '@/src/baby/temperature/TemperatureAlert';
 import { useToday } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
 import { SyncNotice } from '@/src/offline/SyncNotice';
@@ -65,6 +66,7 @@ export function AfterwardsHub(): ReactNode {
     >
       <OpenAlertBanner />
       <BleedingAlert />
+      <TemperatureAlerts />
       <SyncNotice />
       {isNew && <Invitation />}
       {isAfterLoss && <Empty icon={Leaf} {...words.end.after} action={findSomeone} />}

@@ -2,6 +2,7 @@ import { countMinutes, MOVEMENTS_TO_COUNT } from '@halewise/core/pregnancy/movem
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { copy } from '@/src/i18n/copy';
+import { formatTime } from '@/src/i18n/format';
 import { Card } from '@/src/ui/Card';
 import { Ring } from '@/src/ui/Ring';
 import { Text } from '@/src/ui/Text';
@@ -27,7 +28,7 @@ export function CounterCard({ counter }: { counter: MovementCounter }): ReactNod
       {count && isFinished && <Text>{words.result(felt, countMinutes(count))}</Text>}
       {count && !isFinished && (
         <>
-          <Text>{words.running(countMinutes(count))}</Text>
+          <Text>{words.running(formatTime(count.startedAt))}</Text>
           <View className="flex-row flex-wrap justify-center gap-x-10 gap-y-6 py-1">
             <TextButton label={copy.common.undo} onPress={counter.undoMovement} />
             <TextButton label={words.finish} onPress={counter.finish} />

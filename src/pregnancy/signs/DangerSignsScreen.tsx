@@ -17,13 +17,13 @@ import { copy } from '@/src/i18n/copy';
 import { joinDetails } from '@/src/i18n/format';
 import { useAppSelector } from '@/src/store/hooks';
 import { Rows } from '@/src/ui/Card';
+import { ChipStrip, ChoiceChips } from '@/src/ui/Chip';
 import { Icon } from '@/src/ui/Icon';
 import { optionsOf } from '@/src/ui/option';
 import { useSheet } from '@/src/ui/overlay/sheets';
 import { Page } from '@/src/ui/page/Page';
 import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
-import { Segments } from '@/src/ui/Segments';
 import { Text } from '@/src/ui/Text';
 import { CallNowCard } from './CallNowCard';
 import { EmergencyButtons } from './EmergencyButtons';
@@ -65,7 +65,11 @@ export function DangerSignsScreen(): ReactNode {
 
   return (
     <Page overline={words.overline} title={words.title} footer={<EmergencyButtons variant="critical" reason={who} />}>
-      {groups.length > 1 && <Segments options={optionsOf(groups, words.groups)} value={group} onChange={setChosen} />}
+      {groups.length > 1 && (
+        <ChipStrip>
+          <ChoiceChips options={optionsOf(groups, words.groups)} value={group} onChange={setChosen} />
+        </ChipStrip>
+      )}
       <Text>{words.intros[group]}</Text>
       {SIGN_ACTIONS.map((action) => (
         <Fragment key={action}>

@@ -16,15 +16,17 @@ const words = copy.pregnancy.visits;
 interface VisitRowProps extends PregnancyProps {
   visit: AntenatalVisit;
   today: CalendarDate;
+  purpose?: string;
 }
 
-export function VisitRow({ pregnancy, visit, today }: VisitRowProps): ReactNode {
+export function VisitRow({ pregnancy, visit, today, purpose }: VisitRowProps): ReactNode {
   const { id, date, weightKg, haemoglobin, urineProtein, notes } = visit;
   const units = useAdultUnits();
   return (
     <LoggedRow
       id={id}
       notes={notes}
+      purpose={purpose}
       title={joinDetails(
         copy.pregnancy.week(gestationalAge(pregnancy.dueDate, date).weeks),
         formatNearDate(date, today),

@@ -78,7 +78,15 @@ export function VisitTimeline({ pregnancy }: PregnancyProps): ReactNode {
   function rowsOf(contact: AntenatalContact): ReactNode {
     const { key, status, entries, dueFrom } = contact;
     if (status === 'done') {
-      return entries.map((visit) => <VisitRow key={visit.id} pregnancy={pregnancy} visit={visit} today={today} />);
+      return entries.map((visit) => (
+        <VisitRow
+          key={visit.id}
+          pregnancy={pregnancy}
+          visit={visit}
+          today={today}
+          purpose={words.purposes[key].short}
+        />
+      ));
     }
     const log = (): void => router.push(`/pregnancy/visit?date=${status === 'missed' ? dueFrom : today}`);
     return (
