@@ -1,9 +1,9 @@
+import { recentBirth } from '@halewise/core/pregnancy/births';
 import { antenatalContacts, bookedVisit, pendingContact } from '@halewise/core/pregnancy/contacts';
 import { gestationalAge, shareOfTerm } from '@halewise/core/pregnancy/gestation';
 import type { Pregnancy } from '@halewise/core/pregnancy/pregnancy';
 import type { AntenatalVisit } from '@halewise/core/pregnancy/visit';
 import type { CalendarDate } from '@halewise/core/time/calendar';
-import { recentBirth } from '@halewise/core/pregnancy/births';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToday } from '@/src/device/use-now';

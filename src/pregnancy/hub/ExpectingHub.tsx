@@ -1,8 +1,8 @@
 import { bookedVisit } from '@halewise/core/pregnancy/contacts';
 import { gestationalAge, LATE_FROM_WEEK, trimesterOf } from '@halewise/core/pregnancy/gestation';
 import { router } from 'expo-router';
-import Footprints from 'lucide-react-native/icons/footprints';
 import Baby from 'lucide-react-native/icons/baby';
+import Footprints from 'lucide-react-native/icons/footprints';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';

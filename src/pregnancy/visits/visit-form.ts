@@ -1,5 +1,5 @@
-import type { WeightUnit } from '@halewise/core/numbers/body-units';
 import { calendarDate } from '@halewise/core/contracts/fields';
+import type { WeightUnit } from '@halewise/core/numbers/body-units';
 import { urineProtein, type AntenatalVisit, type UrineProtein } from '@halewise/core/pregnancy/visit';
 import type { CalendarDate } from '@halewise/core/time/calendar';
 import type { z } from 'zod';
