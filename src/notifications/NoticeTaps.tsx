@@ -12,7 +12,7 @@ export function NoticeTaps(): ReactNode {
   useEffect(
     () =>
       notifications.watchResponses(({ url, press }) => {
-        if (press) setPress(press);
+        if (press) setPress({ ...press, url });
         router.navigate(url);
       }),
     [notifications, setPress],

@@ -1,7 +1,9 @@
+import { HOUR_MS } from '@halewise/core/time/durations';
 import { NIL, v5 as nameBasedUuid } from 'uuid';
 import type { Notifications, ScheduledNotice } from '@/src/device/notifications';
 
 const TIME_MARK = '@';
+const LONGEST_DELAY_MS = HOUR_MS;
 
 /**
  * A notice is pending under a hash of all that it says, so one whose words or time change is replaced.
@@ -12,9 +14,9 @@ function pendingId(notice: ScheduledNotice, now: Date): string {
   return notice.trigger.type === 'once' ? hash + TIME_MARK + notice.trigger.at : hash;
 }
 
-function isOverdue(id: string, now: Date): boolean {
-  const [, at] = id.split(TIME_MARK);
-  return at !== undefined && new Date(at) <= now;
+function isOnItsWay(id: string, now: Date): boolean {
+  const lateMs = now.getTime() - Date.parse(id.split(TIME_MARK)[1] ?? '');
+  return lateMs >= 0 && lateMs <= LONGEST_DELAY_MS;
 }
 
 interface Occasion {
@@ -34,7 +36,7 @@ export async function makePhoneMatch(
   const pendingIds = await phone.pendingIds();
 
   // Without exact alarms Android delivers late, and a run in the background must not withdraw what is on its way.
-  const unwanted = pendingIds.filter((id) => !wantedIds.has(id) && (isRenewal || !isOverdue(id, now)));
+  const unwanted = pendingIds.filter((id) => !wantedIds.has(id) && (isRenewal || !isOnItsWay(id, now)));
   const cancelled = await Promise.allSettled(unwanted.map((id) => phone.cancel(id)));
 
   const isAllowed = (await phone.permission()) === 'granted';

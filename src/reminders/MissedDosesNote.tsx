@@ -6,7 +6,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
 import { copy } from '@/src/i18n/copy';
 import { Banner } from '@/src/ui/Banner';
-import { useDoseEvents } from './dose-logs';
+import { useDoseEvents } from './use-doses';
 import { namesOf } from './wording';
 
 const words = copy.reminders.beforeReading;

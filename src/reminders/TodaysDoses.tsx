@@ -12,7 +12,8 @@ import { Rows } from '@/src/ui/Card';
 import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Tick } from '@/src/ui/Tick';
-import { ofReminder, useDoseEvents } from './dose-logs';
+import { ofReminder } from './dose-logs';
+import { useDoseEvents } from './use-doses';
 import { useDoseActions } from './doses/use-dose-actions';
 
 const words = copy.reminders.home;

@@ -39,12 +39,13 @@ export const schedule = z.object({
 });
 export type Schedule = z.infer<typeof schedule>;
 
+function isWallClock(value: string): boolean {
+  return z.tuple([calendarDate, clockTime]).safeParse(value.split('T')).success;
+}
+
 const scheduleVersion = schedule.extend({
   /** The phone's wall clock when this version was saved, so that travel cannot move a dose to another version. */
-  since: z
-    .string()
-    .regex(/^\d{4}-\d\d-\d\dT\d\d:\d\d$/, 'Give a local time as YYYY-MM-DDTHH:mm.')
-    .refine((since) => calendarDate.safeParse(since.slice(0, 10)).success, 'Check the date.'),
+  since: z.string().refine(isWallClock, 'Give a local time as YYYY-MM-DDTHH:mm.'),
   /** Times on that first day which need no dose, because one already taken stands in for each. */
   coveredTimes: z.array(clockTime).max(MAX_TIMES_A_DAY).optional(),
 });

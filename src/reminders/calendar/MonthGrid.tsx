@@ -4,7 +4,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { Text } from '@/src/ui/Text';
-import { useDoseEvents } from '../dose-logs';
+import { useDoseEvents } from '../use-doses';
 import { MONDAY_FIRST, weekdayName } from '../wording';
 import { DAY_TEXT_SCALE, DayCell } from './DayCell';
 

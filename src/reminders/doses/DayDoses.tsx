@@ -12,7 +12,7 @@ import { useEntries } from '@/src/store/logs/hooks';
 import { Rows } from '@/src/ui/Card';
 import { Hint } from '@/src/ui/Hint';
 import { SectionLabel } from '@/src/ui/SectionLabel';
-import { useDoseEvents } from '../dose-logs';
+import { useDoseEvents } from '../use-doses';
 import { AsNeededRow } from './AsNeededRow';
 import { DoseRow } from './DoseRow';
 import { useDoseActions } from './use-dose-actions';

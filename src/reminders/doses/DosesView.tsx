@@ -18,7 +18,7 @@ import { Text } from '@/src/ui/Text';
 import { TextButton } from '@/src/ui/TextButton';
 import { AdherenceSummary } from '../AdherenceSummary';
 import { DayCell } from '../calendar/DayCell';
-import { useRecentDoses } from '../dose-logs';
+import { useRecentDoses } from '../use-doses';
 import { NoMedicines } from '../NoMedicines';
 import { DayDoses } from './DayDoses';
 

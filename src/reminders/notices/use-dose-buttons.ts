@@ -7,9 +7,8 @@ import { formatTime } from '@/src/i18n/format';
 import { useButtonPress } from '@/src/notifications/button-press';
 import { useLocalValue, useServices } from '@/src/store/hooks';
 import { useToast } from '@/src/ui/overlay/toast';
-import { useAction } from '@/src/ui/use-action';
 import { selectUnmarkedAt } from '../dose-logs';
-import { useMarks } from '../doses/use-marks';
+import { useDoseActions } from '../doses/use-dose-actions';
 import { snoozes } from './snoozes';
 
 const words = copy.reminders.dose;
@@ -23,7 +22,7 @@ function slotOf({ subject, shownAt }: ButtonPress): Slot {
 /** Carries out Taken and Snooze from a notification. */
 export function useDoseButtons(): void {
   const { store, device } = useServices();
-  const { mark } = useMarks();
+  const { take } = useDoseActions();
   const toast = useToast();
   const [snoozed, setSnoozed] = useLocalValue(snoozes);
 
@@ -34,13 +33,12 @@ export function useDoseButtons(): void {
     toast(words.snoozed(formatTime(until)));
   }
 
-  const answer = useAction(async (press: ButtonPress) => {
+  useButtonPress((press) => {
     const now = device.now();
     const slot = slotOf(press);
     const doses = selectUnmarkedAt(store.getState(), slot, now);
     if (doses.length === 0) toast(words.alreadyMarked);
     else if (press.button === 'snooze') snooze(slot, now);
-    else await mark(doses, 'taken', now);
+    else take(doses);
   });
-  useButtonPress(answer.run);
 }
