@@ -53,6 +53,9 @@ export const reminders = {
       taken: (names: string[]): string => `Taken: ${list(names)}`,
       skipped: (names: string[]): string => `Skipped: ${list(names)}`,
     },
+    markSkipped: 'Mark skipped',
+    earlierDay: 'That reminder was for another day, so nothing was marked.',
+    openThatDay: 'Open that day',
     alreadyMarked: 'Nothing is left to mark for that time.',
     snoozed: (time: string): string => `Snoozed until ${time}`,
     early: (time: string) => ({
@@ -67,7 +70,7 @@ export const reminders = {
     title: 'As needed',
     log: 'Log dose',
     logNamed: (name: string): string => `Log dose: ${name}`,
-    used: (taken: number, limit: number): string => `${taken} of ${limit} in 24 hours`,
+    used: (taken: number, limit: number): string => `${taken} of ${limit} in 24 h`,
     overLimit: (limit: number, next: string) => ({
       title: 'You have reached your limit',
       message: `Your limit is ${count(limit, 'dose')} in 24 hours. The next is allowed at ${next}. If you have already taken more, log it and ask a pharmacist or doctor now.`,
@@ -90,7 +93,7 @@ export const reminders = {
   schedule: {
     daily: 'Every day',
     interval: (days: number): string => `Every ${days} days`,
-    asNeeded: (limit: number): string => `As needed, up to ${limit} in 24 hours`,
+    asNeeded: (limit: number): string => `As needed, up to ${limit} in 24 h`,
     at: (days: string, times: string[]): string => `${days} at ${times.join(', ')}`,
     from: (first: string): string => `From ${first}`,
     between: (first: string, last: string): string => `${first} to ${last}`,
@@ -100,7 +103,7 @@ export const reminders = {
     phases: { current: 'Taking', paused: 'Paused', finished: 'Finished' },
     nextDose: 'Next dose',
     pause: 'Pause',
-    pauseDetail: 'No reminders, and nothing counts as missed',
+    pauseDetail: 'No reminders, and no missed doses',
     readAbout: 'Uses, dosage and warnings',
     history: 'Changes',
     edit: 'Edit medicine',

@@ -12,7 +12,7 @@ export function NoticeTaps(): ReactNode {
   useEffect(
     () =>
       notifications.watchResponses(({ url, press }) => {
-        if (press) setPress({ ...press, url });
+        if (press) setPress(press);
         router.navigate(url);
       }),
     [notifications, setPress],

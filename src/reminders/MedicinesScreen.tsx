@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { copy } from '@/src/i18n/copy';
 import { SyncNotice } from '@/src/offline/SyncNotice';
 import { useServices } from '@/src/store/hooks';
@@ -21,6 +22,16 @@ const VIEWS = [
   { value: 'medicines', label: words.views.medicines, Content: MyMedicinesView },
 ] as const;
 
+// On a narrower phone the title and a labelled button do not share a line.
+const ROOMY_WIDTH = 360;
+
+function AddButton(): ReactNode {
+  const { width } = useWindowDimensions();
+  const add = (): void => router.push('/reminders/new');
+  if (width < ROOMY_WIDTH) return <RoundButton icon={Plus} label={words.add} onPress={add} />;
+  return <Button size="small" icon={Plus} label={copy.common.add} spokenLabel={words.add} onPress={add} />;
+}
+
 export function MedicinesScreen(): ReactNode {
   const { sync } = useServices();
   const { view } = useLocalSearchParams<{ view?: string }>();
@@ -30,13 +41,7 @@ export function MedicinesScreen(): ReactNode {
   const actions = (
     <>
       <RoundButton icon={Search} label={words.search} onPress={() => router.push('/drugs')} />
-      <Button
-        size="small"
-        icon={Plus}
-        label={copy.common.add}
-        spokenLabel={words.add}
-        onPress={() => router.push('/reminders/new')}
-      />
+      <AddButton />
     </>
   );
   return (

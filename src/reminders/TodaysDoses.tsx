@@ -1,5 +1,5 @@
 import type { DoseEvent } from '@halewise/core/reminders/doses';
-import { doseAtHand, isWellAhead, msSinceDue, todaysDoses } from '@halewise/core/reminders/timing';
+import { doseAtHand, isDueNow, msSinceDue, todaysDoses } from '@halewise/core/reminders/timing';
 import { addDays, localDate } from '@halewise/core/time/calendar';
 import { router } from 'expo-router';
 import Pill from 'lucide-react-native/icons/pill';
@@ -28,12 +28,11 @@ function describe(dose: DoseEvent, now: Date): string {
 
 function TakeButton({ dose, now }: { dose: DoseEvent; now: Date }): ReactNode {
   const { take } = useDoseActions();
-  const isMissed = dose.status === 'missed';
-  const label = isMissed ? words.mark : words.take;
+  const label = dose.status === 'missed' ? words.mark : words.take;
   return (
     <Button
       size="small"
-      variant={isMissed || isWellAhead(dose, now) ? 'secondary' : 'primary'}
+      variant={isDueNow(dose, now) ? 'primary' : 'secondary'}
       label={label}
       spokenLabel={`${label} ${dose.drugName}, ${formatClockTime(dose.time)}`}
       onPress={() => take([dose])}

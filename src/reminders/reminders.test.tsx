@@ -1,8 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
+import { Providers } from '@/src/shell/Providers';
 import { goTo, pick, returnAt, setOnline, tap, type } from '@/tests/support/phone';
 import { aReminder, at, keptVersionOf } from '@/tests/support/reminders';
 import { openWith, settle } from '@/tests/support/reminders-phone';
 import { medicinesSection } from './medicines-section';
+import { MissedDosesNote } from './MissedDosesNote';
 
 const metformin = aReminder();
 
@@ -121,7 +123,7 @@ describe('a dose as needed beyond its daily limit', () => {
 
     await tap('Log it anyway');
 
-    expect(await screen.findByText(/2 of 1 in 24 hours/)).toBeOnTheScreen();
+    expect(await screen.findByText(/2 of 1 in 24 h/)).toBeOnTheScreen();
   });
 });
 
@@ -202,4 +204,23 @@ describe('a medicine that is changed', () => {
 
     expect(await screen.findByText('No medicines yet')).toBeOnTheScreen();
   });
+});
+
+test.each([
+  ['bp', 'high', 1],
+  ['glucose', 'high', 1],
+  ['glucose', 'low', 0],
+  ['temp', 'high', 0],
+])('a %s reading that is %s has %i note of missed doses', async (vital, direction, notes) => {
+  const { services } = await openWith([metformin], { time: '2027-01-08T12:00' });
+  const reading = { type: vital, crossed: { direction }, takenAt: at('2027-01-08T11:00').toISOString() };
+  screen.unmount();
+
+  render(
+    <Providers services={services}>
+      <MissedDosesNote reading={reading} />
+    </Providers>,
+  );
+
+  expect(screen.queryAllByText('2 doses missed in the two days before')).toHaveLength(notes);
 });

@@ -18,19 +18,24 @@ export function isWellAhead(slot: Slot, now: Date): boolean {
   return msSinceDue(slot, now) < -EARLY_MS;
 }
 
+export function isDueNow(dose: DoseEvent, now: Date): boolean {
+  return dose.status === 'pending' && !isWellAhead(dose, now);
+}
+
 /** Today's doses, and just after midnight those of late last night too. */
-export function todaysDoses(events: readonly DoseEvent[], now: Date): DoseEvent[] {
+export function isOnTodaysList(slot: Slot, now: Date): boolean {
   const today = localDate(now);
-  const yesterday = addDays(today, -1);
-  return events.filter(
-    (dose) => dose.date === today || (dose.date === yesterday && msSinceDue(dose, now) < LAST_NIGHT_MS),
-  );
+  return slot.date === today || (slot.date < today && msSinceDue(slot, now) < LAST_NIGHT_MS);
+}
+
+export function todaysDoses(events: readonly DoseEvent[], now: Date): DoseEvent[] {
+  return events.filter((dose) => isOnTodaysList(dose, now));
 }
 
 /** Of one medicine's doses, the one to act on: one that is due about now, else the last missed, else the next. */
 export function doseAtHand(doses: readonly DoseEvent[], now: Date): DoseEvent | undefined {
   const next = doses.find(({ status }) => status === 'pending');
-  if (next && !isWellAhead(next, now)) return next;
+  if (next && isDueNow(next, now)) return next;
   return doses.findLast(({ status }) => status === 'missed') ?? next;
 }
 

@@ -19,15 +19,7 @@ import { useDoseActions } from './use-dose-actions';
 
 const words = copy.reminders;
 
-function RoundSection({
-  round,
-  title,
-  today,
-}: {
-  round: Round<DoseEvent>;
-  title: string;
-  today: CalendarDate;
-}): ReactNode {
+function RoundSection({ round, title, now }: { round: Round<DoseEvent>; title: string; now: Date }): ReactNode {
   const { take } = useDoseActions();
   const unmarked = round.doses.filter(({ markId }) => markId === null);
   const takeAll = {
@@ -37,28 +29,20 @@ function RoundSection({
   };
   return (
     <>
-      <SectionLabel title={title} action={unmarked.length > 1 && round.date <= today ? takeAll : undefined} />
+      <SectionLabel title={title} action={unmarked.length > 1 && round.date <= localDate(now) ? takeAll : undefined} />
       <Rows>
         {round.doses.map((dose) => (
-          <DoseRow key={dose.reminderId} dose={dose} today={today} />
+          <DoseRow key={dose.reminderId} dose={dose} now={now} />
         ))}
       </Rows>
     </>
   );
 }
 
-function AsNeededSection({
-  date,
-  today,
-  taken,
-}: {
-  date: CalendarDate;
-  today: CalendarDate;
-  taken: DoseEvent[];
-}): ReactNode {
+function AsNeededSection({ date, now, taken }: { date: CalendarDate; now: Date; taken: DoseEvent[] }): ReactNode {
   const loggable = useEntries(reminderLog).flatMap((reminder) => {
     const { dailyLimit, startDate } = reminder;
-    const isInUse = startDate <= date && date <= today && phaseOf(reminder, date) === 'current';
+    const isInUse = startDate <= date && date <= localDate(now) && phaseOf(reminder, date) === 'current';
     return dailyLimit && isInUse ? { reminder, dailyLimit } : [];
   });
   if (loggable.length === 0 && taken.length === 0) return null;
@@ -70,7 +54,7 @@ function AsNeededSection({
           <AsNeededRow key={medicine.reminder.id} {...medicine} date={date} />
         ))}
         {taken.map((dose) => (
-          <DoseRow key={dose.markId} dose={dose} today={today} />
+          <DoseRow key={dose.markId} dose={dose} now={now} />
         ))}
       </Rows>
     </>
@@ -80,9 +64,8 @@ function AsNeededSection({
 /** One day's doses, grouped by time, and then those taken as needed. */
 export function DayDoses({ date }: { date: CalendarDate }): ReactNode {
   const now = useNow();
-  const today = localDate(now);
   const events = useDoseEvents(addDays(date, -1), date);
-  const doses = date === today ? todaysDoses(events, now) : events.filter((dose) => dose.date === date);
+  const doses = date === localDate(now) ? todaysDoses(events, now) : events.filter((dose) => dose.date === date);
   const rounds = roundsOf(doses.filter(({ isAsNeeded }) => !isAsNeeded));
 
   return (
@@ -93,14 +76,10 @@ export function DayDoses({ date }: { date: CalendarDate }): ReactNode {
           key={slotKey(round)}
           round={round}
           title={round.date === date ? formatClockTime(round.time) : formatMoment(doseInstant(round), now)}
-          today={today}
+          now={now}
         />
       ))}
-      <AsNeededSection
-        date={date}
-        today={today}
-        taken={doses.filter((dose) => dose.isAsNeeded && dose.date === date)}
-      />
+      <AsNeededSection date={date} now={now} taken={doses.filter((dose) => dose.isAsNeeded && dose.date === date)} />
     </>
   );
 }

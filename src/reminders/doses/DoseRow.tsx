@@ -1,5 +1,6 @@
 import type { DoseEvent, DoseStatus } from '@halewise/core/reminders/doses';
-import type { CalendarDate } from '@halewise/core/time/calendar';
+import { isDueNow } from '@halewise/core/reminders/timing';
+import { localDate } from '@halewise/core/time/calendar';
 import Minus from 'lucide-react-native/icons/minus';
 import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
@@ -29,11 +30,12 @@ const SIGNS: Record<DoseStatus, ReactNode> = {
   missed: <Badge tone="danger" label={words.missed} />,
 };
 
-export function DoseRow({ dose, today }: { dose: DoseEvent; today: CalendarDate }): ReactNode {
+export function DoseRow({ dose, now }: { dose: DoseEvent; now: Date }): ReactNode {
   const { take, skip, openMenu } = useDoseActions();
   const isUnsent = useIsUnsent(dose.markId ?? '');
   const stock = useStockLevel(dose.reminderId);
   const time = formatClockTime(dose.time);
+  const today = localDate(now);
   const isOpen = dose.markId === null && dose.date <= today;
   const lowStock = isOpen && dose.date === today && stock?.lowSince && copy.reminders.stock.low(stock.daysLeft);
 
@@ -52,7 +54,7 @@ export function DoseRow({ dose, today }: { dose: DoseEvent; today: CalendarDate 
           <ButtonRow>
             <Button
               size="small"
-              variant={dose.status === 'missed' ? 'secondary' : 'primary'}
+              variant={isDueNow(dose, now) ? 'primary' : 'secondary'}
               className="min-w-[45%] grow"
               label={words.markTaken}
               spokenLabel={words.markNamedTaken(dose.drugName, time)}

@@ -78,7 +78,7 @@ export function useDoseActions(): DoseActions {
     return offer(joinDetails(dose.drugName, formatClockTime(dose.time)), [
       mayMark && status !== 'taken' && { icon: Check, label: words.markTaken, value: () => take([dose]) },
       status === 'taken' && { icon: Clock, label: words.changeTime, value: () => takeAtPickedTime([dose], dose) },
-      mayMark && status !== 'skipped' && { icon: Minus, label: copy.common.skip, value: () => skip(dose) },
+      mayMark && status !== 'skipped' && { icon: Minus, label: words.markSkipped, value: () => skip(dose) },
       markId !== null && { icon: Undo, label: words.unmark, value: () => unmark(dose) },
       { icon: Pill, label: words.about, value: () => router.push(`/reminders/${reminderId}`) },
     ]);

@@ -1,8 +1,7 @@
 import { adherenceOf } from '@halewise/core/reminders/adherence';
 import { unmarkedDoses } from '@halewise/core/reminders/alarms';
 import { phaseOf } from '@halewise/core/reminders/current-medicines';
-import { timelineOf } from '@halewise/core/reminders/doses';
-import { versionLog, type Reminder } from '@halewise/core/reminders/reminder';
+import type { Reminder } from '@halewise/core/reminders/reminder';
 import { doseInstant } from '@halewise/core/reminders/slots';
 import { addDays, localDate } from '@halewise/core/time/calendar';
 import { router } from 'expo-router';
@@ -12,15 +11,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useNow } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
-import { formatDate, formatMoment, joinDetails } from '@/src/i18n/format';
+import { formatMoment } from '@/src/i18n/format';
 import { useAppSelector, useServices } from '@/src/store/hooks';
-import { useEntries } from '@/src/store/logs/hooks';
 import { Button } from '@/src/ui/Button';
 import { Card, Rows } from '@/src/ui/Card';
 import { GonePage } from '@/src/ui/page/GonePage';
 import { Page } from '@/src/ui/page/Page';
 import { Row } from '@/src/ui/Row';
-import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Toggle } from '@/src/ui/Toggle';
 import { useAction } from '@/src/ui/use-action';
 import { AdherenceSummary } from '../AdherenceSummary';
@@ -30,27 +27,9 @@ import { reviseReminder } from '../revise-reminder';
 import { StockRow } from '../stock/StockRow';
 import { useRoutedReminder } from '../use-routed-reminder';
 import { describeCourse, describeSchedule } from '../wording';
+import { Changes } from './Changes';
 
 const words = copy.reminders.medicine;
-
-function Changes({ reminder }: { reminder: Reminder }): ReactNode {
-  const timeline = timelineOf(reminder, useEntries(versionLog));
-  if (timeline.length === 1) return null;
-  return (
-    <>
-      <SectionLabel title={words.history} />
-      <Rows>
-        {timeline.reverse().map((version) => (
-          <Row
-            key={version.since}
-            title={formatDate(version.since.slice(0, 10))}
-            detail={version.active ? joinDetails(version.dose, describeSchedule(version)) : words.phases.paused}
-          />
-        ))}
-      </Rows>
-    </>
-  );
-}
 
 function PauseSwitch({ reminder }: { reminder: Reminder }): ReactNode {
   const services = useServices();

@@ -100,16 +100,14 @@ describe('the buttons of a notification', () => {
     expect(await screen.findByText('2 taken · 0 skipped · 0 missed')).toBeOnTheScreen();
   });
 
-  test("Taken on yesterday's notification leaves today's dose unmarked", async () => {
+  test("Taken on yesterday's notification marks nothing, and says so", async () => {
     const app = await openWith([aspirin]);
-    await goTo('/home');
     const [yesterdays] = await leaveUntil(app, '2027-01-05T08:02');
 
     await press(app, yesterdays, 'taken');
-    await tap(/^On time/);
-    await settle(app);
 
-    expect((await app.api.get('/dose-marks')).data.items).toMatchObject([{ date: '2027-01-04' }]);
+    expect(await screen.findByText(/^That reminder was for another day/)).toBeOnTheScreen();
+    expect(screen.getByText('0 taken · 0 skipped · 1 missed')).toBeOnTheScreen();
   });
 
   test('Taken leaves a skipped dose skipped', async () => {

@@ -1,14 +1,16 @@
 import { latestSlotAt, slotKey, type Slot } from '@halewise/core/reminders/slots';
-import { SNOOZE_MINUTES } from '@halewise/core/reminders/timing';
+import { isOnTodaysList, SNOOZE_MINUTES } from '@halewise/core/reminders/timing';
 import { MINUTE_MS } from '@halewise/core/time/durations';
+import { router } from 'expo-router';
 import type { ButtonPress } from '@/src/device/notifications';
 import { copy } from '@/src/i18n/copy';
 import { formatTime } from '@/src/i18n/format';
 import { useButtonPress } from '@/src/notifications/button-press';
 import { useLocalValue, useServices } from '@/src/store/hooks';
 import { useToast } from '@/src/ui/overlay/toast';
+import { useAction } from '@/src/ui/use-action';
 import { selectUnmarkedAt } from '../dose-logs';
-import { useDoseActions } from '../doses/use-dose-actions';
+import { useMarks } from '../doses/use-marks';
 import { snoozes } from './snoozes';
 
 const words = copy.reminders.dose;
@@ -22,7 +24,7 @@ function slotOf({ subject, shownAt }: ButtonPress): Slot {
 /** Carries out Taken and Snooze from a notification. */
 export function useDoseButtons(): void {
   const { store, device } = useServices();
-  const { take } = useDoseActions();
+  const { mark } = useMarks();
   const toast = useToast();
   const [snoozed, setSnoozed] = useLocalValue(snoozes);
 
@@ -33,12 +35,22 @@ export function useDoseButtons(): void {
     toast(words.snoozed(formatTime(until)));
   }
 
-  useButtonPress((press) => {
+  // Marking an earlier day's dose for a tablet taken now would leave today's looking untaken.
+  function pointTo({ date }: Slot): void {
+    toast(words.earlierDay, {
+      label: words.openThatDay,
+      onPress: () => router.push(`/reminders/calendar?date=${date}`),
+    });
+  }
+
+  const answer = useAction(async (press: ButtonPress) => {
     const now = device.now();
     const slot = slotOf(press);
     const doses = selectUnmarkedAt(store.getState(), slot, now);
-    if (doses.length === 0) toast(words.alreadyMarked);
+    if (!isOnTodaysList(slot, now)) pointTo(slot);
+    else if (doses.length === 0) toast(words.alreadyMarked);
     else if (press.button === 'snooze') snooze(slot, now);
-    else take(doses);
+    else await mark(doses, 'taken', now);
   });
+  useButtonPress(answer.run);
 }
