@@ -13,8 +13,8 @@ import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Tick } from '@/src/ui/Tick';
 import { ofReminder } from './dose-logs';
-import { useDoseEvents } from './use-doses';
 import { useDoseActions } from './doses/use-dose-actions';
+import { useDoseEvents } from './use-doses';
 
 const words = copy.reminders.home;
 

@@ -9,8 +9,8 @@ const A_SUNDAY = '2001-01-07';
 
 export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
 
-export function weekdayName(weekday: number, style: 'weekday' | 'shortWeekday' = 'shortWeekday'): string {
-  return formatDate(addDays(A_SUNDAY, weekday), style);
+export function weekdayName(weekday: number): string {
+  return formatDate(addDays(A_SUNDAY, weekday), 'shortWeekday');
 }
 
 function describeDays({ days, everyDays }: Schedule): string {

@@ -18,8 +18,8 @@ import { Text } from '@/src/ui/Text';
 import { TextButton } from '@/src/ui/TextButton';
 import { AdherenceSummary } from '../AdherenceSummary';
 import { DayCell } from '../calendar/DayCell';
-import { useRecentDoses } from '../use-doses';
 import { NoMedicines } from '../NoMedicines';
+import { useRecentDoses } from '../use-doses';
 import { DayDoses } from './DayDoses';
 
 const words = copy.reminders;

@@ -8,11 +8,11 @@ import { ChoiceField } from '@/src/ui/form/ChoiceField';
 import { DateField } from '@/src/ui/form/DateField';
 import { FormPage } from '@/src/ui/form/FormPage';
 import { TextField } from '@/src/ui/form/TextField';
+import { WeekdaysField } from '@/src/ui/form/WeekdaysField';
 import { optionsOf } from '@/src/ui/option';
 import { NameField } from './NameField';
 import { reminderForm, RHYTHMS, valuesOf } from './reminder-form';
 import { TimesField } from './TimesField';
-import { WeekdaysField } from './WeekdaysField';
 
 const words = copy.reminders.form;
 const RHYTHM_OPTIONS = optionsOf(RHYTHMS, words.rhythms);
@@ -47,7 +47,7 @@ export function ReminderForm({ initial, save, onSaved, ...page }: ReminderFormPr
         autoCorrect={false}
       />
       <ChoiceField control={control} name="rhythm" label={words.rhythm} options={RHYTHM_OPTIONS} />
-      {rhythm === 'weekdays' && <WeekdaysField control={control} />}
+      {rhythm === 'weekdays' && <WeekdaysField control={control} name="days" label={words.days} />}
       {rhythm === 'interval' && (
         <TextField
           control={control}

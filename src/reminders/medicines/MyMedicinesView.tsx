@@ -17,9 +17,9 @@ import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
 import { ofReminder } from '../dose-logs';
-import { useRecentDoses } from '../use-doses';
 import { NoMedicines } from '../NoMedicines';
 import { useStockLevel } from '../stock/stock-levels';
+import { useRecentDoses } from '../use-doses';
 import { describeSchedule } from '../wording';
 
 const words = copy.reminders;

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { goTo, setOnline, tap, type } from '@/tests/support/phone';
 import { aReminder, at } from '@/tests/support/reminders';
-import { leaveUntil, openWith, settle } from '@/tests/support/reminders-phone';
+import { leaveUntil, openWith } from '@/tests/support/reminders-phone';
 
 const [aspirin, bisoprolol] = [aReminder({ drugName: 'Aspirin' }), aReminder({ drugName: 'Bisoprolol' })];
 const titled = (notices, pattern) => notices.filter(({ title }) => pattern.test(title));
