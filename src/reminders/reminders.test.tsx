@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
-import { Providers } from '@/src/shell/Providers';
+import { Provider } from 'react-redux';
+import { DeviceContext } from '@/src/device/context';
 import { goTo, pick, returnAt, setOnline, tap, type } from '@/tests/support/phone';
 import { aReminder, at, keptVersionOf } from '@/tests/support/reminders';
 import { openWith, settle } from '@/tests/support/reminders-phone';
@@ -214,12 +215,13 @@ test.each([
 ])('a %s reading that is %s has %i note of missed doses', async (vital, direction, notes) => {
   const { services } = await openWith([metformin], { time: '2027-01-08T12:00' });
   const reading = { type: vital, crossed: { direction }, takenAt: at('2027-01-08T11:00').toISOString() };
-  screen.unmount();
 
   render(
-    <Providers services={services}>
-      <MissedDosesNote reading={reading} />
-    </Providers>,
+    <Provider store={services.store}>
+      <DeviceContext value={services.device}>
+        <MissedDosesNote reading={reading} />
+      </DeviceContext>
+    </Provider>,
   );
 
   expect(screen.queryAllByText('2 doses missed in the two days before')).toHaveLength(notes);
