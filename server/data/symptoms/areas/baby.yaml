@@ -1,0 +1,55 @@
+area: baby
+ages: [0, 3]
+symptoms:
+  poor_feeding:
+    name: Feeding poorly
+    also: poor feeding, not feeding, refusing feeds, refusing bottle, will not drink, not drinking, trouble feeding, weak suck, refusing to drink
+    kindOf: [poor_appetite]
+  floppy_baby:
+    name: Floppy, or moving only when touched
+    also: floppy, floppy baby, hypotonia, limp baby, limp and floppy
+    kindOf: [drowsiness]
+  fussy:
+    name: More fussy than usual
+    also: fussy, crying, clingy, unsettled, cranky, grizzly, crying more than usual, irritable baby
+    kindOf: [irritability]
+  crying_bouts:
+    name: Long bouts of crying
+    also: inconsolable crying, colic, excessive crying, crying in the evening, will not stop crying, screaming episodes
+    kindOf: [fussy]
+  drawing_up_legs:
+    name: Drawing the knees up in pain
+    also: drawing up legs, pulling knees to chest, pulling legs up
+  odd_cry:
+    name: A weak or high-pitched cry
+    also: high pitched cry, weak cry, moaning cry
+    needsDoctor: true
+  bulging_soft_spot:
+    name: Bulging soft spot on the head
+    also: bulging fontanelle, tense fontanelle, bulging soft spot
+  yellow_palms:
+    name: Yellow palms and soles
+    also: jaundice on palms, jaundice on soles, yellow hands and feet
+    kindOf: [jaundice]
+  spitting_up:
+    name: Bringing up milk after feeds
+    also: spitting up, posseting, baby reflux, spit up after feeding
+  projectile_vomiting:
+    name: Forceful vomiting after feeds
+    also: projectile vomiting, forceful vomiting
+    kindOf: [vomiting]
+  jelly_stool:
+    name: Poo like red jelly
+    also: redcurrant jelly stool, currant jelly stool
+    kindOf: [blood_in_stool]
+  poor_growth:
+    name: Not gaining weight
+    also: failure to thrive, poor weight gain, faltering growth, poor growth
+    needsDoctor: true
+  teething:
+    name: Chewing on things, with sore gums
+    also: teething, chewing on everything, tooth coming through, gnawing fists
+  nappy_rash:
+    name: Rash in the nappy area
+    also: nappy rash, red bottom, red buttocks
+    kindOf: [rash]

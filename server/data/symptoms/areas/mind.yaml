@@ -1,0 +1,54 @@
+area: mind
+ages: [6, 120]
+symptoms:
+  low_mood:
+    name: Low mood
+    also: depressed, depression, sad, feeling down, tearful, unhappy, crying spells, feeling low, depressed mood, weepy, crying all the time, sadness
+  hopelessness:
+    name: Feeling hopeless or worthless
+    also: hopeless, worthless, guilt, feeling like a failure, low self esteem
+    kindOf: [low_mood]
+  lost_interest:
+    name: No interest or pleasure in things
+    also: anhedonia, loss of interest, no motivation, not enjoying anything, withdrawn, social withdrawal, apathy, not bonding with baby
+  self_harm:
+    name: Thoughts of suicide or self-harm
+    also: suicidal, suicidal thoughts, suicidal ideation, want to die, self harm, kill myself, end my life, cutting myself, better off dead, suicide plan, thoughts of hurting myself, thoughts of death, do not want to live, suicide, thinking about suicide, thoughts of ending it all, life is not worth living, wish I was dead
+  harm_others:
+    name: Thoughts of harming a baby or someone else
+    also: thoughts of harming baby, thoughts of hurting baby, want to hurt someone, homicidal thoughts
+  anxiety:
+    name: Feeling anxious
+    also: anxiety, worry, nervous, on edge, constant worrying, tense, excessive worry
+  panic:
+    name: Sudden waves of fear
+    also: panic, panic attack, sense of doom, fear of dying, intense fear, fear of losing control
+    kindOf: [anxiety]
+  irritability:
+    name: Irritability
+    also: irritable, mood swings, short tempered, moody, angry, mood changes
+  restlessness:
+    name: Restless or agitated
+    also: restless, agitation, agitated, cannot sit still, writhing, cannot get comfortable, pacing
+  poor_sleep:
+    name: Trouble sleeping
+    also: insomnia, cannot sleep, waking at night, poor sleep, waking early, cannot fall asleep, disturbed sleep, not sleeping, restless sleep, sleepless
+  daytime_sleepiness:
+    name: Sleepy during the day
+    also: daytime sleepiness, sleepy, nodding off, sleeping too much, unrefreshing sleep, hypersomnia, daytime drowsiness, falling asleep in the day
+    kindOf: [tiredness]
+  poor_concentration:
+    name: Trouble concentrating
+    also: brain fog, poor concentration, cannot focus, cannot concentrate, foggy, slow thinking, dazed
+  hallucinations:
+    name: Seeing, hearing or believing things that others do not
+    also: hallucinations, hearing voices, paranoia, paranoid, delusions, psychosis, seeing things
+    needsDoctor: true
+  elation:
+    name: Unusually high, with little need for sleep
+    also: mania, manic, racing thoughts, euphoria, elevated mood, grandiose, reckless spending, pressured speech
+    needsDoctor: true
+  personality_change:
+    name: A change in personality
+    also: behaviour change, out of character
+    needsDoctor: true

@@ -1,0 +1,17 @@
+area: pregnancy
+sex: female
+ages: [12, 55]
+symptoms:
+  fewer_movements:
+    name: Baby is moving less
+    also: reduced fetal movements, baby not moving, fewer kicks, baby not kicking, no fetal movement
+  leaking_fluid:
+    name: Fluid leaking from the vagina
+    also: waters broke, water broken, gush of fluid, ruptured membranes, leaking amniotic fluid, leaking fluid
+  contractions:
+    name: Regular contractions
+    also: contractions, tightenings, labour pains, in labour, belly tightening, uterine contractions
+  hard_womb:
+    name: A hard, constantly painful bump
+    also: uterine tenderness, rigid uterus, tender womb, hard uterus
+    kindOf: [belly_pain]
