@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { symptomRoutes } from './routes';
 
-export const symptomsFeature: Feature = { routes: () => undefined };
+export const symptomsFeature: Feature = { routes: symptomRoutes };

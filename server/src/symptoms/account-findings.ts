@@ -1,0 +1,43 @@
+import { currentMedicines, type CurrentMedicine } from '@halewise/core/reminders/current-medicines';
+import { reminderLog } from '@halewise/core/reminders/reminder';
+import { personalFindings, readingsCountFrom, type PersonalFinding } from '@halewise/core/symptoms/personal-findings';
+import { earliestDateAt } from '@halewise/core/time/anywhere';
+import { healthProfileLog } from '@halewise/core/users/health-profile';
+import { vitalLog } from '@halewise/core/vitals/reading';
+import type { Database } from '../database/connect';
+import { currentDirectory } from '../drugs/directory/current';
+import { actingNamesOf } from '../drugs/directory/directory';
+import { resolveName } from '../drugs/directory/search';
+import { readEntries } from '../logs/read';
+import { shortLogsReader } from '../logs/short-logs';
+import { readMaternityStatus } from '../pregnancy/status';
+import { vocabulary } from './vocabulary/vocabulary';
+
+const readHealthLogs = shortLogsReader('logs_behind_symptom_checks', [healthProfileLog, reminderLog]);
+
+async function medicineFindings(db: Database, medicines: CurrentMedicine[]): Promise<PersonalFinding[]> {
+  if (medicines.length === 0) return [];
+  const directory = await currentDirectory(db);
+  const taken = medicines.map(({ drugId, name }) => {
+    const drug = directory.byId.get(drugId ?? '') ?? resolveName(directory, name);
+    return { name, ingredients: drug ? actingNamesOf(drug) : [] };
+  });
+
+  return [...vocabulary().values()].flatMap(({ id, implies, medicines: group }) => {
+    const inGroup = taken.filter(({ ingredients }) => ingredients.some((ingredient) => group?.has(ingredient)));
+    return inGroup.length > 0 ? { id, implies, detail: inGroup.map(({ name }) => name).join(', ') } : [];
+  });
+}
+
+/** The owner's pregnancy or recent birth, last day's readings, long-term conditions and current medicines. */
+export async function readAccountFindings(db: Database, ownerId: string, now: Date): Promise<PersonalFinding[]> {
+  const [maternity, readings, entriesOf] = await Promise.all([
+    readMaternityStatus(db, ownerId, now.toISOString().slice(0, 10)),
+    readEntries(db, ownerId, vitalLog, readingsCountFrom(now)),
+    readHealthLogs(db, ownerId),
+  ]);
+  return [
+    ...personalFindings({ maternity, readings, profiles: entriesOf(healthProfileLog) }, now),
+    ...(await medicineFindings(db, currentMedicines(entriesOf(reminderLog), earliestDateAt(now)))),
+  ];
+}

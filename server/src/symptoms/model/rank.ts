@@ -1,0 +1,93 @@
+import { idsIn, severity, type Severity } from '@halewise/core/symptoms/symptom';
+import type { Case } from '../analyser';
+import { termOf, type Term } from '../vocabulary/vocabulary';
+import { chanceOf } from './chance';
+import { conditions, type Care, type Condition } from './conditions';
+
+/** Symptoms come in clusters, so multiplying them as if independent overstates the case. This power softens it. */
+const EVIDENCE_POWER = 0.85;
+/** People name what stands out: a symptom of weight w is left unmentioned with a chance of 1 − this × w². */
+const MENTION_RATE = 0.95;
+/** Even a plain "no" is sometimes mistaken. */
+const DENIAL_TRUST = 0.95;
+
+const AGE_FALLOFF = { youngerPower: 5, olderPower: 3, olderYears: 12, offsetYears: 0.1 };
+const COURSE_FALLOFF = { earlyFloor: 0.1, latePower: 1.3, lateFloor: 0.02, offsetHours: 6 };
+
+/** These depend on the level of care alone and rise with it, so a worse symptom can never lower the urgency. */
+const SEVERITY_FIT: Record<Severity, Record<Care, number>> = {
+  mild: { self_care: 1.6, doctor_soon: 1, doctor_today: 1, emergency: 0.45 },
+  moderate: { self_care: 1, doctor_soon: 1, doctor_today: 1, emergency: 1 },
+  severe: { self_care: 0.45, doctor_soon: 1, doctor_today: 1, emergency: 2.5 },
+};
+
+export interface Candidate {
+  condition: Condition;
+  probability: number;
+}
+
+interface Evidence {
+  present: Set<string>;
+  symptoms: Term[];
+  denied: Set<string>;
+}
+
+function ageFit({ ages: [from, to] }: Condition, age: number): number {
+  const { youngerPower, olderPower, olderYears, offsetYears } = AGE_FALLOFF;
+  if (age < from) return ((age + offsetYears) / (from + offsetYears)) ** youngerPower;
+  if (age > to) return ((to + offsetYears) / (age + offsetYears)) ** olderPower * Math.exp((to - age) / olderYears);
+  return 1;
+}
+
+function courseFit({ course: [from, to] }: Condition, hours: number): number {
+  const { earlyFloor, latePower, lateFloor, offsetHours } = COURSE_FALLOFF;
+  if (hours < from) return Math.max(earlyFloor, (hours + offsetHours) / (from + offsetHours));
+  if (hours > to) return Math.max(lateFloor, ((to + offsetHours) / (hours + offsetHours)) ** latePower);
+  return 1;
+}
+
+function priorOdds(condition: Condition, { age, sex }: Case, present: Set<string>): number {
+  const { onlyIf, femaleShare, risks } = condition;
+  if (onlyIf.length > 0 && !onlyIf.some((id) => present.has(id))) return 0;
+  const sexShare = { female: femaleShare, male: 1 - femaleShare, other: 0.5 }[sex];
+  let odds = condition.odds * sexShare * ageFit(condition, age);
+  for (const [id, factor] of risks) if (present.has(id)) odds *= factor;
+  return odds;
+}
+
+function likelihood(condition: Condition, { present, symptoms, denied }: Evidence): number {
+  let chance = 1;
+  for (const term of symptoms) chance *= chanceOf(term, condition);
+  for (const [id, weight] of condition.weights) {
+    // Someone who mentions no cough is not also counted as silent about each kind of cough.
+    if (present.has(id) || !termOf(id).kindOf.every((kind) => present.has(kind))) continue;
+    chance *= denied.has(id) ? 1 - DENIAL_TRUST * weight : 1 - MENTION_RATE * weight ** 2;
+  }
+  return chance ** EVIDENCE_POWER;
+}
+
+/** How long the illness has lasted: the middle one of the durations, so that one old complaint does not decide it. */
+export function hoursIll({ findings }: Case): number {
+  const hours = findings.flatMap(({ durationHours }) => durationHours ?? []).sort((a, b) => a - b);
+  return hours[Math.floor((hours.length - 1) / 2)] ?? 0;
+}
+
+/** The conditions that explain at least one symptom, most probable first. Their probabilities add up to 1. */
+export function rankConditions(person: Case): Candidate[] {
+  const present = idsIn(person.findings);
+  const symptoms = [...present].map(termOf).filter(({ area }) => area !== 'background');
+  const evidence = { present, symptoms, denied: new Set(person.denied) };
+  const hours = hoursIll(person);
+  const worst = severity.options.findLast((level) => person.findings.some((finding) => finding.severity === level));
+
+  const scored = conditions()
+    .filter(({ weights }) => symptoms.some(({ id }) => weights.has(id)))
+    .map((condition) => {
+      const fit = courseFit(condition, hours) * SEVERITY_FIT[worst ?? 'moderate'][condition.care];
+      return { condition, score: priorOdds(condition, person, present) * likelihood(condition, evidence) * fit };
+    })
+    .filter(({ score }) => score > 0)
+    .sort((a, b) => b.score - a.score);
+  const total = scored.reduce((sum, { score }) => sum + score, 0);
+  return scored.map(({ condition, score }) => ({ condition, probability: score / total }));
+}

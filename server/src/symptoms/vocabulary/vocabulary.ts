@@ -1,0 +1,56 @@
+import { bodyArea, type Symptom } from '@halewise/core/symptoms/symptom';
+import { z } from 'zod';
+import { onFirstUse, readDataFolder } from '../../drugs/bundle/files';
+import { ingredientsIn, memberList } from '../../drugs/bundle/groups';
+
+export const commaList = z.string().transform((list) => list.split(/,\s+/));
+
+export const ageRange = z.tuple([z.number(), z.number()]).default([0, Infinity]);
+
+const entry = z.strictObject({
+  name: z.string(),
+  /** Other words for it, lay and clinical. */
+  also: commaList,
+  kindOf: z.array(z.string()).default([]),
+  /** Never left to self-care, whatever its likely cause. */
+  needsDoctor: z.boolean().default(false),
+  /** True of anyone who takes one of these. */
+  medicines: memberList.transform(ingredientsIn).optional(),
+});
+
+/** `sex` and `ages` say whom it makes sense to ask. Anyone may report anything. */
+const symptomFile = z.strictObject({
+  area: bodyArea,
+  sex: z.enum(['female', 'male']).optional(),
+  ages: ageRange,
+  symptoms: z.record(z.string().regex(/^[a-z0-9_]+$/), entry),
+});
+
+export type Term = Symptom & z.infer<typeof entry> & Omit<z.infer<typeof symptomFile>, 'symptoms'>;
+
+function readEntries(): Map<string, Omit<Term, 'implies'>> {
+  const entries = new Map<string, Omit<Term, 'implies'>>();
+  for (const { symptoms, ...whom } of readDataFolder('symptoms/areas', symptomFile).values()) {
+    for (const [id, fields] of Object.entries(symptoms)) {
+      if (entries.has(id)) throw new Error(`The symptom ${id} is defined twice`);
+      entries.set(id, { id, ...whom, ...fields });
+    }
+  }
+  return entries;
+}
+
+function lookUp<Entry>(entries: Map<string, Entry>, id: string): Entry {
+  const found = entries.get(id);
+  if (!found) throw new Error(`There is no symptom ${id}`);
+  return found;
+}
+
+export const vocabulary = onFirstUse((): Map<string, Term> => {
+  const entries = readEntries();
+  const impliedBy = (id: string): string[] => lookUp(entries, id).kindOf.flatMap((kind) => [kind, ...impliedBy(kind)]);
+  return new Map([...entries].map(([id, fields]) => [id, { ...fields, implies: [...new Set(impliedBy(id))] }]));
+});
+
+export function termOf(id: string): Term {
+  return lookUp(vocabulary(), id);
+}
