@@ -1,0 +1,1 @@
+export { PastCheckScreen as default } from '@/src/symptoms/PastCheckScreen';

@@ -1,0 +1,1 @@
+export { NewCheckScreen as default } from '@/src/symptoms/check/NewCheckScreen';

@@ -1,0 +1,67 @@
+import type { Page } from '@playwright/test';
+import { tap, type } from '../../browser/phone';
+import { demoCheckId } from '../../demo/symptoms';
+import type { Shot } from '../shot';
+
+const SEARCH = 'Search, such as “tummy ache”';
+
+async function enter(page: Page, ...names: string[]): Promise<void> {
+  await tap(page, 'Continue');
+  for (const name of names) {
+    await type(page, SEARCH, name);
+    for (const label of [name, '2–3 days', 'Moderate', 'Done']) await tap(page, label);
+  }
+}
+
+/** A shot of a new check, after adding these symptoms and then pressing these controls. */
+function afterEntering(name: string, symptoms: string[], presses: string[]): Shot {
+  return {
+    name,
+    as: 'new patient',
+    path: '/symptoms/new',
+    async act(page) {
+      await enter(page, ...symptoms);
+      for (const label of presses) await tap(page, label);
+    },
+  };
+}
+
+function withUnreadableAnswer(shot: Shot): Shot {
+  return {
+    ...shot,
+    async act(page, apiUrl) {
+      await page.route(`${apiUrl}/symptom-checks`, (route) =>
+        route.fulfill({ json: {}, headers: { 'access-control-allow-origin': '*' } }),
+      );
+      await shot.act?.(page, apiUrl);
+    },
+  };
+}
+
+export const shots: Shot[] = [
+  { name: 'history', as: 'chronic', path: '/symptoms' },
+  { name: 'history-empty', as: 'empty', path: '/symptoms' },
+  {
+    name: 'who',
+    as: 'empty',
+    path: '/symptoms/new',
+    act: (page) => tap(page, 'Someone else').then(() => tap(page, 'Female')),
+  },
+  {
+    name: 'search',
+    as: 'empty',
+    path: '/symptoms/new',
+    act: (page) =>
+      enter(page)
+        .then(() => type(page, SEARCH, 'tummy ache'))
+        .then(() => page.getByText('Belly cramps').waitFor()),
+  },
+  afterEntering('picked', ['Sore throat', 'Fever'], []),
+  afterEntering('course', [], ['Eyes', 'Red eye', 'About a day']),
+  afterEntering('question', ['Sore throat', 'Fever'], ['Continue']),
+  afterEntering('self-care', ['Runny nose', 'Cough'], ['Continue', 'Skip to the result']),
+  afterEntering('emergency', ['Chest pain'], ['See what to do']),
+  withUnreadableAnswer(afterEntering('failed', ['Cough'], ['Continue', 'Skip to the result'])),
+  { name: 'see-doctor', as: 'mother', path: `/symptoms/${demoCheckId('throat')}` },
+  { name: 'personal', as: 'chronic', path: `/symptoms/${demoCheckId('dizzy')}` },
+];

@@ -1,0 +1,51 @@
+import type { SymptomCheck } from '@halewise/core/symptoms/check';
+import type { ReactNode } from 'react';
+import { copy } from '@/src/i18n/copy';
+import { joinDetails } from '@/src/i18n/format';
+import { Badge } from '@/src/ui/Badge';
+import { Rows } from '@/src/ui/Card';
+import { Hint } from '@/src/ui/Hint';
+import { Row } from '@/src/ui/Row';
+import { SectionLabel } from '@/src/ui/SectionLabel';
+import { inHandiestUnit } from '../age';
+import { describeCourse } from '../wording';
+
+const { result: words, who, questions } = copy.symptoms;
+
+/** All that a result rests on. */
+export function CheckDetails({ check }: { check: SymptomCheck }): ReactNode {
+  const { amount, unit } = inHandiestUnit(check.age);
+  return (
+    <>
+      <SectionLabel title={words.told} />
+      <Rows>
+        <Row
+          title={check.isForSomeoneElse ? who.someoneElse : who.me}
+          detail={joinDetails(who.sexes[check.sex], who.aged(amount, unit))}
+        />
+        {check.symptoms.map((symptom, place) => (
+          <Row key={place} title={symptom.name} detail={describeCourse(symptom)} />
+        ))}
+        {check.answers.map(({ name, reply }, place) => (
+          <Row
+            key={place}
+            title={name}
+            control={<Badge label={questions.replies[reply]} tone={reply === 'yes' ? 'blue' : 'neutral'} />}
+          />
+        ))}
+      </Rows>
+      {check.used.length === 0 ? (
+        <Hint>{check.isForSomeoneElse ? words.forSomeoneElse : words.usedNothing}</Hint>
+      ) : (
+        <>
+          <SectionLabel title={words.used} />
+          <Rows>
+            {check.used.map(({ name, detail }, place) => (
+              <Row key={place} title={name} detail={detail} />
+            ))}
+          </Rows>
+        </>
+      )}
+    </>
+  );
+}
