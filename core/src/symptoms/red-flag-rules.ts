@@ -144,7 +144,7 @@ export const RED_FLAGS: RedFlag[] = [
       underAge: THREE_MONTHS,
       any: [...INFECTION, 'poor_feeding', 'poor_appetite', 'fast_breathing', 'odd_cry', 'green_vomit'],
     },
-    { underAge: THREE_MONTHS, any: ['yellow_palms', 'slow_breathing'] },
+    { underAge: THREE_MONTHS, any: ['yellow_palms', 'slow_breathing', 'tiredness'] },
     { underAge: SECOND_DAY, any: ['jaundice'] },
   ),
   emergency(
@@ -157,11 +157,12 @@ export const RED_FLAGS: RedFlag[] = [
     'Call your midwife or doctor now. Tell them that you are, or lately were, pregnant.',
     { any: MATERNAL, with: ['dizziness', 'high_pressure_reading', 'leg_swelling'] },
     { any: MATERNAL, severe: ['tiredness'] },
+    { any: ['pregnant'], with: ['belly_pain', 'injury'] },
   ),
   callNow(
-    'A raised temperature in a baby',
-    'Call a doctor now. A baby this young with a raised temperature should be seen today.',
-    { underAge: THREE_MONTHS, any: ['slight_fever'] },
+    'A warning sign in a baby',
+    'Call a doctor now. A baby this young should be seen today.',
+    { underAge: THREE_MONTHS, any: ['slight_fever', 'vomiting', 'diarrhoea', 'head_injury', 'blisters'] },
     { underAge: SIX_MONTHS, any: ['fever'] },
   ),
 ];

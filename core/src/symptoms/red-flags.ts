@@ -1,19 +1,17 @@
 import { urgency, type Analysis, type CheckResult } from './check';
 import { RED_FLAGS, type Pattern, type RedFlag } from './red-flag-rules';
-import { idsIn, severeIdsIn, type Finding } from './symptom';
+import { idsIn, idsLasting, severeIdsIn, type Finding } from './symptom';
 
 /** The flags that these findings raise, emergencies first. No analyser has a say in them. */
 export function redFlagsIn(findings: readonly Finding[], age: number): RedFlag[] {
   const present = idsIn(findings);
   const severe = severeIdsIn(findings);
-  const hasLasted = (id: string, hours: number): boolean =>
-    idsIn(findings.filter(({ durationHours = 0 }) => durationHours >= hours)).has(id);
 
   const isMet = (pattern: Pattern): boolean =>
     age < (pattern.underAge ?? Infinity) &&
     [pattern.any, pattern.with, pattern.and].every((ids) => ids?.some((id) => present.has(id)) ?? true) &&
     (pattern.severe?.some((id) => severe.has(id)) ?? true) &&
-    (!pattern.lasting || hasLasted(pattern.lasting.id, pattern.lasting.hours)) &&
+    (!pattern.lasting || idsLasting(findings, pattern.lasting.hours).has(pattern.lasting.id)) &&
     (!pattern.isCriticalReading || findings.some(({ isCriticalReading }) => isCriticalReading));
 
   return RED_FLAGS.filter(({ patterns }) => patterns.some(isMet));

@@ -55,3 +55,7 @@ export function idsIn(findings: readonly Finding[]): Set<string> {
 export function severeIdsIn(findings: readonly Finding[]): Set<string> {
   return idsIn(findings.filter((finding) => finding.severity === 'severe'));
 }
+
+export function idsLasting(findings: readonly Finding[], hours: number): Set<string> {
+  return idsIn(findings.filter(({ durationHours = 0 }) => durationHours >= hours));
+}

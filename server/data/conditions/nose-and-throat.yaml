@@ -97,8 +97,8 @@
   ages: [3, 45]
   course: [12h, 8d]
   always: [sore_throat]
-  usually: [fever, neck_glands, tonsil_pus, painful_swallowing]
-  often: [headache, high_fever, swallowing_trouble]
+  usually: [fever, neck_glands]
+  often: [tonsil_pus, painful_swallowing, headache, high_fever, swallowing_trouble]
   sometimes: [belly_pain, vomiting, bad_breath, chills, poor_appetite, feeling_unwell, tiredness, body_aches]
   risks: { sick_contact: 2, cough: 0.5, nose_trouble: 0.5 }
   care: doctor_today

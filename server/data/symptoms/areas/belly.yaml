@@ -31,6 +31,7 @@ symptoms:
     name: Pain low in the belly or pelvis
     also: lower abdominal pain, pelvic pain, suprapubic pain, bladder pain, lower belly cramps, pelvic cramps, pelvic pressure, bladder pressure, one sided pelvic pain
     kindOf: [belly_pain]
+    alwaysAsk: [missed_period]
   lower_right_belly_pain:
     name: Pain in the lower right belly
     also: right lower quadrant pain, rlq pain, right iliac fossa pain, pain moved to lower right, appendix pain, mcburney point tenderness, right sided belly pain, right pelvic pain, pain moving from navel to right side, pain in lower right side

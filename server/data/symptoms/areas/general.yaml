@@ -3,6 +3,7 @@ symptoms:
   fever:
     name: Fever
     also: high temperature, temperature, feverish, febrile, pyrexia, running a temperature, burning up, feeling hot, fever and chills, hot to the touch, raised temperature
+    alwaysAsk: [tropical_travel]
   high_fever:
     name: High fever, 39 °C or more
     also: high fever, very high temperature, high grade fever, spiking fever, hyperthermia, hyperpyrexia

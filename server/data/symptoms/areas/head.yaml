@@ -3,6 +3,7 @@ symptoms:
   headache:
     name: Headache
     also: sore head, bad head, pain at the back of the head, occipital headache, frontal headache, forehead pain, severe headache, constant headache
+    alwaysAsk: [thunderclap_headache]
   thunderclap_headache:
     name: Sudden, worst-ever headache
     also: thunderclap headache, worst headache of my life, sudden severe headache, worst headache, explosive headache, sudden excruciating headache

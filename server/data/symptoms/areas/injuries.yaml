@@ -14,6 +14,7 @@ symptoms:
   head_injury:
     name: A blow to the head
     also: head injury, hit head, head trauma, banged head, bump on head, concussion, fell on head
+    alwaysAsk: [takes_blood_thinner]
   knocked_out:
     name: Knocked out by a blow to the head
     also: knocked out, unconscious after head injury

@@ -3,6 +3,7 @@ symptoms:
   back_pain:
     name: Back pain
     also: stiff back, back spasm, upper back pain, spine pain, pain between shoulder blades, mid back pain, back muscle spasm
+    alwaysAsk: [saddle_numbness]
   low_back_pain:
     name: Lower back pain
     also: lumbago, lumbar pain, pulled back, stiff lower back, back pain when bending, back pain worse with movement, back pain after lifting, sore lower back muscles
@@ -102,6 +103,7 @@ symptoms:
     name: Calf pain
     also: pain in back of lower leg, tight calf, pain behind knee
     kindOf: [leg_pain]
+    alwaysAsk: [recent_surgery, immobility]
   walking_leg_pain:
     name: Leg pain on walking that stops with rest
     also: claudication, intermittent claudication, calf pain when walking relieved by rest, calf cramp when walking, leg pain when walking
@@ -114,6 +116,7 @@ symptoms:
     also: swollen calf, unilateral leg swelling, one calf bigger, painful swollen leg, swollen left leg, swollen right leg, painful swollen calf
     kindOf: [leg_swelling]
     needsDoctor: true
+    alwaysAsk: [recent_surgery, immobility]
   both_legs_swelling:
     name: Both ankles or legs are swollen
     also: both legs swollen, both ankles swollen, pitting oedema, peripheral oedema, fluid retention, swollen feet and ankles

@@ -4,6 +4,7 @@ symptoms:
   low_mood:
     name: Low mood
     also: depressed, depression, sad, feeling down, tearful, unhappy, crying spells, feeling low, depressed mood, weepy, crying all the time, sadness
+    alwaysAsk: [self_harm]
   hopelessness:
     name: Feeling hopeless or worthless
     also: hopeless, worthless, guilt, feeling like a failure, low self esteem

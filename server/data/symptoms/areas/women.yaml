@@ -5,6 +5,7 @@ symptoms:
   vaginal_bleeding:
     name: Unexpected vaginal bleeding
     also: vaginal bleeding, vaginal spotting, spotting, bleeding in pregnancy, bleeding down below, light bleeding
+    alwaysAsk: [pregnant]
   heavy_vaginal_bleeding:
     name: Vaginal bleeding that soaks a pad an hour
     also: heavy vaginal bleeding, soaking pads, passing large clots, heavy bleeding after birth, postpartum haemorrhage, passing tissue

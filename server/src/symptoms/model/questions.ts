@@ -46,6 +46,11 @@ function suits({ sex, ages: [from, to] }: Term, person: Case): boolean {
 export function bestQuestion(person: Case): string | null {
   const present = idsIn(person.findings);
   const settled = new Set([...present, ...person.denied, ...person.unsure]);
+  const canAsk = (term: Term): boolean =>
+    !settled.has(term.id) && suits(term, person) && term.kindOf.every((kind) => present.has(kind));
+  const routine = [...present].flatMap((id) => termOf(id).alwaysAsk).find((id) => canAsk(termOf(id)));
+  if (routine) return routine;
+
   const candidates = rankConditions(person)
     .map(({ condition, probability }) => ({ condition, probability: probability * STAKES[condition.care] }))
     .sort((a, b) => b.probability - a.probability)
@@ -55,7 +60,7 @@ export function bestQuestion(person: Case): string | null {
     ...new Set(candidates.flatMap(({ condition }) => [...condition.weights.keys(), ...condition.risks.keys()])),
   ]
     .map(termOf)
-    .filter((term) => !settled.has(term.id) && suits(term, person) && term.kindOf.every((kind) => present.has(kind)))
+    .filter(canAsk)
     .map((term) => ({ id: term.id, information: informationIn(term, candidates) }))
     .sort((a, b) => b.information - a.information);
   return best && best.information >= WORTH_ASKING ? best.id : null;

@@ -1,11 +1,11 @@
-import { idsIn, severeIdsIn } from '@halewise/core/symptoms/symptom';
+import { idsIn, idsLasting, severeIdsIn } from '@halewise/core/symptoms/symptom';
 import type { Case } from '../analyser';
 import { termOf } from '../vocabulary/vocabulary';
 import { CARE_LEVELS, type Care, type Condition } from './conditions';
 import { hoursIll, type Candidate } from './rank';
 
 /** An emergency needs only to be plausible, and a fainter chance of one is still worth a doctor's look that day. */
-const CHANCE_NEEDED = { emergency: 0.25, emergencyToRuleOut: 0.1, doctorToday: 0.4, doctor: 0.5 };
+const CHANCE_NEEDED = { emergency: 0.25, emergencyToRuleOut: 0.1, doctorToday: 0.35, doctor: 0.5 };
 const LONG_FEVER_HOURS = 5 * 24;
 
 /** No step leads from self-care straight to an emergency; if one did, a worse symptom could lower the urgency. */
@@ -47,14 +47,16 @@ export function careNeeded(candidates: TriagedCandidate[], { findings }: Case): 
   const emergencyChance = chanceOfNeeding('emergency');
   if (emergencyChance >= CHANCE_NEEDED.emergency) return 'emergency';
 
-  const hasLongFever = idsIn(findings.filter(({ durationHours = 0 }) => durationHours > LONG_FEVER_HOURS)).has('fever');
-  if (emergencyChance >= CHANCE_NEEDED.emergencyToRuleOut || severeIdsIn(findings).size > 0 || hasLongFever)
-    return 'doctor_today';
+  const cannotWait =
+    emergencyChance >= CHANCE_NEEDED.emergencyToRuleOut ||
+    chanceOfNeeding('doctor_today') >= CHANCE_NEEDED.doctorToday ||
+    severeIdsIn(findings).size > 0 ||
+    idsLasting(findings, LONG_FEVER_HOURS).has('fever');
+  if (cannotWait) return 'doctor_today';
 
   const needsDoctor =
     candidates.length === 0 ||
     chanceOfNeeding('doctor_soon') >= CHANCE_NEEDED.doctor ||
     [...idsIn(findings)].some((id) => termOf(id).needsDoctor);
-  if (!needsDoctor) return 'self_care';
-  return chanceOfNeeding('doctor_today') >= CHANCE_NEEDED.doctorToday ? 'doctor_today' : 'doctor_soon';
+  return needsDoctor ? 'doctor_soon' : 'self_care';
 }

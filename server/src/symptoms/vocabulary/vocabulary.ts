@@ -14,6 +14,8 @@ const entry = z.strictObject({
   kindOf: z.array(z.string()).default([]),
   /** Never left to self-care, whatever its likely cause. */
   needsDoctor: z.boolean().default(false),
+  /** What a doctor would never fail to ask someone who has it. */
+  alwaysAsk: z.array(z.string()).default([]),
   /** True of anyone who takes one of these. */
   medicines: memberList.transform(ingredientsIn).optional(),
 });

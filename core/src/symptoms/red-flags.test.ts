@@ -1,0 +1,87 @@
+import { describe, expect, test } from 'vitest';
+import { analysis } from './check';
+import { redFlagsIn, resultOf } from './red-flags';
+
+const has = (...ids) => ids.map((id) => ({ id, implies: [] }));
+const namesOf = (flags) => flags.map(({ name }) => name);
+const analysed = (urgency) => analysis.parse({ causes: [{ name: 'A cause' }], urgency, advice: 'Its own advice.' });
+
+const MATERNAL = 'A danger sign in or after pregnancy';
+const NEWBORN = 'A danger sign in a young baby';
+
+test.each([
+  [['chest_pain'], 'Chest pain'],
+  [['breathing_difficulty'], 'Difficulty breathing'],
+  [['fainting'], 'Fainting'],
+  [['face_droop'], 'Signs of a stroke'],
+  [['seizure'], 'A seizure'],
+  [['confusion'], 'Confusion or unusual drowsiness'],
+  [['vomiting_blood'], 'Severe bleeding'],
+  [['hives', 'wheeze'], 'Signs of a severe allergic reaction'],
+  [['fever', 'stiff_neck'], 'Signs of meningitis'],
+  [['fever', 'mottled_skin'], 'Signs of sepsis'],
+  [['self_harm'], 'Thoughts of harm'],
+  [['head_injury', 'takes_blood_thinner'], 'Poisoning or a serious injury'],
+  [['pregnant', 'vaginal_bleeding'], MATERNAL],
+  [['pregnant', 'high_pressure_reading', 'headache'], MATERNAL],
+  [['pregnant_in_last_year', 'fever'], MATERNAL],
+  [['fewer_movements'], MATERNAL],
+])('%j in an adult is an emergency: %s', (ids, name) => {
+  expect(redFlagsIn(has(...ids), 30)[0]).toMatchObject({ name, urgency: 'emergency' });
+});
+
+test.each(['fever', 'stiff_neck', 'hives', 'wheeze', 'vaginal_bleeding'])(
+  '%s alone raises no flag in an adult',
+  (id) => {
+    expect(redFlagsIn(has(id), 30)).toEqual([]);
+  },
+);
+
+test('a kind of a red-flag symptom raises its flag', () => {
+  expect(namesOf(redFlagsIn([{ id: 'tight_chest', implies: ['chest_pain'] }], 30))).toEqual(['Chest pain']);
+});
+
+test.each([
+  ['mild', 4, []],
+  ['severe', 4, [MATERNAL]],
+  ['mild', 24, [MATERNAL]],
+])('a %s headache for %d hours in pregnancy raises %j', (severity, durationHours, names) => {
+  const headache = { id: 'headache', implies: [], severity, durationHours };
+
+  expect(namesOf(redFlagsIn([...has('pregnant'), headache], 30))).toEqual(names);
+});
+
+test.each([
+  ['fever', 0.24, NEWBORN],
+  ['fever', 0.25, 'A warning sign in a baby'],
+  ['fever', 0.5, undefined],
+  ['poor_feeding', 0.05, NEWBORN],
+  ['jaundice', 0.002, NEWBORN],
+  ['jaundice', 0.01, undefined],
+])('%s at %d years raises %s', (id, age, name) => {
+  expect(redFlagsIn(has(id), age)[0]?.name).toBe(name);
+});
+
+describe('the result', () => {
+  const chestPain = redFlagsIn(has('chest_pain'), 30);
+  const dizzyInPregnancy = redFlagsIn(has('pregnant', 'dizziness'), 30);
+
+  test('of a red flag takes the place of reassuring advice', () => {
+    expect(resultOf(analysed('self_care'), chestPain)).toMatchObject({
+      urgency: 'emergency',
+      advice: expect.stringContaining('ambulance'),
+    });
+  });
+
+  test('of dizziness alone in pregnancy is a call today', () => {
+    expect(resultOf(analysed('self_care'), dizzyInPregnancy)).toMatchObject({ urgency: 'see_doctor', isSameDay: true });
+  });
+
+  test('is not lowered by a lesser flag', () => {
+    expect(resultOf(analysed('emergency'), dizzyInPregnancy).urgency).toBe('emergency');
+  });
+
+  test('is missing with neither an analysis nor a flag', () => {
+    expect(resultOf(null, [])).toBeNull();
+  });
+});
