@@ -305,6 +305,20 @@ CREATE TABLE "record_accesses" (
 	"at" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "symptom_checks" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"age" double precision NOT NULL,
+	"sex" text NOT NULL,
+	"is_for_someone_else" boolean NOT NULL,
+	"symptoms" jsonb NOT NULL,
+	"answers" jsonb NOT NULL,
+	"used" jsonb NOT NULL,
+	"result" jsonb NOT NULL,
+	"created_at" timestamp with time zone NOT NULL,
+	CONSTRAINT "symptom_checks_key" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"role" text DEFAULT 'patient' NOT NULL,
@@ -360,6 +374,7 @@ ALTER TABLE "record_accesses" ADD CONSTRAINT "record_accesses_patient_id_users_i
 ALTER TABLE "record_accesses" ADD CONSTRAINT "record_accesses_staff_id_users_id_fk" FOREIGN KEY ("staff_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_accesses" ADD CONSTRAINT "record_accesses_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_accesses" ADD CONSTRAINT "record_accesses_record_id_hospital_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."hospital_records"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "symptom_checks" ADD CONSTRAINT "symptom_checks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "applications_in_order" ON "applications" USING btree ("status","at","id");--> statement-breakpoint
 CREATE INDEX "invitations_facility" ON "invitations" USING btree ("facility_id");--> statement-breakpoint
@@ -390,6 +405,7 @@ CREATE INDEX "moderator_log_in_order" ON "moderator_log" USING btree ("at","id")
 CREATE INDEX "hospital_records_of_patient" ON "hospital_records" USING btree ("patient_id","issued_at","published_at","id");--> statement-breakpoint
 CREATE INDEX "hospital_records_of_facility" ON "hospital_records" USING btree ("facility_id","issued_at","published_at","id");--> statement-breakpoint
 CREATE INDEX "record_accesses_in_order" ON "record_accesses" USING btree ("patient_id","at","id");--> statement-breakpoint
+CREATE INDEX "symptom_checks_in_order" ON "symptom_checks" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "users_facility" ON "users" USING btree ("facility_id");--> statement-breakpoint
 CREATE VIEW "public"."current_interactions" AS (
   select drug_a, drug_b, severity, note, advice, source, is_removed, 'interaction' as kind, editor_id, edited_at
