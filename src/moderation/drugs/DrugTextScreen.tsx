@@ -32,7 +32,7 @@ function SectionText({ drug: { id, sections }, section, corrections }: SectionTe
         <Text role="heading" variant="strong" className="flex-1">
           {title}
         </Text>
-        <TextButton label={words.correct} spokenLabel={words.correctSection(title)} onPress={correct} />
+        <TextButton label={copy.common.edit} spokenLabel={words.edit(title)} onPress={correct} />
       </View>
       <Text variant={sections[section] ? 'body' : 'caption'}>{sections[section] ?? words.blank}</Text>
       {correction && (

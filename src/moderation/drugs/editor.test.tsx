@@ -95,7 +95,7 @@ test('a correction reaches the page, signed', async () => {
   await openEditor('/moderator/drugs');
   await findDrug('Raloxifene');
 
-  await tap('Correct uses');
+  await tap('Edit uses');
   await type('What patients read', 'Protects the bones.');
   await tap('Save correction');
 
@@ -108,7 +108,7 @@ test('withdrawing a correction brings the original text back', async () => {
   await moderator.api.put('/drugs/finasteride/corrections/uses', { text: 'A mistake.' });
   await openEditor('/moderator/drugs/finasteride');
 
-  await tap('Correct uses');
+  await tap('Edit uses');
   await tap('Withdraw the correction');
   await tap('Withdraw');
 
