@@ -92,6 +92,10 @@ export const weekly = {
   note: 'This reminder is set for more than one day a week. Taking a weekly dose more often can cause serious harm.',
   advice: 'Read the label on your pack before the next dose. If it is not clear, ask your prescriber or a pharmacist.',
   makeWeekly: 'Make it weekly',
-  keep: 'My prescription says so',
-  change: 'Change the days',
+  question: (name: string) => ({
+    title: 'More than once a week?',
+    message: `${name} is usually weekly, and more can cause serious harm. Check the label on your pack first.`,
+    yes: 'My prescription says so',
+    no: 'Change the days',
+  }),
 };

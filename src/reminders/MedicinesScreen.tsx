@@ -3,6 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { MedicineWarningBanner } from '@/src/drugs/review/MedicineWarningBanner';
+import { MyFindingsView } from '@/src/drugs/review/MyFindingsView';
 import { copy } from '@/src/i18n/copy';
 import { SyncNotice } from '@/src/offline/SyncNotice';
 import { useServices } from '@/src/store/hooks';
@@ -20,6 +22,7 @@ const words = copy.reminders;
 const VIEWS = [
   { value: 'doses', label: words.views.doses, Content: DosesView },
   { value: 'medicines', label: words.views.medicines, Content: MyMedicinesView },
+  { value: 'interactions', label: copy.drugs.myReview.view, Content: MyFindingsView },
 ] as const;
 
 // On a narrower phone the title and a labelled button do not share a line.
@@ -49,6 +52,7 @@ export function MedicinesScreen(): ReactNode {
       <ChipStrip>
         <ChoiceChips options={[...VIEWS]} value={value} onChange={(chosen) => router.setParams({ view: chosen })} />
       </ChipStrip>
+      {value !== 'interactions' && <MedicineWarningBanner />}
       <SyncNotice />
       <Content />
     </Page>

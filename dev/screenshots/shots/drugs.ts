@@ -17,6 +17,11 @@ async function check(page: Page, names: string[]): Promise<void> {
   await page.getByText('What to do').first().waitFor();
 }
 
+async function nameInForm(page: Page, text: string, shown: RegExp): Promise<void> {
+  await type(page, 'Medicine', text);
+  await page.getByText(shown).first().waitFor();
+}
+
 async function findPairs(page: Page): Promise<void> {
   await type(page, 'Find an ingredient', 'warfarin');
   await type(page, 'Together with (optional)', 'ci');
@@ -25,7 +30,7 @@ async function findPairs(page: Page): Promise<void> {
 
 export const shots: Shot[] = [
   { name: 'directory', as: 'chronic', path: '/drugs' },
-  { name: 'search', as: 'chronic', path: '/drugs', act: (page) => search(page, 'para', /^Paracetamol/) },
+  { name: 'search', as: 'chronic', path: '/drugs', act: (page) => search(page, 'para', /^Paracetamol/i) },
   { name: 'misspelt', as: 'chronic', path: '/drugs', act: (page) => search(page, 'amoxicilan', /^Amoxicillin/) },
   { name: 'category', as: 'chronic', path: '/drugs/categories/breathing' },
   { name: 'own-drug', as: 'chronic', path: '/drugs/ibuprofen' },
@@ -41,6 +46,33 @@ export const shots: Shot[] = [
   },
   { name: 'doubled', as: 'mother', path: '/interactions', act: (page) => check(page, ['Zocor', 'Simvastatin']) },
   { name: 'picker', as: 'chronic', path: '/interactions', act: (page) => tap(page, 'Add a medicine') },
+  { name: 'warning', as: 'chronic', path: '/medicines?view=medicines' },
+  { name: 'findings', as: 'chronic', path: '/medicines?view=interactions' },
+  { name: 'no-findings', as: 'pregnant', path: '/medicines?view=interactions' },
+  {
+    name: 'suggestions',
+    as: 'chronic',
+    path: '/reminders/new',
+    act: (page) => nameInForm(page, 'clar', /^Clarithromycin/),
+  },
+  {
+    name: 'weekly',
+    as: 'mother',
+    path: '/reminders/new?drugId=methotrexate&name=Methotrexate',
+    act: (page) => control(page, 'Make it weekly').waitFor(),
+  },
+  {
+    name: 'not-yet-checked',
+    as: 'new patient',
+    path: '/reminders/new',
+    async act(page) {
+      await page.route('**/medicine-reviews', (route) => route.abort());
+      await nameInForm(page, 'Advil', /^Not yet checked/);
+      await type(page, 'Dose', '200 mg');
+      await tap(page, 'Save reminder');
+      await tap(page, 'Interactions');
+    },
+  },
   { name: 'health-profile', as: 'pregnant', path: '/health-profile' },
   { name: 'add-allergy', as: 'mother', path: '/health-profile', act: (page) => tap(page, /^Add an allergy/) },
   { name: 'pairs', as: 'moderator', path: '/moderator/interactions', act: findPairs },

@@ -25,6 +25,7 @@ export function EditReminderScreen(): ReactNode {
     <ReminderForm
       title={copy.reminders.medicine.edit}
       subtitle={words.fromNowOn}
+      reminderId={reminder.id}
       initial={reminder}
       save={(schedule) => reviseReminder(services, reminder, schedule)}
       onSaved={goBack}

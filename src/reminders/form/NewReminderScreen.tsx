@@ -29,6 +29,7 @@ export function NewReminderScreen(): ReactNode {
   return (
     <ReminderForm
       title={words.add}
+      reminderId={id}
       initial={{ ...ONCE_A_DAY, ...medicine, startDate: today }}
       save={(schedule) => logs.save(reminderLog, { id, ...firstVersion(schedule, device.now()) })}
       onSaved={showDoses}

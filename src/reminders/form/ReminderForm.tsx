@@ -1,3 +1,4 @@
+import { isMoreThanWeekly } from '@halewise/core/my-medicines/weekly';
 import type { Schedule } from '@halewise/core/reminders/reminder';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ComponentProps, ReactNode } from 'react';
@@ -10,34 +11,44 @@ import { FormPage } from '@/src/ui/form/FormPage';
 import { TextField } from '@/src/ui/form/TextField';
 import { WeekdaysField } from '@/src/ui/form/WeekdaysField';
 import { optionsOf } from '@/src/ui/option';
+import { useConfirm } from '@/src/ui/overlay/use-confirm';
 import { NameField } from './NameField';
 import { reminderForm, RHYTHMS, valuesOf } from './reminder-form';
 import { TimesField } from './TimesField';
+import { useNamedMedicine } from './use-named-medicine';
+import { WeeklyWarning } from './WeeklyWarning';
 
 const words = copy.reminders.form;
 const RHYTHM_OPTIONS = optionsOf(RHYTHMS, words.rhythms);
 
 interface ReminderFormProps extends Pick<ComponentProps<typeof FormPage>, 'title' | 'subtitle' | 'deletion'> {
+  reminderId: string;
   initial: Schedule;
   save(schedule: Schedule): Promise<void>;
   onSaved(): void;
 }
 
-export function ReminderForm({ initial, save, onSaved, ...page }: ReminderFormProps): ReactNode {
+export function ReminderForm({ reminderId, initial, save, onSaved, ...page }: ReminderFormProps): ReactNode {
   const askForNotices = useAskForNotices();
+  const confirm = useConfirm();
   const form = useForm({ resolver: zodResolver(reminderForm), defaultValues: valuesOf(initial) });
   const { control } = form;
   const [rhythm, startDate] = useWatch({ control, name: ['rhythm', 'startDate'] });
+  const check = useNamedMedicine(control, reminderId);
+  const weeklyName = check.drug?.isWeekly ? check.drug.name : null;
 
-  async function submit(schedule: Schedule): Promise<void> {
+  async function submit(schedule: Schedule): Promise<boolean> {
+    const isTooOften = weeklyName !== null && isMoreThanWeekly(schedule);
+    if (isTooOften && !(await confirm(copy.drugs.weekly.question(weeklyName)))) return false;
     await save(schedule);
     if (schedule.times.length > 0) await askForNotices();
     onSaved();
+    return true;
   }
 
   return (
     <FormPage {...page} form={form} submitLabel={words.save} onSubmit={submit}>
-      <NameField control={control} />
+      <NameField form={form} check={check} />
       <TextField
         control={control}
         name="dose"
@@ -46,6 +57,7 @@ export function ReminderForm({ initial, save, onSaved, ...page }: ReminderFormPr
         autoCapitalize="none"
         autoCorrect={false}
       />
+      {weeklyName !== null && <WeeklyWarning form={form} name={weeklyName} />}
       <ChoiceField control={control} name="rhythm" label={words.rhythm} options={RHYTHM_OPTIONS} />
       {rhythm === 'weekdays' && <WeekdaysField control={control} name="days" label={words.days} />}
       {rhythm === 'interval' && (

@@ -1,14 +1,15 @@
+import { plainName } from '@halewise/core/my-medicines/plain-name';
 import { parseDecimal } from '@halewise/core/numbers/decimal';
 import { checkedSchedule, EVERY_WEEKDAY, type Schedule } from '@halewise/core/reminders/reminder';
 import type { CalendarDate } from '@halewise/core/time/calendar';
-import type { Control } from 'react-hook-form';
+import type { Control, UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 export const RHYTHMS = ['daily', 'weekdays', 'interval', 'asNeeded'] as const;
 type Rhythm = (typeof RHYTHMS)[number];
 
 export interface ReminderValues extends Pick<Schedule, 'drugName' | 'dose' | 'times' | 'days' | 'active'> {
-  /** The directory's medicine that the name came from. It is kept only while the name still holds its name. */
+  /** The directory's medicine that the name came from. */
   picked: Pick<Schedule, 'drugName' | 'drugId' | 'labelSetId'>;
   rhythm: Rhythm;
   everyDays: string;
@@ -18,6 +19,12 @@ export interface ReminderValues extends Pick<Schedule, 'drugName' | 'dose' | 'ti
 }
 
 export type ReminderControl = Control<ReminderValues, unknown, Schedule>;
+export type ReminderFormHandle = UseFormReturn<ReminderValues, unknown, Schedule>;
+
+/** A strength or a note may be added to a picked name. Any other word may make it another medicine: Tylenol PM. */
+export function isStillPicked(name: string, picked: ReminderValues['picked']): boolean {
+  return Boolean(picked.drugId) && plainName(name) === plainName(picked.drugName);
+}
 
 function rhythmOf({ dailyLimit, everyDays, days }: Schedule): Rhythm {
   if (dailyLimit) return 'asNeeded';
@@ -45,10 +52,9 @@ export function valuesOf(schedule: Schedule): ReminderValues {
 }
 
 /** Leaves out the fields that the chosen rhythm hides. Text that is no number is left for the contract to refuse. */
-function scheduleOf({ picked, rhythm, ...values }: ReminderValues): Schedule {
-  const isStillPicked = values.drugName.toLowerCase().includes(picked.drugName.toLowerCase());
+export function scheduleOf({ picked, rhythm, ...values }: ReminderValues): Schedule {
   return {
-    ...(isStillPicked && picked),
+    ...(isStillPicked(values.drugName, picked) && picked),
     ...values,
     times: rhythm === 'asNeeded' ? [] : values.times,
     days: rhythm === 'weekdays' ? values.days : EVERY_WEEKDAY,

@@ -10,6 +10,9 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import type { ReactNode } from 'react';
 import { useNow } from '@/src/device/use-now';
+import { openDrug } from '@/src/drugs/chosen-drug';
+import { ForYou } from '@/src/drugs/review/ForYou';
+import { useMedicineCheck } from '@/src/drugs/review/use-medicine-check';
 import { copy } from '@/src/i18n/copy';
 import { formatMoment } from '@/src/i18n/format';
 import { useAppSelector, useServices } from '@/src/store/hooks';
@@ -52,10 +55,13 @@ function Medicine({ reminder }: { reminder: Reminder }): ReactNode {
   const adherence = adherenceOf(ofReminder(useRecentDoses(), id));
   const [next] = unmarkedDoses({ ...selectDoseLogs({ logs }, addDays(today, -1)), reminders: [reminder] }, now);
   const phase = phaseOf(reminder, today);
+  const check = useMedicineCheck({ key: id, name: drugName, drugId });
+  const pageId = check.drug?.id ?? drugId;
 
   const edit = <Button label={words.edit} onPress={() => router.push(`/reminders/${id}/edit`)} />;
   return (
     <Page overline={words.phases[phase]} title={drugName} subtitle={dose} footer={edit}>
+      {phase !== 'finished' && <ForYou check={check} />}
       {!dailyLimit && (
         <Card>
           <AdherenceSummary adherence={adherence} />
@@ -67,12 +73,12 @@ function Medicine({ reminder }: { reminder: Reminder }): ReactNode {
           <Row icon={AlarmClock} tone="violet" title={words.nextDose} detail={formatMoment(doseInstant(next), now)} />
         )}
         {phase !== 'finished' && <StockRow reminderId={id} />}
-        {drugId ? (
+        {pageId ? (
           <Row
             icon={BookOpen}
             tone="violet"
             title={words.readAbout}
-            onPress={() => router.push(`/drugs/${encodeURIComponent(drugId)}`)}
+            onPress={() => openDrug({ id: pageId, name: drugName })}
           />
         ) : null}
       </Rows>

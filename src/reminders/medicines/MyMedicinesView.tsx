@@ -7,6 +7,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import Tablets from 'lucide-react-native/icons/tablets';
 import { Fragment, type ReactNode } from 'react';
 import { useToday } from '@/src/device/use-now';
+import { CheckMark } from '@/src/drugs/review/CheckMark';
 import { copy } from '@/src/i18n/copy';
 import { joinDetails } from '@/src/i18n/format';
 import { useEntries, useIsUnsent } from '@/src/store/logs/hooks';
@@ -60,6 +61,7 @@ function MedicineRow({
           {words.stock.low(stock.daysLeft)}
         </Text>
       ) : null}
+      <CheckMark reminderId={id} />
     </Row>
   );
 }
