@@ -1,14 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { SetupError } from './setup-error';
 
 const DEFAULT_URL = 'postgres://localhost:5432/halewise';
 const MAKE_ROLE = `sudo -u postgres psql -c "create role halewise login createdb password 'halewise'"`;
 const USE_ROLE = 'export DATABASE_URL=postgres://halewise:halewise@localhost:5432/halewise';
 const START_SERVER = 'sudo service postgresql start    (macOS: brew services start postgresql)';
-
-/** A problem with this machine that the developer must mend. Its message says how. */
-export class SetupError extends Error {}
 
 /** `DATABASE_URL`, or the address of another database on the same server. */
 export function databaseUrl(name?: string): string {

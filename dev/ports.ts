@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { SetupError } from './database';
+import { SetupError } from './setup-error';
 
 const DEFAULT_PORTS = { API_PORT: 4000, BUNDLER_PORT: 8081, PREVIEW_PORT: 8082 };
 

@@ -1,4 +1,4 @@
-import { SetupError } from './database';
+import { SetupError } from './setup-error';
 
 /** Runs a dev command. A problem that the developer can mend is printed without a stack trace. */
 export function runScript(script: () => Promise<void>): void {

@@ -1,5 +1,5 @@
 import which from 'which';
-import { SetupError } from '../database';
+import { SetupError } from '../setup-error';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'chrome'];
 

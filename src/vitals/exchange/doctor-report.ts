@@ -1,6 +1,7 @@
 import { homePressure } from '@halewise/core/vitals/home-pressure';
 import { copy } from '@/src/i18n/copy';
 import { formatDate, joinDetails } from '@/src/i18n/format';
+import { pregnancySection } from '@/src/pregnancy/report/pregnancy-section';
 import { medicinesSection } from '@/src/reminders/medicines-section';
 import type { Report } from '@/src/report/report-page';
 import type { AppState } from '@/src/store/store';
@@ -16,6 +17,7 @@ export function doctorReport(state: AppState, histories: VitalHistory[], { from,
   const home = homePressure(histories.find(({ type }) => type === 'bp')?.readings ?? [], to);
   const hasReadings = histories.length > 0;
   const sections = [
+    pregnancySection(state, now),
     hasReadings ? readingsSection(histories, selectDrifts(state, to)) : null,
     home && homePressureSection(home),
     hasReadings ? alertsSection(histories) : null,
