@@ -5,14 +5,14 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useDevice } from '@/src/device/context';
 import type { PickedFile } from '@/src/device/files';
 import { copy } from '@/src/i18n/copy';
 import { Banner } from '@/src/ui/Banner';
 import { Labelled } from '@/src/ui/form/field';
 import { Grid } from '@/src/ui/Grid';
-import { RoundButton } from '@/src/ui/RoundButton';
+import { Icon } from '@/src/ui/Icon';
 import { Tile } from '@/src/ui/Tile';
 import { useAction } from '@/src/ui/use-action';
 import { CameraOffBanner } from './CameraOffBanner';
@@ -42,6 +42,22 @@ export function useAttaching(files: DocumentFile[], onChange: (files: DocumentFi
   return { files, refusals, isBusy, add: run, remove: ({ key }) => onChange(files.filter((file) => file.key !== key)) };
 }
 
+/** Drawn small, so that the thumbnail shows, inside a target the size of a thumb. */
+function CornerCross({ label, onPress }: { label: string; onPress(): void }): ReactNode {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      onPress={onPress}
+      className="absolute right-0 top-0 h-11 w-11 items-end p-1 active:opacity-70"
+    >
+      <View className="rounded-full bg-action p-1.5">
+        <Icon icon={X} color="on-action" size={14} />
+      </View>
+    </Pressable>
+  );
+}
+
 export function Attachments({ files, refusals, isBusy, add, remove }: Attaching): ReactNode {
   const { pickers } = useDevice().files;
   const [isCameraOff, setIsCameraOff] = useState(false);
@@ -61,11 +77,7 @@ export function Attachments({ files, refusals, isBusy, add, remove }: Attaching)
             {files.map((file) => (
               <View key={file.key}>
                 <FileTile file={file} />
-                {!isBusy && (
-                  <View className="absolute right-1 top-1">
-                    <RoundButton icon={X} label={words.remove(nameOf(file))} onPress={() => remove(file)} />
-                  </View>
-                )}
+                {!isBusy && <CornerCross label={words.remove(nameOf(file))} onPress={() => remove(file)} />}
               </View>
             ))}
           </Grid>
