@@ -33,7 +33,7 @@ async function showNewBoard(
     const { data: value } = await queryFulfilled;
     dispatch(dispatchApi.util.upsertQueryEntries([{ endpointName: 'dispatchBoard', arg: undefined, value }]));
   } catch {
-    dispatch(dispatchApi.util.prefetch('dispatchBoard', undefined, { force: true }));
+    void dispatch(dispatchApi.util.prefetch('dispatchBoard', undefined, { force: true }));
   }
 }
 

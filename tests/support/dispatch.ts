@@ -1,6 +1,6 @@
-import { beforeEach } from 'vitest';
 import { crews } from '@halewise/server/accounts/tables';
 import { ambulanceRequests, crewDuties } from '@halewise/server/ambulance/tables';
+import { beforeEach } from 'vitest';
 import { CARD } from './emergency-card';
 
 export const HOME = { lat: -34.9, lng: -56.16 };

@@ -1,5 +1,5 @@
 import { isAllowed } from '@halewise/core/ambulance/status';
-import { eq, isNull, sql } from 'drizzle-orm';
+import { isNull, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { endDuty } from './duty';
 import { lockRequest, makeMove } from './moves';

@@ -1,6 +1,8 @@
 import { areaAround } from '@halewise/core/geo/area';
 import { formatCoordinates } from '@halewise/core/geo/coordinates';
 import type { Point } from '@halewise/core/geo/point';
+import { router } from 'expo-router';
+import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -17,8 +19,6 @@ import { Row } from '@/src/ui/Row';
 import { TextButton } from '@/src/ui/TextButton';
 import { patientMarker } from '../patient-marker';
 import type { RequestDraft } from './use-request-form';
-import IdCard from 'lucide-react-native/icons/id-card';
-import { router } from 'expo-router';
 
 const words = copy.ambulance.request;
 

@@ -17,9 +17,9 @@ import { RoundButton } from '@/src/ui/RoundButton';
 import { Row } from '@/src/ui/Row';
 import { Headline } from '../Headline';
 import { formatPositionAge, PositionAge } from '../PositionAge';
-import { StatusSteps } from './StatusSteps';
 import { useTripArea } from '../use-trip-area';
 import { CancelButton } from './CancelButton';
+import { StatusSteps } from './StatusSteps';
 
 const words = copy.ambulance.tracking;
 

@@ -8,8 +8,8 @@ import { MapScreen } from '@/src/map/MapScreen';
 import { Divider } from '@/src/ui/Card';
 import { Text } from '@/src/ui/Text';
 import { Headline } from '../Headline';
-import { StatusSteps } from './StatusSteps';
 import { CancelButton } from './CancelButton';
+import { StatusSteps } from './StatusSteps';
 
 const words = copy.ambulance.tracking;
 

@@ -2,6 +2,7 @@ import { closingInput, type StuckJob } from '@halewise/core/ambulance/stuck-job'
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { useCloseStuckJobMutation } from '@/src/api/stuck-jobs';
 import { useNow } from '@/src/device/use-now';
 import { useDial } from '@/src/emergency/use-dial';
@@ -12,7 +13,6 @@ import { Card } from '@/src/ui/Card';
 import { useAskText } from '@/src/ui/overlay/use-ask-text';
 import { Row } from '@/src/ui/Row';
 import { Text } from '@/src/ui/Text';
-import { View } from 'react-native';
 
 const words = copy.crew.stuck;
 
