@@ -10,6 +10,7 @@ import { selectBirthRecords, selectIsMaternalOn } from '@/src/alerts/maternal';
 import { OpenAlertBanner } from '@/src/alerts/OpenAlertBanner';
 import { TemperatureAlerts } from '@/src/baby/temperature/TemperatureAlert';
 import { useToday } from '@/src/device/use-now';
+import { MedicineWarningBanner } from '@/src/drugs/review/MedicineWarningBanner';
 import { copy } from '@/src/i18n/copy';
 import { SyncNotice } from '@/src/offline/SyncNotice';
 import { WhenHistoryKnown } from '@/src/offline/WhenHistoryKnown';
@@ -67,6 +68,7 @@ export function AfterwardsHub(): ReactNode {
       <OpenAlertBanner />
       <BleedingAlert />
       <TemperatureAlerts />
+      <MedicineWarningBanner />
       <SyncNotice />
       {isNew && <Invitation />}
       {isAfterLoss && <Empty icon={Leaf} {...words.end.after} action={findSomeone} />}

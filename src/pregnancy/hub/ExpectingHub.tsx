@@ -11,6 +11,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactNode } from 'react';
 import { OpenAlertBanner } from '@/src/alerts/OpenAlertBanner';
 import { useToday } from '@/src/device/use-now';
+import { MedicineWarningBanner } from '@/src/drugs/review/MedicineWarningBanner';
 import { copy } from '@/src/i18n/copy';
 import { NoticesOffBanner } from '@/src/notifications/NoticesOffBanner';
 import { SyncNotice } from '@/src/offline/SyncNotice';
@@ -56,6 +57,7 @@ export function ExpectingHub({ pregnancy }: PregnancyProps): ReactNode {
       <OpenAlertBanner />
       <VisitFindings pregnancy={pregnancy} />
       {weeks >= LATE_FROM_WEEK && <Banner tone="caution" {...words.pastDue} />}
+      <MedicineWarningBanner />
       <SyncNotice />
       <ProgressCard pregnancy={pregnancy} today={today} />
       <Grid columns={3}>
