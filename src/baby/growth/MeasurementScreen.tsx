@@ -2,40 +2,36 @@ import { growthLog } from '@halewise/core/baby/growth-entry';
 import { growthPoint } from '@halewise/core/baby/growth-history';
 import { implausibleIndicator } from '@halewise/core/baby/growth-notices';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useToday } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
 import { useServices } from '@/src/store/hooks';
-import { useEntry, useNewId } from '@/src/store/logs/hooks';
 import { DateField } from '@/src/ui/form/DateField';
 import { FormPage } from '@/src/ui/form/FormPage';
 import { TextField } from '@/src/ui/form/TextField';
 import { goBack } from '@/src/ui/go-back';
 import { useToast } from '@/src/ui/overlay/toast';
 import { useConfirm } from '@/src/ui/overlay/use-confirm';
-import { useLastKnown } from '@/src/ui/use-last-known';
 import { WeightField } from '../details/WeightField';
 import { forBaby, type BabyProps } from '../for-baby';
 import { useBabyUnits } from '../units';
+import { useEntryEditor } from '../use-entry-editor';
 import { measurementForm, typedMeasurement, type CheckedMeasurement } from './measurement-form';
 import { VaccineTicks } from './VaccineTicks';
 
 const { form: words, notices, subjects } = copy.baby.growth;
 
 function MeasurementForm({ baby }: BabyProps): ReactNode {
-  const { entryId } = useLocalSearchParams<{ entryId?: string }>();
-  const entry = useLastKnown(useEntry(growthLog, entryId));
+  const { id, saved, deletion } = useEntryEditor(growthLog, words);
   const { logs } = useServices();
   const today = useToday();
   const units = useBabyUnits();
-  const newId = useNewId();
   const confirm = useConfirm();
   const toast = useToast();
   const form = useForm({
     resolver: zodResolver(measurementForm(baby.birthDate, units)),
-    defaultValues: typedMeasurement(units, today, entry),
+    defaultValues: typedMeasurement(units, today, saved),
   });
   const { control } = form;
 
@@ -43,22 +39,17 @@ function MeasurementForm({ baby }: BabyProps): ReactNode {
     const unlikely = implausibleIndicator(growthPoint(baby, values).scores);
     if (unlikely && !(await confirm({ title: notices.implausible(subjects[unlikely]), ...words.unlikely })))
       return false;
-    await logs.save(growthLog, { id: entry?.id ?? newId, babyId: baby.id, ...values });
+    await logs.save(growthLog, { id, babyId: baby.id, ...values });
     toast(copy.common.saved);
     goBack();
     return true;
   }
 
-  const deletion = entry && {
-    label: words.delete,
-    question: words.deleteQuestion,
-    run: () => logs.remove(growthLog, entry.id).then(goBack),
-  };
   const lengthField = { control, unit: units.length, inputMode: 'decimal' } as const;
   return (
     <FormPage
       overline={baby.shownName}
-      title={entry ? words.edit : words.add}
+      title={saved ? words.edit : words.add}
       form={form}
       submitLabel={words.save}
       onSubmit={save}
@@ -68,7 +59,7 @@ function MeasurementForm({ baby }: BabyProps): ReactNode {
       <WeightField control={control} name="weightKg" label={words.weight} />
       <TextField {...lengthField} name="lengthCm" label={words.length} hint={words.lengthHint} />
       <TextField {...lengthField} name="headCm" label={words.head} hint={words.headHint} />
-      <VaccineTicks baby={baby} control={control} savedVaccines={entry?.vaccines} />
+      <VaccineTicks baby={baby} control={control} savedVaccines={saved?.vaccines} />
     </FormPage>
   );
 }

@@ -3,7 +3,7 @@ import { calendarDate, clockTime } from '@halewise/core/contracts/fields';
 import { temperatureUnit } from '@halewise/core/pregnancy/check-up';
 import { localDate, localMoment, localTime } from '@halewise/core/time/calendar';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -12,7 +12,6 @@ import { copy } from '@/src/i18n/copy';
 import { formatNumber } from '@/src/i18n/format';
 import { useServices } from '@/src/store/hooks';
 import { checkedEntry } from '@/src/store/logs/checked-entry';
-import { useEntry, useNewId } from '@/src/store/logs/hooks';
 import { useUnits } from '@/src/store/preferences';
 import { ChoiceField } from '@/src/ui/form/ChoiceField';
 import { DateField } from '@/src/ui/form/DateField';
@@ -20,11 +19,10 @@ import { FormPage } from '@/src/ui/form/FormPage';
 import { TextField } from '@/src/ui/form/TextField';
 import { TimeField } from '@/src/ui/form/TimeField';
 import { typedNumber } from '@/src/ui/form/typed-number';
-import { goBack } from '@/src/ui/go-back';
 import { useToast } from '@/src/ui/overlay/toast';
 import { problemOf } from '@/src/ui/problem';
-import { useLastKnown } from '@/src/ui/use-last-known';
 import { forBaby, type BabyProps } from '../for-baby';
+import { useEntryEditor } from '../use-entry-editor';
 
 const words = copy.baby.temperature;
 const UNIT_OPTIONS = temperatureUnit.options.map((value) => ({ value, label: value }));
@@ -32,12 +30,10 @@ const UNIT_OPTIONS = temperatureUnit.options.map((value) => ({ value, label: val
 const temperatureForm = z.object({ temperature: typedNumber, temperatureUnit, date: calendarDate, time: clockTime });
 
 function TemperatureForm({ baby }: BabyProps): ReactNode {
-  const { entryId } = useLocalSearchParams<{ entryId?: string }>();
-  const saved = useLastKnown(useEntry(temperatureLog, entryId));
+  const { id, saved, deletion } = useEntryEditor(temperatureLog, words);
   const { device, logs } = useServices();
   const [units] = useUnits();
   const today = useToday();
-  const newId = useNewId();
   const toast = useToast();
   const [shownAt] = useState(() => (saved ? new Date(saved.takenAt) : device.now()));
   const form = useForm({
@@ -55,7 +51,7 @@ function TemperatureForm({ baby }: BabyProps): ReactNode {
   async function save({ date, time, ...values }: z.output<typeof temperatureForm>): Promise<void> {
     // An untouched time keeps its seconds, which order two readings of one minute.
     const takenAt = date === localDate(shownAt) && time === localTime(shownAt) ? shownAt : localMoment(date, time);
-    const draft = { id: saved?.id ?? newId, babyId: baby.id, takenAt: takenAt.toISOString(), ...values };
+    const draft = { id, babyId: baby.id, takenAt: takenAt.toISOString(), ...values };
     const reading = checkedEntry(temperatureLog, draft, device.now());
     const finding = judgeTemperature(baby, reading);
     const stored = logs.save(temperatureLog, reading);
@@ -67,11 +63,6 @@ function TemperatureForm({ baby }: BabyProps): ReactNode {
     await stored.catch((error: unknown) => toast(problemOf(error).message));
   }
 
-  const deletion = saved && {
-    label: words.delete,
-    question: words.deleteQuestion,
-    run: () => logs.remove(temperatureLog, saved.id).then(goBack),
-  };
   return (
     <FormPage
       overline={baby.shownName}

@@ -1,0 +1,27 @@
+import type { Log, LogEntry } from '@halewise/core/logs/log';
+import { useLocalSearchParams } from 'expo-router';
+import { useServices } from '@/src/store/hooks';
+import { useEntry, useNewId } from '@/src/store/logs/hooks';
+import { goBack } from '@/src/ui/go-back';
+import type { Question } from '@/src/ui/overlay/use-confirm';
+import { useLastKnown } from '@/src/ui/use-last-known';
+
+interface EntryEditor<Entry> {
+  id: string;
+  saved?: Entry;
+  deletion?: { label: string; question: Question; run(): Promise<void> };
+}
+
+/** For a form that edits the entry named by `entryId` in its address, or else adds one. */
+export function useEntryEditor<Entry extends LogEntry>(
+  log: Log<Entry>,
+  words: { delete: string; deleteQuestion: Question },
+): EntryEditor<Entry> {
+  const { logs } = useServices();
+  const { entryId } = useLocalSearchParams<{ entryId?: string }>();
+  const saved = useLastKnown(useEntry(log, entryId));
+  const newId = useNewId();
+  if (!saved) return { id: newId };
+  const run = (): Promise<void> => logs.remove(log, saved.id).then(goBack);
+  return { id: saved.id, saved, deletion: { label: words.delete, question: words.deleteQuestion, run } };
+}
