@@ -1,3 +1,4 @@
 import type { Feature } from '../feature';
+import { moderationRoutes } from './routes';
 
-export const moderationFeature: Feature = { routes: () => undefined };
+export const moderationFeature: Feature = { routes: moderationRoutes };
