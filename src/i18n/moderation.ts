@@ -1,1 +1,81 @@
-export const moderation = {};
+export const moderation = {
+  overline: 'Moderator',
+  kinds: { review: 'Review', toilet: 'Toilet', toilet_comment: 'Toilet comment' },
+  reasons: {
+    abusive: 'Abusive',
+    spam: 'Spam',
+    personal: 'Private details',
+    untrue: 'Not true',
+    gone: 'Not there',
+    wrong: 'Wrong details',
+    duplicate: 'Listed twice',
+    other: 'Something else',
+  },
+
+  report: {
+    button: 'Report',
+    buttonFor: (author: string): string => `Report what ${author} wrote`,
+    yours: 'Yours',
+    titles: { review: 'Report this review', toilet: 'Report this toilet', toilet_comment: 'Report this comment' },
+    message: 'A moderator will look at it. Nobody is told who reported it.',
+    reason: 'What is wrong?',
+    note: 'Anything to add',
+    send: 'Send report',
+    sent: 'Thank you. A moderator will look at it.',
+  },
+
+  home: {
+    title: 'Today',
+    waiting: 'Waiting for a decision',
+    nothingWaiting: 'Nothing is waiting',
+    andOthers: (first: string): string => `${first} and more`,
+    latestReport: 'Latest report',
+    tools: 'Tools',
+    pairs: 'Add, change or remove a pair',
+    drugs: 'Correct what a page says',
+    log: 'Who did what, and when',
+    privacy: 'Moderators never see anyone’s health data, or who wrote or reported something.',
+  },
+
+  queue: {
+    title: 'Reported items',
+    statuses: { waiting: 'Waiting', hidden: 'Hidden', kept: 'Kept' },
+    empty: {
+      waiting: { title: 'Nothing is waiting', message: 'Reviews, toilets and comments appear here when reported.' },
+      hidden: { title: 'Nothing is hidden', message: 'What you hide is listed here, and can be restored.' },
+      kept: { title: 'Nothing here yet', message: 'Items stay listed here after you dismiss or restore them.' },
+    },
+    noText: 'Stars only, with no words.',
+    showPlace: 'See the place',
+    showPlaceOf: (name: string): string => `See the place of ${name}`,
+    tally: (reason: string, amount: number): string => (amount > 1 ? `${reason} × ${amount}` : reason),
+    rulings: { hide: 'Hide', dismiss: 'Dismiss', restore: 'Restore' },
+    rulingOn: (ruling: string, kind: string, about: string): string => `${ruling}: ${kind}, ${about}`,
+    done: { hide: 'It is hidden.', dismiss: 'Dismissed. It stays in view.', restore: 'It is back in view.' },
+    hideQuestion: {
+      title: 'Hide this from everyone?',
+      message: 'It leaves lists and averages at once. You can restore it later.',
+      label: 'Reason for the log (optional)',
+      yes: 'Hide it',
+    },
+  },
+
+  log: {
+    title: 'Moderation log',
+    empty: { title: 'Nothing has been done yet', message: 'Every decision and edit by a moderator is listed here.' },
+    by: (action: string, name: string | null): string => `${action} by ${name ?? 'a former moderator'}`,
+    actions: {
+      approved: 'Verified',
+      rejected: 'Rejected',
+      suspended: 'Suspended',
+      reinstated: 'Reinstated',
+      hid: 'Hidden',
+      dismissed: 'Reports dismissed',
+      restored: 'Restored',
+      saved_interaction: 'Pair saved',
+      removed_interaction: 'Pair removed',
+      corrected_drug: 'Page changed',
+      closed_job: 'Job closed',
+    },
+  },
+};

@@ -1,1 +1,72 @@
-export const toilets = {};
+import { SAME_PLACE_M } from '@halewise/core/toilets/search';
+import { count } from './plural';
+
+export const toilets = {
+  title: 'Toilets',
+  one: 'Toilet',
+  whyLocation: 'Your location is used to find the nearest toilets. Halewise does not keep it.',
+  filters: { free: 'Free', accessible: 'Accessible', babyChanging: 'Baby changing', openToAll: 'Open to all' },
+  found: (amount: number): string => `${count(amount, 'toilet')} nearby`,
+  nearest: (amount: number): string => `The nearest ${amount} toilets`,
+  here: (amount: number): string => `${count(amount, 'toilet')} here`,
+  showAll: 'Show all',
+  away: (distance: string): string => `${distance} away`,
+  none: { title: 'No toilets listed here', message: 'If you know of one, add it for the next person.' },
+  noMatch: { title: 'None is known to match', message: 'Filters leave out toilets whose details nobody has given.' },
+  clearFilters: 'Clear filters',
+
+  unknown: 'Unknown',
+  accessUnknown: 'Access unknown',
+  access: {
+    label: 'Who can use it',
+    public: 'Open to all',
+    customers: 'Customers only',
+    key: 'Key, card or code',
+    private: 'Private',
+  },
+  paid: { label: 'Cost', yes: 'Paid', no: 'Free' },
+  accessible: { label: 'Wheelchair', yes: 'Accessible', no: 'Not accessible' },
+  babyChanging: { label: 'Baby changing', yes: 'Has a table', no: 'No table' },
+  hours: 'Opening hours',
+  note: 'Good to know',
+  coordinates: 'Coordinates',
+  imported: 'These details are © OpenStreetMap contributors.',
+
+  form: {
+    add: 'Add a toilet',
+    addIt: 'Add toilet',
+    added: 'Thank you. It is on the map.',
+    correct: 'Correct this toilet',
+    pin: 'Place on the map',
+    noPin: 'Show where the toilet is.',
+    name: 'Name',
+    nameExample: 'Market hall, ground floor',
+    notSure: 'Not sure',
+    hoursHint: 'Optional, such as “Every day, 8 to 20”.',
+    noteHint: 'Optional: how to find it, or whom to ask for the key.',
+    delete: 'Delete toilet',
+    deleteQuestion: { title: 'Delete this toilet?', message: 'It will leave the map for everyone.', yes: 'Delete' },
+  },
+
+  neighbour: {
+    title: 'Is it already listed?',
+    message: (name: string): string => `“${name}” is within ${SAME_PLACE_M} m of your pin.`,
+    open: 'See that toilet',
+    yes: 'Mine is a different one',
+    no: 'Do not add it',
+  },
+
+  rating: {
+    title: 'Ratings and comments',
+    write: 'Rate this toilet',
+    edit: 'Edit your rating',
+    stars: 'Your rating',
+    text: 'Comment',
+    textHint: (firstName: string): string => `Optional. Others see it under your first name, ${firstName}.`,
+    publish: 'Save rating',
+    published: 'Thank you. Your rating is saved.',
+    delete: 'Delete rating',
+    deleteQuestion: { title: 'Delete your rating?', message: 'Your comment goes with it.', yes: 'Delete' },
+    hidden: { title: 'Your rating is hidden', message: 'A moderator has hidden it, so it cannot be changed.' },
+  },
+};

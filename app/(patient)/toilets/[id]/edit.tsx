@@ -1,0 +1,1 @@
+export { CorrectToiletScreen as default } from '@/src/toilets/form/CorrectToiletScreen';

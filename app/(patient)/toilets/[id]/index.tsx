@@ -1,0 +1,1 @@
+export { ToiletScreen as default } from '@/src/toilets/ToiletScreen';

@@ -1,0 +1,1 @@
+export { RateToiletScreen as default } from '@/src/toilets/RateToiletScreen';

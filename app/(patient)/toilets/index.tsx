@@ -1,0 +1,1 @@
+export { ToiletsScreen as default } from '@/src/toilets/find/ToiletsScreen';

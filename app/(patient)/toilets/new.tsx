@@ -1,0 +1,1 @@
+export { NewToiletScreen as default } from '@/src/toilets/form/NewToiletScreen';
