@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/src/settings/SettingsScreen';
+export { ModeratorHomeScreen as default } from '@/src/moderation/home/ModeratorHomeScreen';

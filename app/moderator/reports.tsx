@@ -1,0 +1,1 @@
+export { ReportedItemsScreen as default } from '@/src/moderation/reports/ReportedItemsScreen';
