@@ -260,6 +260,25 @@ CREATE TABLE "log_entries" (
 	CONSTRAINT "log_entries_key" PRIMARY KEY("owner_id","id","kind")
 );
 --> statement-breakpoint
+CREATE TABLE "item_reports" (
+	"item_id" uuid NOT NULL,
+	"reporter_id" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"note" text NOT NULL,
+	"at" timestamp with time zone NOT NULL,
+	CONSTRAINT "item_reports_one_a_person" PRIMARY KEY("item_id","reporter_id")
+);
+--> statement-breakpoint
+CREATE TABLE "reported_items" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"review_id" uuid,
+	"toilet_id" uuid,
+	"comment_id" uuid,
+	"status" text NOT NULL,
+	"at" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "moderator_log" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"moderator_id" uuid,
@@ -319,6 +338,35 @@ CREATE TABLE "symptom_checks" (
 	CONSTRAINT "symptom_checks_key" PRIMARY KEY("owner_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "toilet_ratings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"author_id" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	"text" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"written_at" timestamp with time zone NOT NULL,
+	"toilet_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "toilets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"added_by" uuid,
+	"import_key" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"name" text NOT NULL,
+	"paid" boolean,
+	"accessible" boolean,
+	"baby_changing" boolean,
+	"access" text,
+	"hours" text DEFAULT '' NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"rating_avg" double precision DEFAULT 0 NOT NULL,
+	"rating_count" integer DEFAULT 0 NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "toilets_import_key" UNIQUE("import_key")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"role" text DEFAULT 'patient' NOT NULL,
@@ -364,6 +412,11 @@ ALTER TABLE "inbox_notices" ADD CONSTRAINT "inbox_notices_patient_id_users_id_fk
 ALTER TABLE "inbox_notices" ADD CONSTRAINT "inbox_notices_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_counters" ADD CONSTRAINT "log_counters_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "log_entries" ADD CONSTRAINT "log_entries_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_reports" ADD CONSTRAINT "item_reports_item_id_reported_items_id_fk" FOREIGN KEY ("item_id") REFERENCES "public"."reported_items"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "item_reports" ADD CONSTRAINT "item_reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reported_items" ADD CONSTRAINT "reported_items_review_id_reviews_id_fk" FOREIGN KEY ("review_id") REFERENCES "public"."reviews"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reported_items" ADD CONSTRAINT "reported_items_toilet_id_toilets_id_fk" FOREIGN KEY ("toilet_id") REFERENCES "public"."toilets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reported_items" ADD CONSTRAINT "reported_items_comment_id_toilet_ratings_id_fk" FOREIGN KEY ("comment_id") REFERENCES "public"."toilet_ratings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "moderator_log" ADD CONSTRAINT "moderator_log_moderator_id_users_id_fk" FOREIGN KEY ("moderator_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hospital_records" ADD CONSTRAINT "hospital_records_patient_id_users_id_fk" FOREIGN KEY ("patient_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "hospital_records" ADD CONSTRAINT "hospital_records_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -375,6 +428,9 @@ ALTER TABLE "record_accesses" ADD CONSTRAINT "record_accesses_staff_id_users_id_
 ALTER TABLE "record_accesses" ADD CONSTRAINT "record_accesses_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "record_accesses" ADD CONSTRAINT "record_accesses_record_id_hospital_records_id_fk" FOREIGN KEY ("record_id") REFERENCES "public"."hospital_records"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "symptom_checks" ADD CONSTRAINT "symptom_checks_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "toilet_ratings" ADD CONSTRAINT "toilet_ratings_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "toilet_ratings" ADD CONSTRAINT "toilet_ratings_toilet_id_toilets_id_fk" FOREIGN KEY ("toilet_id") REFERENCES "public"."toilets"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "toilets" ADD CONSTRAINT "toilets_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "applications_in_order" ON "applications" USING btree ("status","at","id");--> statement-breakpoint
 CREATE INDEX "invitations_facility" ON "invitations" USING btree ("facility_id");--> statement-breakpoint
@@ -401,11 +457,24 @@ CREATE INDEX "log_entries_changes" ON "log_entries" USING btree ("owner_id","cha
 CREATE INDEX "log_entries_in_order" ON "log_entries" USING btree ("owner_id","kind","sort_key","id") WHERE data is not null;--> statement-breakpoint
 CREATE INDEX "log_entries_children" ON "log_entries" USING btree ("owner_id","parent_id") WHERE parent_id is not null;--> statement-breakpoint
 CREATE UNIQUE INDEX "log_entries_one_active_pregnancy" ON "log_entries" USING btree ("owner_id") WHERE kind = 'pregnancy' and data ->> 'status' = 'active';--> statement-breakpoint
+CREATE INDEX "item_reports_reporter" ON "item_reports" USING btree ("reporter_id");--> statement-breakpoint
+CREATE INDEX "reported_items_in_order" ON "reported_items" USING btree ("status","at","id");--> statement-breakpoint
+CREATE INDEX "reported_items_review" ON "reported_items" USING btree ("review_id");--> statement-breakpoint
+CREATE INDEX "reported_items_toilet" ON "reported_items" USING btree ("toilet_id");--> statement-breakpoint
+CREATE INDEX "reported_items_comment" ON "reported_items" USING btree ("comment_id");--> statement-breakpoint
 CREATE INDEX "moderator_log_in_order" ON "moderator_log" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "hospital_records_of_patient" ON "hospital_records" USING btree ("patient_id","issued_at","published_at","id");--> statement-breakpoint
 CREATE INDEX "hospital_records_of_facility" ON "hospital_records" USING btree ("facility_id","issued_at","published_at","id");--> statement-breakpoint
 CREATE INDEX "record_accesses_in_order" ON "record_accesses" USING btree ("patient_id","at","id");--> statement-breakpoint
 CREATE INDEX "symptom_checks_in_order" ON "symptom_checks" USING btree ("owner_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "toilet_ratings_one_a_toilet" ON "toilet_ratings" USING btree ("author_id","toilet_id");--> statement-breakpoint
+CREATE INDEX "toilet_ratings_in_order" ON "toilet_ratings" USING btree ("toilet_id","written_at","id");--> statement-breakpoint
+CREATE INDEX "toilets_author" ON "toilets" USING btree ("added_by");--> statement-breakpoint
+CREATE INDEX "toilets_place" ON "toilets" USING gist (cube(array[6371000::float8 * cosd("lat") * cosd("lng"), 6371000::float8 * cosd("lat") * sind("lng"), 6371000::float8 * sind("lat")]));--> statement-breakpoint
+CREATE INDEX "toilets_place_free" ON "toilets" USING gist (cube(array[6371000::float8 * cosd("lat") * cosd("lng"), 6371000::float8 * cosd("lat") * sind("lng"), 6371000::float8 * sind("lat")])) WHERE not paid;--> statement-breakpoint
+CREATE INDEX "toilets_place_accessible" ON "toilets" USING gist (cube(array[6371000::float8 * cosd("lat") * cosd("lng"), 6371000::float8 * cosd("lat") * sind("lng"), 6371000::float8 * sind("lat")])) WHERE accessible;--> statement-breakpoint
+CREATE INDEX "toilets_place_babychanging" ON "toilets" USING gist (cube(array[6371000::float8 * cosd("lat") * cosd("lng"), 6371000::float8 * cosd("lat") * sind("lng"), 6371000::float8 * sind("lat")])) WHERE baby_changing;--> statement-breakpoint
+CREATE INDEX "toilets_place_opentoall" ON "toilets" USING gist (cube(array[6371000::float8 * cosd("lat") * cosd("lng"), 6371000::float8 * cosd("lat") * sind("lng"), 6371000::float8 * sind("lat")])) WHERE access = 'public';--> statement-breakpoint
 CREATE INDEX "users_facility" ON "users" USING btree ("facility_id");--> statement-breakpoint
 CREATE VIEW "public"."current_interactions" AS (
   select drug_a, drug_b, severity, note, advice, source, is_removed, 'interaction' as kind, editor_id, edited_at
