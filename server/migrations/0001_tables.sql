@@ -245,7 +245,8 @@ CREATE TABLE "inbox_notices" (
 --> statement-breakpoint
 CREATE TABLE "log_counters" (
 	"owner_id" uuid PRIMARY KEY NOT NULL,
-	"last_change" bigint NOT NULL
+	"last_change" bigint NOT NULL,
+	"epoch" uuid DEFAULT gen_random_uuid() NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "log_entries" (

@@ -46,7 +46,7 @@ export function createDataServices(device: DataDevice, apiUrl: string): DataServ
   });
   const cache = createLogCache(vault);
   const view = createLogView(store, cache);
-  const sync = createSync({ store, http, cache, view, token });
+  const sync = createSync({ store, flush, http, cache, view, token, newTicket: device.randomId });
   const logs = createLogWriter({ device, store, flush, view, sync });
   const session: Session = createSession({ store, flush, http, token, sync, secureStore: device.secureStore });
 

@@ -20,7 +20,7 @@ export function Steps({ labels, current, filledFrom = 0, tone = 'accent' }: Step
         const isFilled = place >= filledFrom && place <= current;
         const isCurrent = place === current;
         return (
-          <View key={label} aria-hidden={!isCurrent} className="flex-1 gap-1.5">
+          <View key={label} aria-hidden={!isCurrent} className="shrink grow gap-1.5">
             <View className="h-1.5 rounded-full" style={{ backgroundColor: colors[isFilled ? tone : 'line'] }} />
             <Text
               variant={isCurrent ? 'label' : 'caption'}

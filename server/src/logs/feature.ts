@@ -1,8 +1,10 @@
 import { changesPage, changesQuery } from '@halewise/core/logs/changes';
 import type { Feature } from '../feature';
+import { markRestoredCommand } from './mark-restored';
 import { readChanges } from './read';
 
 export const logsFeature: Feature = {
+  commands: [markRestoredCommand],
   routes(app, { db }) {
     app.get(
       '/changes',

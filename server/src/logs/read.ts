@@ -6,7 +6,7 @@ import { and, desc, eq, gt, gte, inArray, isNotNull, sql, type SQL } from 'drizz
 import { z } from 'zod';
 import type { Database } from '../database/connect';
 import { readCursor, toPage } from '../http/paging';
-import { logEntries } from './tables';
+import { logCounters, logEntries } from './tables';
 
 const pageKey = z.tuple([z.string(), id]);
 
@@ -76,5 +76,8 @@ export async function readChanges(db: Database, ownerId: string, { since, limit 
     .orderBy(logEntries.change)
     .limit(limit + 1);
   const items = rows.slice(0, limit);
-  return { items, nextCursor: items.at(-1)?.change ?? since, hasMore: rows.length > limit };
+  const [counter] = await db.select().from(logCounters).where(eq(logCounters.ownerId, ownerId));
+  // A cursor that is ahead of the counter comes back smaller, which also tells the phone of a restore.
+  const nextCursor = items.at(-1)?.change ?? Math.min(since, counter?.lastChange ?? 0);
+  return { items, nextCursor, hasMore: rows.length > limit, epoch: counter?.epoch ?? null };
 }

@@ -9,6 +9,8 @@ export const logCounters = pgTable('log_counters', {
     .primaryKey()
     .references(() => users.id, { onDelete: 'cascade' }),
   lastChange: bigint({ mode: 'number' }).notNull(),
+  /** Renewed after a restore, when change numbers that phones have seen will be given out again. */
+  epoch: uuid().notNull().defaultRandom(),
 });
 
 export const ONE_ACTIVE_PREGNANCY = 'log_entries_one_active_pregnancy';

@@ -11,10 +11,11 @@ const KINDS = allLogs.map(({ kind }) => kind);
 /** How far the server's changes have been pulled. */
 export interface Cursor {
   since: number;
+  epoch: string | null;
   hasReachedEnd: boolean;
 }
 
-const START: Cursor = { since: 0, hasReachedEnd: false };
+const START: Cursor = { since: 0, epoch: null, hasReachedEnd: false };
 
 interface StoredMonth {
   kind: string;

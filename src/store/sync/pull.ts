@@ -2,6 +2,7 @@ import { logsByKind } from '@halewise/core/logs/all-logs';
 import { changesPage, type ChangesPage } from '@halewise/core/logs/changes';
 import type { Change } from '../logs/change';
 import { statusChanged } from '../status-slice';
+import { itemsQueued, type OutboxItem } from './outbox-slice';
 import type { SyncParts } from './sync-parts';
 
 /** A newer server may have logs that this version does not know. They are passed over. */
@@ -12,17 +13,39 @@ function knownChanges({ items }: ChangesPage): Change[] {
   });
 }
 
+/** The server has gone back to a backup, and may have lost entries that it once confirmed. */
+async function startOver({ store, flush, cache, newTicket }: SyncParts): Promise<void> {
+  const unsentIds = new Set(store.getState().outbox.items.map(({ id }) => id));
+  const writes = cache
+    .shelves()
+    .flatMap(({ kind, entries }) =>
+      [...entries].map(([id, entry]): OutboxItem => ({ ticket: newTicket(), action: 'save', kind, id, entry })),
+    )
+    .filter(({ id }) => !unsentIds.has(id))
+    .sort((a, b) => (a.entry.editedAt < b.entry.editedAt ? -1 : 1));
+  store.dispatch(itemsQueued(writes));
+  await flush();
+  await cache.moveCursor({ ...cache.cursor(), since: 0, epoch: null });
+}
+
 /** Brings in what other phones wrote. Each page reaches the disk before the cursor moves past it. */
-export async function pullChanges({ store, http, cache, view }: SyncParts, signal: AbortSignal): Promise<void> {
+export async function pullChanges(parts: SyncParts, signal: AbortSignal): Promise<'pulled' | 'started over'> {
+  const { store, http, cache, view } = parts;
   for (let hasMore = true; hasMore;) {
-    const { since, hasReachedEnd } = cache.cursor();
+    const { since, epoch, hasReachedEnd } = cache.cursor();
     const page = await http.request({ url: '/changes', params: { since }, answer: changesPage, signal });
+    const wasRestored = page.nextCursor < since || (epoch !== null && page.epoch !== epoch);
+    if (wasRestored) {
+      await startOver(parts);
+      return 'started over';
+    }
+
     const changes = knownChanges(page);
     hasMore = page.hasMore;
-
     await cache.apply(changes);
     view.refresh(changes);
-    await cache.moveCursor({ since: page.nextCursor, hasReachedEnd: hasReachedEnd || !hasMore });
+    await cache.moveCursor({ since: page.nextCursor, epoch: page.epoch, hasReachedEnd: hasReachedEnd || !hasMore });
   }
   store.dispatch(statusChanged({ hasHistory: true }));
+  return 'pulled';
 }

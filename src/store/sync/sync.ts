@@ -31,8 +31,8 @@ export function createSync(parts: SyncParts): Sync {
 
   async function sendAndPull(signal: AbortSignal): Promise<boolean> {
     const isAllSent = await sender.sendRound(signal);
-    await pullChanges(parts, signal);
-    return isAllSent;
+    const outcome = await pullChanges(parts, signal);
+    return outcome === 'started over' ? sendAndPull(signal) : isAllSent;
   }
 
   const run = oneAtATime(async () => {
