@@ -15,7 +15,7 @@ export async function openTaking(names, path, profile = {}) {
 
 export async function findDrug(name) {
   await type('Medicine or brand name', name);
-  await tap(new RegExp(`^${name}.*By mouth`));
+  await tap(name);
 }
 
 export async function addToCheck(...names) {

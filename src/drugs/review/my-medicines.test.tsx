@@ -28,7 +28,7 @@ async function addTyped(name) {
 
 async function pickInForm(name) {
   await type('Medicine', name.slice(0, -1));
-  await tap(new RegExp(`^${name}.*By mouth`));
+  await tap(name);
 }
 
 describe('a new major finding', () => {
