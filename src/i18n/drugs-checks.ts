@@ -73,7 +73,7 @@ export const myReview = {
     not_recognised: 'Could not be checked',
   },
   reasons: {
-    not_yet_checked: 'It is checked against your medicines and health once Halewise can be reached.',
+    not_yet_checked: 'We will check it against your medicines and health once Halewise can be reached.',
     not_covered: 'Our rules do not cover it. Ask a pharmacist.',
     not_recognised: 'We do not know this name. Pick it from the directory, or ask a pharmacist.',
   },
