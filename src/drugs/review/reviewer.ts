@@ -1,7 +1,7 @@
 import type { Review, ReviewInput } from '@halewise/core/drugs/review';
 import type { KeptReview } from '@halewise/core/my-medicines/kept-review';
 import { localDate } from '@halewise/core/time/calendar';
-import { HOUR_MS } from '@halewise/core/time/durations';
+import { HOUR_MS, MINUTE_MS } from '@halewise/core/time/durations';
 import { drugsApi } from '@/src/api/drugs';
 import { copy } from '@/src/i18n/copy';
 import { localValueSet, selectLocalValue } from '@/src/store/local-values';
@@ -20,6 +20,7 @@ import {
 
 // The rules change too, as when a moderator adds a pair.
 const REVIEW_HOLDS_MS = HOUR_MS;
+const RETRY_MS = MINUTE_MS;
 const NOTHING_FOUND: Review = { medicines: [], findings: [] };
 
 const { drug: drugPage, medicineReview } = drugsApi.endpoints;
@@ -90,10 +91,16 @@ function mayMakeReviewDue(before: AppState, after: AppState): boolean {
 /** Reviews the person's medicines whenever they, or what they are checked against, change. */
 export function followMyMedicines(services: Services): void {
   const { store, device } = services;
+  let retryTimer: ReturnType<typeof setTimeout> | undefined;
   const reviewIfDue = oneAtATime(async () => {
-    // After a failure the medicines show as not yet checked, and the review is still due at the next occasion.
-    if (isReviewDue(services)) await Promise.allSettled([reviewMyMedicines(services)]);
+    clearTimeout(retryTimer);
+    if (isReviewDue(services)) await reviewMyMedicines(services).catch(retryLater);
   });
+
+  /** Until then, the medicines show as not yet checked. */
+  function retryLater(): void {
+    retryTimer = setTimeout(() => void reviewIfDue(), RETRY_MS);
+  }
 
   let seen = store.getState();
   store.subscribe(() => {
