@@ -1,3 +1,4 @@
+import { auth } from './auth';
 import { count } from './plural';
 
 export const symptoms = {
@@ -27,7 +28,7 @@ export const symptoms = {
     ageUnits: { year: 'Years', month: 'Months', week: 'Weeks', day: 'Days' },
     aged: (amount: number, unit: string): string => `${count(amount, unit)} old`,
     sex: 'Sex',
-    sexes: { female: 'Female', male: 'Male', other: 'Other' },
+    sexes: auth.profile.sexes,
     pregnancy: 'Pregnancy',
     pregnancies: {
       none: 'No, or not sure',
@@ -61,13 +62,13 @@ export const symptoms = {
   areas: {
     emergency: 'Emergency signs',
     general: 'Whole body',
-    head: 'Head and nerves',
+    head: 'Head',
     eyes: 'Eyes',
     ears_nose: 'Ears and nose',
     mouth_throat: 'Mouth and throat',
     chest: 'Chest',
     belly: 'Belly',
-    urine: 'Bladder and sex',
+    urine: 'Urine and sex',
     limbs: 'Back and limbs',
     skin: 'Skin and hair',
     mind: 'Mood and sleep',

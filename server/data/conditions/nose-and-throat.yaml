@@ -2,8 +2,21 @@
   howCommon: very_common
   course: [6h, 12d]
   always: [nose_trouble]
-  usually: [runny_nose, blocked_nose, sore_throat, cough]
-  often: [sneezing, slight_fever, headache, tiredness, feeling_unwell, dry_cough, fever, postnasal_drip]
+  usually: [cough]
+  often:
+    [
+      runny_nose,
+      blocked_nose,
+      sore_throat,
+      sneezing,
+      slight_fever,
+      headache,
+      tiredness,
+      feeling_unwell,
+      dry_cough,
+      fever,
+      postnasal_drip,
+    ]
   sometimes:
     [
       body_aches,

@@ -21,7 +21,7 @@ same:
   trouble: difficulty, difficulties, difficult, problem, problems, struggling, struggle, impaired, hard to
   trouble cannot: unable, inability, cannot, cant, can not, couldnt, could not, not able, can barely, can hardly
   urine: pee, pees, peeing, wee, weeing, urinate, urinates, urinating, urination, urinary, micturition, voiding, passing water, passing urine, pass urine
-  stool: poo, poos, pooing, poop, pooping, faeces, feces, bowel movement, bowel movements, bowel motions, defecation, defaecation
+  stool: poo, poos, pooing, pooed, pooped, poop, pooping, faeces, feces, bowel movement, bowel movements, bowel motions, defecation, defaecation
   vomit: throwing up, throw up, threw up, throws up, thrown up, puke, puking, emesis, being sick, been sick
   diarrhoea: diarrea, diarhea, diarreah, diahrrea
   nausea: feeling sick, feel sick, feels sick
@@ -42,6 +42,9 @@ same:
   nose: nasal, nostril, nostrils
   tooth: teeth, dental, molar
   foot: feet
+  leg: lower extremity, lower extremities, lower limb, lower limbs
+  arm: upper extremity, upper extremities, upper limb, upper limbs
+  temperature: temp
   calf: calves
   finger: thumb
   eyelid: lid, lids, eye lid

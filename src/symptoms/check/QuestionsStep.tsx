@@ -2,7 +2,7 @@ import { reply as replyContract, type CheckInput } from '@halewise/core/symptoms
 import { useEffect, type ReactNode } from 'react';
 import { useFollowUpQuery } from '@/src/api/symptoms';
 import { copy } from '@/src/i18n/copy';
-import { Button } from '@/src/ui/Button';
+import { Button, ButtonRow } from '@/src/ui/Button';
 import { Card } from '@/src/ui/Card';
 import { QueryView } from '@/src/ui/QueryView';
 import { SectionLabel } from '@/src/ui/SectionLabel';
@@ -61,14 +61,17 @@ export function QuestionsStep({
                 </Text>
                 <Text variant="heading">{question.name}</Text>
               </Card>
-              {replyContract.options.map((reply) => (
-                <Button
-                  key={reply}
-                  variant="secondary"
-                  label={words.replies[reply]}
-                  onPress={() => onAnswer({ ...question, reply })}
-                />
-              ))}
+              <ButtonRow>
+                {replyContract.options.map((reply) => (
+                  <Button
+                    key={reply}
+                    variant="secondary"
+                    className="grow"
+                    label={words.replies[reply]}
+                    onPress={() => onAnswer({ ...question, reply })}
+                  />
+                ))}
+              </ButtonRow>
             </>
           )
         }

@@ -13,6 +13,9 @@ import { Disclaimer } from './Disclaimer';
 const words = copy.symptoms.result;
 const FIT_TONES: Record<Cause['fit'], BadgeTone> = { good: 'accent', possible: 'blue', less_likely: 'neutral' };
 
+/** Without the clinical names in brackets, which the sheet shows. */
+const everydayName = ({ name }: Cause): string => name.replace(/ \([^)]*\)$/, '');
+
 function CauseAdvice({ cause }: { cause: Cause }): ReactNode {
   return (
     <>
@@ -40,7 +43,7 @@ export function Causes({ result }: { result: CheckResult }): ReactNode {
         {result.causes.map((cause) => (
           <Row
             key={cause.name}
-            title={cause.name}
+            title={everydayName(cause)}
             detail={cause.matches.length > 0 ? words.matches(inSentence(cause.matches)) : undefined}
             control={<Badge label={words.fits[cause.fit]} tone={FIT_TONES[cause.fit]} />}
             onPress={

@@ -2,7 +2,7 @@ area: belly
 symptoms:
   belly_pain:
     name: Belly pain
-    also: general abdominal pain, diffuse abdominal pain, severe abdominal pain, sudden belly pain, constant belly pain, sharp belly pain
+    also: belly pain all over, general abdominal pain, diffuse abdominal pain, severe abdominal pain, sudden belly pain, constant belly pain, sharp belly pain
   belly_cramps:
     name: Belly cramps
     also: cramps, crampy abdominal pain, griping, colicky pain, stomach spasms, belly pain in waves, intermittent abdominal pain
@@ -93,7 +93,7 @@ symptoms:
     also: mucus in stool, slimy stool
   constipation:
     name: Constipation
-    also: constipated, hard stools, straining, cannot poo, infrequent stools, pellet stools, trouble passing stool, no bowel movement, straining on toilet, hard poo, dry stools, no poo for days
+    also: has not had a poo, constipated, hard stools, straining, cannot poo, infrequent stools, pellet stools, trouble passing stool, no bowel movement, straining on toilet, hard poo, dry stools, no poo for days
   no_wind:
     name: Cannot pass wind or poo at all
     also: cannot pass gas, not passing wind, obstipation, no flatus, absolute constipation

@@ -27,7 +27,7 @@ symptoms:
     also: hypothermia, cold to the touch, low temperature, abnormally cold body
   tiredness:
     name: Tiredness
-    also: fatigue, exhausted, exhaustion, no energy, low energy, loss of energy, worn out, run down, lethargy, lethargic, sluggish, tired all the time, listless, drained
+    also: decreased activity, less active, fatigue, exhausted, exhaustion, no energy, low energy, loss of energy, worn out, run down, lethargy, lethargic, sluggish, tired all the time, listless, drained
   feeling_unwell:
     name: Feeling generally unwell
     also: malaise, feeling ill, unwell, under the weather, off colour, poorly, looks ill, not myself, not himself, not herself, not feeling well, toxic appearance
@@ -36,7 +36,7 @@ symptoms:
     also: weakness, general weakness, feeling weak, no strength, asthenia, muscle weakness
   body_aches:
     name: Aching muscles
-    also: body aches, myalgia, aches and pains, pain all over, widespread pain, flu like symptoms, flu, general aches, muscle stiffness, muscle and joint pain
+    also: body aches, myalgia, general aches and pains, pain all over, widespread pain, flu like symptoms, flu, general aches, muscle stiffness, muscle and joint pain
   sweating:
     name: Sweating a lot
     also: sweats, excessive sweating, perspiration, hyperhidrosis, diaphoresis, diaphoretic, drenched in sweat
@@ -83,7 +83,7 @@ symptoms:
     also: swollen lymph nodes, lymphadenopathy, tender lymph nodes, adenopathy, lump in armpit, swollen glands in groin, swollen glands in armpit
   neck_glands:
     name: Swollen glands in the neck
-    also: cervical lymphadenopathy, tender neck glands, swollen neck lymph nodes, tender anterior cervical nodes, posterior cervical nodes, cervical adenopathy, swollen glands under jaw
+    also: tender lumps in neck, cervical lymphadenopathy, tender neck glands, swollen neck lymph nodes, tender anterior cervical nodes, posterior cervical nodes, cervical adenopathy, swollen glands under jaw
     kindOf: [swollen_glands]
   feeling_cold:
     name: Feeling the cold more than others

@@ -102,7 +102,7 @@ symptoms:
     also: phonophobia, sensitive to noise, sensitive to sound, hyperacusis
   face_pain:
     name: Pain or pressure in the face
-    also: facial pain, facial pressure, sinus pain, sinus pressure, cheek pain, maxillary pain, sinus headache, face pain bending forward, facial fullness, pressure in forehead and cheeks
+    also: pain above the eyes, facial pain, facial pressure, sinus pain, sinus pressure, cheek pain, maxillary pain, sinus headache, face pain bending forward, facial fullness, pressure in forehead and cheeks
   face_shocks:
     name: Stabs of pain in the face
     also: electric shock pain in face, shooting face pain, stabbing jaw pain, face pain set off by touch

@@ -28,7 +28,7 @@ symptoms:
     also: bruising, contusion, black and blue, haematoma, ecchymosis, bruised ankle, black eye
   cut:
     name: A cut or graze
-    also: cut, graze, scrape, wound, laceration, abrasion, cut finger, cut myself, cut myself by accident
+    also: bleeding, cut, graze, scrape, wound, laceration, abrasion, cut finger, cut myself, cut myself by accident
   dirty_wound:
     name: A deep or dirty wound
     also: puncture wound, stepped on a nail, rusty nail, deep cut, dirty wound, gaping wound

@@ -61,7 +61,7 @@ symptoms:
     kindOf: [joint_pain]
   big_toe_pain:
     name: Painful big toe
-    also: toe pain, podagra, swollen big toe, red big toe, gout, first metatarsophalangeal joint pain, red hot swollen toe
+    also: swollen toe, red toe, toe pain, podagra, swollen big toe, red big toe, gout, first metatarsophalangeal joint pain, red hot swollen toe
     kindOf: [joint_pain]
   joint_pain_with_use:
     name: Joint pain that is worse with use
@@ -155,7 +155,7 @@ symptoms:
     also: dropping things, hand weakness, clumsy hand
   leg_weakness:
     name: Weak legs
-    also: foot drop, legs giving way, weakness in both legs, weak foot, cannot lift foot
+    also: muscle weakness in legs, foot drop, legs giving way, weakness in both legs, weak foot, cannot lift foot
     needsDoctor: true
   rising_weakness:
     name: Weakness spreading up from the feet

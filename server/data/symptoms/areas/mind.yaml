@@ -43,7 +43,7 @@ symptoms:
     also: brain fog, poor concentration, cannot focus, cannot concentrate, foggy, slow thinking, dazed
   hallucinations:
     name: Seeing, hearing or believing things that others do not
-    also: hallucinations, hearing voices, paranoia, paranoid, delusions, psychosis, seeing things
+    also: hearing things, hallucinations, hearing voices, paranoia, paranoid, delusions, psychosis, seeing things
     needsDoctor: true
   elation:
     name: Unusually high, with little need for sleep

@@ -55,7 +55,7 @@ symptoms:
     kindOf: [rash]
   ring_rash:
     name: A ring-shaped, scaly patch
-    also: ring shaped rash, circular rash, ringworm, round patch with clear centre, annular rash
+    also: jock itch, itchy groin, ring shaped rash, circular rash, ringworm, round patch with clear centre, annular rash
     kindOf: [rash]
   bullseye_rash:
     name: A spreading red patch like a bull's-eye
@@ -64,7 +64,7 @@ symptoms:
     needsDoctor: true
   hand_foot_rash:
     name: Spots on the palms and soles
-    also: rash on hands and feet, blisters on hands and feet, rash on palms and soles, spots on hands and feet
+    also: rash on palms, rash on soles, rash on hands and feet, blisters on hands and feet, rash on palms and soles, spots on hands and feet
     kindOf: [rash]
   wrist_ankle_rash:
     name: Rash that began at the wrists and ankles
@@ -87,7 +87,7 @@ symptoms:
     kindOf: [rash]
   dry_skin:
     name: Dry or flaky skin
-    also: dry skin, flaky skin, cracked skin, rough skin, scaly skin, xerosis, thickened skin, dry patches
+    also: dry cracked hands, dry skin, flaky skin, cracked skin, rough skin, scaly skin, xerosis, thickened skin, dry patches
   dry_itchy_skin:
     name: Dry, itchy skin
     also: dry itchy patches, itchy scaly skin
@@ -104,7 +104,7 @@ symptoms:
     also: redness, red skin, local redness, redness around bite, red tender skin
   hot_red_skin:
     name: Hot, red, swollen skin
-    also: spreading redness, warm skin, cellulitis, red streaks, skin warm to touch, hot tender skin, red swollen area, warmth, red hot skin, inflamed skin
+    also: skin feels hot, spreading redness, warm skin, cellulitis, red streaks, skin warm to touch, hot tender skin, red swollen area, warmth, red hot skin, inflamed skin
     kindOf: [red_skin]
   local_swelling:
     name: Swelling in one spot

@@ -38,7 +38,7 @@ symptoms:
     also: premenstrual, pms, worse before period, pmt
   vaginal_discharge:
     name: Unusual vaginal discharge
-    also: vaginal discharge, yellow vaginal discharge, green vaginal discharge, discharge down below
+    also: discharge, vaginal discharge, yellow vaginal discharge, green vaginal discharge, discharge down below
   white_discharge:
     name: Thick, white vaginal discharge
     also: cottage cheese discharge, thick white discharge, curd like discharge, white vaginal discharge, yeast infection

@@ -1,5 +1,6 @@
 import type { Specialty } from '@halewise/core/care/specialty';
 import type { Analysis, Cause, Urgency } from '@halewise/core/symptoms/check';
+import { hasEmergency, redFlagsIn } from '@halewise/core/symptoms/red-flags';
 import { idsIn } from '@halewise/core/symptoms/symptom';
 import type { Case } from '../analyser';
 import { termOf } from '../vocabulary/vocabulary';
@@ -31,17 +32,36 @@ const GENERAL_ADVICE: Record<Care, string> = {
 };
 const GENERAL_EMERGENCY_IF = 'it gets much worse, or there is chest pain, trouble breathing, fainting or confusion.';
 
-function fitOf(probability: number): Cause['fit'] {
-  if (probability >= FIT_FROM.good) return 'good';
+const UNSAFE_WITH_IBUPROFEN = [
+  'pregnant',
+  'takes_blood_thinner',
+  'kidney_disease',
+  'liver_disease',
+  'stomach_ulcer',
+  'heart_failure',
+];
+const NO_IBUPROFEN = 'Given the history, do not use ibuprofen or other anti-inflammatories unless a doctor says so.';
+
+function adviceFor({ advice }: Condition, { findings }: Case): string {
+  const present = idsIn(findings);
+  const isUnsafe =
+    /ibuprofen|anti-inflammatory|painkiller/i.test(advice) && UNSAFE_WITH_IBUPROFEN.some((id) => present.has(id));
+  return isUnsafe ? `${advice} ${NO_IBUPROFEN}` : advice;
+}
+
+/** In an emergency, a harmless cause is never more than possible. */
+function fitOf({ probability, care }: TriagedCandidate, needed: Care): Cause['fit'] {
+  if (probability >= FIT_FROM.good && (needed !== 'emergency' || care === 'emergency')) return 'good';
   return probability >= FIT_FROM.possible ? 'possible' : 'less_likely';
 }
 
-function causeOf({ condition, probability, care }: TriagedCandidate, { findings }: Case): Cause {
-  const { name, advice, weights, risks, onlyIf } = condition;
+function causeOf(candidate: TriagedCandidate, person: Case, needed: Care): Cause {
+  const { name, weights, risks, onlyIf } = candidate.condition;
   const pointsToIt = (id: string): boolean => weights.has(id) || onlyIf.includes(id) || (risks.get(id) ?? 1) > 1;
-  const matched = findings.flatMap(({ id, implies }) => [id, ...implies].find(pointsToIt) ?? []);
+  const matched = person.findings.flatMap(({ id, implies }) => [id, ...implies].find(pointsToIt) ?? []);
   const matches = [...new Set(matched)].map((id) => termOf(id).name);
-  return { name, advice, matches, fit: fitOf(probability), isDangerous: care === 'emergency' };
+  const advice = adviceFor(candidate.condition, person);
+  return { name, advice, matches, fit: fitOf(candidate, needed), isDangerous: candidate.care === 'emergency' };
 }
 
 function listed(candidates: TriagedCandidate[], needed: Care): TriagedCandidate[] {
@@ -64,7 +84,8 @@ function specialtyFor(condition: Condition | undefined, { age, findings }: Case)
 
 export function assess(person: Case): Analysis {
   const candidates = withCare(rankConditions(person), person);
-  const needed = careNeeded(candidates, person);
+  // The flags are applied later in any case. Knowing of them here keeps the list of causes from looking harmless.
+  const needed = hasEmergency(redFlagsIn(person.findings, person.age)) ? 'emergency' : careNeeded(candidates, person);
   const causes = listed(candidates, needed);
   const urgency = URGENCIES[needed];
   const leading = causes.find(
@@ -76,8 +97,8 @@ export function assess(person: Case): Analysis {
   return {
     urgency,
     isSameDay: isAtLeast(needed, 'doctor_today'),
-    causes: causes.map((candidate) => causeOf(candidate, person)),
-    advice: speaksForResult ? leading.advice : GENERAL_ADVICE[needed],
+    causes: causes.map((candidate) => causeOf(candidate, person, needed)),
+    advice: speaksForResult ? adviceFor(leading, person) : GENERAL_ADVICE[needed],
     emergencyIf: urgency === 'emergency' ? undefined : (leading?.emergencyIf ?? GENERAL_EMERGENCY_IF),
     specialty: specialtyFor(leading, person),
   };

@@ -104,6 +104,18 @@ describe('the analysis', () => {
     expect(result).toMatchObject({ urgency: 'emergency', causes: [{ isDangerous: false }, { isDangerous: true }] });
   });
 
+  test('of chest pain names a dangerous cause, however unlikely', () => {
+    expect(assess(reporting(['chest_pain'])).causes).toContainEqual(expect.objectContaining({ isDangerous: true }));
+  });
+
+  test('of chest pain calls no harmless cause a good fit', () => {
+    expect(assess(reporting(['chest_pain'])).causes[0]).toMatchObject({ isDangerous: false, fit: 'possible' });
+  });
+
+  test.each(['pregnant', 'takes_blood_thinner'])('warns against ibuprofen when %s is true', (id) => {
+    expect(assess(person([finding('band_headache', 4), finding(id, 4)])).advice).toContain('do not use ibuprofen');
+  });
+
   test('sends a cough to a doctor once it has outlasted its usual course', () => {
     expect(assess(person([finding('cough', 1000, 'mild')])).urgency).toBe('see_doctor');
   });

@@ -19,6 +19,7 @@ test.each([
   ['temperature of 39.5', 'high_fever'],
   ['temperature of 38.2', 'fever'],
   ['fever but no cough', 'fever'],
+  ['non-bloody diarrhea', 'diarrhoea'],
   ['no appetite', 'poor_appetite'],
   ['feeling faint', 'dizziness'],
   ['fainted', 'fainting'],

@@ -21,8 +21,8 @@ const RELATED_WORD_COST = 0.15;
 const CREDIT = { exact: 1, completed: 0.8, corrected: 0.75, longerWord: 0.5 };
 const LETTERS_PER_EDIT = 4;
 const MAX_EDITS = 2;
-/** The end of "fever but no cough". */
-const RULED_OUT = / (without|but no|with no|and no) .*/i;
+/** The end of "fever but no cough", or the start of "non-bloody diarrhoea". */
+const RULED_OUT = / (without|but no|with no|and no) .*|\bnon[- ]?(bloody|bilious|itchy|pruritic|tender|radiating)/gi;
 /** From 39 °C or 102 °F. */
 const HIGH_TEMPERATURE = /(fever|temp(erature)?)\D{0,10}(39|4[0-2]|10[2-7])(?!\d)/i;
 
