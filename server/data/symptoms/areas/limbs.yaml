@@ -30,7 +30,7 @@ symptoms:
     also: arthralgia, arthritis, pain in many joints, polyarthralgia
   shoulder_pain:
     name: Shoulder pain
-    also: pain lifting arm, stiff shoulder, pain reaching overhead, frozen shoulder, cannot lie on shoulder
+    also: pain lifting arm, cannot lift arm above head, stiff shoulder, pain reaching overhead, frozen shoulder, cannot lie on shoulder
     kindOf: [joint_pain]
   shoulder_tip_pain:
     name: Pain at the shoulder tip or blade
