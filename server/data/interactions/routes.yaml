@@ -30,3 +30,4 @@ stayLocal:
   - glycopyrronium (inhaled)
   - hydrocortisone (rectal)
   - lidocaine (transdermal)
+  - vancomycin (oral)

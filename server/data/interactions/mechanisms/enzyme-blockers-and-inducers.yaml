@@ -32,6 +32,7 @@ MODERATE_3A4_INHIBITORS:
   - isavuconazonium
   - lenacapavir
   - letermovir
+  - miconazole
   - netupitant
   - nilotinib
 

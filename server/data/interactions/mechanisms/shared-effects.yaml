@@ -10,6 +10,7 @@ SEDATIVES:
   - clonidine
   - guanfacine
   - mirtazapine
+  - nefazodone
   - trazodone
 
 ANTICHOLINERGICS:

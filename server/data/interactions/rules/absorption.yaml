@@ -26,6 +26,7 @@
     - cefuroxime
     - dasatinib
     - erlotinib
+    - fosamprenavir
     - gefitinib
     - itraconazole
     - ketoconazole
@@ -107,6 +108,7 @@
     - gabapentin
     - hydroxychloroquine
     - nitrofurantoin
+    - riociguat
     - rosuvastatin
     - sotalol
   severity: minor
@@ -126,6 +128,9 @@
     - amiodarone
     - digoxin
     - ezetimibe
+    - leflunomide
+    - raloxifene
+    - ursodeoxycholate
     - valproate
     - warfarin
   severity: moderate
@@ -152,4 +157,18 @@
   severity: minor
   note: Fibre can reduce how much is absorbed.
   advice: Take them at least two hours apart.
-  sources: [psyllium]
+  sources: [INFERRED]
+
+- between: [calcitriol]
+  and: [aluminum hydroxide, magnesium hydroxide, magnesium oxide]
+  severity: moderate
+  note: Magnesium or aluminium can build up in people with kidney failure.
+  advice: Ask your kidney team before using an antacid or laxative.
+  sources: [calcitriol]
+
+- between: [misoprostol]
+  and: [magnesium hydroxide, magnesium oxide]
+  severity: minor
+  note: Magnesium makes misoprostol's diarrhoea worse.
+  advice: Ask a pharmacist for an antacid without magnesium.
+  sources: [INFERRED]

@@ -33,6 +33,13 @@
   advice: Ask a pharmacist for another painkiller. Keep taking aspirin that was prescribed for your heart.
   sources: [ibuprofen, ketorolac, naproxen]
 
+- between: [NSAIDS]
+  and: [P2Y12_INHIBITORS]
+  severity: major
+  note: The painkiller damages the stomach lining while the antiplatelet medicine stops it clotting, which can cause serious bleeding.
+  advice: Ask a pharmacist for another painkiller. Black stools or vomiting blood need emergency care.
+  sources: [clopidogrel, prasugrel]
+
 - between: [ketorolac]
   and: [pentoxifylline, probenecid, P2Y12_INHIBITORS]
   severity: major
@@ -48,18 +55,18 @@
   sources: [NDF-RT]
 
 - between: [NSAIDS]
-  and: [aspirin, P2Y12_INHIBITORS, OTHER_ANTIPLATELETS, THROMBOLYTICS, dasatinib, ibrutinib]
+  and: [aspirin, OTHER_ANTIPLATELETS, THROMBOLYTICS, dasatinib, ibrutinib]
   severity: moderate
   note: Stomach ulcers and bleeding are likelier with both.
   advice: Ask a pharmacist about another painkiller or stomach protection. Black stools need emergency care.
-  sources: [clopidogrel, meloxicam]
+  sources: [meloxicam]
 
 - between: [P2Y12_INHIBITORS, OTHER_ANTIPLATELETS]
   and: [aspirin, OTHER_ANTIPLATELETS]
   severity: moderate
   note: Both block platelets, so you bruise and bleed more easily.
   advice: They are often prescribed together after a stent or stroke. Keep to the plan, and report bleeding.
-  sources: [clopidogrel, ticagrelor]
+  sources: [ticagrelor]
 
 - between: [SEROTONIN_REUPTAKE_INHIBITORS, clomipramine, trazodone]
   and: [ANTICOAGULANTS, NSAIDS, P2Y12_INHIBITORS, OTHER_ANTIPLATELETS, THROMBOLYTICS, aspirin]
@@ -173,3 +180,59 @@
   note: The antiplatelet medicine builds up, which can cause serious bleeding.
   advice: Ask your heart team before taking both.
   sources: [ticagrelor, cilostazol]
+
+- between: [clopidogrel]
+  and: [BOOSTERS, atazanavir, darunavir]
+  severity: major
+  note: The antiviral stops the body activating clopidogrel, so a stent or artery can clot.
+  advice: Keep taking clopidogrel, and ask your heart team promptly about an alternative.
+  sources: [cobicistat, atazanavir]
+
+- between: [thalidomide, lenalidomide, pomalidomide]
+  and: [dexamethasone]
+  severity: major
+  note: Clots in the legs and lungs are much likelier with both.
+  advice: They are paired on purpose for myeloma, often with a blood thinner. A swollen leg or breathlessness is an emergency.
+  sources: [thalidomide]
+
+- between: [alteplase]
+  and: [nitroglycerin]
+  severity: moderate
+  note: Nitroglycerin by drip may make the clot-dissolving medicine less effective.
+  advice: Tell the emergency team what you have taken.
+  sources: [NDF-RT]
+
+- between: [rifampin]
+  and: [cefazolin]
+  severity: moderate
+  note: Clotting can be weakened, mostly in people already prone to bleeding.
+  advice: Tell the hospital team that you take rifampin.
+  sources: [rifampin]
+
+- between: [ticagrelor]
+  and: [MODERATE_3A4_INHIBITORS, cyclosporine]
+  severity: moderate
+  note: Ticagrelor levels rise somewhat.
+  advice: Make sure your heart team knows, and report unusual bleeding.
+  sources: [FDA]
+
+- between: [ticagrelor]
+  and: [MODERATE_3A4_INDUCERS, dexamethasone]
+  severity: moderate
+  note: Ticagrelor may be cleared faster, and protect you less well.
+  advice: Keep taking it, and tell your heart team.
+  sources: [FDA, NDF-RT]
+
+- between: [clopidogrel]
+  and: [dexlansoprazole, lansoprazole, pantoprazole, rabeprazole]
+  severity: minor
+  note: These acid medicines weaken clopidogrel far less than omeprazole does.
+  advice: This is a usual way to protect the stomach. Keep taking both as prescribed.
+  sources: [clopidogrel]
+
+- between: [CHOLINESTERASE_INHIBITORS]
+  and: [NSAIDS]
+  severity: moderate
+  note: Both can irritate the stomach, making an ulcer likelier.
+  advice: Report stomach pain. Black stools need emergency care.
+  sources: [donepezil]

@@ -109,9 +109,44 @@
   advice: Tell your prescriber if you wheeze more or need your reliever more often.
   sources: [albuterol, metoprolol]
 
+- between: [clonidine]
+  and: [TRICYCLICS]
+  severity: major
+  note: Tricyclics can stop clonidine working, and worsen the surge in blood pressure if it is missed.
+  advice: Ask your prescriber before taking both, and check your blood pressure more often.
+  sources: [clonidine]
+
+- between: [clonidine]
+  and: [milnacipran, mirtazapine]
+  severity: moderate
+  note: The antidepressant can stop clonidine from lowering blood pressure.
+  advice: Check your blood pressure more often, and report a rise.
+  sources: [milnacipran]
+
 - between: [magnesium sulfate]
   and: [DIHYDROPYRIDINES]
   severity: moderate
   note: Magnesium by drip can add to low blood pressure and muscle weakness.
   advice: Tell the hospital team what you take.
   sources: [INFERRED]
+
+- between: [BETA_BLOCKERS]
+  and: [DIHYDROPYRIDINES]
+  severity: minor
+  note: This is a usual pairing. Now and then it lowers blood pressure too far.
+  advice: Mention dizziness or new breathlessness to your prescriber.
+  sources: [nifedipine]
+
+- between: [BETA_BLOCKERS]
+  and: [methyldopa, OLDER_ANTIPSYCHOTICS]
+  severity: moderate
+  note: Blood pressure can fall further than intended.
+  advice: Get up slowly, and report dizziness or fainting.
+  sources: [propranolol]
+
+- between: [epinephrine]
+  and: [PHENOTHIAZINES, promethazine, doxazosin, prazosin, terazosin]
+  severity: moderate
+  note: Epinephrine may raise blood pressure less well than it should.
+  advice: Still use epinephrine in an emergency, and tell the crew what you take.
+  sources: [epinephrine, promethazine]

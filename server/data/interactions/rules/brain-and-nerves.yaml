@@ -198,18 +198,17 @@
   advice: Ask for another painkiller if you have ever had a seizure.
   sources: [ciprofloxacin]
 
-- between: [metoclopramide, VMAT2_INHIBITORS]
-  and: [ANTIPSYCHOTICS, promethazine, VMAT2_INHIBITORS]
-  except: [deutetrabenazine, valbenazine]
+- between: [metoclopramide, tetrabenazine]
+  and: [ANTIPSYCHOTICS, promethazine, tetrabenazine]
   severity: major
   note: Both act against dopamine, which can cause spasms, lasting involuntary movements, or fever with rigid muscles.
   advice: Ask your prescriber before taking both, and get urgent care for those signs.
   sources: [metoclopramide, tetrabenazine]
 
 - between: [metoclopramide]
-  and: [SEROTONIN_REUPTAKE_INHIBITORS, MAO_INHIBITORS]
+  and: [SEROTONIN_REUPTAKE_INHIBITORS]
   severity: moderate
-  note: Restlessness, muscle spasms, raised blood pressure or too much serotonin are likelier.
+  note: Restlessness, muscle spasms or too much serotonin are likelier.
   advice: Get advice promptly for spasms, agitation or fever.
   sources: [metoclopramide]
 
@@ -253,4 +252,32 @@
   severity: major
   note: Muscle paralysis can be deeper and last longer, affecting breathing.
   advice: Tell the anaesthetist or the person injecting you about both.
-  sources: [gentamicin, rocuronium]
+  sources: [rocuronium]
+
+- between: [pimozide]
+  and: [STIMULANTS]
+  severity: major
+  note: Stimulants can cause the tics that pimozide treats, and both strain the heart.
+  advice: Speak to your prescriber before taking both.
+  sources: [pimozide]
+
+- between: [carbamazepine, valproate]
+  and: [acetazolamide, erythromycin, isoniazid, metronidazole]
+  severity: moderate
+  note: The seizure medicine may build up.
+  advice: Report drowsiness, double vision or unsteadiness, which call for a blood level.
+  sources: [carbamazepine, NDF-RT]
+
+- between: [metoclopramide, domperidone]
+  and: [BLADDER_ANTIMUSCARINICS, OTHER_ANTIMUSCARINICS]
+  severity: moderate
+  note: One speeds the stomach and the other slows it, so each works less well.
+  advice: Ask a pharmacist whether you need both.
+  sources: [metoclopramide]
+
+- between: [risperidone]
+  and: [methylphenidate, dexmethylphenidate]
+  severity: moderate
+  note: Muscle spasms or restless movements can appear when either dose changes.
+  advice: Report these to your prescriber promptly.
+  sources: [methylphenidate]

@@ -13,7 +13,7 @@
   sources: [simvastatin, ONC]
 
 - between: [simvastatin, lovastatin]
-  and: [amlodipine, levamlodipine, bempedoic acid, ciprofloxacin, ticagrelor]
+  and: [amlodipine, levamlodipine, bempedoic acid, ciprofloxacin, tacrolimus, ticagrelor]
   severity: moderate
   note: Statin levels rise, and with them the risk of muscle damage.
   advice: Ask a pharmacist whether your statin dose is within the limit for this pair. Report muscle pain.
@@ -54,12 +54,19 @@
   advice: Ask whether your dose is right, and report muscle pain.
   sources: [rosuvastatin, FDA]
 
+- between: [pravastatin, pitavastatin]
+  and: [clarithromycin, erythromycin]
+  severity: major
+  note: Statin levels can double or more, which can damage muscle.
+  advice: Ask your prescriber about the lower dose limit for this pair.
+  sources: [pravastatin, pitavastatin, NDF-RT]
+
 - between: [pravastatin, pitavastatin, fluvastatin]
-  and: [clarithromycin, darunavir, erythromycin, fluconazole, rifampin]
+  and: [darunavir, rifampin]
   severity: moderate
-  note: Statin levels can change, most often upwards.
+  note: Statin levels can change.
   advice: Ask whether your dose is right, and report muscle pain.
-  sources: [pravastatin, pitavastatin, fluvastatin]
+  sources: [pitavastatin, darunavir]
 
 - between: [STATINS, FIBRATES]
   and: [colchicine]
@@ -74,6 +81,13 @@
   note: Both can injure muscle, and together occasionally cause severe muscle breakdown.
   advice: They are sometimes paired on purpose. Report muscle pain, weakness or dark urine promptly.
   sources: [fenofibrate, simvastatin]
+
+- between: [simvastatin, lovastatin]
+  and: [niacin]
+  severity: major
+  note: At the high doses used for cholesterol, niacin makes serious muscle damage likelier. The amount in a multivitamin does not.
+  advice: Ask your prescriber before taking both, and report muscle pain.
+  sources: [simvastatin]
 
 - between: [STATINS]
   and: [daptomycin, ledipasvir, niacin, velpatasvir]

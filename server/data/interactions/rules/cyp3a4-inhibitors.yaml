@@ -304,3 +304,75 @@
   note: Loperamide builds up, and at high doses can cause a dangerous heart rhythm.
   advice: Ask a pharmacist first, and never take more than the packet says.
   sources: [loperamide]
+
+- between: [avanafil, vardenafil]
+  and: [MODERATE_3A4_INHIBITORS]
+  severity: major
+  note: Levels can triple, risking fainting or an erection that will not go down.
+  advice: Ask your prescriber about the lower dose limit for this pair.
+  sources: [avanafil, vardenafil, NDF-RT]
+
+- between: [aprepitant, tretinoin]
+  and: [STRONG_3A4_INHIBITORS]
+  severity: major
+  note: The medicine from your cancer team builds up, making its side effects much likelier.
+  advice: Speak to your cancer team before taking both.
+  sources: [aprepitant, tretinoin]
+
+- between: [cyclosporine]
+  and: [VINCA_ALKALOIDS, doxorubicin, etoposide, silodosin]
+  severity: major
+  note: Cyclosporine blocks the pump that clears the other medicine, which can reach harmful levels.
+  advice: Speak to your specialist before taking both.
+  sources: [vincristine, silodosin, NDF-RT]
+
+- between: [avanafil, ranolazine, ubrogepant, praziquantel, colchicine]
+  and: [cimetidine, ciprofloxacin, cyclosporine, fluvoxamine]
+  severity: moderate
+  note: One medicine slows the removal of the other a little.
+  advice: Ask a pharmacist whether you need a lower dose.
+  sources: [ubrogepant, NDF-RT]
+
+- between: [colchicine]
+  and: [azithromycin, digoxin, tacrolimus]
+  severity: moderate
+  note: Colchicine's side effects on the gut and muscles may be likelier.
+  advice: Report diarrhoea, muscle pain or weakness promptly.
+  sources: [colchicine, NDF-RT]
+
+- between: [CALCINEURIN_INHIBITORS]
+  and:
+    - DIHYDROPYRIDINES
+    - MTOR_INHIBITORS
+    - allopurinol
+    - azithromycin
+    - carvedilol
+    - cimetidine
+    - clotrimazole
+    - dexlansoprazole
+    - ethinyl estradiol
+    - fluvoxamine
+    - lansoprazole
+    - methylprednisolone
+    - metoclopramide
+    - metronidazole
+    - terbinafine
+    - testosterone
+  severity: moderate
+  note: Levels of the immune medicine can shift, most often upwards.
+  advice: Tell your specialist, who may check the level.
+  sources: [cyclosporine, tacrolimus]
+
+- between: [amiodarone]
+  and: [fentanyl]
+  severity: major
+  note: The pulse and blood pressure can fall dangerously, and the opioid can build up.
+  advice: Tell your prescriber or anaesthetist that you take amiodarone.
+  sources: [amiodarone]
+
+- between: [OESTROGENS, CONTRACEPTIVE_HORMONES]
+  and: [itraconazole, ketoconazole, voriconazole, clarithromycin, erythromycin]
+  severity: moderate
+  note: Hormone levels can rise, causing nausea or tender breasts. Contraception still works.
+  advice: Tell your prescriber if side effects trouble you.
+  sources: [estradiol, voriconazole]

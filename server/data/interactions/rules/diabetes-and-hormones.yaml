@@ -170,3 +170,45 @@
   note: Growth hormone and this medicine change how much of each other you need.
   advice: Ask your specialist to review the doses.
   sources: [somatropin]
+
+- between: [pramlintide]
+  and: [BLADDER_ANTIMUSCARINICS, OTHER_ANTIMUSCARINICS, acarbose, metoclopramide]
+  severity: major
+  note: Both change how fast the stomach empties, which can cause vomiting and unpredictable blood sugar.
+  advice: Speak to your diabetes team before taking both.
+  sources: [pramlintide, NDF-RT]
+
+- between: [bosentan]
+  and: [glyburide]
+  severity: major
+  note: The liver can be damaged, and both medicines work less well.
+  advice: Ask your specialist for another diabetes medicine.
+  sources: [glyburide, NDF-RT]
+
+- between: [mifepristone]
+  and: [CONTRACEPTIVE_HORMONES, medroxyprogesterone, progesterone]
+  severity: moderate
+  note: Mifepristone blocks progesterone, so each can weaken the other.
+  advice: Ask the prescriber which contraception to use, and from when.
+  sources: [mifepristone]
+
+- between: [SULFONYLUREAS]
+  and: [NSAIDS]
+  severity: moderate
+  note: Blood sugar can occasionally fall lower than usual.
+  advice: Test more often if you take the painkiller for several days.
+  sources: [glipizide]
+
+- between: [INSULINS, GLITAZONES]
+  and: [clarithromycin]
+  severity: moderate
+  note: Blood sugar can fall lower than usual during the course.
+  advice: Test more often, and keep sugar at hand.
+  sources: [clarithromycin]
+
+- between: [THYROID_HORMONES]
+  and: [TRICYCLICS, semaglutide]
+  severity: minor
+  note: The effect of either can be a little stronger.
+  advice: Mention palpitations, and keep your routine thyroid tests.
+  sources: [levothyroxine, semaglutide]

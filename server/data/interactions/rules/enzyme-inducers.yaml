@@ -242,8 +242,36 @@
   sources: [rifampin]
 
 - between: [rifampin, st. john's wort extract]
-  and: [omeprazole, esomeprazole, digoxin, MYCOPHENOLATES]
+  and: [omeprazole, dexlansoprazole, esomeprazole, lansoprazole, digoxin, MYCOPHENOLATES]
   severity: major
   note: Levels of the other medicine can fall too low for it to work.
   advice: Ask your prescriber or pharmacist for an alternative.
   sources: [omeprazole, rifampin]
+
+- between: [rimegepant, lurasidone, cariprazine, lumateperone, bosutinib, ranolazine]
+  and: [MODERATE_3A4_INDUCERS]
+  severity: major
+  note: One medicine speeds the removal of the other enough that it may stop working.
+  advice: Ask your prescriber about an alternative before taking both.
+  sources: [rimegepant, cariprazine, NDF-RT]
+
+- between: [efavirenz, nevirapine, ritonavir]
+  and: [ERGOTS, bupropion, estradiol, midazolam, sertraline, triazolam]
+  severity: moderate
+  note: The HIV medicine changes the level of the other, which may then work less well.
+  advice: Tell your prescriber about both, as a dose may need to change.
+  sources: [efavirenz, NDF-RT]
+
+- between: [rifabutin]
+  and: [efavirenz, etravirine, nevirapine]
+  severity: moderate
+  note: Each can change the level of the other.
+  advice: Your HIV team should choose the doses for this pair.
+  sources: [etravirine]
+
+- between: [rifampin]
+  and: [carbamazepine, phenobarbital, primidone]
+  severity: moderate
+  note: The seizure medicine is cleared faster, so seizures may return.
+  advice: Ask your prescriber for a blood level when rifampin starts and stops.
+  sources: [carbamazepine]

@@ -19,7 +19,7 @@
   sources: [ondansetron, quetiapine, hydroxyzine]
 
 - between: [QT_HIGH_RISK]
-  and: [BETA_AGONISTS, famotidine, metoclopramide, metronidazole, oxytocin, tamoxifen, aripiprazole]
+  and: [BETA_AGONISTS, famotidine, metoclopramide, metronidazole, oxytocin, sulfamethoxazole, tamoxifen, aripiprazole]
   severity: moderate
   note: This may add a little to the risk of an abnormal heart rhythm.
   advice: Report palpitations or fainting. Keep using a reliever inhaler when you need it.
@@ -150,6 +150,7 @@
     - atorvastatin
     - canagliflozin
     - captopril
+    - fluoxetine
     - gentamicin
     - hydroxychloroquine
     - mirabegron
@@ -160,6 +161,7 @@
     - tolvaptan
     - trazodone
     - trimethoprim
+    - vandetanib
     - velpatasvir
   severity: moderate
   note: Digoxin levels can rise.
@@ -171,4 +173,32 @@
   severity: moderate
   note: Digoxin may work less well.
   advice: Ask a pharmacist about spacing the doses or checking the level.
+  sources: [digoxin]
+
+- between: [QT_POSSIBLE_RISK]
+  severity: minor
+  note: Each has a small effect on the heart's QT interval, which rarely matters at usual doses.
+  advice: Tell your prescriber if you have a heart rhythm problem or have fainted.
+  sources: [INFERRED]
+
+- between: [trazodone, fluoxetine, hydroxyzine, TRICYCLICS]
+  and: [QT_KNOWN_RISK]
+  except: [azithromycin, escitalopram, ondansetron, quetiapine]
+  severity: major
+  note: Both can lengthen the heart's QT interval, and labels advise against pairing them because of rare but dangerous rhythms.
+  advice: Check that your prescriber knows of both, and of any heart problem. Fainting or palpitations need emergency care.
+  sources: [trazodone, fluoxetine, ciprofloxacin]
+
+- between: [lidocaine, mexiletine]
+  and: [ANTIARRHYTHMICS, HIV_PROTEASE_INHIBITORS, cobicistat, erythromycin, mexiletine, propranolol]
+  severity: moderate
+  note: Levels or effects on the heart can add up, causing dizziness, tingling or a slow pulse.
+  advice: Tell whoever treats you about both. A small numbing injection rarely matters.
+  sources: [amiodarone, darunavir]
+
+- between: [digoxin]
+  and: [PRESSORS, DECONGESTANTS, dofetilide]
+  severity: moderate
+  note: An abnormal heart rhythm is likelier with both.
+  advice: Report palpitations. Never hold back epinephrine in a severe allergic reaction.
   sources: [digoxin]

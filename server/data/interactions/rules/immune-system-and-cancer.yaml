@@ -137,3 +137,56 @@
   note: Busulfan builds up and can seriously damage the liver.
   advice: Tell your cancer team before taking both.
   sources: [busulfan, metronidazole]
+
+- between: [THIOPURINES]
+  and: [cyclophosphamide, chlorambucil, melphalan]
+  severity: major
+  note: Low blood counts and later cancers are likelier with both.
+  advice: Tell your specialist if you have ever had the other medicine.
+  sources: [azathioprine]
+
+- between: [cyclosporine]
+  and: [sulfamethoxazole]
+  severity: major
+  note: The kidneys can be harmed, and cyclosporine levels can change.
+  advice: Transplant teams do pair these, with blood tests. Check that yours knows.
+  sources: [sulfamethoxazole]
+
+- between: [denosumab]
+  and: [cinacalcet, etelcalcetide]
+  severity: moderate
+  note: Blood calcium can fall very low, above all with kidney disease.
+  advice: Keep your blood tests. Tingling around the mouth or spasms need urgent care.
+  sources: [denosumab]
+
+- between: [leflunomide, teriflunomide]
+  and:
+    - STRONG_IMMUNOSUPPRESSANTS
+    - MARROW_SUPPRESSANTS
+    - CORTICOSTEROIDS
+    - STATINS
+    - NSAIDS
+    - hydroxychloroquine
+    - isoniazid
+    - ketoconazole
+    - rifampin
+    - sulfasalazine
+    - valproate
+  severity: moderate
+  note: Infection, low blood counts or liver damage can be likelier with both.
+  advice: Keep your regular blood tests. Report fever, yellow skin or dark urine.
+  sources: [leflunomide]
+
+- between: [allopurinol]
+  and: [cyclophosphamide]
+  severity: moderate
+  note: Blood counts may fall further.
+  advice: Cancer teams often pair these. Keep your blood tests.
+  sources: [INFERRED]
+
+- between: [CALCINEURIN_INHIBITORS]
+  and: [CORTICOSTEROIDS, MYCOPHENOLATES]
+  severity: moderate
+  note: Infections are likelier, and the level of either can shift.
+  advice: This is a usual pairing after a transplant. Keep your blood tests, and report any fever.
+  sources: [tacrolimus]

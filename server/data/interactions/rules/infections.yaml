@@ -1,5 +1,5 @@
 - between: [RETINOIDS, vitamin a]
-  and: [TETRACYCLINES]
+  and: [TETRACYCLINES, tigecycline]
   severity: major
   note: Pressure can build around the brain and damage sight.
   advice: Ask your prescriber before taking both. A bad headache with blurred vision needs urgent care.
@@ -13,7 +13,7 @@
   sources: [ciprofloxacin, levofloxacin]
 
 - between: [disulfiram]
-  and: [metronidazole, tinidazole]
+  and: [metronidazole, metronidazole (vaginal), tinidazole]
   severity: major
   note: The pair can cause confusion and psychosis.
   advice: Tell your prescriber if you have taken disulfiram in the last two weeks.
@@ -66,7 +66,7 @@
   severity: major
   note: More than a single dose of dexamethasone can leave too little of the other medicine to work.
   advice: Ask your prescriber about another steroid.
-  sources: [rilpivirine, praziquantel]
+  sources: [rilpivirine, INFERRED]
 
 - between: [STRONG_3A4_INHIBITORS]
   and: [CYP3A4_INHIBITORS]
@@ -83,9 +83,9 @@
   sources: [tenofovir disoproxil]
 
 - between: [PENICILLINS]
-  and: [TETRACYCLINES]
+  and: [TETRACYCLINES, chloramphenicol]
   severity: moderate
-  note: The tetracycline can make the penicillin less effective.
+  note: The other antibiotic can make the penicillin less effective.
   advice: Check that one prescriber intended both.
   sources: [doxycycline]
 
@@ -102,3 +102,80 @@
   note: These antibiotics are not thought to weaken the pill, unless they cause vomiting or diarrhoea.
   advice: If they do, follow the missed-pill advice and use condoms.
   sources: [amoxicillin, INFERRED]
+
+- between: [HIV_PROTEASE_INHIBITORS]
+  except: [ritonavir]
+  severity: major
+  note: These HIV medicines change each other's levels, and safe doses for the pair are not known.
+  advice: Ask your HIV team today whether both are meant.
+  sources: [tipranavir, darunavir]
+
+- between: [tipranavir, fosamprenavir, lopinavir, nelfinavir]
+  and: [cobicistat]
+  severity: major
+  note: Safe, effective doses for this pair are not known.
+  advice: Ask your HIV team today whether both are meant.
+  sources: [cobicistat]
+
+- between: [tipranavir]
+  and: [HEPATITIS_C_ANTIVIRALS]
+  severity: major
+  note: The hepatitis medicine can fall too low to cure the infection.
+  advice: Speak to your specialist before taking both.
+  sources: [sofosbuvir]
+
+- between: [dolutegravir, bictegravir, cabotegravir, elvitegravir]
+  and: [oxcarbazepine]
+  severity: major
+  note: The HIV medicine can fall too low to control the virus.
+  advice: Speak to your HIV team before taking both.
+  sources: [dolutegravir]
+
+- between: [bictegravir, elvitegravir, tenofovir alafenamide]
+  and: [rifabutin]
+  severity: major
+  note: Rifabutin can leave too little of the HIV medicine to control the virus.
+  advice: Speak to your HIV team before taking both.
+  sources: [rifabutin]
+
+- between: [pyrimethamine]
+  and: [sulfamethoxazole, trimethoprim]
+  severity: major
+  note: Both block folate, and together can cause severe anaemia.
+  advice: Take both only under a specialist, with blood tests.
+  sources: [sulfamethoxazole]
+
+- between: [chloroquine, hydroxychloroquine]
+  and: [cimetidine, rifampin, tamoxifen]
+  severity: major
+  note: The malaria or lupus medicine can become more harmful to the eyes and heart or, with rifampin, stop working.
+  advice: Ask your prescriber about an alternative before taking both.
+  sources: [hydroxychloroquine]
+
+- between: [trimethoprim]
+  and: [THIAZIDES, indomethacin]
+  severity: moderate
+  note: Low sodium, low platelets and other side effects are likelier, mostly in older people.
+  advice: Check that your prescriber knows of both. Report confusion or bruising.
+  sources: [sulfamethoxazole]
+
+- between: [erythromycin]
+  and: [clindamycin, clindamycin (topical)]
+  severity: moderate
+  note: These antibiotics can work against each other.
+  advice: Check that one prescriber intended both.
+  sources: [clindamycin]
+
+- between: [isoniazid]
+  and: [disulfiram, itraconazole, ketoconazole, levodopa]
+  severity: moderate
+  note: Side effects on the liver or nerves are likelier, or the other medicine may work less well.
+  advice: Tell your tuberculosis team. Report unsteadiness, mood changes or yellow skin.
+  sources: [isoniazid, INFERRED]
+
+- between: [nevirapine, zidovudine]
+  and: [clarithromycin, fluconazole]
+  severity: moderate
+  note: The level of either can change.
+  advice: Tell your HIV team, and report new side effects.
+  sources: [nevirapine, fluconazole]

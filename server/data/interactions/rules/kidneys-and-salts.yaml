@@ -23,7 +23,7 @@
   severity: moderate
   note: Swelling of the face or throat, though rare, is a little likelier.
   advice: Get emergency care if your lips, tongue or throat swell.
-  sources: [pregabalin, alteplase]
+  sources: [pregabalin, INFERRED]
 
 - between: [allopurinol]
   and: [ACE_INHIBITORS, THIAZIDES, amoxicillin, ampicillin]
@@ -226,3 +226,17 @@
   note: With high doses of a salicylate, acid can build up and cause fast breathing, drowsiness and coma.
   advice: Ask your prescriber before taking it for pain. A low daily heart dose matters less.
   sources: [acetazolamide]
+
+- between: [CALCINEURIN_INHIBITORS]
+  and: [FIBRATES, QUINOLONES]
+  severity: moderate
+  note: Kidney function can worsen with both.
+  advice: Tell your specialist, who may want a blood test.
+  sources: [cyclosporine, fenofibrate]
+
+- between: [drospirenone]
+  and: [NSAIDS]
+  severity: moderate
+  note: Taken every day, these painkillers can add to a rise in potassium.
+  advice: An occasional dose is fine. Ask about a blood test if you need them daily.
+  sources: [drospirenone]

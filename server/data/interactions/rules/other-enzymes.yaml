@@ -19,6 +19,13 @@
   advice: Keep taking tamoxifen, and ask your cancer team about an alternative to the other medicine.
   sources: [paroxetine, FDA]
 
+- between: [tamoxifen]
+  and: [sertraline]
+  severity: moderate
+  note: At higher doses, sertraline may reduce how much tamoxifen the body activates.
+  advice: Ask your cancer team whether another antidepressant would suit you better.
+  sources: [FDA, NDF-RT]
+
 - between: [codeine, tramadol]
   and: [STRONG_2D6_INHIBITORS]
   severity: major
@@ -184,9 +191,51 @@
   advice: Tell your prescriber about new side effects.
   sources: [omeprazole, FDA]
 
-- between: [celecoxib, diclofenac, flurbiprofen, ibuprofen, meloxicam, piroxicam, losartan]
+- between: [celecoxib, diclofenac, flurbiprofen, ibuprofen, meloxicam, piroxicam, fluvastatin, losartan, naproxen]
   and: [fluconazole, voriconazole]
   severity: moderate
   note: The antifungal slows the breakdown of the other medicine.
   advice: Ask a pharmacist whether the dose should change during a long course.
   sources: [fluconazole, celecoxib]
+
+- between: [citalopram]
+  and: [armodafinil, chloramphenicol, etravirine, lansoprazole, modafinil, oxcarbazepine]
+  severity: moderate
+  note: Citalopram levels may rise, which matters for the heart's rhythm at higher doses.
+  advice: Ask your prescriber whether your dose is still right.
+  sources: [NDF-RT]
+
+- between: [fluoxetine, paroxetine, sertraline]
+  and: [HIV_PROTEASE_INHIBITORS, cobicistat]
+  severity: moderate
+  note: Antidepressant levels can move up or down.
+  advice: Tell your prescriber if your mood changes, or you feel agitated and sweaty.
+  sources: [tipranavir, NDF-RT]
+
+- between: [fluoxetine, fluvoxamine, sertraline]
+  and: [alprazolam, zolpidem]
+  severity: moderate
+  note: Drowsiness can be stronger, and last into the next day.
+  advice: Do not drive until you know how the pair affects you.
+  sources: [zolpidem, fluoxetine]
+
+- between: [rizatriptan]
+  and: [propranolol]
+  severity: moderate
+  note: Propranolol raises the level of rizatriptan.
+  advice: Ask your prescriber for the lower rizatriptan dose.
+  sources: [rizatriptan]
+
+- between: [tizanidine]
+  and: [estradiol, ofloxacin, valacyclovir]
+  severity: moderate
+  note: Tizanidine may build up, adding to drowsiness and low blood pressure.
+  advice: Ask a pharmacist before taking both.
+  sources: [NDF-RT]
+
+- between: [clozapine]
+  and: [fluoxetine, paroxetine]
+  severity: major
+  note: Clozapine builds up, which can cause seizures and heavy sedation.
+  advice: Ask your clozapine team about a blood level before starting or stopping either.
+  sources: [clozapine, NDF-RT]

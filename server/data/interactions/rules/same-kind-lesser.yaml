@@ -249,3 +249,38 @@
   note: 'Two of the same kind: both are forms of vitamin D, and too much raises blood calcium.'
   advice: Ask a pharmacist to add up your total dose.
   sources: [calcitriol]
+
+- kind: same_kind
+  between: [acyclovir, valacyclovir, famciclovir]
+  severity: moderate
+  note: 'Two of the same kind: both are herpes antivirals, and too much strains the kidneys.'
+  advice: Ask your prescriber or pharmacist which is current.
+  sources: [INFERRED]
+
+- kind: same_kind
+  between: [modafinil, armodafinil]
+  severity: moderate
+  note: 'Two of the same kind: armodafinil is part of modafinil, so the doses add up.'
+  advice: Ask your prescriber or pharmacist which is current.
+  sources: [armodafinil]
+
+- kind: same_kind
+  between: [allopurinol, febuxostat]
+  severity: moderate
+  note: 'Two of the same kind: both lower uric acid by blocking the same enzyme.'
+  advice: Ask your prescriber or pharmacist which is current.
+  sources: [INFERRED]
+
+- kind: same_kind
+  between: [metronidazole, tinidazole]
+  severity: moderate
+  note: 'Two of the same kind: these antibiotics are close relatives, adding to sickness and nerve side effects.'
+  advice: Ask your prescriber or pharmacist which is current.
+  sources: [INFERRED]
+
+- kind: same_kind
+  between: [emtricitabine, lamivudine]
+  severity: moderate
+  note: 'Two of the same kind: these antivirals are nearly identical, so a second adds nothing.'
+  advice: Ask your HIV team which is current.
+  sources: [INFERRED]

@@ -151,3 +151,17 @@
   note: "Two of the same kind: these HIV medicines lower each other's levels and add side effects."
   advice: Ask your HIV team today which is current.
   sources: [efavirenz, etravirine]
+
+- kind: same_kind
+  between: [tenofovir disoproxil, tenofovir alafenamide]
+  severity: major
+  note: 'Two of the same kind: both are forms of tenofovir, and a double dose can harm the kidneys.'
+  advice: Ask your HIV team today which is current.
+  sources: [INFERRED]
+
+- kind: same_kind
+  between: [BOOSTERS]
+  severity: major
+  note: 'Two of the same kind: both boost other medicines in the same way, with unpredictable results together.'
+  advice: Speak to your HIV team before taking both.
+  sources: [cobicistat]

@@ -13,7 +13,7 @@
   sources: [oxycodone, gabapentin]
 
 - between: [OXYBATES]
-  and: [SEDATIVES, OPIOIDS, valproate]
+  and: [SEDATIVES, OPIOIDS, ketamine, propofol, valproate]
   severity: major
   note: Oxybate with another sedating medicine can stop breathing during sleep.
   advice: Speak to your sleep specialist before taking both.
@@ -57,7 +57,7 @@
   and: [FULL_OPIOIDS]
   severity: moderate
   note: Naloxone reverses opioids, and can bring on sudden withdrawal.
-  advice: Always give it for a suspected overdose, then call emergency services.
+  advice: Always give rescue naloxone, which holds nothing else, for a suspected overdose. Then call emergency services.
   sources: [naloxone]
 
 - between: [PARTIAL_OPIOIDS]
@@ -88,7 +88,7 @@
   sources: [tiotropium]
 
 - between: [clozapine]
-  and: [BLADDER_ANTIMUSCARINICS, OTHER_ANTIMUSCARINICS, TRICYCLICS, loperamide]
+  and: [BLADDER_ANTIMUSCARINICS, OTHER_ANTIMUSCARINICS, TRICYCLICS, cyclobenzaprine, diphenhydramine, loperamide]
   severity: major
   note: The bowel can slow to a dangerous standstill.
   advice: Ask your clozapine team first, and report constipation straight away.
@@ -99,4 +99,11 @@
   severity: major
   note: Blood pressure and breathing can drop suddenly, mainly when treatment starts or is injected.
   advice: Check that one prescriber planned both. Collapse or slow breathing is an emergency.
-  sources: [clozapine, olanzapine]
+  sources: [olanzapine, INFERRED]
+
+- between: [diphenoxylate]
+  and: [STRONG_SEDATIVES, OPIOIDS, loperamide]
+  severity: moderate
+  note: Diphenoxylate is a weak opioid, and adds to drowsiness and constipation.
+  advice: Ask a pharmacist first, and keep to the stated dose.
+  sources: [diphenoxylate]

@@ -117,7 +117,7 @@
   sources: [sertraline, fluoxetine, INFERRED]
 
 - between: [SEROTONIN_REUPTAKE_INHIBITORS, clomipramine, nefazodone, trazodone]
-  and: [AMPHETAMINES, LITHIUM, TRIPTANS, buspirone, cyclobenzaprine, mirtazapine, nefazodone, trazodone]
+  and: [LITHIUM, TRIPTANS, nefazodone, trazodone]
   severity: major
   note: Both raise serotonin. Rarely it goes dangerously high, most often just after a start or a dose increase.
   advice: Prescribers often pair these on purpose, so check that yours knows of both. Agitation with sweating, twitching or fever needs urgent care.
@@ -167,4 +167,46 @@
   severity: moderate
   note: Cyproheptadine blocks serotonin, and can stop the antidepressant working.
   advice: Tell your prescriber if your mood dips.
+  sources: [INFERRED]
+
+- between: [MAO_INHIBITORS]
+  and: [ziprasidone, metoclopramide, diphenoxylate]
+  severity: major
+  note: There is a risk of dangerously high blood pressure or serotonin.
+  advice: Speak to your prescriber before taking both, or one within two weeks of the other.
+  sources: [ziprasidone, metoclopramide, diphenoxylate]
+
+- between: [isocarboxazid, phenelzine, tranylcypromine]
+  and: [brimonidine (ophthalmic)]
+  severity: major
+  note: Brimonidine absorbed from the eye may build up, causing low blood pressure and drowsiness.
+  advice: Ask your eye specialist for other drops.
+  sources: [brimonidine]
+
+- between: [NONSELECTIVE_MAO_INHIBITORS]
+  and: [OLDER_ANTIPSYCHOTICS, oxcarbazepine]
+  severity: moderate
+  note: Drowsiness, low blood pressure and stiffness can be worse.
+  advice: Check that your prescriber knows of both.
+  sources: [tranylcypromine]
+
+- between: [SEROTONIN_REUPTAKE_INHIBITORS, nefazodone, trazodone]
+  and: [AMPHETAMINES, buspirone, cyclobenzaprine, methylphenidate, dexmethylphenidate, mirtazapine]
+  severity: moderate
+  note: Both can raise serotonin. Rarely it goes too high, most often just after a start or a dose increase.
+  advice: Prescribers often pair these. Agitation with sweating, twitching or fever needs urgent care.
+  sources: [sertraline, venlafaxine]
+
+- between: [fluoxetine, paroxetine]
+  and: [AMPHETAMINES]
+  severity: major
+  note: The antidepressant makes amphetamine build up, and together they can cause serotonin poisoning.
+  advice: Check that your prescriber allowed for this in the dose. Agitation with sweating, twitching or fever needs urgent care.
+  sources: [amphetamine]
+
+- between: [meperidine, tapentadol, tramadol]
+  and: [QUINOLONES, CHOLINESTERASE_INHIBITORS, STIMULANTS, THEOPHYLLINES, CARBAPENEMS, isoniazid]
+  severity: moderate
+  note: Both can make a seizure slightly likelier.
+  advice: Keep to the prescribed doses, and tell your prescriber if you have ever had a seizure.
   sources: [INFERRED]

@@ -86,8 +86,11 @@
     - fluvastatin
     - lomitapide
     - lovastatin
+    - methotrexate
     - methylphenidate
+    - metronidazole (vaginal)
     - orlistat
+    - quetiapine
     - ranitidine
     - rosuvastatin
     - simvastatin
@@ -100,8 +103,22 @@
   sources: [warfarin, levothyroxine, rosuvastatin, tramadol]
 
 - between: [warfarin]
-  and: [THIOPURINES, OESTROGENS, WEAK_3A4_INDUCERS, aprepitant, sucralfate]
+  and: [THIOPURINES, OESTROGENS, WEAK_3A4_INDUCERS, aprepitant, raloxifene, sucralfate]
   severity: moderate
   note: Warfarin may protect you less well against clots.
   advice: Tell your warfarin clinic, who may check your INR sooner.
   sources: [warfarin, azathioprine]
+
+- between: [warfarin]
+  and: [bismuth subsalicylate]
+  severity: major
+  note: This stomach remedy is a salicylate, like aspirin, and can cause bleeding with warfarin.
+  advice: Ask a pharmacist for another remedy.
+  sources: [bismuth subsalicylate, NDF-RT]
+
+- between: [warfarin]
+  and: [MARROW_SUPPRESSANTS, cyclosporine, mirtazapine, ropinirole, terbinafine, torsemide]
+  severity: moderate
+  note: Changes in the INR have been reported with this medicine.
+  advice: Tell your warfarin clinic when it starts or stops.
+  sources: [warfarin, torsemide, NDF-RT]

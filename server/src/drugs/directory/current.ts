@@ -4,7 +4,7 @@ import { onlyRow } from '../../database/errors';
 import { prepared } from '../../database/prepared';
 import { bundledDrugs, drugDirectoryState, drugLabelBrands, drugLabels } from '../tables';
 import { buildDirectory, type Directory } from './directory';
-import { bundledDrug, type Drug, type LabelHeading } from './drug';
+import { asBundledDrugs, type Drug, type LabelHeading } from './drug';
 
 /** Shops sell a common medicine under hundreds of long names. The real brands are among the shortest. */
 const MAX_BRANDS = 20;
@@ -27,8 +27,7 @@ function readLabelHeadings(db: Database): Promise<LabelHeading[]> {
 }
 
 export async function readBundledDrugs(db: Database): Promise<Drug[]> {
-  const rows = await db.select().from(bundledDrugs).orderBy(bundledDrugs.id);
-  return rows.map(bundledDrug);
+  return asBundledDrugs(await db.select().from(bundledDrugs).orderBy(bundledDrugs.id));
 }
 
 async function readDirectory(db: Database): Promise<Directory> {

@@ -20,10 +20,17 @@ export function labelIdOf(ingredients: string[], route: Route): string {
   return `${wordsOf(identity).join('-').slice(0, READABLE_ID_LENGTH)}-${hash('sha256', identity).slice(0, 8)}`;
 }
 
-export function bundledDrug({ id, entry }: { id: string; entry: MedicineEntry }): Drug {
+function bundledDrug(id: string, entry: MedicineEntry): Drug {
   const { name, ingredients, route, brands, setId, isOverTheCounter, isWeekly } = entry;
   const summary = { id, name, ingredients, route, class: entry.class, brands, setId, isOverTheCounter, isWeekly };
   return { ...summary, isImported: false, entry, labelId: labelIdOf(ingredients, route) };
+}
+
+/** Entries that share ingredients and route, such as a patch and an ointment, each take only the label they cite. */
+export function asBundledDrugs(rows: { id: string; entry: MedicineEntry }[]): Drug[] {
+  const drugs = rows.map(({ id, entry }) => bundledDrug(id, entry));
+  const hasTwin = (drug: Drug): boolean => drugs.some((other) => other !== drug && other.labelId === drug.labelId);
+  return drugs.map((drug) => (hasTwin(drug) ? { ...drug, labelId: drug.id } : drug));
 }
 
 export function importedDrug(label: LabelHeading): Drug {

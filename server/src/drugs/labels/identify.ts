@@ -5,9 +5,7 @@ import { plainFormsOf } from '../directory/drug-names';
 import { ruleIngredients } from '../directory/ingredients';
 import { withFewerSalts } from '../names/salts';
 
-export interface Identity {
-  ingredients: string[];
-  route: Route;
+interface Identity extends Pick<Drug, 'labelId' | 'ingredients' | 'route'> {
   /** One of our entries was written from this very label. */
   isCited: boolean;
   /** It names no route, so we cannot tell which form of a bundled medicine it is for. */
@@ -41,8 +39,9 @@ export function identifierFor(bundled: Drug[]): Identify {
 
   return (setId, substances, route) => {
     const cited = bySetId.get(setId);
-    if (cited) return { ingredients: cited.ingredients, route: cited.route, isCited: true, isUnplaceable: false };
+    if (cited) return { ...cited, isCited: true, isUnplaceable: false };
     const ingredients = [...new Set(substances.map(ingredientOf))].sort();
-    return { ingredients, route, isCited: false, isUnplaceable: inAnyForm.has(labelIdOf(ingredients, route)) };
+    const labelId = labelIdOf(ingredients, route);
+    return { labelId, ingredients, route, isCited: false, isUnplaceable: inAnyForm.has(labelId) };
   };
 }

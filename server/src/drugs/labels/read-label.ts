@@ -1,6 +1,5 @@
 import { calendarDate } from '@halewise/core/contracts/fields';
 import { z } from 'zod';
-import { labelIdOf } from '../directory/drug';
 import { capitalised, keyWordsOf, wordsOf } from '../names/words';
 import type { drugLabels } from '../tables';
 import type { Identify } from './identify';
@@ -84,7 +83,8 @@ export function readLabel(value: unknown, identify: Identify): Label | SkipReaso
   if (isHomeopathic(record, sections)) return 'homeopathic';
 
   const { set_id: setId, openfda } = record;
-  const { ingredients, route, isCited, isUnplaceable } = identify(setId, substancesOf(record), routeOf(openfda.route));
+  const identity = identify(setId, substancesOf(record), routeOf(openfda.route));
+  const { labelId, ingredients, route, isCited, isUnplaceable } = identity;
   if (ingredients.length === 0) return 'naming no ingredient';
   if (ingredients.some((name) => name.length > MAX_INGREDIENT_LENGTH)) return 'malformed';
   if (isUnplaceable) return 'naming no route';
@@ -92,7 +92,7 @@ export function readLabel(value: unknown, identify: Identify): Label | SkipReaso
   const effectiveDate = calendarDate.safeParse(record.effective_time.replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')).data;
   const version = String(record.version).padStart(6, '0');
   return {
-    id: labelIdOf(ingredients, route),
+    id: labelId,
     precedence: [Number(isCited), effectiveDate ?? '0000-00-00', version, setId].join(' '),
     setId,
     effectiveDate: effectiveDate ?? null,
