@@ -356,6 +356,7 @@
     - methylprednisolone
     - metoclopramide
     - metronidazole
+    - somatropin
     - terbinafine
     - testosterone
   severity: moderate
@@ -376,3 +377,10 @@
   note: Hormone levels can rise, causing nausea or tender breasts. Contraception still works.
   advice: Tell your prescriber if side effects trouble you.
   sources: [estradiol, voriconazole]
+
+- between: [amiodarone, disopyramide, dronedarone, quinidine]
+  and: [MODERATE_3A4_INHIBITORS, cimetidine]
+  severity: moderate
+  note: The heart rhythm medicine can build up.
+  advice: Tell your heart specialist, and report palpitations or faintness.
+  sources: [amiodarone, FDA]

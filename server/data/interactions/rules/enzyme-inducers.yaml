@@ -217,7 +217,7 @@
   advice: Tell your prescriber if symptoms return, and before the other medicine stops.
   sources: [carbamazepine, aripiprazole, rifampin]
 
-- between: [rifampin]
+- between: [rifampin, rifapentine]
   and:
     - INSULIN_RELEASERS
     - GLITAZONES
@@ -237,7 +237,7 @@
     - PHENYTOINS
     - valproate
   severity: moderate
-  note: Rifampin speeds the removal of the other medicine, which may then work less well.
+  note: The tuberculosis medicine speeds the removal of the other, which may then work less well.
   advice: Ask your prescriber whether the dose needs to change during the course.
   sources: [rifampin]
 

@@ -40,7 +40,7 @@
   advice: Take both only under a specialist, with regular blood tests.
   sources: [acitretin, leflunomide]
 
-- between: [methotrexate]
+- between: [methotrexate, pralatrexate]
   and: [TETRACYCLINES, isotretinoin, isoniazid, levetiracetam, sulfasalazine, THIAZIDES]
   severity: moderate
   note: Side effects on the liver and blood are somewhat likelier.

@@ -284,3 +284,10 @@
   note: 'Two of the same kind: these antivirals are nearly identical, so a second adds nothing.'
   advice: Ask your HIV team which is current.
   sources: [INFERRED]
+
+- kind: same_kind
+  between: [isosorbide, isosorbide dinitrate, isosorbide mononitrate]
+  severity: moderate
+  note: 'Two of the same kind: both are long-acting nitrates, adding to headache and dizziness.'
+  advice: Ask your prescriber or pharmacist which is current.
+  sources: [INFERRED]

@@ -30,6 +30,8 @@ describe('a typed name', () => {
     ['adds something unknown', 'Tylenol Sinus Wonder'],
     ['is a form that we do not hold', 'ibuprofen gel'],
     ['is another salt of a mineral', 'potassium citrate'],
+    ['is another mineral with the same salt', 'aluminum oxide'],
+    ['adds a mineral', 'aspirin with calcium carbonate'],
     ['names no medicine', 'the little blue one'],
   ])('that %s is not guessed at', async (_why, name) => {
     expect((await review([name])).medicines).toEqual([{ key: name, status: 'not_recognised', drug: null }]);

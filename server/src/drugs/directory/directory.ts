@@ -1,8 +1,12 @@
+import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { actingName } from '../bundle/acting-name';
 import { classifiedIngredients } from '../bundle/groups';
-import { indexNames, LARGE_INDEX, SMALL_INDEX, type NameIndex } from '../names/name-index';
+import { addToIndex, indexNames, LARGE_INDEX, SMALL_INDEX, type NameIndex } from '../names/name-index';
 import { importedDrug, type Drug, type LabelHeading } from './drug';
 import { namedAs, namesOfBundled, plainFormsOf } from './drug-names';
+
+/** Indexing a large import takes seconds, which other requests must not wait for. */
+const LABELS_PER_TURN = 200;
 
 /** Every medicine's names and ingredients, held in memory. The imported labels' text stays in the database. */
 export interface Directory {
@@ -23,15 +27,17 @@ export function isCovered(directory: Directory, drug: Drug): boolean {
   return actingNamesOf(drug).every((name) => directory.coveredIngredients.has(name));
 }
 
-export function buildDirectory(bundled: Drug[], labels: LabelHeading[]): Directory {
+export async function buildDirectory(bundled: Drug[], labels: LabelHeading[]): Promise<Directory> {
   const plainForms = plainFormsOf(bundled);
   // A label's id leads to our entry, so a medicine chosen while it was only imported is still found once we bundle it.
   const byId = new Map(bundled.flatMap((drug) => [drug.labelId, drug.id].map((id) => [id, drug])));
-  const labelNames = labels.map((label) => {
+  const labelIndex = indexNames<Drug>([], LARGE_INDEX);
+  for (const [count, label] of labels.entries()) {
     const drug = byId.get(label.id) ?? importedDrug(label);
     byId.set(label.id, drug);
-    return namedAs(drug, label.brands);
-  });
+    addToIndex(labelIndex, namedAs(drug, label.brands));
+    if (count % LABELS_PER_TURN === 0) await letOthersRun();
+  }
   const ownNames = bundled.map((drug) => namesOfBundled(drug, plainForms));
 
   return {
@@ -39,7 +45,7 @@ export function buildDirectory(bundled: Drug[], labels: LabelHeading[]): Directo
     byId,
     plainForms,
     importedLabelIds: new Set(labels.map(({ id }) => id)),
-    nameIndexes: [indexNames(ownNames, SMALL_INDEX), indexNames(labelNames, LARGE_INDEX)],
+    nameIndexes: [indexNames(ownNames, SMALL_INDEX), labelIndex],
     coveredIngredients: new Set([...bundled.flatMap(actingNamesOf), ...classifiedIngredients()]),
   };
 }

@@ -11,6 +11,8 @@ const everydayPlaces = onFirstUse(() => {
   return new Map(ingredients.map((name, place) => [name, place / ingredients.length / 2]));
 });
 
+const lesserBrands = onFirstUse(() => readDataFile('lesser-brands.yaml', z.record(z.string(), z.array(z.string()))));
+
 export function obscurityOf({ ingredients, route, isImported }: Drug): number {
   const rarity = Math.max(...ingredients.map((name) => everydayPlaces().get(name) ?? 1));
   return (
@@ -41,5 +43,5 @@ export function namedAs(drug: Drug, names: string[]): Named<Drug> {
 
 export function namesOfBundled(drug: Drug, plainForms: Map<string, Drug>): Named<Drug> {
   const named = namedAs(drug, [...(drug.entry?.otherNames ?? []), ...drug.brands]);
-  return { ...named, spellings: spellingsOf(drug.ingredients, plainForms) };
+  return { ...named, spellings: [...spellingsOf(drug.ingredients, plainForms), ...(lesserBrands()[drug.id] ?? [])] };
 }

@@ -1,20 +1,10 @@
 import type { NameIndex } from './name-index';
+import { soundOf } from './sound';
 
 const MIN_LETTERS = 4;
 const LETTERS_PER_EDIT = 2.5;
+const SLIP_BY_EAR = 1.4;
 
-/** Spellings that people write for one another because they sound alike. */
-const SOUND_ALIKES: [RegExp, string][] = [
-  [/ph/g, 'f'],
-  [/^x|z|c(?=[eiy])/g, 's'],
-  [/ch|ck|c|q/g, 'k'],
-  [/th/g, 't'],
-  [/[aeiouy]+/g, 'a'],
-  [/(.)\1+/g, '$1'],
-  [/a$/, ''],
-];
-
-const soundOf = (word: string): string => SOUND_ALIKES.reduce((sound, [from, to]) => sound.replace(from, to), word);
 const lettersOf = (word: string): string => [...word].sort().join('');
 
 /** Writing by ear and swapping two letters are likelier slips than others; a wrong first letter is a rarer one. */
@@ -28,5 +18,8 @@ export function nearWords(typed: string, indexes: NameIndex<unknown>[]): Map<str
   if (typed.length < MIN_LETTERS) return new Map();
   const forgiven = Math.floor(typed.length / LETTERS_PER_EDIT);
   const near = indexes.flatMap(({ byWord, maxEdits }) => [...byWord.fuzzyGet(typed, Math.min(forgiven, maxEdits))]);
-  return new Map(near.map(([word, [, edits]]) => [word, slipSize(typed, word, edits)]));
+  const alike = indexes.flatMap(({ bySound }) => [...(bySound.get(soundOf(typed)) ?? [])]);
+  const slips = new Map(alike.map((word) => [word, SLIP_BY_EAR]));
+  for (const [word, [, edits]] of near) slips.set(word, slipSize(typed, word, edits));
+  return slips;
 }

@@ -1,4 +1,5 @@
 import SearchableMap from 'minisearch/SearchableMap';
+import { soundOf } from './sound';
 import { keyWordsOf, wordsOf } from './words';
 
 /** Something to be found by name. */
@@ -35,13 +36,15 @@ interface Effort {
   maxEdits: number;
   /** The most entries considered for the start of a word. */
   maxCompletions: number;
+  matchesByEar: boolean;
 }
 
-export const SMALL_INDEX: Effort = { maxEdits: 3, maxCompletions: Infinity };
-export const LARGE_INDEX: Effort = { maxEdits: 1, maxCompletions: 40 };
+export const SMALL_INDEX: Effort = { maxEdits: 3, maxCompletions: Infinity, matchesByEar: true };
+export const LARGE_INDEX: Effort = { maxEdits: 1, maxCompletions: 20, matchesByEar: false };
 
 export interface NameIndex<Item> extends Effort {
   byWord: SearchableMap<Indexed<Item>[]>;
+  bySound: SearchableMap<Set<string>>;
 }
 
 function indexedNames({ names, spellings = [] }: Named<unknown>): IndexedName[] {
@@ -55,13 +58,18 @@ function indexedNames({ names, spellings = [] }: Named<unknown>): IndexedName[] 
   return [...names.flatMap((name) => read(name, name)), ...spellings.flatMap((spelling) => read(spelling, own))];
 }
 
-export function indexNames<Item>(all: Named<Item>[], effort: Effort): NameIndex<Item> {
-  const byWord = new SearchableMap<Indexed<Item>[]>();
-  for (const named of all) {
-    const names = indexedNames(named);
-    const words = [...new Set(names.flatMap((name) => name.words))];
-    const indexed = { item: named.item, names, words, hints: named.hints ?? [], obscurity: named.obscurity };
-    for (const word of new Set(names.flatMap((name) => name.keyWords))) byWord.fetch(word, () => []).push(indexed);
+export function addToIndex<Item>(index: NameIndex<Item>, named: Named<Item>): void {
+  const names = indexedNames(named);
+  const words = [...new Set(names.flatMap((name) => name.words))];
+  const indexed = { item: named.item, names, words, hints: named.hints ?? [], obscurity: named.obscurity };
+  for (const word of new Set(names.flatMap((name) => name.keyWords))) {
+    index.byWord.fetch(word, () => []).push(indexed);
+    if (index.matchesByEar) index.bySound.fetch(soundOf(word), () => new Set()).add(word);
   }
-  return { byWord, ...effort };
+}
+
+export function indexNames<Item>(all: Named<Item>[], effort: Effort): NameIndex<Item> {
+  const index: NameIndex<Item> = { byWord: new SearchableMap(), bySound: new SearchableMap(), ...effort };
+  for (const named of all) addToIndex(index, named);
+  return index;
 }
