@@ -1,0 +1,45 @@
+// The pairs that a source names and our rules leave out on purpose, by reason.
+
+export const LEFT_SILENT_FROM_NDF_RT = {
+  'Artemether comes only with lumefantrine, which carries the warning': [
+    'artemether|bedaquiline',
+    'artemether|citalopram',
+    'artemether|dofetilide',
+    'artemether|pasireotide',
+  ],
+  'NDF-RT gives no reason, and we know of no mechanism strong enough to matter': [
+    'amiodarone|clotrimazole',
+    'amiodarone|isradipine',
+    'avanafil|lomitapide',
+    'cidofovir|rifampin',
+    'citalopram|somatropin',
+    'cobicistat|rilpivirine',
+    'linaclotide|pramlintide',
+    'mifepristone|sitagliptin',
+  ],
+};
+
+export const LEFT_SILENT_FROM_LABELS = {
+  'They are given together against H. pylori': [
+    'amoxicillin|esomeprazole',
+    'amoxicillin|lansoprazole',
+    'amoxicillin|omeprazole',
+    'amoxicillin|rabeprazole',
+    'clarithromycin|esomeprazole',
+    'clarithromycin|lansoprazole',
+    'clarithromycin|omeprazole',
+    'clarithromycin|rabeprazole',
+  ],
+  'They are given together as hormone therapy': [
+    'estradiol (vaginal)|medroxyprogesterone',
+    'estradiol|medroxyprogesterone',
+  ],
+  "One treats or tests for the other's side effect": [
+    'arsenic trioxide|thiamine',
+    'atropine|irinotecan',
+    'irinotecan|loperamide',
+    'naloxone|naltrexone',
+  ],
+  "The label means the body's own hormone": ['finasteride|testosterone', 'medroxyprogesterone|progesterone'],
+  'The label means ethinyl estradiol, which has a rule': ['cobicistat|estradiol'],
+};
