@@ -45,20 +45,20 @@ export async function readDrugPage(db: Database, id: string): Promise<DrugPage> 
   const drug = drugOr404(directory, id);
   const { entry } = drug;
   const corrections = await readCorrections(db, [drug]);
+  const isDosageCorrected = corrections.some(({ section }) => section === 'dosage');
   const labelText = entry ? {} : asPageSections((await readLabel(db, drug)).sections);
   return {
     ...drug,
     category: entry?.category ?? null,
     otherNames: entry?.otherNames ?? [],
     sections: { ...labelText, ...correctedSections(drug, corrections) },
-    doseFacts: entry?.doseFacts ?? [],
+    // The large figures come from our dosage text, and must not contradict a correction of it.
+    doseFacts: entry && !isDosageCorrected ? entry.doseFacts : [],
     pregnancyRisk: entry?.pregnancyRisk ?? 'unknown',
     breastfeedingRisk: entry?.breastfeedingRisk ?? 'unknown',
     cautionWith: entry?.cautionWith ?? [],
     correctedAt: corrections.at(-1)?.editedAt ?? null,
     hasFullLabel: directory.importedLabelIds.has(drug.labelId),
-    // The large figures come from our dosage text, and must not contradict a correction of it.
-    ...(corrections.some(({ section }) => section === 'dosage') && { doseFacts: [] }),
   };
 }
 

@@ -3,9 +3,7 @@ import type { DrugMatch, DrugQuery } from '@halewise/core/drugs/drug';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../http/paging';
 import { notFound } from '../../http/refusal';
-import { findAsSpelt, findByName, type NameMatch } from '../names/find-by-name';
-import { SALT_WORDS } from '../names/salts';
-import { ANY_FORM_WORD, FORM_WORDS, wordsOf } from '../names/words';
+import { findByName } from '../names/find-by-name';
 import type { Directory } from './directory';
 import type { Drug } from './drug';
 
@@ -34,28 +32,4 @@ export function drugOr404({ byId }: Directory, id: string): Drug {
   const drug = byId.get(id);
   if (!drug) throw notFound('medicine');
   return drug;
-}
-
-const contentsOf = ({ ingredients }: Drug): string => [...ingredients].sort().join();
-
-/** The words name another form, or a second ingredient that reads like salts: "aspirin with calcium carbonate". */
-function namesMore(words: string[], { item, matchedName }: NameMatch<Drug>): boolean {
-  const own = [...FORM_WORDS[item.route], ...wordsOf([matchedName, ...item.ingredients].join(' '))];
-  const forms = words.filter((word) => ANY_FORM_WORD.has(word));
-  const otherSalts = words.filter((word) => SALT_WORDS.has(word) && !own.includes(word));
-  const isAnotherForm = forms.length > 0 && !forms.some((word) => own.includes(word));
-  return isAnotherForm || otherSalts.length > item.ingredients.length;
-}
-
-/**
- * The medicine that a freely typed name can only mean. A misspelling is never trusted, as many names differ by a
- * letter or two. With no form given the oral one is taken, which errs towards warning.
- */
-export function resolveName({ nameIndexes }: Directory, name: string): Drug | undefined {
-  const [best, ...others] = findAsSpelt(name, nameIndexes).filter(({ fit }) => fit === 'whole');
-  if (!best) return undefined;
-
-  const rivals = others.filter(({ cost, item }) => cost <= best.cost && item.isImported === best.item.isImported);
-  const isAmbiguous = rivals.some(({ item }) => contentsOf(item) !== contentsOf(best.item));
-  return isAmbiguous || namesMore(wordsOf(name), best) ? undefined : best.item;
 }

@@ -19,7 +19,8 @@ export function nearWords(typed: string, indexes: NameIndex<unknown>[]): Map<str
   const forgiven = Math.floor(typed.length / LETTERS_PER_EDIT);
   const near = indexes.flatMap(({ byWord, maxEdits }) => [...byWord.fuzzyGet(typed, Math.min(forgiven, maxEdits))]);
   const alike = indexes.flatMap(({ bySound }) => [...(bySound.get(soundOf(typed)) ?? [])]);
-  const slips = new Map(alike.map((word) => [word, SLIP_BY_EAR]));
+  const asLong = alike.filter((word) => Math.abs(word.length - typed.length) <= forgiven);
+  const slips = new Map(asLong.map((word) => [word, SLIP_BY_EAR]));
   for (const [word, [, edits]] of near) slips.set(word, slipSize(typed, word, edits));
   return slips;
 }
