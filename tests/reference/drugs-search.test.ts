@@ -1,6 +1,7 @@
 import { buildDirectory } from '@halewise/server/drugs/directory/directory';
 import { asBundledDrugs } from '@halewise/server/drugs/directory/drug';
-import { listDrugs, resolveName } from '@halewise/server/drugs/directory/search';
+import { resolveName } from '@halewise/server/drugs/directory/resolve-name';
+import { listDrugs } from '@halewise/server/drugs/directory/search';
 import { expect, test } from 'vitest';
 import { referenceRows } from '@/tests/support/reference';
 import { ingredientsOf, keyOf, labelIndex, medicines } from './drugs-labels';
