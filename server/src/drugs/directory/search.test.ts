@@ -44,6 +44,10 @@ describe('a search', () => {
     expect((await search('zoco'))[0]).toMatchObject({ name: 'Simvastatin', matchedName: 'Zocor', isGuess: false });
   });
 
+  test('gives an international name its capital', async () => {
+    expect((await search('paracet'))[0].matchedName).toBe('Paracetamol');
+  });
+
   test('owns up to a guess', async () => {
     expect((await search('warfrin'))[0]).toMatchObject({ id: 'warfarin', isGuess: true });
   });
