@@ -3,9 +3,9 @@ import { calendarDate, clockTime } from '../contracts/fields';
 import { addDays, type CalendarDate } from '../time/calendar';
 import { MINUTE_MS } from '../time/durations';
 
-export const MAX_SLOT_MINUTES = 240;
 export const MAX_SLOTS_AT_ONCE = 3000;
 const MIN_SLOT_MINUTES = 5;
+const MAX_SLOT_MINUTES = 240;
 const MAX_WEEKS = 26;
 
 const minutesOf = (time: string): number => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
