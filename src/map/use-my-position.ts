@@ -17,6 +17,8 @@ export interface MyPosition extends Fix {
   locate(): Promise<void>;
 }
 
+const FINDING: Fix = { status: 'finding', position: null };
+
 function nextFix(last: Fix, position: Point | null): Fix {
   if (!position) return { status: 'lost', position };
   return last.position && metresBetween(last.position, position) < JITTER_M ? last : { status: 'found', position };
@@ -25,12 +27,13 @@ function nextFix(last: Fix, position: Point | null): Fix {
 /** Where the phone says it is, when the screen opens and whenever the app returns to the front. It never asks by itself. */
 export function useMyPosition(): MyPosition {
   const device = useDevice();
-  const [fix, setFix] = useState<Fix>({ status: 'finding', position: null });
+  const [fix, setFix] = useState(FINDING);
 
   const look = useCallback(
     async (permission: Permission) => {
       if (permission !== 'granted') return setFix({ status: permission, position: null });
-      setFix((last) => (last.position ? last : { status: 'finding', position: null }));
+      // A phone that was lost looks again quietly, so that a place chosen meanwhile stays on screen.
+      setFix((last) => (last.position || last.status === 'lost' ? last : FINDING));
       const position = await device.location.current();
       setFix((last) => nextFix(last, position));
     },
@@ -43,5 +46,10 @@ export function useMyPosition(): MyPosition {
     return device.watchForeground((isInFront) => isInFront && lookIfAllowed());
   }, [device, look]);
 
-  return { ...fix, locate: () => device.location.askPermission().then(look) };
+  async function locate(): Promise<void> {
+    if (fix.status === 'lost') setFix(FINDING);
+    await look(await device.location.askPermission());
+  }
+
+  return { ...fix, locate };
 }

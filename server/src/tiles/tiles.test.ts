@@ -2,8 +2,8 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { demoTownTiles } from '@/dev/town/tiles';
-import { colorsIn } from '@/tests/support/tile-colors';
 import { startTestServer } from '@/tests/support/test-server';
+import { colorsIn } from '@/tests/support/tile-colors';
 import { PALETTES } from './painter/style';
 import { openTileArchive } from './tile-archive';
 

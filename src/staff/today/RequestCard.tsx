@@ -1,8 +1,8 @@
 import type { Appointment } from '@halewise/core/care/appointment';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useToday } from '@/src/device/use-now';
 import { formatVisitTime } from '@/src/care/visit-time';
+import { useToday } from '@/src/device/use-now';
 import { initialsOf, Monogram } from '@/src/ui/Avatar';
 import { Card } from '@/src/ui/Card';
 import { Text } from '@/src/ui/Text';
