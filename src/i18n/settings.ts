@@ -1,4 +1,5 @@
 import { count } from './plural';
+import { about } from './settings-about';
 
 export const settings = {
   title: 'Settings',
@@ -13,6 +14,22 @@ export const settings = {
   },
   appearance: 'Appearance',
   appearances: { system: 'Same as the phone', light: 'Light', dark: 'Dark' },
+  about,
+  phones: {
+    title: 'Signed-in phones',
+    others: 'Other phones',
+    unnamed: 'Unnamed phone',
+    since: (date: string): string => `Signed in ${date}`,
+    lastUsed: (age: string): string => `Last used ${age}`,
+    signOutOf: (name: string): string => `Sign out ${name}`,
+    question: (name: string) => ({
+      title: `Sign out ${name}?`,
+      message: 'It loses access now. When it next connects, your data is wiped from it, with anything it had not sent.',
+      yes: 'Sign it out',
+    }),
+    signedOut: (name: string): string => `${name} is signed out`,
+    hint: 'Sign out any phone that you have lost or do not recognise. One that goes unused for 90 days must sign in again.',
+  },
   signOut: 'Sign out',
   signOutQuestion: (unsent: number) => ({
     title: 'Sign out?',

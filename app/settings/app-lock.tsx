@@ -1,0 +1,1 @@
+export { AppLockScreen as default } from '@/src/privacy/lock/AppLockScreen';

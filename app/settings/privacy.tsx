@@ -1,0 +1,1 @@
+export { PlainWordsScreen as default } from '@/src/privacy/PlainWordsScreen';
