@@ -11,7 +11,7 @@ dosage: For blood pressure, adults start on 400 mg a day and most settle at 400 
 doseFacts:
   - { label: Daily start, value: 400 mg }
 interactions: Verapamil, diltiazem and digoxin can slow the heart further. It may hide the signs of a low blood sugar caused by insulin or diabetes tablets.
-warnings: Stopping suddenly can bring on angina or a heart attack, so the dose is lowered over about two weeks. Seek care for wheezing, fainting, a very slow pulse or swollen ankles.
+warnings: Stopping suddenly can bring on angina or a heart attack, so the dose is lowered over about two weeks. Seek care for wheezing, fainting, a very slow pulse or swollen ankles. It must not be used with heart block or uncontrolled heart failure.
 pregnancy: Babies may be born smaller, or with a slow pulse or low blood sugar, so extra checks are needed.
 breastfeeding: It collects in milk and can slow a baby's heart. Ask about a different beta blocker.
 pregnancyRisk: caution

@@ -8,13 +8,9 @@ brands: [Excedrin, Excedrin Migraine, Anadin Extra, Goody's Extra Strength, Vanq
 setId: 04f2c3ed-4bcf-4b6a-b8fb-0aa6ecb3dca2
 isOverTheCounter: true
 uses: Eases headache, and also toothache, period cramps and muscle aches.
-dosage: Adults take 2 caplets every 6 hours with a full glass of water, and no more than 8 in 24 hours. Packs sold for migraine allow fewer, so follow your own pack.
-doseFacts:
-  - { label: Adult dose, value: 2 caplets }
-  - { label: Every, value: 6 h }
-  - { label: Daily limit, value: 8 caplets }
+dosage: With US extra-strength caplets, adults take 2 every 6 hours with a full glass of water, and no more than 8 in 24 hours. Excedrin Migraine allows far fewer and other brands differ in strength, so follow your own pack.
 interactions: Take nothing else that contains acetaminophen (paracetamol). Blood thinners, steroids and other anti-inflammatories add to the risk of bleeding.
-warnings: Too much harms the liver. Get emergency help for black stools, vomiting blood, wheezing or a blistering rash. Its aspirin can cause Reye's syndrome in children and teenagers with flu or chickenpox.
+warnings: Do not take it if any painkiller has given you an allergic reaction, and never take extra, which harms the liver. Get emergency help for black stools, vomiting blood, wheezing or a blistering rash. Its aspirin can cause Reye's syndrome in children and teenagers with flu or chickenpox.
 pregnancy: From 20 weeks the aspirin in it can harm the baby and complicate delivery. Plain acetaminophen is the usual choice.
 breastfeeding: Aspirin and caffeine both reach the baby, so ask about a simpler painkiller.
 pregnancyRisk: avoid

@@ -8,7 +8,7 @@ brands: [NyQuil, Vicks NyQuil Cold & Flu]
 setId: 945a4068-3630-4f1d-b794-d2f1603af285
 isOverTheCounter: true
 uses: Eases the aches, fever, cough, sneezing and runny nose of a cold or flu at night.
-dosage: From age 12, take 30 mL every 6 hours, measured in the cup supplied, and at most 4 doses in 24 hours. Ask a doctor for a younger child, and never give it under age 4.
+dosage: From age 12, take 30 mL every 6 hours, measured in the cup supplied, and at most 4 doses in 24 hours. Ask a doctor for a younger child, and never give it under age 4. Capsules and other strengths have their own directions.
 doseFacts:
   - { label: Age 12 and over, value: 30 mL }
   - { label: Every, value: 6 h }

@@ -8,7 +8,7 @@ brands: [DayQuil, Vicks DayQuil Cold & Flu]
 setId: c4732df0-e760-4283-98f3-2d08c8cd6a9e
 isOverTheCounter: true
 uses: Eases a blocked nose, cough, sore throat, aches and fever from a cold or flu.
-dosage: From age 12 the dose is 30 mL every 4 hours; from 6 to under 12 it is 15 mL. Take no more than 4 doses in 24 hours. Younger children need a doctor's advice, and under age 4 it is not used.
+dosage: With the standard liquid, the dose from age 12 is 30 mL every 4 hours; from 6 to under 12 it is 15 mL. Take no more than 4 doses in 24 hours. Younger children need a doctor's advice, and under age 4 it is not used.
 doseFacts:
   - { label: Age 12 and over, value: 30 mL }
   - { label: Every, value: 4 h }

@@ -14,7 +14,7 @@ doseFacts:
   - { label: Daily limit, value: 2 caplets }
 interactions: Avoid anything else containing acetaminophen (paracetamol) or diphenhydramine. Sleeping tablets and tranquillisers add to the drowsiness.
 warnings: Do not drive after taking it. An overdose can destroy the liver and needs emergency care. Ask first if you have glaucoma or trouble passing urine.
-pregnancy: Both ingredients are used in pregnancy, but ask before relying on them for sleep.
+pregnancy: Both ingredients are used in pregnancy, but ask a midwife or pharmacist before you take them for sleep.
 breastfeeding: Repeated doses may make the baby sleepy or reduce your milk.
 pregnancyRisk: unknown
 breastfeedingRisk: caution

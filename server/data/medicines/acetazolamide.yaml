@@ -11,7 +11,7 @@ dosage: For long-term glaucoma, 250 mg to 1 g a day, split up when above 250 mg.
 doseFacts:
   - { label: 'Glaucoma, daily', value: 250 mg–1 g }
 interactions: High-dose aspirin with it has caused coma and death. It can raise phenytoin levels and lower those of primidone and lithium.
-warnings: 'It is related to sulfa medicines and can, rarely, cause severe skin, blood or liver reactions: get urgent care for a rash, fever or unusual bruising. Tingling and drowsiness are common. It is unsuitable if your sodium or potassium is low.'
+warnings: 'It is related to sulfa medicines and can, rarely, cause severe skin, blood or liver reactions: get urgent care for a rash, fever or unusual bruising. Tingling and drowsiness are common. It is unsuitable with low sodium or potassium, cirrhosis, serious kidney disease or failing adrenal glands.'
 pregnancy: It caused limb defects in animals, so it is used only when the need is clear.
 breastfeeding: The label warns of possible serious effects in the baby; weigh this with your doctor.
 pregnancyRisk: caution

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Usual dose, value: 25–50 mg }
   - { label: How often, value: Once a day }
 interactions: It must not be taken with methotrexate or tetracycline antibiotics. It can make the progestogen-only mini-pill fail. Avoid vitamin A supplements.
-warnings: Blood tests follow your liver and blood fats. Get prompt care for yellow skin, a severe headache with blurred sight, or low mood. Dry lips, skin and eyes are common.
+warnings: Severe liver or kidney disease and persistently high blood fats rule it out, so blood tests are needed. Get prompt care for yellow skin, a severe headache with blurred sight, or low mood. Dry lips, skin and eyes are common.
 pregnancy: Never to be used in pregnancy or in the 3 years before one. If you may be pregnant, call your specialist immediately, before the next dose.
 breastfeeding: It passes into milk and must not be used while breastfeeding.
 pregnancyRisk: avoid

@@ -5,7 +5,7 @@ class: TNF-blocking biologic
 category: immune_system
 otherNames: []
 brands: [Humira, Amjevita, Amgevita, Hyrimoz, Idacio, Imraldi, Hadlima, Cyltezo, Yuflyma]
-setId: 08dbaffe-9d05-43cf-b24b-b44ade8685fc
+setId: d7862491-2634-4402-b001-dcc1abf8dd58
 boxedWarning: It raises the risk of serious, sometimes fatal infections, including tuberculosis. Lymphoma and other cancers have occurred, also in children and teenagers.
 uses: Calms inflammation in several kinds of arthritis, Crohn's disease, ulcerative colitis, psoriasis and related conditions.
 dosage: For arthritis, adults inject 40 mg under the skin every other week. Crohn's disease begins with 160 mg, then 80 mg on day 15, then 40 mg every other week from day 29. Children are dosed by weight.

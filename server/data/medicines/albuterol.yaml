@@ -13,8 +13,8 @@ doseFacts:
   - { label: 'When needed, every', value: 4–6 h }
 interactions: Beta blockers can cancel its effect and tighten the airways. Water tablets add to a fall in potassium, and MAOI or tricyclic antidepressants add to its effect on the heart.
 warnings: Needing it more than usual means your asthma is worsening and should be reviewed soon. Call an ambulance if it does not help or your breathing gets worse straight after. Shakiness and a fast pulse are common.
-pregnancy: The usual reliever in pregnancy. Well-controlled asthma matters for the baby, so keep it with you.
-breastfeeding: Blood levels after inhaling are very low, and it is routinely used while breastfeeding.
+pregnancy: 'The usual reliever in pregnancy, so keep it with you: poorly controlled asthma harms the baby. The label is more cautious, noting reports of birth defects that have not been shown to be due to it.'
+breastfeeding: Blood levels after inhaling are very low, and it is routinely used while breastfeeding. The label is more cautious and suggests choosing between the inhaler and breastfeeding; ask your prescriber, and keep using it when you need it.
 pregnancyRisk: low
 breastfeedingRisk: low
 cautionWith: [heart_disease]

@@ -8,7 +8,7 @@ brands: [Xanax, Xanax XR, Niravam]
 setId: bb5cf72e-3a41-41a8-9a38-80f974eca33f
 boxedWarning: With opioids it can cause coma and death. It can be misused and is addictive, and stopping suddenly can cause life-threatening withdrawal, including fits.
 uses: Gives short-term relief of anxiety and treats panic disorder in adults.
-dosage: For anxiety, the start is 0.25 to 0.5 mg three times a day, with a limit of 4 mg a day. Panic disorder starts at 0.5 mg three times a day. Older people and those with liver disease begin lower.
+dosage: For anxiety, plain tablets (not the once-daily XR) start at 0.25 to 0.5 mg three times a day, with a limit of 4 mg a day. Panic disorder starts at 0.5 mg three times a day. Older people and those with liver disease begin lower.
 doseFacts:
   - { label: Anxiety start, value: 0.25–0.5 mg }
   - { label: Each day, value: Three times }

@@ -14,8 +14,8 @@ doseFacts:
   - { label: Daily limit, value: 12 tablets }
 interactions: Antacids stop many medicines being absorbed, among them some antibiotics, levothyroxine, iron and HIV medicines. Ask a pharmacist how far apart to take them.
 warnings: Check with a doctor first if you have kidney disease or must limit magnesium. Symptoms that go on past 2 weeks need looking into.
-pregnancy: Antacids of this kind are commonly used for pregnancy heartburn. Take them well apart from iron tablets.
-breastfeeding: Very little is absorbed, so occasional use is not expected to affect the baby.
+pregnancy: Antacids of this kind are commonly used for pregnancy heartburn, though the label says to ask a professional first. Take them well apart from iron tablets.
+breastfeeding: Very little is absorbed, so occasional use is not expected to affect the baby. The pack still asks you to check before using it.
 pregnancyRisk: low
 breastfeedingRisk: low
 cautionWith: [kidney_disease]

@@ -12,7 +12,7 @@ doseFacts:
   - { label: Usual dose, value: 5–10 mg }
   - { label: How often, value: Once a day }
 interactions: It must not be combined with spironolactone, triamterene or, as a rule, potassium supplements. ACE inhibitors, sartans, ciclosporin and tacrolimus also raise potassium. Lithium can build up.
-warnings: High potassium can be fatal, and is likelier with kidney disease, diabetes or old age. Muscle weakness, tingling or a slow, uneven pulse needs urgent care.
+warnings: High potassium can be fatal, so it is ruled out by poor kidney function and needs care with diabetes or old age. Muscle weakness, tingling or a slow, uneven pulse needs urgent care.
 pregnancy: It has not been properly studied in pregnant women.
 breastfeeding: It is not known whether any reaches the milk.
 pregnancyRisk: unknown

@@ -14,9 +14,9 @@ doseFacts:
   - { label: How often, value: Once a day }
   - { label: Daily limit, value: 10 mg/40 mg }
 interactions: It must not be taken with sacubitril, or with aliskiren if you have diabetes. Potassium, spironolactone, lithium and anti-inflammatories need care. Simvastatin is limited to 20 mg a day.
-warnings: Call an ambulance for swollen lips, tongue or throat, or for worsening chest pain. It may cause a dry cough, dizziness or puffy ankles. Kidney and potassium tests are needed.
+warnings: Anyone who has had angioedema (sudden deep swelling) must not take it. Call an ambulance for swollen lips, tongue or throat, or for worsening chest pain. It may cause a dry cough, dizziness or puffy ankles. Kidney and potassium tests are needed.
 pregnancy: It harms the baby's kidneys and growth from the second trimester, so it needs replacing as early as possible.
-breastfeeding: Very little benazepril enters milk, but the combination has not been studied.
+breastfeeding: The label advises against breastfeeding on this combination, although very little benazepril enters milk. Ask your prescriber what would suit you.
 pregnancyRisk: avoid
-breastfeedingRisk: unknown
+breastfeedingRisk: caution
 cautionWith: [kidney_disease]

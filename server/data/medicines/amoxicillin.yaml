@@ -13,7 +13,7 @@ doseFacts:
   - { label: In doses every, value: 8–12 h }
 interactions: It can strengthen warfarin, and a rash is more likely with allopurinol. Probenecid raises its level. The label cautions that the contraceptive pill may work less well.
 warnings: It is not for anyone who has had a serious reaction to a penicillin or cephalosporin. A swollen face, wheezing or blistering skin is an emergency. Call a doctor about severe diarrhoea, or repeated vomiting in the hours after a dose.
-pregnancy: One of the antibiotics most often used in pregnancy; animal studies found no harm.
-breastfeeding: Commonly taken while breastfeeding. Traces in milk occasionally give a baby a rash or loose stools.
+pregnancy: One of the antibiotics most often used in pregnancy; animal studies found no harm. Lacking controlled human trials, the label keeps it for clear need.
+breastfeeding: Commonly taken while breastfeeding, though the label urges care in case the baby becomes allergic. Traces in milk occasionally give a baby a rash or loose stools.
 pregnancyRisk: low
 breastfeedingRisk: low

@@ -13,7 +13,7 @@ doseFacts:
   - { label: 'ADHD start, age 6+', value: 5 mg }
   - { label: Each day, value: Once or twice }
 interactions: Within 14 days of an MAOI it can cause a blood pressure crisis. Antidepressants and other serotonin-raising medicines risk serotonin syndrome, and sodium bicarbonate strengthens it.
-warnings: Chest pain, fainting, hallucinations or mania need urgent care. It raises pulse and blood pressure and can slow a child's growth. Keep it locked up and never share it.
+warnings: Chest pain, fainting, hallucinations or mania need urgent care. It can slow a child's growth and raises blood pressure, dangerously so in anyone who has had a phaeochromocytoma. Keep it locked up and never share it.
 pregnancy: Babies of mothers dependent on amphetamines are more often early or small. Review it with your prescriber.
 breastfeeding: It passes into milk, and the label advises against breastfeeding.
 pregnancyRisk: caution

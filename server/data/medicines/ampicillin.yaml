@@ -13,8 +13,8 @@ doseFacts:
   - { label: Each day, value: Four times }
 interactions: Allopurinol makes a rash much more likely. Probenecid raises its level, and tetracyclines may work against it.
 warnings: A penicillin allergy rules it out. Call an ambulance for wheezing or a swollen throat, and a doctor for a rash, yellow skin or persistent diarrhoea.
-pregnancy: Penicillins have a long record of use in pregnancy, and animal tests showed no harm.
-breastfeeding: A little enters milk and can occasionally upset a baby's stomach or skin.
+pregnancy: Penicillins have a long record of use in pregnancy, and animal tests showed no harm. The label is more reserved, allowing it only for a clear need.
+breastfeeding: A little enters milk and can occasionally upset a baby's stomach or skin, which is why the label calls for care.
 pregnancyRisk: low
 breastfeedingRisk: low
 food: Take it half an hour before a meal or two hours after.

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Atrial fibrillation, value: 5 mg }
   - { label: How often, value: Twice a day }
 interactions: Aspirin, anti-inflammatories, other thinners and SSRI antidepressants add to bleeding. Ketoconazole, itraconazole and ritonavir raise its level. Rifampicin, carbamazepine, phenytoin and St John's wort weaken its protection.
-warnings: Get emergency care for bleeding that will not stop, black stools, a sudden severe headache or any blow to the head. Tell dentists and surgeons beforehand. It is unsuitable with a mechanical heart valve or triple-positive antiphospholipid syndrome.
+warnings: Get emergency care for bleeding that will not stop, black stools, a sudden severe headache or any blow to the head. Tell dentists and surgeons beforehand. It is unsuitable with active bleeding, a mechanical heart valve or triple-positive antiphospholipid syndrome.
 pregnancy: It may cause bleeding in pregnancy and at birth, and is usually swapped for heparin injections. Call your prescriber promptly, and do not just stop.
 breastfeeding: Not advised, since it is likely to pass into milk.
 pregnancyRisk: caution

@@ -7,7 +7,7 @@ otherNames: []
 brands: [Emend, Cinvanti]
 setId: af9b6086-4bf2-472c-8740-4134eaaebace
 uses: Prevents sickness from chemotherapy, together with other anti-sickness medicines.
-dosage: From age 12, take 125 mg 1 hour before chemotherapy on the first day, then 80 mg on each of the next two days.
+dosage: From age 12, take 125 mg 1 hour before chemotherapy on the first day, then 80 mg on each of the next two days. Cinvanti and other injected forms are dosed differently by the hospital.
 doseFacts:
   - { label: Day 1, value: 125 mg }
   - { label: Days 2 and 3, value: 80 mg }

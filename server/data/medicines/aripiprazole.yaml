@@ -8,7 +8,7 @@ brands: [Abilify, Abilify Maintena, Abilify MyCite, Opipza]
 setId: 3988e66f-339c-451e-9f8a-9d0c0a2a381b
 boxedWarning: Older people with dementia are more likely to die when given antipsychotics. When used for depression it may increase suicidal thoughts in people under 25.
 uses: Treats schizophrenia and bipolar mania, and boosts an antidepressant. It is also used for Tourette's and for irritability in autism.
-dosage: For schizophrenia, adults take 10 or 15 mg once a day, up to 30 mg. Teenagers begin at 2 mg and build to 10 mg. Doses added to an antidepressant start lower than those for schizophrenia.
+dosage: For schizophrenia, adults take 10 or 15 mg once a day, up to 30 mg. Teenagers begin at 2 mg and build to 10 mg. Doses added to an antidepressant start lower, and none of these figures applies to the long-acting injections.
 doseFacts:
   - { label: Adult schizophrenia, value: 10–15 mg }
   - { label: How often, value: Once a day }

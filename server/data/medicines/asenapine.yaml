@@ -13,7 +13,7 @@ doseFacts:
   - { label: Adult dose, value: 5–10 mg }
   - { label: How often, value: Twice a day }
 interactions: It adds to the effect of blood pressure tablets and raises paroxetine levels. Fluvoxamine raises its own level. Avoid other medicines that lengthen the QT interval.
-warnings: Severe allergy can follow even the first dose. High fever with rigid muscles is an emergency. Report fainting or involuntary movements, and have your weight and sugar checked.
+warnings: Severe allergy can follow even the first dose. High fever with rigid muscles is an emergency. Report fainting or involuntary movements, and have your weight and sugar checked. It must not be used in severe liver disease.
 pregnancy: Use in the last three months can cause tremor, stiffness or feeding trouble in the newborn.
 breastfeeding: It is not known how much gets into human milk.
 pregnancyRisk: caution

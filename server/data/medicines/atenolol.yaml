@@ -13,7 +13,7 @@ doseFacts:
   - { label: Usual dose, value: 50–100 mg }
   - { label: How often, value: Once a day }
 interactions: Verapamil, diltiazem, digoxin, amiodarone and disopyramide can slow the heart too far. Coming off clonidine while on it can send blood pressure soaring.
-warnings: Seek care for fainting, a very slow pulse, wheezing or new ankle swelling. It can mask the racing heart that warns of low blood sugar.
+warnings: It is not for people with heart block, an already slow pulse or uncontrolled heart failure. Seek care for fainting, a very slow pulse, wheezing or new ankle swelling. It can mask the racing heart that warns of low blood sugar.
 pregnancy: It can restrict the baby's growth and slow a newborn's heart. Ask promptly about switching, but do not stop by yourself.
 breastfeeding: It concentrates in milk and has slowed babies' heart rates, with premature babies most at risk.
 pregnancyRisk: avoid

@@ -14,7 +14,7 @@ doseFacts:
   - { label: Usual daily target, value: 80 mg }
   - { label: Daily limit, value: 100 mg }
 interactions: It must not be taken within 2 weeks of an MAOI. Fluoxetine, paroxetine and quinidine raise its level, and salbutamol can add to a fast pulse.
-warnings: It raises pulse and blood pressure. Get urgent care for chest pain, yellow skin, dark urine or a prolonged erection. It is not for people with narrow-angle glaucoma or phaeochromocytoma.
+warnings: It raises pulse and blood pressure. Get urgent care for chest pain, yellow skin, dark urine or a prolonged erection. It is not for people with severe heart or blood vessel disease, narrow-angle glaucoma or phaeochromocytoma.
 pregnancy: Human studies are too small to settle the risk.
 breastfeeding: It probably enters milk, but this has not been measured.
 pregnancyRisk: unknown

@@ -12,7 +12,7 @@ doseFacts:
   - { label: 'Adult, day 1', value: 500 mg }
   - { label: Days 2 to 5, value: 250 mg }
 interactions: Warfarin may thin the blood more than usual. Amiodarone, sotalol and other QT-lengthening medicines add to the risk of an abnormal heart rhythm.
-warnings: Get urgent care for fainting, palpitations, yellow skin, swelling or a severe rash. Report diarrhoea that is watery or bloody. It can worsen myasthenia gravis.
+warnings: Do not take it if you are allergic to erythromycin or a related antibiotic, or it has harmed your liver before. Get urgent care for fainting, palpitations, yellow skin, swelling or a severe rash. Report diarrhoea that is watery or bloody. It can worsen myasthenia gravis.
 pregnancy: Decades of use have shown no link to birth defects or miscarriage.
 breastfeeding: It enters milk; effects in babies have been mild, such as loose stools, vomiting or rash.
 pregnancyRisk: low

@@ -15,8 +15,8 @@ doseFacts:
 interactions: Opioids, sleeping tablets and other sedatives increase drowsiness and can slow breathing.
 warnings: Stopping suddenly can cause hallucinations and fits, so it is tapered. It builds up when the kidneys are weak; confusion or deep sleepiness needs urgent care.
 pregnancy: Newborns can have withdrawal, with tremor or fits, after use through pregnancy. The birth team should know in advance.
-breastfeeding: There is little information on babies fed during treatment.
+breastfeeding: There is little information, and the label advises against breastfeeding as a precaution. Talk to your prescriber, and watch for a sleepy or floppy baby.
 pregnancyRisk: caution
-breastfeedingRisk: unknown
+breastfeedingRisk: caution
 alcohol: Drinking adds to its sedative effect.
 cautionWith: [kidney_disease, epilepsy]

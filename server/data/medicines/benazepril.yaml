@@ -12,8 +12,8 @@ dosage: Adults start on 10 mg once a day, or 5 mg with a water tablet or poor ki
 doseFacts:
   - { label: Usual adult start, value: 10 mg }
   - { label: Usual daily total, value: 20–40 mg }
-interactions: It must be kept 36 hours apart from sacubitril with valsartan. Potassium and spironolactone can push potassium too high, anti-inflammatories and sartans strain the kidneys, and lithium can build up.
-warnings: Swelling of the lips, tongue or throat is an emergency. A dry cough and dizziness are common. Kidney function and potassium need periodic tests.
+interactions: It must be kept 36 hours apart from sacubitril with valsartan, and not combined with aliskiren in diabetes. Potassium and spironolactone can push potassium too high, anti-inflammatories and sartans strain the kidneys, and lithium can build up.
+warnings: Swelling of the lips, tongue or throat is an emergency, and anyone who has had such swelling (angioedema) before must not take it. A dry cough and dizziness are common. Kidney function and potassium need periodic tests.
 pregnancy: It damages the baby's kidneys in the middle and last months, so another medicine is needed quickly.
 breastfeeding: Only a minute fraction of the dose reaches a breastfed baby.
 pregnancyRisk: avoid

@@ -12,7 +12,7 @@ doseFacts:
   - { label: Starting dose, value: 25–50 mg }
   - { label: At first, value: Once a day }
 interactions: It must not be used within 14 days of an MAOI, or with other stimulants or slimming products. It can weaken blood pressure treatment.
-warnings: Breathlessness, chest pain, fainting or swollen legs may mean high pressure in the lungs and need urgent care. It can be habit-forming, and is unsuitable with glaucoma.
+warnings: Breathlessness, chest pain, fainting or swollen legs may mean high pressure in the lungs and need urgent care. It can be habit-forming, and is ruled out by heart disease, marked high blood pressure, an overactive thyroid, glaucoma or past drug misuse.
 pregnancy: It may harm the baby and must not be used in pregnancy.
 breastfeeding: Amphetamine-type medicines pass into milk, so it is not used while breastfeeding.
 pregnancyRisk: avoid

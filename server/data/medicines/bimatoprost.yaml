@@ -7,7 +7,7 @@ otherNames: []
 brands: [Lumigan, Latisse]
 setId: f5c1c8c6-2a7f-482b-6ecf-9cabd3a6a5c1
 uses: Lowers eye pressure in glaucoma and ocular hypertension.
-dosage: For eye pressure, put one drop in each affected eye in the evening. Using it more often makes it work less well. Keep other drops five minutes apart.
+dosage: For eye pressure, put one drop in each affected eye in the evening. Using it more often makes it work less well. Keep other drops five minutes apart. Latisse, for lashes, is brushed along the upper lid and never dropped in the eye.
 doseFacts:
   - { label: Each affected eye, value: One drop }
   - { label: How often, value: Each evening }

@@ -13,8 +13,8 @@ doseFacts:
   - { label: Age 12 and over, value: 10 mg }
   - { label: At most, value: Once a day }
 interactions: Frequent use can lower potassium, which matters with water tablets or digoxin.
-warnings: Never swallow it. Ask a doctor first if you have belly pain or vomiting, and afterwards if you bleed, nothing happens or you need it for over a week.
-pregnancy: Occasional use is not known to be harmful, though fibre and gentler laxatives are tried first.
-breastfeeding: It is not thought to pass into milk.
+warnings: Never swallow it. Do not use it while you have belly pain, nausea or vomiting. See a doctor if you bleed, nothing happens or you need it for over a week.
+pregnancy: Occasional use is not known to be harmful, though fibre and gentler laxatives are tried first. The label wants you to get advice before using it.
+breastfeeding: It is not thought to pass into milk, but the pack says to ask first.
 pregnancyRisk: low
 breastfeedingRisk: low

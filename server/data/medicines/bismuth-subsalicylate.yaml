@@ -14,7 +14,7 @@ doseFacts:
   - { label: Daily limit, value: 16 tablets }
   - { label: For at most, value: 2 days }
 interactions: It is related to aspirin, so do not combine the two. Ask first if you take a blood thinner, a tetracycline antibiotic, or medicine for diabetes, gout or arthritis.
-warnings: Do not use it with an ulcer, a bleeding problem or stools that are already black or bloody, or for a young person with flu or chickenpox. It harmlessly darkens the tongue and stool. Ringing ears mean you should leave it off and ask a doctor.
+warnings: Do not use it with an aspirin allergy, an ulcer, a bleeding problem or stools that are already black or bloody, or for a young person with flu or chickenpox. It harmlessly darkens the tongue and stool. Ringing ears mean you should leave it off and ask a doctor.
 pregnancy: Its salicylate can harm the baby, chiefly in the second half of pregnancy. Ask for another remedy.
 breastfeeding: Salicylate can pass into milk, so other treatments are preferred.
 pregnancyRisk: avoid

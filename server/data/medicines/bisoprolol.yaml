@@ -13,7 +13,7 @@ doseFacts:
   - { label: How often, value: Once a day }
   - { label: Daily limit, value: 20 mg }
 interactions: Verapamil, diltiazem, digoxin and rhythm medicines can make the pulse too slow. It should not be doubled with another beta blocker, and stopping clonidine needs special care.
-warnings: Never stop it abruptly, which can trigger angina or a heart attack. Report wheeze, fainting or growing breathlessness. It may hide the signs of a hypo.
+warnings: Heart block, a very slow pulse or uncontrolled heart failure rules it out. Never stop it abruptly, which can trigger angina or a heart attack. Report wheeze, fainting or growing breathlessness. It may hide the signs of a hypo.
 pregnancy: Beta blockers can slow a baby's growth and heart rate, so extra scans and newborn checks may be advised.
 breastfeeding: Human data are sparse; small amounts were found in rat milk.
 pregnancyRisk: caution

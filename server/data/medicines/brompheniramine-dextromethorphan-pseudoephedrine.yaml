@@ -13,7 +13,7 @@ doseFacts:
   - { label: Every, value: 4 h }
   - { label: Daily limit, value: 6 doses }
 interactions: With an MAOI it can be fatal. Sedatives increase drowsiness, and it can work against blood pressure tablets.
-warnings: Measure carefully, since an overdose can cause fits or death in small children. It can make adults sleepy and children excitable. Ask first if you have glaucoma or trouble passing urine.
+warnings: Measure carefully, since an overdose can cause fits or death in small children. It can make adults sleepy and children excitable. Severe high blood pressure or coronary disease rules it out; ask first if you have glaucoma or trouble passing urine.
 pregnancy: Pseudoephedrine narrows blood vessels and is generally avoided, particularly in the first three months.
 breastfeeding: The label rules it out while breastfeeding.
 pregnancyRisk: caution

@@ -14,7 +14,7 @@ doseFacts:
   - { label: Change every, value: 7 days }
   - { label: Limit, value: 20 mcg/hour }
 interactions: Benzodiazepines and other sedatives add to the breathing risk. Avoid MAOIs, and check before using medicines that lengthen the QT interval.
-warnings: Hot baths, heat pads and fever release extra medicine and can cause an overdose. Slow breathing or being hard to wake is an emergency. It should be tapered, not stopped suddenly.
+warnings: Hot baths, heat pads and fever release extra medicine and can cause an overdose. Slow breathing or being hard to wake is an emergency. It should be tapered, not stopped suddenly. It is unsafe with severe asthma or a blocked bowel.
 pregnancy: Extended use can leave the baby dependent at birth.
 breastfeeding: Not advised by the label, since the baby could become sedated.
 pregnancyRisk: caution

@@ -14,10 +14,10 @@ doseFacts:
   - { label: XL usual target, value: 300 mg }
   - { label: How often, value: Each morning }
 interactions: It must not be taken within 14 days of an MAOI. It raises the levels of many antidepressants, antipsychotics and metoprolol, and can weaken tamoxifen. Tramadol adds to the risk of fits.
-warnings: It can cause fits, so it is ruled out by epilepsy, anorexia or bulimia. Never double a dose. It may raise blood pressure or bring on agitation or mania.
+warnings: It can cause fits, so it is ruled out by epilepsy, past or present anorexia or bulimia, and sudden withdrawal from alcohol or sedatives. Never double a dose. It may raise blood pressure or bring on agitation or mania.
 pregnancy: Studies of early pregnancy have found no overall increase in birth defects.
-breastfeeding: It passes into milk. The few reports show no clear harm, but mention any jerking or poor feeding at once.
+breastfeeding: It passes into milk, and a few breastfed babies have had fits, though the link is unproven. Get help at once for any jerking or poor feeding.
 pregnancyRisk: low
-breastfeedingRisk: unknown
+breastfeedingRisk: caution
 alcohol: Keep alcohol to a minimum. Heavy drinking, or stopping it abruptly, makes a fit more likely.
 cautionWith: [epilepsy, high_blood_pressure, liver_disease]

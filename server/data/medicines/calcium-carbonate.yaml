@@ -8,7 +8,7 @@ brands: [Tums, Calcichew, Adcal, Cal-Gest, Remegel]
 setId: 15d3c559-2366-49b8-93ec-60a25dbde14d
 isOverTheCounter: true
 uses: Quickly relieves heartburn and acid indigestion. It is also taken as a calcium supplement.
-dosage: From age 12, chew 2 to 4 extra-strength tablets when symptoms come. The limit is 10 in 24 hours, or 6 if you are pregnant. Other strengths have different limits.
+dosage: From age 12, chew 2 to 4 extra-strength (750 mg) tablets when symptoms come. The limit is 10 in 24 hours, or 6 if you are pregnant. Stronger tablets and supplements such as Calcichew or Adcal allow far fewer.
 doseFacts:
   - { label: Extra strength, value: 2–4 tablets }
   - { label: Daily limit, value: 10 tablets }

@@ -12,9 +12,9 @@ dosage: For blood pressure, adults start on 25 mg two or three times a day, rais
 doseFacts:
   - { label: Blood pressure start, value: 25 mg }
 interactions: It must not be taken with sacubitril, or with aliskiren in diabetes. Sartans, potassium, spironolactone, lithium and anti-inflammatories all need care.
-warnings: A swollen face, tongue or throat needs an ambulance. Report a sore throat or fever, as it can rarely lower white cells. A dry cough is common.
+warnings: A swollen face, tongue or throat needs an ambulance; never take it if an ACE inhibitor has caused that before. Report a sore throat or fever, as it can rarely lower white cells. A dry cough is common.
 pregnancy: It can cause kidney failure and poor growth in the baby, so it is replaced as early as possible.
-breastfeeding: Milk holds about a hundredth of the blood level. The label is cautious, so check first if your baby is newborn or premature.
+breastfeeding: Milk holds about a hundredth of the blood level. The label is more cautious and advises against breastfeeding during treatment, so ask your prescriber, above all if your baby is newborn or premature.
 pregnancyRisk: avoid
 breastfeedingRisk: low
 food: Take it an hour before meals, and avoid potassium salt substitutes.

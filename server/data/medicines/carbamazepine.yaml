@@ -13,9 +13,9 @@ doseFacts:
   - { label: Adult epilepsy start, value: 200 mg }
   - { label: How often, value: Twice a day }
 interactions: It weakens many medicines, including hormonal contraception, blood thinners and HIV treatment. Clarithromycin, erythromycin, azole antifungals, diltiazem and verapamil can make it toxic. It must not be taken with an MAOI or nefazodone.
-warnings: A rash, mouth ulcers, fever or bruising needs same-day care. Report unsteadiness, confusion or suicidal thoughts. Stopping suddenly can cause seizures.
+warnings: It is not for anyone who has had bone marrow suppression or is allergic to tricyclic antidepressants. A rash, mouth ulcers, fever or bruising needs same-day care. Report unsteadiness, confusion or suicidal thoughts. Stopping suddenly can cause seizures.
 pregnancy: It can cause spina bifida and other defects. Seizures are dangerous too, so keep taking it and see your specialist urgently.
-breastfeeding: It passes into milk. Watch for sleepiness, poor feeding or jaundice.
+breastfeeding: It passes into milk, and the label advises choosing between the medicine and breastfeeding, though specialists often allow both. Ask yours before changing anything, and watch for sleepiness, poor feeding or jaundice.
 pregnancyRisk: avoid
 breastfeedingRisk: caution
 food: Grapefruit juice raises its level.

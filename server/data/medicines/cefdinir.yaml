@@ -12,8 +12,8 @@ doseFacts:
   - { label: Child's daily total, value: 14 mg/kg }
   - { label: Daily limit, value: 600 mg }
 interactions: Take antacids and iron at least 2 hours before or after it. Probenecid roughly doubles its level.
-warnings: Mention any penicillin or cephalosporin allergy first. Swelling, wheeze or severe diarrhoea needs urgent care. With iron it can turn stools a harmless red.
-pregnancy: It caused no defects in animals, and cephalosporins are commonly used in pregnancy.
+warnings: A cephalosporin allergy rules it out, and your prescriber must know of any to penicillin. Swelling, wheeze or severe diarrhoea needs urgent care. With iron it can turn stools a harmless red.
+pregnancy: It caused no defects in animals, and cephalosporins are commonly used in pregnancy. With no human trials, its label is more guarded and asks for a clear need.
 breastfeeding: It could not be detected in milk after a single full dose.
 pregnancyRisk: low
 breastfeedingRisk: low

@@ -12,8 +12,8 @@ doseFacts:
   - { label: Adult daily dose, value: 1–2 g }
   - { label: Daily limit, value: 4 g }
 interactions: It must not run in a drip together with calcium, with which it forms crystals; this has killed newborns. It may increase the effect of warfarin.
-warnings: Say so if a penicillin or cephalosporin has ever caused you a severe reaction. Report confusion, unusual pallor, pain under the right ribs or bad diarrhoea.
-pregnancy: No harm appeared in animal studies, and it is widely used for serious infections in pregnancy.
+warnings: It must not be given if a penicillin or cephalosporin has ever caused you anaphylaxis, so tell staff of any reaction. Report confusion, unusual pallor, pain under the right ribs or bad diarrhoea.
+pregnancy: No harm appeared in animal studies, and it is widely used for serious infections in pregnancy. The label is more cautious, since controlled human studies are missing.
 breastfeeding: A small amount enters milk and may loosen the baby's stools.
 pregnancyRisk: low
 breastfeedingRisk: low

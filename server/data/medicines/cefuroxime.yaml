@@ -7,7 +7,7 @@ otherNames: [cefuroxime axetil]
 brands: [Ceftin, Zinnat, Zinacef]
 setId: 85cdd8d9-557e-4d15-855a-027e7809cf64
 uses: Treats throat, ear, sinus, chest, skin and urine infections, and early Lyme disease.
-dosage: From age 13, take 250 or 500 mg every 12 hours, generally for 7 to 10 days. Lyme disease takes 500 mg every 12 hours for 20 days. Tablets and liquid are not interchangeable dose for dose.
+dosage: From age 13, take 250 or 500 mg every 12 hours, generally for 7 to 10 days. Lyme disease takes 500 mg every 12 hours for 20 days. Tablets, liquid and the injection (Zinacef) are not interchangeable dose for dose.
 doseFacts:
   - { label: Age 13 and over, value: 250–500 mg }
   - { label: Every, value: 12 h }

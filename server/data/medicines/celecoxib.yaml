@@ -8,7 +8,7 @@ brands: [Celebrex, Elyxyb]
 setId: 3a1eadd5-c0a7-473e-bde0-6b9450d11c95
 boxedWarning: It raises the risk of heart attack, stroke and stomach bleeding, any of which can be fatal and come without warning. It must not be used around heart bypass surgery.
 uses: Eases arthritis, ankylosing spondylitis, short-term pain and period pain.
-dosage: Osteoarthritis takes 200 mg a day, and rheumatoid arthritis 100 to 200 mg twice a day. For sudden or period pain, start with 400 mg, add 200 mg that day if needed, then take 200 mg twice a day.
+dosage: Osteoarthritis takes 200 mg a day, and rheumatoid arthritis 100 to 200 mg twice a day. For sudden or period pain, start with 400 mg, add 200 mg that day if needed, then take 200 mg twice a day. Elyxyb, a liquid for migraine, has a much lower limit.
 doseFacts:
   - { label: 'Osteoarthritis, daily', value: 200 mg }
 interactions: Blood thinners, aspirin, steroids and SSRIs add to bleeding. It can weaken blood pressure medicines and harm the kidneys with them. Lithium and methotrexate can build up, and fluconazole raises its level.

@@ -12,7 +12,7 @@ doseFacts:
   - { label: 'Usual, age 15 and over', value: 500 mg }
   - { label: Every, value: 12 h }
 interactions: It can raise metformin levels, so watch for low sugar. Probenecid is not advised with it.
-warnings: Tell the prescriber about any penicillin or cephalosporin allergy. Call an ambulance for throat swelling or wheeze, and a doctor for watery diarrhoea that persists.
+warnings: Do not take it if you are allergic to cephalosporins, and tell the prescriber if you react to penicillin. Call an ambulance for throat swelling or wheeze, and a doctor for watery diarrhoea that persists.
 pregnancy: It has been used for decades without any sign of harm to the baby.
 breastfeeding: Less than a hundredth of your dose, weight for weight, reaches the baby.
 pregnancyRisk: low

@@ -12,7 +12,7 @@ doseFacts:
   - { label: Adult prevention, value: 500 mg }
   - { label: How often, value: Once a week }
 interactions: QT-lengthening medicines such as amiodarone add to the heart risk, and mefloquine to the risk of fits. It can deepen hypos with diabetes medicines. Keep antacids four hours apart.
-warnings: A few tablets can kill a child. Get urgent care for fainting, palpitations or changes in sight. Any fever during or after travel needs a malaria test.
+warnings: A few tablets can kill a child. Get urgent care for fainting, palpitations or changes in sight. Any fever during or after travel needs a malaria test. It must not be used for prevention if your retina or field of vision is already damaged.
 pregnancy: Studies at malaria doses have not shown more birth defects, and malaria itself is a serious danger.
 breastfeeding: It enters milk, though not enough to protect the baby. Ask your prescriber before combining the two.
 pregnancyRisk: low

@@ -15,7 +15,7 @@ doseFacts:
   - { label: Daily limit, value: 24 mg }
 interactions: Sleeping tablets and tranquillisers add to the drowsiness, and MAOIs intensify its drying effects.
 warnings: It can make driving unsafe. Ask first if you have glaucoma, an enlarged prostate, emphysema or chronic bronchitis.
-pregnancy: It has long been used in pregnancy without evidence of harm.
+pregnancy: It has long been used in pregnancy without evidence of harm, but the label tells you to ask a health professional beforehand.
 breastfeeding: Regular doses may make the baby sleepy or lower your supply; a non-drowsy kind is preferred.
 pregnancyRisk: low
 breastfeedingRisk: caution

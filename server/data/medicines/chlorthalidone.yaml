@@ -12,7 +12,7 @@ doseFacts:
   - { label: Blood pressure start, value: 25 mg }
   - { label: How often, value: Each morning }
 interactions: It can make lithium build up, and the potassium it removes makes digoxin riskier. Diabetes medicines may need adjusting.
-warnings: Weakness, cramps, confusion or an uneven pulse may mean low potassium or sodium and needs a prompt test. It can bring on gout. Mention any sulfa allergy.
+warnings: Weakness, cramps, confusion or an uneven pulse may mean low potassium or sodium and needs a prompt test. It can bring on gout. The label rules it out if you have a sulfa allergy or pass no urine.
 pregnancy: It crosses the placenta and may cause jaundice or low platelets in the newborn. It is not for ordinary pregnancy swelling.
 breastfeeding: It passes into milk and lingers, so another medicine is usually chosen.
 pregnancyRisk: caution

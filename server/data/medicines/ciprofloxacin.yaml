@@ -8,7 +8,7 @@ brands: [Cipro, Ciproxin, Cipro XR, Proquin XR]
 setId: 44b6cefc-7638-4437-95e7-8f239f66a9d4
 boxedWarning: It can cause torn tendons, nerve damage and effects on the brain, which may be disabling and permanent. It worsens myasthenia gravis, and is used for minor infections only when nothing else will do.
 uses: Treats bacterial infections of the urinary tract, prostate, gut, bones, skin and chest, and typhoid.
-dosage: Adults take 250 to 750 mg every 12 hours. A course runs from 3 days for simple cystitis to weeks for bone or prostate infection. Drink plenty; weak kidneys need a lower dose.
+dosage: With plain tablets, adults take 250 to 750 mg every 12 hours; XR tablets are taken just once a day. A course runs from 3 days for simple cystitis to weeks for bone or prostate infection. Drink plenty; weak kidneys need a lower dose.
 doseFacts:
   - { label: Adult dose, value: 250–750 mg }
   - { label: Every, value: 12 h }

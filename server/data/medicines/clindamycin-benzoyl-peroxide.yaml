@@ -13,6 +13,6 @@ doseFacts:
 interactions: Do not pair it with erythromycin skin products. Peeling or abrasive treatments increase irritation.
 warnings: It is unsuitable after Crohn's disease or colitis, and significant diarrhoea needs prompt advice. Limit sun, and expect it to bleach towels and hair.
 pregnancy: The combination has not been studied in pregnant women.
-breastfeeding: It is not known whether the gel puts any clindamycin into milk.
+breastfeeding: It is not known whether the gel puts any clindamycin into milk. Swallowed clindamycin does reach milk, so the label advises against the gel while breastfeeding; ask your prescriber.
 pregnancyRisk: unknown
-breastfeedingRisk: unknown
+breastfeedingRisk: caution

@@ -13,9 +13,9 @@ doseFacts:
   - { label: Daily start, value: 25 mg }
   - { label: Adult daily limit, value: 250 mg }
 interactions: It must be kept 14 days apart from MAOIs. SSRIs, tramadol and similar medicines can cause serotonin syndrome with it. It may block clonidine, and adds to sedatives.
-warnings: Fits are a risk, rising with the dose. Get urgent care for one, or for fainting or fever with twitching. An overdose can be fatal, and sudden stopping causes withdrawal.
+warnings: Fits are a risk, rising with the dose. Get urgent care for one, or for fainting or fever with twitching. An overdose can be fatal, and sudden stopping causes withdrawal. It must not be taken while recovering from a heart attack.
 pregnancy: Newborns have had jitteriness and fits after use up to delivery. Plan ahead with your prescriber.
-breastfeeding: It is found in milk, so the baby should be watched for drowsiness.
+breastfeeding: It is found in milk, and the label advises against breastfeeding. If you and your prescriber decide to go ahead, watch the baby for drowsiness.
 pregnancyRisk: caution
 breastfeedingRisk: caution
 alcohol: Alcohol hits harder while you take it.

@@ -13,9 +13,9 @@ doseFacts:
   - { label: Usual dose, value: 75 mg }
   - { label: How often, value: Once a day }
 interactions: Omeprazole and esomeprazole weaken it and should be avoided. Anti-inflammatories, blood thinners and SSRI or SNRI antidepressants add to bleeding. It makes repaglinide build up.
-warnings: Stopping early can cause a heart attack, so ask before any break, including for surgery. Black stools or bleeding that will not stop is an emergency, as is fever with purple spots or confusion.
-pregnancy: Reported cases have not shown birth defects or miscarriage. The birth needs planning, because of bleeding and epidurals.
+warnings: Stopping early can cause a heart attack, so ask before any break, including for surgery. Black stools or bleeding that will not stop is an emergency, as is fever with purple spots or confusion. It is not given during active bleeding, as from an ulcer.
+pregnancy: Reported cases have not shown birth defects or miscarriage. It increases bleeding at the birth and makes an epidural unsafe, so plan ahead with your heart and maternity teams and do not stop it yourself.
 breastfeeding: It has not been measured in milk; the handful of babies reported were well.
-pregnancyRisk: low
+pregnancyRisk: caution
 breastfeedingRisk: unknown
 cautionWith: [stomach_ulcer]

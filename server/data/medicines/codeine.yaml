@@ -13,7 +13,7 @@ doseFacts:
   - { label: Adult dose, value: 15–60 mg }
   - { label: Leave at least, value: 4 h }
 interactions: Benzodiazepines and other sedatives raise the risk of overdose. It must not be taken within 14 days of an MAOI. Clarithromycin and ritonavir can strengthen it, and fluoxetine or paroxetine weaken it.
-warnings: Never give it under age 12, or under 18 after tonsil or adenoid surgery. Shallow breathing, confusion or extreme sleepiness is an emergency. It commonly constipates.
+warnings: Never give it under age 12, or under 18 after tonsil or adenoid surgery. Shallow breathing, confusion or extreme sleepiness is an emergency. It commonly constipates, and must not be used with a blocked bowel or severe asthma.
 pregnancy: Regular use can make the baby dependent, and use in labour can slow its breathing.
 breastfeeding: Not advised. Babies have become over-sedated and died from morphine in the milk.
 pregnancyRisk: caution

@@ -10,7 +10,7 @@ boxedWarning: It raises the risk of infection and cancer, and can cause high blo
 uses: Prevents rejection of a transplanted organ, and treats severe rheumatoid arthritis and psoriasis.
 dosage: It is taken in two doses a day, at steady times. Transplant doses are set by blood levels. Rheumatoid arthritis starts at 2.5 mg per kg a day, with a limit of 4 mg per kg.
 interactions: Macrolide antibiotics, azole antifungals and diltiazem raise its level; rifampicin and St John's wort can lower it enough to lose a transplant. It makes statins, colchicine and digoxin build up. Anti-inflammatories add to kidney harm.
-warnings: Kidney tests and blood pressure need regular checks. Report fever, less urine, severe headache or a fit urgently. Protect your skin from the sun.
+warnings: Kidney tests and blood pressure need regular checks. Report fever, less urine, severe headache or a fit urgently. Protect your skin from the sun. For arthritis or psoriasis, it is ruled out by poor kidney function, uncontrolled blood pressure or cancer.
 pregnancy: Early birth, small babies and pre-eclampsia are more common, partly from the illness itself. Keep taking it and contact your specialist.
 breastfeeding: It enters milk, though no harm has been reported. The capsules also contain alcohol, so discuss it with your team.
 pregnancyRisk: caution

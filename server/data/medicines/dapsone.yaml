@@ -13,7 +13,7 @@ doseFacts:
   - { label: How often, value: Once a day }
 interactions: Pyrimethamine adds to the risk of blood disorders. Trimethoprim raises its level, and rifampicin lowers it greatly.
 warnings: Regular blood counts are needed. Fever, sore throat, rash, pallor, jaundice or blue lips needs urgent care. It can destroy red cells, especially in G6PD deficiency.
-pregnancy: Wide experience has not shown more birth defects, though the newborn may be checked for jaundice.
+pregnancy: Wide experience has not shown more birth defects, though the newborn may be checked for jaundice. That experience is uncontrolled, so the label asks for a clear need.
 breastfeeding: Substantial amounts enter milk and can break down a baby's red blood cells.
 pregnancyRisk: low
 breastfeedingRisk: caution

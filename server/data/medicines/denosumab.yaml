@@ -13,7 +13,7 @@ doseFacts:
   - { label: Osteoporosis dose, value: 60 mg }
   - { label: Every, value: 6 months }
 interactions: Never use two denosumab brands together. Cinacalcet adds to low calcium, and immune suppressants to infection risk.
-warnings: Do not miss or delay an injection, as spinal fractures can follow. Cramps or tingling round the mouth need urgent care. Report jaw or thigh pain, and tell your dentist.
+warnings: Low blood calcium must be put right before it is given. Do not miss or delay an injection, as spinal fractures can follow. Cramps or tingling round the mouth need urgent care. Report jaw or thigh pain, and tell your dentist.
 pregnancy: It must not be used in pregnancy; in monkeys it caused stillbirths and abnormal bones.
 breastfeeding: Human milk has not been tested.
 pregnancyRisk: avoid

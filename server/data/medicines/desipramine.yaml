@@ -13,7 +13,7 @@ doseFacts:
   - { label: Usual adult daily dose, value: 100–200 mg }
   - { label: Adult daily limit, value: 300 mg }
 interactions: Leave 14 days between it and an MAOI. Fluoxetine, paroxetine, bupropion and cimetidine can raise it to toxic levels.
-warnings: Tell the prescriber of any family history of sudden death or rhythm trouble. Fainting, palpitations or a fit needs emergency care. An overdose is especially deadly.
+warnings: It must not be used just after a heart attack, and the prescriber should know of any family history of sudden death or rhythm trouble. Fainting, palpitations or a fit needs emergency care. An overdose is especially deadly.
 pregnancy: Its safety has not been established, and animal studies were inconclusive.
 breastfeeding: The label has no firm information; weigh it with your prescriber.
 pregnancyRisk: unknown

@@ -14,7 +14,7 @@ doseFacts:
   - { label: Active tablets, value: 21 days }
   - { label: Reminder tablets, value: 7 days }
 interactions: Rifampicin, carbamazepine, phenytoin, topiramate and St John's wort can make it fail. It lowers lamotrigine levels, and must not be used with some hepatitis C treatments.
-warnings: A painful swollen leg, chest pain, sudden breathlessness or stroke signs need an ambulance. It is unsuitable if you have had a clot, breast cancer or migraine with aura.
+warnings: A painful swollen leg, chest pain, sudden breathlessness or stroke signs need an ambulance. It is unsuitable if you have had a clot, stroke, heart disease, breast cancer or migraine with aura, or have liver disease, very high blood pressure or diabetes with complications.
 pregnancy: It should not be taken once you are pregnant, so contact your prescriber. Accidental early use has not been shown to cause defects.
 breastfeeding: It can reduce milk supply, so an oestrogen-free method is preferred. It also adds to clot risk in the first weeks after birth.
 pregnancyRisk: avoid

@@ -15,7 +15,7 @@ doseFacts:
   - { label: Daily limit, value: 20 mL }
 interactions: Do not take it with an MAOI or for 2 weeks after one. Other antidepressants can raise its level or cause serotonin syndrome, so ask first.
 warnings: See a doctor if the cough lasts over 7 days or comes with fever, rash or a lot of phlegm. Large overdoses are dangerous.
-pregnancy: It has been widely used without a clear sign of harm. Ask a pharmacist for an alcohol-free product.
-breastfeeding: Amounts in milk are thought to be very small.
+pregnancy: It has been widely used without a clear sign of harm. The label says to ask first, and a pharmacist can pick an alcohol-free product.
+breastfeeding: Amounts in milk are thought to be very small, although the pack advises checking before you take it.
 pregnancyRisk: low
 breastfeedingRisk: low

@@ -12,7 +12,7 @@ dosage: For anxiety, adults take 2 to 10 mg two to four times a day. Older or fr
 doseFacts:
   - { label: Adult anxiety dose, value: 2–10 mg }
 interactions: Opioids, sleeping tablets and other sedatives add to its effects. Cimetidine, omeprazole, fluvoxamine and ketoconazole make it last longer.
-warnings: It causes drowsiness and falls, and driving may be unsafe. It must not be used with myasthenia gravis, sleep apnoea, or severe lung or liver disease. Reduce it only with your prescriber.
+warnings: It causes drowsiness and falls, and driving may be unsafe. It must not be used with myasthenia gravis, sleep apnoea, acute narrow-angle glaucoma, or severe lung or liver disease. Reduce it only with your prescriber.
 pregnancy: Taken late in pregnancy, it can leave the baby floppy, slow to breathe or in withdrawal.
 breastfeeding: Not advised, as it builds up in babies and can cause sedation and poor feeding.
 pregnancyRisk: caution

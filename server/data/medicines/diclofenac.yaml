@@ -8,7 +8,7 @@ brands: [Voltaren, Voltarol, Cataflam, Cambia, Zipsor, Zorvolex, Dicloflex]
 setId: a57b897e-0cbe-4ac3-969f-b00357a0cfa8
 boxedWarning: It can cause a heart attack, a stroke, or bleeding and holes in the gut, all potentially fatal. It must not be used for pain around heart bypass surgery.
 uses: Eases the pain and swelling of osteoarthritis, rheumatoid arthritis and ankylosing spondylitis.
-dosage: For osteoarthritis, take 50 mg two or three times a day, or 75 mg twice a day. Rheumatoid arthritis takes 150 to 200 mg a day in divided doses. Use the least that works, for the shortest time.
+dosage: With coated diclofenac sodium tablets, osteoarthritis takes 50 mg two or three times a day, or 75 mg twice a day. The US label allows 150 to 200 mg a day for rheumatoid arthritis, but many countries stop at 150 mg. Cambia, Zipsor and Zorvolex have their own doses; with any form, use the least that works.
 doseFacts:
   - { label: 'Osteoarthritis, daily', value: 100–150 mg }
 interactions: Bleeding is likelier with blood thinners, aspirin, steroids and SSRIs. With ACE inhibitors, sartans or water tablets it can harm the kidneys. It raises lithium, digoxin and methotrexate levels.

@@ -12,9 +12,9 @@ doseFacts:
   - { label: Adult start, value: 20 mg }
   - { label: Each day, value: Four times }
 interactions: Antihistamines, tricyclics and bladder medicines add to its drying effects. It opposes glaucoma drops, and antacids reduce its absorption.
-warnings: It reduces sweating, so heatstroke is a risk. It can blur sight and confuse older people. It is not for babies, or anyone with glaucoma, myasthenia gravis, or a blocked bowel or bladder.
-pregnancy: Studies of lower doses in early pregnancy found no increase in malformations.
+warnings: It reduces sweating, so heatstroke is a risk. It can blur sight and confuse older people. It is not for babies, or anyone with glaucoma, myasthenia gravis, severe ulcerative colitis, reflux damage to the gullet, or a blocked bowel or bladder.
+pregnancy: Studies of lower doses in early pregnancy found no increase in malformations. The label's own, higher doses have not been studied, so it is kept for clear need.
 breastfeeding: "It must not be used: it enters milk and can disturb a baby's breathing."
-pregnancyRisk: low
+pregnancyRisk: unknown
 breastfeedingRisk: avoid
 cautionWith: [heart_disease]

@@ -12,7 +12,7 @@ doseFacts:
   - { label: Slow-release dose, value: 75 mg }
   - { label: How often, value: Once a day }
 interactions: It must not be taken with other appetite suppressants or within 14 days of an MAOI. Insulin needs may change, and anaesthetists must be told.
-warnings: Use beyond 3 months greatly raises the risk of a deadly rise in lung blood pressure. New breathlessness, chest pain or fainting needs urgent care. It can cause dependence.
+warnings: Use beyond 3 months greatly raises the risk of a deadly rise in lung blood pressure. New breathlessness, chest pain or fainting needs urgent care. It can cause dependence, and is not for people with severe high blood pressure, hardened arteries, an overactive thyroid, glaucoma or past drug misuse.
 pregnancy: Weight-loss medicines have no place in pregnancy, and human studies are lacking. Tell your prescriber.
 breastfeeding: It passes into milk and could overstimulate a baby.
 pregnancyRisk: caution

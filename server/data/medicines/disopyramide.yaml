@@ -12,7 +12,7 @@ doseFacts:
   - { label: Usual adult dose, value: 150 mg }
   - { label: Every, value: 6 h }
 interactions: Clarithromycin and erythromycin can raise it to deadly levels. Other rhythm medicines, verapamil and beta blockers add to its effects on the heart. Phenytoin lowers its level.
-warnings: Related medicines raised the death rate after heart attacks, so it is kept for dangerous rhythms. Fainting, new breathlessness or being unable to pass urine is urgent. It can lower blood sugar and worsen glaucoma.
+warnings: Related medicines raised the death rate after heart attacks, so it is kept for dangerous rhythms. Fainting, new breathlessness or being unable to pass urine is urgent. It can lower blood sugar and worsen glaucoma. Long QT syndrome, or heart block without a pacemaker, rules it out.
 pregnancy: It has been reported to set off contractions, so specialist care is needed.
 breastfeeding: It enters milk; ask your heart specialist before breastfeeding.
 pregnancyRisk: caution

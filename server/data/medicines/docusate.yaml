@@ -14,7 +14,7 @@ doseFacts:
   - { label: Each capsule, value: 100 mg }
 interactions: Do not take it with mineral oil (liquid paraffin) unless a doctor says so.
 warnings: Ask first if you have belly pain, vomiting or a lasting change in bowel habit. See a doctor for rectal bleeding or if you need it beyond a week.
-pregnancy: Commonly used when fibre and fluids are not enough.
-breastfeeding: Very little is absorbed, and it is often given after birth.
+pregnancy: Commonly used when fibre and fluids are not enough, though the label asks you to check with a professional.
+breastfeeding: Very little is absorbed, and it is often given after birth. The pack is more cautious and says to ask first.
 pregnancyRisk: low
 breastfeedingRisk: low

@@ -12,7 +12,7 @@ doseFacts:
   - { label: Each affected eye, value: One drop }
   - { label: How often, value: Twice a day }
 interactions: Timolol reaches the bloodstream, so beta blocker tablets, verapamil, diltiazem and digoxin can slow the heart further. Quinidine and some SSRIs strengthen it.
-warnings: It must not be used by anyone who has had asthma, or has severe COPD or heart block. Wheezing, fainting or a severe rash needs urgent care. It can hide a hypo.
+warnings: It must not be used by anyone who has had asthma, or has severe COPD, a slow pulse, heart block or uncontrolled heart failure. Wheezing, fainting or a severe rash needs urgent care. It can hide a hypo.
 pregnancy: There are no adequate studies; ask your eye doctor to review it.
 breastfeeding: Timolol is found in milk after eye use and could slow a baby's pulse.
 pregnancyRisk: unknown

@@ -4,7 +4,7 @@ route: oral
 class: Pregnancy sickness medicine
 category: womens_health
 otherNames: [doxylamine with vitamin B6]
-brands: [Diclegis, Xonvea, Bonjesta, Diclectin, Bendectin, Debendox]
+brands: [Diclegis, Xonvea, Bonjesta, Diclectin, Bendectin]
 setId: 3670d66e-c1e4-42ce-8760-c3d5accad925
 uses: Treats nausea and vomiting in pregnancy when changes to diet and routine have not helped.
 dosage: Start with two delayed-release tablets at bedtime. If needed, add one in the morning from day 3 and one mid-afternoon from day 4, making four at most. Bonjesta tablets are stronger, so these counts do not apply to them.

@@ -14,7 +14,7 @@ doseFacts:
   - { label: Before bed, value: 30 min }
 interactions: Ask before combining it with sedatives, other sleep aids or antihistamines. Some night-time cold remedies already contain it.
 warnings: Do not drive after taking it. Check first if you have glaucoma or an enlarged prostate. Sleeplessness beyond two weeks needs a doctor.
-pregnancy: It is well studied as part of a pregnancy sickness treatment, with no rise in birth defects.
+pregnancy: It is well studied as part of a pregnancy sickness treatment, with no rise in birth defects. The sleep aid's own label still says to ask a professional before use.
 breastfeeding: It probably enters milk and may make a baby sleepy or irritable.
 pregnancyRisk: low
 breastfeedingRisk: caution

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Dose, value: 400 mg }
   - { label: How often, value: Twice a day }
 interactions: It must not be combined with other rhythm medicines, azole antifungals, clarithromycin, erythromycin, ciclosporin, ritonavir or QT-lengthening medicines. It raises digoxin, dabigatran and simvastatin levels.
-warnings: Get prompt care for weight gain, swelling, breathlessness, a dry cough or yellow skin. Your rhythm should be checked at least every 3 months.
+warnings: Get prompt care for weight gain, swelling, breathlessness, a dry cough or yellow skin. Your rhythm should be checked at least every 3 months. It is not for people with a very slow pulse, heart block without a pacemaker, or past liver or lung damage from amiodarone.
 pregnancy: It caused birth defects in animals, so contraception is needed. Call your specialist at once if you conceive.
 breastfeeding: Breastfeeding is not advised during treatment.
 pregnancyRisk: avoid

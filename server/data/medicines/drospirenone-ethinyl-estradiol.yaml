@@ -12,7 +12,7 @@ dosage: Take one tablet at the same time every day, in the pack's order. This la
 doseFacts:
   - { label: Each day, value: One tablet }
 interactions: Rifampicin, St John's wort and several epilepsy medicines can stop it working. It can raise potassium with spironolactone, ACE inhibitors, sartans or daily anti-inflammatories. Some hepatitis C treatments are ruled out.
-warnings: Its clot risk may be higher than with some other pills. Leg swelling, chest pain, breathlessness or a sudden severe headache is an emergency. Tell your surgeon well before an operation.
+warnings: It must not be used with kidney, liver or adrenal disease, uncontrolled blood pressure, diabetes with complications or migraine with aura (any migraine over age 35), or after a clot, stroke, heart attack or breast cancer. Its clot risk may be higher than with some other pills. Leg swelling, chest pain, breathlessness or a sudden severe headache is an emergency. Tell your surgeon well before an operation.
 pregnancy: There is no reason to continue it in pregnancy, so tell your prescriber. Studies found no extra defects after early exposure.
 breastfeeding: It may lessen milk supply, and is not started in the first 4 weeks after birth because of clots.
 pregnancyRisk: avoid
