@@ -13,7 +13,7 @@ doseFacts:
   - { label: How often, value: Each bedtime }
 interactions: It weakens many medicines, including contraceptive implants, methadone, voriconazole and some malaria treatments. It must not be taken with elbasvir and grazoprevir.
 warnings: Dizziness and vivid dreams are common at first. Get help at once for depression, suicidal thoughts, a blistering rash or yellow skin.
-pregnancy: The label warns of possible harm in the first three months. Do not stop HIV treatment; speak to your team promptly.
+pregnancy: The label advises avoiding it in the first three months because of possible harm. Do not stop HIV treatment; speak to your team promptly.
 breastfeeding: It passes into milk, as can HIV, so get your HIV team's advice.
 pregnancyRisk: caution
 breastfeedingRisk: caution

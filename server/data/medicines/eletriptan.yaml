@@ -13,7 +13,7 @@ doseFacts:
   - { label: Repeat after, value: 2 h }
   - { label: Daily limit, value: 80 mg }
 interactions: Leave 24 hours between it and another triptan or an ergot. Do not take it within 72 hours of clarithromycin, ketoconazole, itraconazole or ritonavir. Antidepressants may, rarely, cause serotonin syndrome with it.
-warnings: Severe chest pain, stroke signs or sudden belly pain needs an ambulance. It is not for people with artery disease or uncontrolled blood pressure. Frequent use can cause more headaches.
+warnings: Severe chest pain, stroke signs or sudden belly pain needs an ambulance. It is not for people with heart or artery disease, a past stroke, uncontrolled blood pressure, Wolff-Parkinson-White syndrome, or hemiplegic or basilar migraine. Frequent use can cause more headaches.
 pregnancy: Human data are too limited to judge; sumatriptan is better studied.
 breastfeeding: Only a very small amount has been found in milk.
 pregnancyRisk: unknown

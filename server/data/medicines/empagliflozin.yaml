@@ -13,7 +13,7 @@ doseFacts:
   - { label: How often, value: Each morning }
   - { label: Daily limit, value: 25 mg }
 interactions: Water tablets add to fluid loss. Insulin and sulfonylureas raise the risk of hypos, and lithium levels may drop.
-warnings: Nausea, belly pain, drowsiness or deep breathing may be ketoacidosis, whatever your sugar reads, and is an emergency. Get urgent care too for a foot sore, or genital pain with fever. Ask for a plan for sick days and surgery.
+warnings: Nausea, belly pain, drowsiness or deep breathing may be ketoacidosis, whatever your sugar reads, and is an emergency. Get urgent care too for a foot sore, or genital pain with fever. Ask for a plan for sick days and surgery. It is not advised in type 1 diabetes.
 pregnancy: It affected developing kidneys in animals and is not advised after the first trimester. See your prescriber early.
 breastfeeding: Not advised, given the possible risk to an infant's kidneys.
 pregnancyRisk: avoid

@@ -13,9 +13,9 @@ doseFacts:
   - { label: Blood pressure start, value: 5 mg }
   - { label: Daily limit, value: 40 mg }
 interactions: It must not be combined with sacubitril, or with aliskiren in diabetes. Potassium and spironolactone can raise potassium dangerously. Sartans and anti-inflammatories strain the kidneys, and lithium may build up.
-warnings: Swelling of the face, tongue or throat can happen at any time and needs an ambulance. A tickly cough is common. Have your kidneys and potassium checked.
+warnings: Swelling of the face, tongue or throat can happen at any time and needs an ambulance; anyone who has had such swelling (angioedema) should not take it. A tickly cough is common. Have your kidneys and potassium checked.
 pregnancy: It can cause kidney failure and skull and lung problems in the baby, so it must be replaced quickly.
-breastfeeding: Only traces reach milk. The US label is cautious, but it is a usual choice for blood pressure after birth; ask first if your baby was premature.
+breastfeeding: Only traces reach milk. The US label advises against combining it with breastfeeding, but it is a usual choice for blood pressure after birth; ask first if your baby was premature.
 pregnancyRisk: avoid
 breastfeedingRisk: low
 food: Do not use potassium-based salt substitutes.

@@ -12,9 +12,9 @@ dosage: To prevent clots, adults commonly inject 40 mg under the skin once a day
 doseFacts:
   - { label: Usual daily prevention, value: 40 mg }
 interactions: Aspirin, clopidogrel, anti-inflammatories and other thinners add to bleeding, so combine them only as prescribed.
-warnings: Bleeding that will not stop or black stools needs emergency care. It can cause a fall in platelets with new clots. Tell staff if you have ever reacted to heparin or pork products.
-pregnancy: It is a standard blood thinner in pregnancy and has not been linked to birth defects. Ask when to hold a dose before labour or an epidural.
-breastfeeding: Routinely used after birth; babies do not absorb it from milk.
+warnings: Bleeding that will not stop or black stools needs emergency care. It can cause a fall in platelets with new clots. It must not be used during major bleeding, with an allergy to heparin or pork, or soon after heparin has lowered your platelets.
+pregnancy: It is a standard blood thinner in pregnancy and has not been linked to birth defects. The label warns of valve clots in women with a mechanical heart valve. Ask when to hold a dose before labour or an epidural.
+breastfeeding: It is routinely used after birth. Studies are few, but babies are not thought to absorb it from milk.
 pregnancyRisk: low
 breastfeedingRisk: low
 cautionWith: [kidney_disease, stomach_ulcer]

@@ -13,7 +13,7 @@ doseFacts:
   - { label: 15 to 30 kg, value: 0.15 mg }
 interactions: Beta blockers can weaken it, while tricyclic and MAOI antidepressants strengthen it, and digoxin makes an uneven heartbeat more likely. None of these is a reason to hold it back in anaphylaxis.
 warnings: Always go to hospital afterwards, as the reaction can return. Keep the needle away from fingers, feet and buttocks, and hold a child's leg still. Shaking and a pounding heart are expected; with heart disease it can bring on chest pain, but should still be used.
-pregnancy: Use it without delay in anaphylaxis. It can briefly reduce blood flow to the baby, but the untreated reaction is far more dangerous to you both.
+pregnancy: Use it without delay in anaphylaxis. The label cautions that it can reduce the baby's oxygen, but the untreated reaction is far more dangerous to you both.
 breastfeeding: Do not hold back in an emergency. Any that reaches the milk is broken down in the baby's gut.
 pregnancyRisk: low
 breastfeedingRisk: low

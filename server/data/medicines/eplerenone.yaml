@@ -11,8 +11,8 @@ dosage: For blood pressure, take 50 mg once a day; the full effect shows within 
 doseFacts:
   - { label: Blood pressure start, value: 50 mg a day }
   - { label: Daily limit, value: 100 mg }
-interactions: It must not be taken with ketoconazole, itraconazole, clarithromycin or ritonavir. Potassium supplements, spironolactone, amiloride, ACE inhibitors, medicines such as losartan and anti-inflammatories all add to the risk of high potassium.
-warnings: Potassium can climb high enough to upset the heartbeat, especially with kidney disease or diabetes, so it is tested before you start and soon after. Get urgent care for muscle weakness or palpitations.
+interactions: It must not be taken with ketoconazole, itraconazole, clarithromycin or ritonavir, nor, for blood pressure, with potassium supplements, spironolactone or amiloride. ACE inhibitors, medicines such as losartan and anti-inflammatories all add to the risk of high potassium.
+warnings: Potassium can climb high enough to upset the heartbeat, especially with kidney disease or diabetes, so it is tested before you start and soon after. It is ruled out if potassium is already high or the kidneys are very weak. Get urgent care for muscle weakness or palpitations.
 pregnancy: There are only a few case reports, too few to judge. Animal studies found no harm.
 breastfeeding: It enters the milk of rats; there is no information in people.
 pregnancyRisk: unknown

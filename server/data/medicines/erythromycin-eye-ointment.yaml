@@ -13,7 +13,7 @@ doseFacts:
   - { label: Times a day, value: Up to six }
 interactions: The label lists none. If you also use eye drops, put them in before the ointment.
 warnings: Sight is blurred for a few minutes after use. Keep the tip of the tube from touching anything, and see a doctor if pain, redness or swelling gets worse.
-pregnancy: Hardly any is absorbed from the eye, and animal studies found no harm.
-breastfeeding: The tiny amount absorbed is not expected to affect a baby.
+pregnancy: Hardly any is absorbed from the eye, and animal studies found no harm. Lacking human studies, the label keeps it for clear need.
+breastfeeding: The tiny amount absorbed is not expected to affect a baby, though the label urges care.
 pregnancyRisk: low
 breastfeedingRisk: low

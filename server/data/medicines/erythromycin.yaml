@@ -15,7 +15,7 @@ doseFacts:
 interactions: It must not be taken with simvastatin, lovastatin, pimozide or ergotamine. It raises the levels of many others, including colchicine, warfarin, digoxin, carbamazepine and theophylline, and is risky with heart rhythm medicines.
 warnings: It can disturb the heart's rhythm, so fainting or palpitations need urgent care. Sickness and cramps are common. Report yellow skin, severe diarrhoea or worsening myasthenia gravis.
 pregnancy: It has long been used in pregnancy when penicillin is unsuitable, and animal studies show no birth defects.
-breastfeeding: A little enters the milk. It is commonly used, but tell a doctor if a young baby starts vomiting forcefully.
+breastfeeding: A little enters the milk. The label advises caution, though it is commonly used; tell a doctor if a young baby starts vomiting forcefully.
 pregnancyRisk: low
 breastfeedingRisk: low
 cautionWith: [liver_disease, heart_disease]

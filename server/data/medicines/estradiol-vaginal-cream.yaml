@@ -13,9 +13,9 @@ doseFacts:
   - { label: Upkeep dose, value: 1 g }
   - { label: Times a week, value: One to three }
 interactions: Interactions are less likely than with tablets. Check with your cancer team first if you take tamoxifen, letrozole or anastrozole.
-warnings: Some oestrogen reaches the bloodstream, so tell your prescriber about past breast cancer, clots, stroke or liver disease. A breast lump or vaginal bleeding needs checking.
+warnings: Some oestrogen reaches the bloodstream, so the label rules it out after breast cancer, a clot, a stroke or a heart attack, and with liver disease or unexplained bleeding. A breast lump or vaginal bleeding needs checking.
 pregnancy: It should not be used while pregnant, although accidental early use appears to carry little risk.
 breastfeeding: The label advises against it because oestrogen can reduce milk. Use it only if your prescriber knows you are feeding.
 pregnancyRisk: avoid
 breastfeedingRisk: caution
-cautionWith: [blood_clots, stroke, liver_disease, cancer]
+cautionWith: [blood_clots, stroke, heart_disease, liver_disease, cancer]

@@ -12,7 +12,7 @@ doseFacts:
   - { label: First treatment, value: 15 mg per kg }
   - { label: How often, value: Once a day }
 interactions: Antacids containing aluminium reduce its absorption, so wait at least four hours after your dose before using one.
-warnings: It can damage the nerve of the eye, sometimes for good. Contact your TB team the same day about blurred sight or trouble telling red from green. Liver tests are needed, and weak kidneys call for a lower dose.
+warnings: It can damage the nerve of the eye, sometimes for good, and is normally ruled out for anyone with optic neuritis or unable to report a change in sight. Contact your TB team the same day about blurred sight or trouble telling red from green. Liver tests are needed, and weak kidneys call for a lower dose.
 pregnancy: It is part of standard TB treatment in pregnancy, where the untreated infection is the greater danger.
 breastfeeding: Small amounts reach the milk, and mothers on TB treatment are usually encouraged to keep feeding.
 pregnancyRisk: low

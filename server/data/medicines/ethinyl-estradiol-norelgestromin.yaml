@@ -16,7 +16,7 @@ doseFacts:
 interactions: Use extra contraception with rifampicin, St John's wort, efavirenz or epilepsy medicines such as carbamazepine. It can lower lamotrigine and is unsafe with some hepatitis C combinations.
 warnings: Treat leg swelling, chest pain, sudden breathlessness or a change in sight or speech as an emergency. Past clots, migraine with aura, uncontrolled blood pressure, liver disease and breast cancer rule it out. Check daily that it is still stuck down.
 pregnancy: It has no place in pregnancy; contact your prescriber if a test is positive. Accidental early use carries little or no risk of birth defects.
-breastfeeding: Its hormones enter milk and can reduce the flow, so another method is advised until weaning where possible.
+breastfeeding: Its hormones enter milk and can reduce the flow, so another method is advised until weaning where possible. Even if you bottle-feed, the risk of clots means waiting at least four weeks after the birth.
 pregnancyRisk: avoid
 breastfeedingRisk: caution
 isWeekly: true

@@ -30,7 +30,7 @@ doseFacts:
 interactions: Contraception can fail with rifampicin, phenytoin, carbamazepine, barbiturates, bosentan or St John's wort. Seizure control on lamotrigine may slip. Check before starting HIV or hepatitis C treatment.
 warnings: Spotting, nausea and tender breasts often settle within a few packs. Get emergency help for signs of a clot, such as one swollen leg, chest pain or weakness on one side. It is unsafe after clots or breast cancer, or with migraine with aura, liver disease or very high blood pressure.
 pregnancy: Not to be taken during pregnancy. Studies have not found more birth defects when it was taken unknowingly at the start.
-breastfeeding: It may cut the amount of milk you make; ask about an oestrogen-free pill.
+breastfeeding: It may cut the amount of milk you make, and the label prefers another method until weaning. Because of clots, nobody should begin it in the first four weeks after giving birth.
 pregnancyRisk: avoid
 breastfeedingRisk: caution
 cautionWith: [blood_clots, stroke, heart_disease, high_blood_pressure, migraine, liver_disease, cancer, diabetes]

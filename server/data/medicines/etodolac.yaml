@@ -16,8 +16,8 @@ doseFacts:
 interactions: Warfarin and aspirin add to the bleeding risk. It weakens ACE inhibitors and water tablets, and can make lithium, methotrexate, digoxin and ciclosporin more toxic.
 warnings: Black stools, chest pain, slurred speech, swollen ankles or a blistering rash need urgent care. It can harm the kidneys, and is unsafe if aspirin or a similar painkiller has made you wheeze.
 pregnancy: From about 20 weeks it can reduce the fluid around the baby, and from 30 weeks it can affect the baby's heart. Ask for another painkiller.
-breastfeeding: Whether it enters milk is unknown; ibuprofen is better studied.
+breastfeeding: Whether it enters milk is unknown, and the label advises against nursing on it. Ibuprofen is better studied.
 pregnancyRisk: avoid
-breastfeedingRisk: unknown
+breastfeedingRisk: caution
 alcohol: Drinking raises the chance of a stomach bleed.
 cautionWith: [stomach_ulcer, kidney_disease, heart_failure, heart_disease, high_blood_pressure, stroke, asthma]

@@ -14,7 +14,7 @@ doseFacts:
 interactions: Ciclosporin and ezetimibe raise each other's levels. Fibrates add to the chance of gallstones.
 warnings: Report unexplained muscle pain or weakness, especially if you take a statin too. Liver tests can rise, and it is not advised in moderate or severe liver disease.
 pregnancy: Human data are lacking. Ask whether cholesterol treatment can wait until after the birth.
-breastfeeding: It is found in animal milk and has not been studied in nursing mothers.
+breastfeeding: It is found in animal milk and has not been studied in nursing mothers. The label advises against it unless the benefit justifies the risk.
 pregnancyRisk: unknown
-breastfeedingRisk: unknown
+breastfeedingRisk: caution
 cautionWith: [liver_disease]

@@ -15,8 +15,8 @@ doseFacts:
 interactions: Itraconazole, ketoconazole and erythromycin can multiply its level. Phenytoin, carbamazepine and phenobarbital can leave it ineffective, and it may raise tacrolimus.
 warnings: Swollen ankles, flushing, headache and puffy gums can occur. Get urgent care if you faint or have new chest pain.
 pregnancy: It caused toe and finger defects in rabbits, so ask about a medicine with a better record in pregnancy.
-breastfeeding: It is not known whether it enters milk; nifedipine is better studied.
+breastfeeding: Nobody knows whether it enters milk, so the label advises choosing between it and breastfeeding. Ask about nifedipine, which is better studied.
 pregnancyRisk: caution
-breastfeedingRisk: unknown
+breastfeedingRisk: caution
 food: Avoid grapefruit. Take it on an empty stomach or with only a light meal.
 cautionWith: [liver_disease]

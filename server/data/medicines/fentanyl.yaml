@@ -11,7 +11,7 @@ uses: Controls severe pain during and just after surgery. Patches and mouth form
 dosage: The injection is given by anaesthetic staff, who fit the dose to your weight, health and operation and watch your breathing. For a patch or lozenge follow only your own prescription, as doses do not carry over between forms.
 interactions: Ritonavir, ketoconazole and erythromycin can raise it to dangerous levels. Sleeping tablets, gabapentin and other sedatives slow breathing further. Avoid it within two weeks of an MAOI; other antidepressants can cause serotonin overload.
 warnings: 'Slow or shallow breathing, blue lips or being hard to wake is an emergency: call an ambulance and give naloxone if you have it. Heat makes a patch release too much, and even a used patch can kill a child.'
-pregnancy: It is used in labour under supervision. Long use during pregnancy can cause withdrawal in the newborn.
+pregnancy: It is used in labour only under supervision, as it can slow the baby's breathing. Long use during pregnancy can cause withdrawal in the newborn.
 breastfeeding: A single hospital dose rarely matters, but with continued use a baby may become sleepy or breathe poorly.
 pregnancyRisk: caution
 breastfeedingRisk: caution

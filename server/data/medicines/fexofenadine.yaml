@@ -8,9 +8,9 @@ brands: [Allegra, Telfast, Allevia, Treathay, Mucinex Allergy]
 setId: 00ef8467-30a0-7579-e063-6294a90a75af
 isOverTheCounter: true
 uses: Calms hives and their itching. It is also sold for the sneezing and runny nose of hay fever.
-dosage: From age 12, take one 180 mg tablet with water once a day, and no more. This strength is not for younger children. Ask a doctor first if you are 65 or older or have kidney disease.
+dosage: For hives from age 12, take one 180 mg tablet with water once a day, and no more. Weaker hay fever tablets and children's products have their own directions. Ask a doctor first if you are 65 or older or have kidney disease.
 doseFacts:
-  - { label: Age 12 and over, value: 180 mg }
+  - { label: 'Hives, 12 and over', value: 180 mg }
   - { label: How often, value: Once a day }
 interactions: Antacids containing aluminium or magnesium stop it being absorbed, so take them at a different time.
 warnings: 'Hives with a swollen tongue, wheezing, faintness or trouble swallowing may be anaphylaxis: call an ambulance. It is no substitute for an adrenaline pen.'

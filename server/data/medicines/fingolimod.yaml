@@ -12,7 +12,7 @@ doseFacts:
   - { label: Over 40 kg, value: 0.5 mg }
   - { label: How often, value: Once a day }
 interactions: It must not be combined with rhythm medicines such as amiodarone or sotalol. Beta blockers, diltiazem, verapamil and digoxin slow the pulse further. Avoid live vaccines until two months after finishing.
-warnings: It is unsuitable soon after a heart attack or stroke. Report fever, blurred sight, yellow skin, changing moles, or new weakness or confusion promptly. MS can rebound severely when it is stopped.
+warnings: It is unsuitable soon after a heart attack, stroke or severe heart failure, and with a long QT interval or untreated heart block. Report fever, blurred sight, yellow skin, changing moles, or new weakness or confusion promptly. MS can rebound severely when it is stopped.
 pregnancy: Registry data suggest more birth defects. Use contraception until two months after the last dose, and call your MS team at once if you conceive.
 breastfeeding: It probably enters milk and could weaken a baby's immunity, so discuss feeding with your specialist.
 pregnancyRisk: avoid

@@ -15,7 +15,7 @@ doseFacts:
 interactions: It must not be taken with erythromycin, pimozide or quinidine. It strengthens warfarin, sulfonylureas, phenytoin, tacrolimus, some statins and some sedatives, and the effect lasts for days after a dose.
 warnings: Rarely it injures the liver or upsets the heart's rhythm. Get urgent care for yellow skin, fainting, palpitations or a blistering rash.
 pregnancy: Avoid it unless the infection is severe. Long high-dose courses have caused birth defects and even one dose may raise the risk of miscarriage, so ask about a cream or pessary.
-breastfeeding: Levels in milk are low after a single dose, and it is often prescribed to nursing mothers.
+breastfeeding: Levels in milk are low after a single dose, and it is often prescribed to nursing mothers. The label still advises caution.
 pregnancyRisk: avoid
 breastfeedingRisk: low
 cautionWith: [liver_disease, kidney_disease, heart_disease]

@@ -12,7 +12,7 @@ doseFacts:
   - { label: Usual dose, value: 0.1 mg }
   - { label: How often, value: Once a day }
 interactions: Water tablets and amphotericin add to potassium loss, which makes digoxin more dangerous. Rifampicin and phenytoin weaken it, and doses of warfarin or diabetes medicines may need changing.
-warnings: Report swollen ankles, quick weight gain, bad headaches or muscle weakness. It can hide signs of infection. Never run out or stop suddenly, and carry a steroid card.
+warnings: Report swollen ankles, quick weight gain, bad headaches or muscle weakness. It can hide signs of infection, and the label rules it out with a fungal infection inside the body. Never run out or stop suddenly, and carry a steroid card.
 pregnancy: It has not been formally studied, but replacement must carry on in pregnancy. Your specialist may adjust the dose.
 breastfeeding: Steroids enter milk in small amounts; this one has not been measured.
 pregnancyRisk: unknown

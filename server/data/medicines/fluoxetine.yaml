@@ -13,7 +13,7 @@ doseFacts:
   - { label: Adult depression, value: 20 mg }
   - { label: When, value: Each morning }
   - { label: Adult daily limit, value: 80 mg }
-interactions: MAOIs must be avoided for two weeks before it and five weeks after, and pimozide and thioridazine are ruled out too. Tramadol, triptans and St John's wort risk serotonin overload, and blood thinners or anti-inflammatories risk bleeding. It raises tricyclic levels and can weaken tamoxifen.
+interactions: MAOIs must be avoided for two weeks before it and five weeks after, and linezolid, pimozide and thioridazine are ruled out too. Tramadol, triptans and St John's wort risk serotonin overload, and blood thinners or anti-inflammatories risk bleeding. It raises tricyclic levels and can weaken tamoxifen.
 warnings: Early on it can cause nausea, nervousness and poor sleep. Seek urgent care for a rash, a seizure, fainting, racing thoughts, or sweating with fever and jerking muscles.
 pregnancy: Most studies are reassuring, though a small rise in heart defects is possible and newborns can be jittery or short of breath. Weigh this with your doctor against the risk of relapse.
 breastfeeding: More reaches the baby than with other SSRIs, and the label advises against it. Ask your doctor, and watch for colic or poor weight gain.

@@ -8,7 +8,7 @@ brands: [Prolixin, Permitil, Modecate, Moditen]
 setId: 53864ae1-046e-f6de-e063-6294a90a13af
 boxedWarning: Older people with dementia-related psychosis are more likely to die when given antipsychotics, and it is not approved for them.
 uses: Reduces hallucinations, delusions and disordered thinking in schizophrenia and other psychoses.
-dosage: Adults start on a total of 2.5 to 10 mg a day, divided into doses 6 to 8 hours apart. Once symptoms settle, this can often be eased down to 1 to 5 mg once a day.
+dosage: With tablets, adults start on a total of 2.5 to 10 mg a day, divided into doses 6 to 8 hours apart. Once symptoms settle, this can often be eased down to 1 to 5 mg once a day. The long-acting injection is dosed quite differently.
 doseFacts:
   - { label: Adult start, value: 2.5–10 mg a day }
   - { label: Once settled, value: 1–5 mg a day }

@@ -16,6 +16,6 @@ doseFacts:
 interactions: Ritonavir, ketoconazole, itraconazole and clarithromycin let the steroid build up in the body and are best not used with it.
 warnings: Nosebleeds are common. Wait until the nose has healed after surgery or injury, and report changes in sight or contact with chickenpox or measles. Children using it for long should have their growth checked.
 pregnancy: Very little is absorbed, and it is commonly used in pregnancy, though the label reports no trials.
-breastfeeding: The amount that could reach milk is tiny.
+breastfeeding: The amount that could reach milk is tiny, but it has not been studied and the label advises care.
 pregnancyRisk: low
 breastfeedingRisk: low

@@ -12,7 +12,7 @@ doseFacts:
   - { label: Dose, value: 1 inhalation }
   - { label: How often, value: Once a day }
 interactions: Beta blockers can tighten the airways and undo its effect. Ketoconazole and ritonavir raise its levels, and water tablets can add to low potassium. Do not use it with salmeterol or formoterol.
-warnings: It does not work fast enough for an attack, so carry a reliever. Report white patches in the mouth, a racing heart or signs of a chest infection. The powder contains traces of milk protein.
+warnings: It does not work fast enough for an attack, so carry a reliever. Report white patches in the mouth, a racing heart or signs of a chest infection. It must not be used by anyone severely allergic to milk protein.
 pregnancy: Human data are scarce, while poorly controlled asthma is a known risk. Ask for a review and carry on meanwhile.
 breastfeeding: It has not been measured in milk; other inhaled steroids appear only in low amounts.
 pregnancyRisk: unknown

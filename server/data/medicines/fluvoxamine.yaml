@@ -16,7 +16,7 @@ doseFacts:
 interactions: It must not be taken with tizanidine, thioridazine, pimozide, alosetron, ramelteon or MAOIs. It greatly raises theophylline, clozapine, warfarin, methadone and some benzodiazepines, so check before adding anything.
 warnings: Agitation with sweating, fever and twitching needs emergency care. It can cause nausea, drowsiness, easy bleeding and low sodium. Come off it gradually and only with your prescriber.
 pregnancy: Newborns exposed late in pregnancy can have breathing or feeding trouble. Talk through the balance of risks with your doctor.
-breastfeeding: It passes into milk, so agree a plan with your doctor and watch the baby's sleep and feeding.
+breastfeeding: It passes into milk, and the label advises against nursing on it. Agree a plan with your doctor and watch the baby's sleep and feeding.
 pregnancyRisk: caution
 breastfeedingRisk: caution
 food: It makes caffeine last much longer, so cut down on coffee and energy drinks.

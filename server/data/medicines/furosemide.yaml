@@ -13,7 +13,7 @@ doseFacts:
   - { label: Adult start, value: 20–80 mg }
   - { label: Times a day, value: One or two }
 interactions: It can make lithium toxic, and low potassium makes digoxin riskier. Gentamicin and cisplatin add to hearing and kidney damage. Anti-inflammatories weaken it, and ACE inhibitors can drop blood pressure sharply with it.
-warnings: Call your doctor about marked thirst, cramps, faintness, confusion, very little urine or ringing ears, or if you have vomiting or diarrhoea. It can bring on gout and raise blood sugar.
+warnings: Call your doctor about marked thirst, cramps, faintness, confusion, very little urine or ringing ears, or if you have vomiting or diarrhoea. It can bring on gout and raise blood sugar, and is not for people whose kidneys make no urine.
 pregnancy: It is used only when clearly needed, with checks on the baby's growth.
 breastfeeding: It enters milk and may reduce your supply.
 pregnancyRisk: caution

@@ -7,7 +7,7 @@ otherNames: []
 brands: [Neurontin, Gralise, Gabarone]
 setId: 97935fd9-1d4a-43b6-a5d9-de994591187b
 uses: Eases nerve pain after shingles and helps control focal seizures.
-dosage: For nerve pain, adults take 300 mg once on the first day, twice on the second and three times on the third, then rise as needed to 1800 mg a day. For epilepsy from age 12, the usual dose is 300 to 600 mg three times a day. Kidney disease calls for less.
+dosage: For nerve pain, adults take 300 mg once on the first day, twice on the second and three times on the third, then rise as needed to 1800 mg a day. For epilepsy from age 12, the usual dose is 300 to 600 mg three times a day. Kidney disease calls for less, and once-daily Gralise has its own schedule.
 doseFacts:
   - { label: Usual adult dose, value: 300–600 mg }
   - { label: Times a day, value: Three }

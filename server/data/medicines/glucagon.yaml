@@ -7,7 +7,7 @@ otherNames: []
 brands: [GlucaGen, Gvoke, GlucaGen HypoKit, Ogluo]
 setId: e3f65564-bd7c-4d51-8bef-4883cdc3d6a0
 uses: Rescues a person with diabetes whose blood sugar is so low that they cannot safely swallow.
-dosage: 'Mix the kit and inject it under the skin or into a muscle: 1 mg for anyone over 20 kg, or 0.5 mg for a lighter child. Turn them on their side and call an ambulance. They should wake within 15 minutes and then need food; other brands use different weight bands.'
+dosage: 'Mix the kit and inject it under the skin or into a muscle: 1 mg for anyone over 20 kg, or 0.5 mg for a lighter child. Turn them on their side and call an ambulance. They should wake within 15 minutes and then need food; ready-filled pens need no mixing, and other brands use different weight bands.'
 doseFacts:
   - { label: Over 20 kg, value: 1 mg }
   - { label: Under 20 kg, value: 0.5 mg }

@@ -12,7 +12,7 @@ doseFacts:
   - { label: Usual start, value: 2.5–5 mg }
   - { label: Daily limit, value: 20 mg }
 interactions: It must not be taken with bosentan. Ciprofloxacin, clarithromycin, sulfa antibiotics, fluconazole and oral miconazole strengthen it, and beta blockers can hide a low.
-warnings: Its lows can be deep and can return for many hours, above all in older people or with kidney disease, so get medical help after any bad one. A related medicine was linked to more deaths from heart disease.
+warnings: Its lows can be deep and can return for many hours, above all in older people or with kidney disease, so get medical help after any bad one. Type 1 diabetes and ketoacidosis rule it out. A related medicine was linked to more deaths from heart disease.
 pregnancy: Newborns can have prolonged low blood sugar if it is taken close to delivery. Your team will plan when to change it.
 breastfeeding: A breastfed baby should be watched for signs of low sugar; the label suggests another treatment.
 pregnancyRisk: caution

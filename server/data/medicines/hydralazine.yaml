@@ -13,8 +13,8 @@ doseFacts:
   - { label: Times a day, value: Four }
 interactions: Other blood pressure medicines and MAOI antidepressants can take your pressure too low with it.
 warnings: It can speed the heart and bring on angina, and is unsuitable with coronary or rheumatic mitral valve disease. Joint pain, fever or a rash may be a lupus-like reaction and should be checked.
-pregnancy: Maternity units use it for high blood pressure in later pregnancy. Very high doses caused defects in mice, so ask about it in the first three months.
-breastfeeding: Only small amounts are thought to reach milk, and it is used after birth.
+pregnancy: Maternity units use it for high blood pressure in later pregnancy, though US labels allow it only when the benefit justifies the risk. Very high doses caused defects in mice, so ask about it in the first three months.
+breastfeeding: Only small amounts are thought to reach milk, and it is used after birth. US labels have no measurements and advise caution.
 pregnancyRisk: low
 breastfeedingRisk: low
 cautionWith: [heart_disease, stroke, kidney_disease]

@@ -12,9 +12,9 @@ doseFacts:
   - { label: Blood pressure, value: 25–50 mg a day }
   - { label: Swelling, value: 25–100 mg a day }
 interactions: It can make lithium toxic, and by lowering potassium makes digoxin and dofetilide more dangerous. Anti-inflammatories weaken it, and diabetes doses may need adjusting.
-warnings: Cramps, weakness or confusion can mean low salts. Sudden eye pain or blurred sight is an emergency. It can trigger gout and slightly raises skin cancer risk, so cover up in the sun; mention any sulfa allergy.
+warnings: Cramps, weakness or confusion can mean low salts. Sudden eye pain or blurred sight is an emergency. It can trigger gout and slightly raises skin cancer risk, so cover up in the sun. The label rules it out if you have a sulfa allergy or pass no urine.
 pregnancy: It is not a routine choice, as it can cause jaundice or low platelets in the newborn.
-breastfeeding: It enters milk, and larger doses can reduce supply.
+breastfeeding: It enters milk, and larger doses can reduce supply. The label advises against it while nursing, so ask your prescriber.
 pregnancyRisk: caution
 breastfeedingRisk: caution
 alcohol: You may feel faint on standing after a drink.

@@ -8,7 +8,7 @@ brands: [Indocin, Indocid, Tivorbex, Indocin SR]
 setId: 009097a5-2c1e-4f5d-8054-896cf896cb3d
 boxedWarning: It can cause fatal heart attacks, strokes, and bleeding or perforation of the gut, with older people most at risk of bleeding. It is not to be used for pain around bypass surgery.
 uses: Treats gout attacks, painful shoulders, and moderate to severe arthritis, including of the spine.
-dosage: For arthritis, adults start on 25 mg two or three times a day. A gout attack is treated with 50 mg three times a day until the pain is bearable. Take it with food.
+dosage: For arthritis, adults start on 25 mg two or three times a day. A gout attack is treated with 50 mg three times a day until the pain is bearable. Take it with food, and never more than 200 mg in a day; slow-release capsules and Tivorbex are dosed differently.
 doseFacts:
   - { label: Arthritis start, value: 25 mg a dose }
   - { label: Gout attack, value: 50 mg a dose }

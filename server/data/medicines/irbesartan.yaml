@@ -13,7 +13,7 @@ doseFacts:
   - { label: Usual start, value: 150 mg }
   - { label: How often, value: Once a day }
   - { label: Daily limit, value: 300 mg }
-interactions: Potassium tablets and spironolactone can raise potassium too far. It increases lithium levels. Anti-inflammatories, ACE inhibitors and aliskiren add to the risk of kidney injury.
+interactions: Potassium tablets and spironolactone can raise potassium too far. It increases lithium levels. Anti-inflammatories, ACE inhibitors and aliskiren add to the risk of kidney injury, and aliskiren is ruled out if you have diabetes.
 warnings: You may feel dizzy at first or when dehydrated, so get advice if you have vomiting or diarrhoea. Kidney function and potassium need periodic tests. Swelling of the face or throat is an emergency.
 pregnancy: It can stop the baby's kidneys working and must be replaced with a safer medicine.
 breastfeeding: There are no human data, and the label advises against it while nursing.

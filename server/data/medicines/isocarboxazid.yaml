@@ -13,7 +13,7 @@ doseFacts:
   - { label: 'Start, twice a day', value: 10 mg }
   - { label: Daily limit, value: 60 mg }
 interactions: Many combinations can kill, including other antidepressants, pethidine, tramadol, dextromethorphan, decongestants, stimulants, buspirone and carbamazepine. Check every medicine with a pharmacist, until two weeks after finishing.
-warnings: 'A sudden pounding headache, stiff neck, chest pain or racing heart may be a blood pressure crisis: call an ambulance. It can also make you faint on standing. Tell any surgeon or dentist that you take it.'
+warnings: 'A sudden pounding headache, stiff neck, chest pain or racing heart may be a blood pressure crisis: call an ambulance. It can also make you faint on standing, and is not for people with heart disease, high blood pressure, a past stroke, recurring headaches or liver disease. Tell any surgeon or dentist that you take it.'
 pregnancy: It is barely studied and can affect blood pressure and pain relief in labour, so get specialist advice early.
 breastfeeding: Levels in milk and effects on babies are unknown.
 pregnancyRisk: caution

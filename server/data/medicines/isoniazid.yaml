@@ -13,7 +13,7 @@ doseFacts:
   - { label: 'Adults, each day', value: 5 mg per kg }
   - { label: Limit if taken daily, value: 300 mg }
 interactions: It raises phenytoin, carbamazepine, valproate and theophylline levels. Paracetamol and rifampicin add to the strain on the liver.
-warnings: It can damage nerves, so vitamin B6 is often given with it; report tingling feet, clumsiness or changes in sight. A severe rash needs emergency care.
+warnings: It can damage nerves, so vitamin B6 is often given with it; report tingling feet, clumsiness or changes in sight. A severe rash needs emergency care. It must not be taken with acute liver disease, or if it has injured your liver before.
 pregnancy: Active TB is still treated in pregnancy, with vitamin B6 and liver checks. Preventive courses often wait until after the birth.
 breastfeeding: The small amount in milk does no harm, but does not protect the baby from TB either.
 pregnancyRisk: caution

@@ -7,11 +7,10 @@ otherNames: [ISMN]
 brands: [Imdur, Monoket, Ismo, Monomil XL, Elantan, Isotard, Chemydur]
 setId: 55f240e1-3056-38cc-e063-6294a90a814e
 uses: Makes angina attacks less frequent. It acts too slowly to stop one that has begun.
-dosage: Ordinary tablets are taken as 20 mg twice a day, seven hours apart; the long overnight gap keeps them working. Slow-release brands are taken once a day at different strengths.
+dosage: Slow-release brands such as Imdur are taken just once a day, at their own strengths. Only the quick-release tablets are taken as 20 mg twice a day, seven hours apart; the long overnight gap keeps them working.
 doseFacts:
-  - { label: Ordinary tablets, value: 20 mg }
-  - { label: How often, value: Twice a day }
-  - { label: Doses apart by, value: 7 h }
+  - { label: Slow-release, value: Once a day }
+  - { label: Quick-release, value: Twice a day }
 interactions: Never take sildenafil, tadalafil, vardenafil or riociguat with it, as blood pressure can collapse. Other blood pressure medicines add to dizziness.
 warnings: Headaches are common at first and usually fade. Get up slowly. Call an ambulance for chest pain that your fast-acting spray or tablet does not relieve.
 pregnancy: Animal studies showed no harm, but it has not been studied in pregnant women.

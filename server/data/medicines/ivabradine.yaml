@@ -13,7 +13,7 @@ doseFacts:
   - { label: How often, value: Twice a day }
   - { label: Largest dose, value: 7.5 mg }
 interactions: It must not be taken with clarithromycin, itraconazole or HIV protease inhibitors, and diltiazem, verapamil and St John's wort should be avoided. Beta blockers, digoxin and amiodarone slow the pulse further.
-warnings: Tell your doctor promptly about a very slow or irregular pulse, dizziness or fainting. Brief bright patches in your vision can affect night driving.
+warnings: Tell your doctor promptly about a very slow or irregular pulse, dizziness or fainting. Brief bright patches in your vision can affect night driving. It is ruled out by low blood pressure, a slow pulse, some kinds of heart block, suddenly worse heart failure or severe liver disease.
 pregnancy: It caused heart defects in animals at ordinary doses, so contraception is needed.
 breastfeeding: Not recommended, as it may reach milk and affect the baby.
 pregnancyRisk: avoid

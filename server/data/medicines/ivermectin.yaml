@@ -14,8 +14,8 @@ doseFacts:
   - { label: How often, value: Single dose }
 interactions: It has occasionally strengthened warfarin.
 warnings: Dying parasites can cause itching, fever, swelling and faintness. Confusion, unsteadiness or unusual drowsiness needs emergency care; tell the doctor if you have lived in West or Central Africa. Never take a product made for animals.
-pregnancy: Repeated doses caused birth defects in animals, so treatment is normally put off.
+pregnancy: The label says it should not be used in pregnancy. Repeated high doses caused birth defects in animals, and there are no good human studies.
 breastfeeding: Low levels enter milk. With a newborn, ask whether treatment can wait.
-pregnancyRisk: caution
+pregnancyRisk: avoid
 breastfeedingRisk: caution
 food: Take it with water on an empty stomach.

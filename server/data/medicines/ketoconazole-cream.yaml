@@ -13,7 +13,7 @@ doseFacts:
   - { label: Usual course, value: Two weeks }
 interactions: It does not share the tablet's interactions, because next to none enters the blood.
 warnings: It may sting, and should be kept out of the eyes. This cream contains a sulfite, which can cause wheezing in sensitive people.
-pregnancy: Hardly any is absorbed through the skin, so the concerns about the tablets are not thought to apply.
-breastfeeding: Keep it off the nipples and any skin that your baby's mouth touches.
+pregnancy: Hardly any is absorbed through the skin, so the concerns about the tablets are not thought to apply. The label is more cautious, and allows it only when the benefit outweighs the risk.
+breastfeeding: The label advises against it while nursing, although next to none is absorbed. If you do use it, keep it off the nipples and any skin that your baby's mouth touches.
 pregnancyRisk: low
 breastfeedingRisk: low

@@ -7,7 +7,7 @@ otherNames: []
 brands: [Acular, Acular LS, Acuvail]
 setId: 79e29a86-1b44-4d95-8d84-5a2e8f23ddcf
 uses: Relieves itchy eyes in hay fever, and inflammation after cataract surgery.
-dosage: Use one drop in the affected eye four times a day. After cataract surgery it starts 24 hours later and continues for 2 weeks. Leave 5 minutes between different drops.
+dosage: Use one drop in the affected eye four times a day; Acuvail is used less often. After cataract surgery it starts 24 hours later and continues for 2 weeks. Leave 5 minutes between different drops.
 doseFacts:
   - { label: Dose, value: One drop }
   - { label: Times a day, value: Four }

@@ -14,7 +14,7 @@ doseFacts:
   - { label: Daily limit, value: 40 mg }
   - { label: Longest course, value: 5 days }
 interactions: Aspirin, ibuprofen and similar painkillers, probenecid and pentoxifylline are ruled out. Blood thinners, steroids and SSRIs add to bleeding, and it raises lithium and methotrexate.
-warnings: Extra tablets give no more relief, only more risk. Get emergency care for belly pain with black stools, passing little urine, chest pain or wheezing.
+warnings: Extra tablets give no more relief, only more risk. Get emergency care for belly pain with black stools, passing little urine, chest pain or wheezing. Never take it if aspirin or a similar painkiller has caused wheezing or hives.
 pregnancy: Avoid it from 20 weeks, when it can harm the baby's kidneys and circulation, and never use it in labour.
 breastfeeding: Levels in milk are low, but use it only on a doctor's advice.
 pregnancyRisk: avoid

@@ -13,9 +13,9 @@ doseFacts:
   - { label: Usual dose, value: 200–400 mg }
   - { label: How often, value: Twice a day }
 interactions: Verapamil, diltiazem and digoxin can slow the heart too much with it. It blocks asthma relievers and hides low blood sugar. Cimetidine raises its level.
-warnings: It must not be used with asthma, a very slow pulse or uncontrolled heart failure. Rarely it injures the liver, so report itching, dark urine or yellow skin. Dizziness and a tingling scalp are common; do not stop it abruptly.
-pregnancy: It is widely used in pregnancy. The newborn may be checked for a slow pulse and low blood sugar.
-breastfeeding: Only a tiny fraction of the dose enters milk.
+warnings: It must not be used with asthma, a very slow pulse, serious heart block or uncontrolled heart failure. Rarely it injures the liver, so report itching, dark urine or yellow skin. Dizziness and a tingling scalp are common; do not stop it abruptly.
+pregnancy: It is widely used in pregnancy, although the label is more reserved and asks doctors to weigh benefit against risk. The newborn may be checked for a slow pulse, weak breathing, and low blood pressure or sugar.
+breastfeeding: Only a tiny fraction of the dose enters milk, though the label still advises care.
 pregnancyRisk: low
 breastfeedingRisk: low
 cautionWith: [asthma, copd, heart_failure, liver_disease, diabetes]

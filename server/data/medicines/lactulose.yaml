@@ -13,7 +13,7 @@ doseFacts:
   - { label: Time to work, value: Up to 48 h }
 interactions: Other laxatives add to the chance of diarrhoea, and antacids may make it less effective.
 warnings: Wind and cramps are common at first. Diarrhoea means the dose is too high and can dehydrate you. It contains milk sugars and is unsuitable for people with galactosaemia.
-pregnancy: Hardly any is absorbed, and it is a common choice in pregnancy.
-breastfeeding: It stays in your gut, so it is not expected to affect the baby.
+pregnancy: Hardly any is absorbed, and it is a common choice in pregnancy. The label, lacking human studies, says to use it only when clearly needed.
+breastfeeding: It stays in your gut, so it is not expected to affect the baby, even if the label urges caution.
 pregnancyRisk: low
 breastfeedingRisk: low

@@ -15,7 +15,7 @@ doseFacts:
   - { label: How often, value: Once a day }
 interactions: It must not be used with rilpivirine, and cuts the absorption of atazanavir, itraconazole and some cancer tablets. Methotrexate, tacrolimus, digoxin and warfarin may need monitoring.
 warnings: See a doctor about persistent diarrhoea, a rash with joint pain, or passing less urine. Taken for years, it can weaken bones and lower magnesium and vitamin B12. It can mask stomach cancer, so report weight loss or trouble swallowing.
-pregnancy: Observational studies overall show no link with problems in pregnancy.
+pregnancy: Observational studies overall show no link with problems in pregnancy. The label still notes a possible risk from animal studies.
 breastfeeding: It has not been measured in human milk; omeprazole is better known.
 pregnancyRisk: low
 breastfeedingRisk: unknown

@@ -8,7 +8,7 @@ brands: [Plan B, Plan B One-Step, Levonelle, Postinor, Take Action, My Way, Next
 setId: 62aace29-36a3-4a2a-aae0-61f7480095c1
 isOverTheCounter: true
 uses: Lowers the chance of pregnancy after unprotected sex or a contraceptive mishap.
-dosage: Take it as soon as you can, within 72 hours of sex. This label's two-tablet pack has a second tablet 12 hours later, but most packs today hold the whole dose in one tablet. If you vomit within two hours, ask a pharmacist about repeating it.
+dosage: Take it as soon as you can, within 72 hours of sex. Most packs hold the whole dose in one tablet; only the older two-tablet pack has a second, taken 12 hours later. If you vomit within two hours, ask a pharmacist about repeating it.
 doseFacts:
   - { label: Take within, value: 72 h }
 interactions: Rifampicin, carbamazepine, phenytoin, efavirenz or St John's wort taken in the past month can make it fail, so ask about a copper coil. Do not combine it with ulipristal.

@@ -12,9 +12,9 @@ doseFacts:
   - { label: At most, value: 3 patches }
   - { label: Wear each day, value: Up to 12 h }
 interactions: Other numbing products and rhythm medicines such as mexiletine add to the risk of too much lidocaine.
-warnings: Do not put heat over a patch. Dizziness, ringing ears or grey-blue lips need urgent care. Used patches still hold enough to poison a child or pet, so fold them and bin them safely.
-pregnancy: The patch has not been studied, but little is absorbed and animal studies show no harm.
-breastfeeding: Small amounts can enter milk. Keep patches away from where the baby feeds.
+warnings: Do not put heat over a patch, or use one if you are allergic to similar local anaesthetics. Dizziness, ringing ears or grey-blue lips need urgent care. Used patches still hold enough to poison a child or pet, so fold them and bin them safely.
+pregnancy: The patch has not been studied, so the label keeps it for clear need, but little is absorbed and animal studies show no harm.
+breastfeeding: Small amounts can enter milk, so the label urges care. Keep patches away from where the baby feeds.
 pregnancyRisk: low
 breastfeedingRisk: low
 cautionWith: [liver_disease]

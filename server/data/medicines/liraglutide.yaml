@@ -14,7 +14,7 @@ doseFacts:
   - { label: 'Then, for diabetes', value: 1.2–1.8 mg a day }
 interactions: Insulin and sulfonylureas may need reducing to prevent lows. It slows the stomach and so can delay other tablets. Do not use it with another medicine of its kind.
 warnings: Nausea is common, and heavy vomiting can harm the kidneys. Severe belly pain may mean pancreatitis or gallstones and needs urgent care. Report a neck lump, and tell your anaesthetist before surgery.
-pregnancy: Animal studies suggest it may harm the baby, so contact your prescriber about changing.
+pregnancy: Animal studies suggest it may harm the baby, so contact your prescriber about changing. It should not be used for weight loss while pregnant.
 breastfeeding: There are no human data on levels in milk.
 pregnancyRisk: caution
 breastfeedingRisk: unknown

@@ -14,7 +14,7 @@ doseFacts:
   - { label: Diuretic start, value: 12.5 mg }
   - { label: How often, value: Once a day }
 interactions: It must not be taken with sacubitril, or with aliskiren in diabetes. Lithium can build up, anti-inflammatories can injure the kidneys, and potassium supplements or spironolactone can raise potassium.
-warnings: Call an ambulance if your lips, tongue or throat swell. Sudden eye pain also needs urgent care. Ask for same-day advice if vomiting or diarrhoea dries you out, and mention a lasting cough or any sulfa allergy.
+warnings: Call an ambulance if your lips, tongue or throat swell. Sudden eye pain also needs urgent care. Ask for same-day advice if vomiting or diarrhoea dries you out, and mention a lasting cough. The label rules it out if you have ever had swelling of the face or throat (angioedema) or a sulfa allergy.
 pregnancy: It can cause kidney failure in the baby, so it needs replacing as early as possible.
 breastfeeding: The diuretic enters milk and lisinopril is unstudied; the label advises a different treatment.
 pregnancyRisk: avoid

@@ -14,9 +14,9 @@ doseFacts:
   - { label: Each loose stool, value: 2 mg }
   - { label: Daily limit, value: 4 × 2 mg }
 interactions: Itraconazole, gemfibrozil, quinidine and ritonavir raise its level and the risk to the heart.
-warnings: Taking more than directed can cause fatal heart rhythms. Do not use it for bloody or black stools, and ask a doctor if you have a fever, a swollen belly or diarrhoea for over two days.
+warnings: Taking more than directed can cause fatal heart rhythms, so check first if you have had a rhythm problem or liver disease. Do not use it for bloody or black stools, and ask a doctor if you have a fever, a swollen belly or diarrhoea for over two days.
 pregnancy: Evidence is limited and mixed, so ask first. Replacing fluids matters most.
 breastfeeding: Only tiny amounts reach milk, and a day or two of use is generally accepted. The pack says to ask first.
 pregnancyRisk: unknown
 breastfeedingRisk: low
-cautionWith: [liver_disease]
+cautionWith: [liver_disease, heart_disease]

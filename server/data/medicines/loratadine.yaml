@@ -14,8 +14,8 @@ doseFacts:
   - { label: How often, value: Once a day }
 interactions: The pack lists none. Check that cold or sleep remedies do not add a second antihistamine.
 warnings: Extra tablets can make you drowsy. It cannot treat a severe allergic reaction, so call an ambulance for throat swelling or trouble breathing.
-pregnancy: It is one of the usual antihistamines in pregnancy; let your midwife know you take it.
-breastfeeding: Little enters milk, and it is a preferred choice while feeding.
+pregnancy: It is one of the usual antihistamines in pregnancy, though the pack says to ask a professional first.
+breastfeeding: Little enters milk, and it is a preferred choice while feeding. The pack still advises checking beforehand.
 pregnancyRisk: low
 breastfeedingRisk: low
 cautionWith: [liver_disease, kidney_disease]

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Usual start, value: 50/12.5 mg }
   - { label: How often, value: Once a day }
   - { label: Daily limit, value: 100/25 mg }
-interactions: It raises lithium levels. Anti-inflammatories, ACE inhibitors and aliskiren put the kidneys at risk with it, and anything that raises potassium needs blood tests.
+interactions: It raises lithium levels. Anti-inflammatories, ACE inhibitors and aliskiren put the kidneys at risk with it, and anything that raises potassium needs blood tests. Aliskiren must not be added if you have diabetes.
 warnings: Dehydration can make you faint and harm the kidneys, so seek advice during a stomach bug. Get urgent care for eye pain, sudden blurred sight or a swollen face. It may worsen gout or lupus.
 pregnancy: It harms the baby's kidneys and lungs, most of all after the first three months. Ask to switch before trying to conceive.
 breastfeeding: Part of it reaches milk, and the label advises against using it while nursing.

@@ -16,7 +16,7 @@ doseFacts:
 interactions: Potassium supplements and potassium-sparing water tablets can raise potassium dangerously. Anti-inflammatories weaken it and strain the kidneys, and lithium may build up. Avoid adding an ACE inhibitor or aliskiren.
 warnings: Dizziness is most likely at the start or when you are short of fluids. You will need blood tests for potassium and kidney function. Get emergency help if your lips or tongue swell.
 pregnancy: From the fourth month especially, it can cause kidney failure and poor lung growth in the baby. It should be changed as early as possible.
-breastfeeding: It is found in animal milk and unstudied in people, so another medicine is usually chosen.
+breastfeeding: It is found in animal milk and unstudied in people, so the label advises against nursing on it. Ask about another medicine.
 pregnancyRisk: avoid
 breastfeedingRisk: caution
 food: Do not use potassium salt substitutes without asking.

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Into a muscle, value: 150 mg }
   - { label: Every, value: 13 weeks }
 interactions: The label suggests back-up contraception with rifampicin, St John's wort and some epilepsy or HIV medicines, although the injection is less affected than the pill.
-warnings: Irregular or absent periods and weight gain are common, and fertility can take a year to return. Seek urgent care for signs of a clot or severe belly pain. Report lasting headaches or changes in sight, as long use is linked to meningioma.
+warnings: The label rules it out after a clot or stroke, and with breast cancer, serious liver disease or unexplained bleeding. Irregular or absent periods and weight gain are common, and fertility can take a year to return. Seek urgent care for signs of a clot or severe belly pain. Report lasting headaches or changes in sight, as long use is linked to meningioma.
 pregnancy: Further injections are not given once you are pregnant. Early exposure has not been linked to birth defects.
 breastfeeding: It does not appear to reduce milk or harm the baby.
 pregnancyRisk: avoid

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Dose, value: 5–10 mg a day }
   - { label: Course, value: 5–10 days }
 interactions: Rifampicin, carbamazepine, phenytoin and St John's wort may make it less effective.
-warnings: The tablets are not a contraceptive. Get emergency care for chest pain, a swollen leg or sudden loss of sight. It is unsuitable after clots or breast cancer, or with liver disease.
+warnings: The tablets are not a contraceptive. Get emergency care for chest pain, a swollen leg or sudden loss of sight. It is unsuitable after a clot, stroke, heart attack or breast cancer, or with liver disease or bleeding that has not been looked into.
 pregnancy: It should not be taken in pregnancy, so have a test first if your period is late.
 breastfeeding: Some passes into milk, and the label for these tablets advises against taking them while nursing.
 pregnancyRisk: avoid

@@ -14,7 +14,7 @@ doseFacts:
   - { label: How often, value: Once a week }
   - { label: After leaving, value: 4 more weeks }
 interactions: Halofantrine and ketoconazole can cause fatal heart rhythms, even months after a dose. Quinine and chloroquine add to heart and seizure risks, and it can weaken epilepsy medicines.
-warnings: Anxiety, low mood, paranoia, vivid nightmares, dizziness or ringing ears are reasons to ask for another antimalarial straight away. It is unsuitable with epilepsy. Any fever after travel needs an urgent malaria test.
+warnings: Anxiety, low mood, paranoia, vivid nightmares, dizziness or ringing ears are reasons to ask for another antimalarial straight away. It must not be used for prevention if you have had seizures, recent depression, an anxiety disorder or psychosis. Any fever after travel needs an urgent malaria test.
 pregnancy: Studies have not shown more birth defects, and malaria itself is very dangerous in pregnancy.
 breastfeeding: Only a little enters milk, too little to protect the baby from malaria.
 pregnancyRisk: low

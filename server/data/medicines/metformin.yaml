@@ -14,7 +14,7 @@ doseFacts:
   - { label: How often, value: Twice a day }
   - { label: Adult daily limit, value: 2550 mg }
 interactions: Insulin and sulfonylureas such as glipizide can take blood sugar too low with it. Topiramate, acetazolamide, cimetidine, ranolazine and dolutegravir raise the risk of acid building up. Ask whether to pause it before surgery or a scan with iodine dye.
-warnings: Nausea and diarrhoea are common at first, and long use can lower vitamin B12. It is unsuitable in severe kidney disease. Call your doctor the same day if vomiting or diarrhoea leaves you dehydrated.
+warnings: Nausea and diarrhoea are common at first, and long use can lower vitamin B12. It is unsuitable in severe kidney disease or ketoacidosis. Call your doctor the same day if vomiting or diarrhoea leaves you dehydrated.
 pregnancy: Studies show no clear link with birth defects or miscarriage, while poorly controlled diabetes does harm. Your diabetes team will review your treatment.
 breastfeeding: Small amounts enter the milk. The label has little on babies, but it is widely used by breastfeeding mothers.
 pregnancyRisk: low

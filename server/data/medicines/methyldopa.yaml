@@ -13,8 +13,8 @@ doseFacts:
   - { label: Times a day, value: Two or three }
   - { label: Daily limit, value: 3 g }
 interactions: It must not be taken with an MAOI. Iron tablets cut its absorption, so ask how to fit them in. It can make lithium toxic.
-warnings: Drowsiness is common at first, and it can lower mood. Report fever, yellow skin, dark urine or unusual paleness, as it can rarely damage the liver or red blood cells.
-pregnancy: It has a long record of safe use in pregnancy.
+warnings: Drowsiness is common at first, and it can lower mood. Report fever, yellow skin, dark urine or unusual paleness, as it can rarely damage the liver or red blood cells. It must not be taken with active liver disease, or if it has upset your liver before.
+pregnancy: It has been used in pregnancy for decades without a sign of harm to babies.
 breastfeeding: Little reaches milk, but it is often changed after the birth because it can add to depression.
 pregnancyRisk: low
 breastfeedingRisk: low

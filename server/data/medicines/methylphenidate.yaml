@@ -21,11 +21,11 @@ brands:
 setId: cd2c1226-fa19-4734-b62d-89fea73dcb0d
 boxedWarning: It has a high potential for misuse and addiction. High doses, snorting or injecting can be fatal, so store it securely and never pass it on.
 uses: Improves concentration and reduces impulsiveness in ADHD, from age 6.
-dosage: This once-daily tablet starts at 18 mg each morning, or 18 to 36 mg for adults, swallowed whole. The limit is 54 mg a day for children and 72 mg for teenagers and adults. Short-acting tablets and other brands are dosed differently.
+dosage: Slow-release tablets of the Concerta type start at 18 mg each morning, or 18 to 36 mg for adults, swallowed whole. Their limit is 54 mg a day for children and 72 mg for teenagers and adults, and teenagers must also stay within 2 mg per kg. Short-acting Ritalin and other brands have different doses, often with a lower limit.
 doseFacts:
-  - { label: Slow-release start, value: 18 mg }
-  - { label: Child's daily limit, value: 54 mg }
-  - { label: Adult daily limit, value: 72 mg }
+  - { label: Concerta start, value: 18 mg a day }
+  - { label: Concerta child limit, value: 54 mg a day }
+  - { label: Concerta adult limit, value: 72 mg a day }
 interactions: Leave two weeks between it and any MAOI. Decongestants add to the rise in blood pressure, and warfarin, phenytoin and some antidepressants may need adjusting.
 warnings: Poor appetite and sleep are common; pulse, blood pressure and a child's growth are checked. Chest pain, fainting, a seizure, hallucinations or a prolonged erection needs emergency care.
 pregnancy: Human evidence is limited, and very high doses harmed rabbits. Discuss whether to continue.

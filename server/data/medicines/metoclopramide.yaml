@@ -13,8 +13,8 @@ doseFacts:
   - { label: Adult dose, value: 10 mg }
   - { label: Slow stomach limit, value: 40 mg a day }
 interactions: Avoid antipsychotics, MAOIs and Parkinson's medicines. Fluoxetine, paroxetine and bupropion raise its level, and sedatives add to drowsiness.
-warnings: Get urgent care for spasms of the face, neck or eyes, or fever with stiffness, and report low mood or restlessness. It is unsafe with epilepsy, Parkinson's disease or a blocked or bleeding gut.
-pregnancy: Large studies show no added risk to the pregnancy.
+warnings: Get urgent care for spasms of the face, neck or eyes, or fever with stiffness, and report low mood or restlessness. It is unsafe with epilepsy, Parkinson's disease, a phaeochromocytoma, a blocked or bleeding gut, or past involuntary movements from a medicine, and is not advised for children.
+pregnancy: Large studies show no added risk to the pregnancy. The label warns that doses during delivery can cause abnormal movements or a blood problem in the newborn.
 breastfeeding: It enters milk and can give a baby wind or tummy upset; report any unusual movements.
 pregnancyRisk: low
 breastfeedingRisk: caution

@@ -15,7 +15,7 @@ doseFacts:
 interactions: It must not be taken within two weeks of disulfiram. It strongly increases warfarin's effect and can make lithium and busulfan toxic.
 warnings: Nausea and a metallic taste are common. Get urgent advice for numb or tingling limbs, unsteadiness, confusion, a seizure or a blistering rash. It is unsafe in Cockayne syndrome.
 pregnancy: Most studies show no harm, but this label rules it out for trichomoniasis in the first three months.
-breastfeeding: Milk levels are close to those in your blood. Ask whether to carry on feeding or pause briefly.
+breastfeeding: Milk levels are close to those in your blood. The label advises against feeding until a day after the course; many prescribers allow it, so ask yours.
 pregnancyRisk: caution
 breastfeedingRisk: caution
 alcohol: Avoid alcohol until three days after the course, as it can cause flushing, cramps and vomiting.

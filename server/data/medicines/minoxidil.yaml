@@ -12,7 +12,7 @@ dosage: For blood pressure, people over 12 start on 5 mg once a day and usually 
 doseFacts:
   - { label: Blood pressure start, value: 5 mg a day }
 interactions: Other blood pressure medicines add to its effect, and guanethidine can cause severe faintness with it.
-warnings: Weigh yourself regularly. Report quick weight gain, swelling or a faster pulse, and get emergency care for chest pain or breathlessness. Extra hair on the face and body is common.
+warnings: Weigh yourself regularly. Report quick weight gain, swelling or a faster pulse, and get emergency care for chest pain or breathlessness. Extra hair on the face and body is common. It must not be used with a phaeochromocytoma.
 pregnancy: It has not been studied properly, and exposed babies have been born with excess hair.
 breastfeeding: It reaches milk, and the label says nursing mothers should not take it.
 pregnancyRisk: caution

@@ -14,6 +14,6 @@ doseFacts:
 interactions: Antacids containing magnesium make the diarrhoea worse. It strengthens the effect of oxytocin on the womb.
 warnings: Diarrhoea and cramps are common in the first days. Heavy vaginal bleeding, severe belly pain or lasting fever needs emergency care.
 pregnancy: It makes the womb contract and can end or damage a pregnancy. Use it then only as directed by a maternity clinician.
-breastfeeding: A little enters milk, and no harm to babies has been reported.
+breastfeeding: A little enters milk, and no harm to babies has been reported, though the label advises care.
 pregnancyRisk: avoid
 breastfeedingRisk: low

@@ -14,6 +14,6 @@ doseFacts:
 interactions: Ketoconazole, itraconazole, clarithromycin and ritonavir can raise steroid levels in the body.
 warnings: It will not help during an attack; use your reliever for that. It can cause mouth thrush and slightly slow children's growth. The powder is unsuitable with a milk protein allergy.
 pregnancy: This steroid has no pregnancy trials of its own, but inhaled preventers are routinely continued to protect mother and baby.
-breastfeeding: Inhaled steroids reach milk only in very small amounts.
+breastfeeding: The label has no measurements in milk, but similar inhaled steroids reach it only in very small amounts.
 pregnancyRisk: low
 breastfeedingRisk: low

@@ -6,7 +6,7 @@ category: breathing
 otherNames: []
 brands: [Singulair]
 setId: da038cf6-cfad-43a4-ab8e-d81d028d6087
-boxedWarning: It can cause serious changes in mood and behaviour, including nightmares, aggression, depression and suicidal thoughts. Contact your prescriber immediately if you notice any. For hay fever it is used only when other treatments fail.
+boxedWarning: It can cause serious changes in mood and behaviour, including nightmares, aggression, depression and suicidal thoughts. If you notice any, contact your prescriber at once, before the next dose. For hay fever it is used only when other treatments fail.
 uses: Helps prevent asthma symptoms and wheeze brought on by exercise, and relieves allergic rhinitis.
 dosage: 'For asthma, take it once each evening: 10 mg from age 15, 5 mg for ages 6 to 14, and 4 mg for ages 2 to 5. Do not take a second dose for exercise or hay fever.'
 doseFacts:

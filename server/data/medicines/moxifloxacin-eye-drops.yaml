@@ -7,7 +7,7 @@ otherNames: []
 brands: [Vigamox, Moxeza, Moxivig]
 setId: 12053b08-7e66-c6f3-e063-6394a90a9cd9
 uses: Clears bacterial conjunctivitis.
-dosage: Put one drop in the infected eye three times a day for 7 days. After eye surgery, follow your surgeon's schedule.
+dosage: Put one drop in the infected eye three times a day for 7 days; the Moxeza brand is used less often. After eye surgery, follow your surgeon's schedule.
 doseFacts:
   - { label: Dose, value: One drop }
   - { label: Times a day, value: Three }

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Review after, value: 3–5 days }
 interactions: Do not mix it with other creams on the same spot, as that has not been studied.
 warnings: Keep this ointment out of the eyes and nose, and off large open wounds. Seek advice for marked irritation or severe diarrhoea.
-pregnancy: Animal studies showed no harm, and little passes through the skin.
-breastfeeding: If you use it on the breast, wash it off well before each feed.
+pregnancy: Animal studies showed no harm, and little passes through the skin. With no human studies, the label advises it only for clear need.
+breastfeeding: Little is likely to reach milk, though the label suggests caution. If you use it on the breast, wash it off well before each feed.
 pregnancyRisk: low
 breastfeedingRisk: low
