@@ -12,9 +12,9 @@ doseFacts:
   - { label: Usual start, value: 5 mg }
   - { label: How often, value: Once a day }
 interactions: Verapamil, diltiazem, digoxin and clonidine can make the pulse too slow. Fluoxetine, paroxetine and quinidine increase its level.
-warnings: Sudden withdrawal can provoke chest pain or a heart attack. Tell your doctor about fainting, wheezing or worsening breathlessness. With diabetes, lows may be harder to notice.
+warnings: It must not be used with a very slow pulse, heart block, uncontrolled heart failure or severe liver disease. Sudden withdrawal can provoke chest pain or a heart attack. Tell your doctor about fainting, wheezing or worsening breathlessness; with diabetes, lows may be harder to notice.
 pregnancy: Beta blockers in late pregnancy can give the newborn a slow pulse, low blood pressure or low sugar.
 breastfeeding: It is not recommended, as it could slow a baby's heart; better-studied options exist.
 pregnancyRisk: caution
 breastfeedingRisk: caution
-cautionWith: [asthma, copd, liver_disease, diabetes]
+cautionWith: [asthma, copd, heart_failure, liver_disease, diabetes]

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Adult start, value: 200 mg a day }
   - { label: Usual range, value: 300–600 mg a day }
 interactions: It must not be taken with carbamazepine, pimozide, triazolam or MAOIs. It greatly raises simvastatin, lovastatin, alprazolam, buspirone, ciclosporin and tacrolimus.
-warnings: It should not be started with active liver disease. It can cause drowsiness, blurred sight and faintness on standing. A prolonged, painful erection is an emergency.
+warnings: It should not be started with active liver disease, and never restarted if it has once injured your liver. It can cause drowsiness, blurred sight and faintness on standing. A prolonged, painful erection is an emergency.
 pregnancy: There are no adequate studies in pregnant women.
 breastfeeding: Little is known; a baby would need watching for drowsiness and poor feeding.
 pregnancyRisk: unknown

@@ -16,7 +16,7 @@ doseFacts:
 interactions: Giving up smoking can raise the levels of theophylline, clozapine, olanzapine and some antidepressants, so tell your prescriber when you quit.
 warnings: Hiccups and heartburn come from chewing too fast; nausea, dizziness or palpitations mean too much nicotine. Ask first after a recent heart attack. Even used pieces can poison a child or pet.
 pregnancy: It is safer than smoking, though not free of risk. Use it with your midwife's support.
-breastfeeding: Nicotine enters milk, but this is better for the baby than smoke. Use it just after a feed.
+breastfeeding: Nicotine enters milk, though this is thought better for the baby than smoke. The label says the risks are not fully known and to use it only on professional advice; if you do, take it just after a feed.
 pregnancyRisk: caution
 breastfeedingRisk: caution
 food: Do not eat or drink for a quarter of an hour before or while chewing.

@@ -7,10 +7,9 @@ otherNames: []
 brands: [Procardia, Adalat, Procardia XL, Adalat CC, Adalat LA, Coracten, Nifedical XL, Afeditab CR, Adipine]
 setId: d9a501be-8523-3924-e053-2995a90a8569
 uses: Lowers high blood pressure, including in pregnancy. Some brands also prevent angina.
-dosage: This slow-release tablet starts at 30 mg once a day, swallowed whole on an empty stomach. Most people need 30 to 60 mg, and the limit is 90 mg. Keep to one brand, as they release it differently.
+dosage: Once-daily slow-release tablets start at 30 mg, swallowed whole, and for some brands on an empty stomach. Most people need 30 to 60 mg a day, and this label's limit is 90 mg. Twice-daily forms and quick-acting capsules have different doses, so keep to the brand prescribed.
 doseFacts:
-  - { label: Usual dose, value: 30–60 mg }
-  - { label: How often, value: Once a day }
+  - { label: Once-daily tablets, value: 30–60 mg }
   - { label: Daily limit, value: 90 mg }
 interactions: Rifampicin, phenytoin, carbamazepine and St John's wort stop it working. Clarithromycin, azole antifungals and ritonavir raise its level, and beta blockers or magnesium injections can drop pressure further.
 warnings: Headache, flushing and swollen ankles are common. Fainting or new chest pain, especially after starting or increasing it, needs emergency care.

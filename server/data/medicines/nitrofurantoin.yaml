@@ -12,7 +12,7 @@ doseFacts:
   - { label: Over age 12, value: 100 mg }
   - { label: Every, value: 12 h }
 interactions: Antacids containing magnesium trisilicate cut its absorption. Probenecid keeps it out of the urine, making it both weaker and more toxic.
-warnings: It is unsuitable when the kidneys work poorly, and can destroy red blood cells in people with G6PD deficiency. Get care quickly for cough or breathlessness, yellow skin, or tingling hands and feet, particularly on long courses. Dark yellow or brown urine alone is harmless.
+warnings: It is unsuitable when the kidneys work poorly or if it has ever caused jaundice or liver trouble, and can destroy red blood cells in people with G6PD deficiency. Get care quickly for cough or breathlessness, yellow skin, or tingling hands and feet, particularly on long courses. Dark yellow or brown urine alone is harmless.
 pregnancy: It is often used earlier in pregnancy, but must not be taken from 38 weeks or when labour is near, because it can cause anaemia in the newborn.
 breastfeeding: Traces reach the milk. Another antibiotic is preferred if the baby is under a month old or has G6PD deficiency.
 pregnancyRisk: caution

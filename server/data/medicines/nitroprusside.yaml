@@ -10,7 +10,7 @@ boxedWarning: It can drop blood pressure far enough to cause lasting injury or d
 uses: Brings down dangerously high blood pressure within minutes. Hospitals also use it in sudden heart failure and to limit bleeding in surgery.
 dosage: The drip starts at 0.3 micrograms per kg a minute and is adjusted every few minutes. The top rate, 10 micrograms per kg a minute, is used only very briefly.
 interactions: Other blood pressure medicines and anaesthetic gases deepen its effect. Staff must know if you have recently taken sildenafil, tadalafil or riociguat.
-warnings: Tell staff at once about confusion, breathlessness, ringing ears or faintness. Its toxic by-products gather faster when the liver or kidneys are weak.
+warnings: Tell staff at once about confusion, breathlessness, ringing ears or faintness. Its toxic by-products gather faster when the liver or kidneys are weak, and it is avoided in Leber's inherited sight loss.
 pregnancy: Cyanide from it can reach the baby, so it is kept for emergencies.
 breastfeeding: Its by-products could harm a baby, so feeding is normally paused during the infusion.
 pregnancyRisk: caution

@@ -15,7 +15,7 @@ doseFacts:
 interactions: Leave 14 days between it and an MAOI. Fluoxetine, paroxetine, quinidine and cimetidine raise its level, while tramadol and other antidepressants can cause serotonin syndrome. Bladder medicines and drowsy antihistamines worsen dry mouth and confusion.
 warnings: An overdose can stop the heart, so store it securely; it is not used soon after a heart attack. Get urgent help for fainting, palpitations, a seizure, eye pain or being unable to pass urine. It can make you too sleepy to drive.
 pregnancy: Its safety in pregnancy has not been established. Your prescriber will weigh that against the depression returning.
-breastfeeding: The label has no data, but levels in breastfed babies are usually very low. Look out for unusual sleepiness.
+breastfeeding: The label says its safety is not established, although reported levels in breastfed babies are usually very low. Look out for unusual sleepiness.
 pregnancyRisk: unknown
 breastfeedingRisk: low
 alcohol: It exaggerates the effects of alcohol.

@@ -15,6 +15,6 @@ doseFacts:
 interactions: It must not be taken with rilpivirine, and it weakens clopidogrel and atazanavir. It can raise levels of methotrexate, warfarin, digoxin, tacrolimus and citalopram. Rifampin and St John's wort make it less effective.
 warnings: Trouble swallowing, weight loss, black stools or vomiting blood needs a doctor even if the heartburn eases. Report lasting watery diarrhoea, a rash or passing less urine. Long use can lower magnesium and vitamin B12 and weaken bones.
 pregnancy: Studies of use in early pregnancy have not found more birth defects.
-breastfeeding: A little may reach the milk, and it is not expected to trouble the baby.
+breastfeeding: A little may reach the milk. It is commonly used, although the label has no information on how babies are affected.
 pregnancyRisk: low
 breastfeedingRisk: low

@@ -7,7 +7,7 @@ otherNames: [ondansetron hydrochloride]
 brands: [Zofran, Zofran ODT, Zuplenz, Setofilm]
 setId: 37de0550-a6d1-46a8-a0b8-447b0dcf70ad
 uses: Prevents nausea and vomiting from chemotherapy, radiotherapy and surgery.
-dosage: With most chemotherapy, people aged 12 and over take 8 mg 30 minutes beforehand and again 8 hours later, then every 12 hours for 1 to 2 days. Children aged 4 to 11 take 4 mg three times a day. Before surgery, adults take 16 mg once, 1 hour ahead of the anaesthetic.
+dosage: With chemotherapy that causes moderate sickness, people aged 12 and over take 8 mg 30 minutes beforehand and again 8 hours later, then every 12 hours for 1 to 2 days; children aged 4 to 11 take 4 mg three times a day. Adults have a single 24 mg dose before the most sickening chemotherapy, or 16 mg once, 1 hour ahead of an anaesthetic.
 doseFacts:
   - { label: 'Chemo, age 12 and over', value: 8 mg }
   - { label: 'Chemo, age 4 to 11', value: 4 mg }

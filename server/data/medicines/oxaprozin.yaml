@@ -8,7 +8,7 @@ brands: [Daypro, Coxanto]
 setId: 284ce161-0a4a-8999-e063-6394a90aa60a
 boxedWarning: It raises the risk of heart attack and stroke, and of sudden bleeding or a hole in the stomach or bowel, any of which can be fatal. It must not be used around heart bypass surgery.
 uses: Eases the pain and stiffness of osteoarthritis and rheumatoid arthritis, including the childhood form.
-dosage: Adults usually take 1,200 mg once a day, or start on 600 mg if they are light. The most is 1,800 mg a day in divided doses, or 26 mg per kg if that is less. Children aged 6 to 16 are dosed by weight.
+dosage: Adults usually take 1,200 mg once a day, or start on 600 mg if they are light. With tablets, the most is 1,800 mg a day in divided doses, or 26 mg per kg if that is less. Children aged 6 to 16 are dosed by weight.
 doseFacts:
   - { label: 'Adults, once a day', value: '1,200 mg' }
   - { label: 'Low weight, start', value: 600 mg }

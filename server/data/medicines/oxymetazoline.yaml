@@ -16,7 +16,7 @@ doseFacts:
 interactions: With an MAOI antidepressant it could raise blood pressure sharply. Decongestant tablets add to its effects.
 warnings: Using it for longer makes the blockage come back worse. Ask first if you have heart or thyroid disease, high blood pressure, diabetes or prostate trouble. A child who swallows any needs emergency care.
 pregnancy: Evidence is thin, so try saline first and ask your midwife, particularly if your blood pressure is high.
-breastfeeding: Little is expected to reach the milk from a few days' use in the nose.
+breastfeeding: Little is expected to reach the milk from a few days' use in the nose, but the label says to check with a health professional first.
 pregnancyRisk: unknown
 breastfeedingRisk: low
 cautionWith: [heart_disease, high_blood_pressure, diabetes, thyroid_disease]

@@ -13,7 +13,7 @@ doseFacts:
   - { label: 'Adults, once a day', value: 6 mg }
   - { label: Adult daily limit, value: 12 mg }
 interactions: Avoid medicines that prolong the QT interval, such as sotalol, amiodarone and moxifloxacin. Carbamazepine lowers its level and valproate raises it. Sedatives and blood pressure tablets add to dizziness, and risperidone doubles up on it.
-warnings: Fever with rigid muscles, fainting or an erection that will not go down needs emergency care. Tell your doctor about uncontrolled movements, weight gain, thirst, leaking breasts or missed periods. Kidney disease needs a lower dose.
+warnings: Fever with rigid muscles, fainting or an erection that will not go down needs emergency care. Tell your doctor about uncontrolled movements, weight gain, thirst, leaking breasts or missed periods. Kidney disease needs a lower dose, and an allergy to risperidone rules it out.
 pregnancy: No link with birth defects has been shown. Babies exposed late in pregnancy may be stiff, jittery or slow to feed, so talk it over with your psychiatrist before changing anything.
 breastfeeding: It is found in milk. Watch the baby for sleepiness, tremor and slow weight gain.
 pregnancyRisk: caution

@@ -8,7 +8,7 @@ brands: [Paxil, Seroxat, Paxil CR, Pexeva, Brisdelle]
 setId: f52ca1fc-fbf7-4b2b-9e74-975c310b8ce6
 boxedWarning: Suicidal thoughts and behaviour can increase in young people who take antidepressants, so any darkening of mood needs prompt help. Paroxetine is not approved for children.
 uses: Treats depression, general and social anxiety, panic attacks, obsessive-compulsive disorder (OCD) and post-traumatic stress in adults.
-dosage: Most adults start on 20 mg each morning, or 10 mg for panic. The daily limit is 50 mg for depression and 60 mg for OCD or panic. Older people and those with severe kidney or liver disease start on 10 mg and go no higher than 40 mg.
+dosage: With ordinary tablets, most adults start on 20 mg each morning, or 10 mg for panic. The daily limit is 50 mg for depression and 60 mg for OCD or panic. Older people and those with severe kidney or liver disease start on 10 mg and go no higher than 40 mg. Paxil CR and Brisdelle (for hot flushes) have different doses.
 doseFacts:
   - { label: Usual starting dose, value: 20 mg }
   - { label: Limit for depression, value: 50 mg a day }

@@ -11,7 +11,7 @@ dosage: It is given into a vein or muscle, at a dose that depends on the infecti
 interactions: Probenecid, aspirin and some water tablets slow its removal. Tetracyclines and erythromycin may blunt it, and it can make methotrexate build up.
 warnings: Allergic reactions can be fatal, so mention any past reaction to a penicillin or cephalosporin. Wheezing, swelling or a blistering rash needs help immediately, and severe diarrhoea needs a doctor. With weak kidneys, large doses can upset potassium or cause seizures.
 pregnancy: It is widely given in pregnancy and labour, with no sign of harm to the baby.
-breastfeeding: A little passes into milk; at most it tends to loosen the baby's stools.
+breastfeeding: A little passes into milk, so the label advises caution. In practice it seldom does more than loosen the baby's stools.
 pregnancyRisk: low
 breastfeedingRisk: low
 cautionWith: [kidney_disease]

@@ -10,7 +10,7 @@ isOverTheCounter: true
 uses: Numbs the burning and urgency of an irritated bladder. It does not cure an infection.
 dosage: On prescription, adults take 200 mg three times a day after meals, for no more than 2 days when used with an antibiotic. Shop-bought tablets are weaker and have their own directions.
 doseFacts:
-  - { label: 'Adults, after meals', value: 200 mg }
+  - { label: Prescription dose, value: 200 mg }
   - { label: Doses a day, value: Three }
   - { label: Longest use, value: 2 days }
 interactions: It has no major medicine interactions, but its dye spoils urine dipstick tests.

@@ -12,7 +12,7 @@ doseFacts:
   - { label: 'Adults, before meals', value: 35 mg }
   - { label: Doses a day, value: Two or three }
 interactions: Within 14 days of an MAOI it can cause a dangerous surge in blood pressure. It must not be combined with other stimulants or slimming products, herbal ones included.
-warnings: New breathlessness, chest pain, fainting or swollen ankles may mean damage to the lung arteries or heart valves and needs urgent care. It can be addictive. It is unsuitable with heart disease, high blood pressure, glaucoma or an overactive thyroid.
+warnings: New breathlessness, chest pain, fainting or swollen ankles may mean damage to the lung arteries or heart valves and needs urgent care. It can be addictive. It is unsuitable with heart disease, high blood pressure, glaucoma, an overactive thyroid, agitation or past drug misuse.
 pregnancy: Slimming medicines must not be used in pregnancy, as weight loss can harm the baby. Tell your prescriber straight away.
 breastfeeding: It should not be taken while breastfeeding, since a stimulant in milk could harm the baby.
 pregnancyRisk: avoid

@@ -14,7 +14,7 @@ doseFacts:
   - { label: Doses a day, value: Three }
   - { label: Daily limit, value: 90 mg }
 interactions: Other antidepressants, pethidine, tramadol, dextromethorphan, decongestants, stimulants, buspirone and levodopa can all cause fatal reactions with it. The risk lasts two weeks after the last dose. Check every medicine, even a cold remedy, with a pharmacist.
-warnings: A sudden pounding headache, stiff neck, chest pain or racing heart may be a blood pressure crisis, so call an ambulance. Do the same for fever with agitation and twitching. Dizziness on standing is common, and anaesthetists must know you take it.
+warnings: A sudden pounding headache, stiff neck, chest pain or racing heart may be a blood pressure crisis, so call an ambulance, as you should for fever with agitation and twitching. Heart failure, liver or severe kidney disease, or an adrenal tumour (phaeochromocytoma) rules it out. Dizziness on standing is common, and anaesthetists must know you take it.
 pregnancy: Its safety is not established, and it can disturb blood pressure and clash with pain relief in labour. See your specialist early.
 breastfeeding: There are no data on milk, so other antidepressants are preferred.
 pregnancyRisk: caution

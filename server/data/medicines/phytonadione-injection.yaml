@@ -14,6 +14,6 @@ doseFacts:
 interactions: It counteracts warfarin, sometimes for days, but has no effect on heparin.
 warnings: Tell staff at once about flushing, chest tightness or trouble breathing. An itchy patch can appear at the site, even weeks later. Babies should have a form without benzyl alcohol where possible.
 pregnancy: No clear link with harm has been found, and a preservative-free form is preferred.
-breastfeeding: It is compatible with breastfeeding. Breastfed babies particularly need their own dose at birth.
+breastfeeding: It is used while breastfeeding, though the label has no data on babies and prefers a preservative-free form. Breastfed babies particularly need their own dose at birth.
 pregnancyRisk: low
 breastfeedingRisk: low

@@ -14,8 +14,8 @@ doseFacts:
   - { label: Longest use, value: 7 days }
 interactions: It thins drinks made with starch thickeners, a choking risk for people who have trouble swallowing. Diarrhoea from it may reduce the absorption of other medicines.
 warnings: Ask first if you have belly pain, vomiting, kidney disease or a change in bowel habit lasting over two weeks. Stop and see a doctor for bleeding from the bottom, worsening cramps or diarrhoea.
-pregnancy: Almost none is absorbed, and it is commonly recommended in pregnancy.
-breastfeeding: It stays in the gut, so it is not expected in milk.
+pregnancy: Almost none is absorbed, and it is commonly recommended in pregnancy, although the label tells you to ask a health professional first.
+breastfeeding: It stays in the gut, so it is not expected in milk. The label still says to get advice before using it.
 pregnancyRisk: low
 breastfeedingRisk: low
 cautionWith: [kidney_disease]

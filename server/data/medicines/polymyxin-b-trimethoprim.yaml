@@ -7,7 +7,7 @@ otherNames: [trimethoprim and polymyxin B]
 brands: [Polytrim]
 setId: 71900075-5288-4f4b-afe2-098436fa2173
 uses: Clears bacterial conjunctivitis and infections of the eyelid margins.
-dosage: Put one drop in the affected eye every three hours, up to 6 times a day, for 7 to 10 days. Keep the tip from touching the eye or your fingers.
+dosage: From 2 months of age, put one drop in the affected eye every three hours, up to 6 times a day, for 7 to 10 days. Keep the tip from touching the eye or your fingers.
 doseFacts:
   - { label: Every three hours, value: One drop }
   - { label: Daily limit, value: 6 doses }

@@ -13,7 +13,7 @@ doseFacts:
   - { label: 'To treat, daily', value: 40–100 mEq }
   - { label: Most at one time, value: 20 mEq }
 interactions: With spironolactone, amiloride or triamterene, potassium can rise enough to stop the heart. ACE inhibitors, angiotensin blockers and anti-inflammatories raise it too. Medicines that slow the gut, such as oxybutynin, make ulcers from the tablets likelier.
-warnings: High potassium may give no warning, so keep your blood test appointments, especially with kidney disease. Get urgent care for muscle weakness, an irregular pulse, severe belly pain, black stools or a tablet that sticks in the throat.
+warnings: It must not be taken when potassium is already high, nor as tablets if the gullet or gut is narrowed or very slow. A high level may give no warning, so keep your blood test appointments, especially with kidney disease. Get urgent care for muscle weakness, an irregular pulse, severe belly pain, black stools or a tablet that sticks in the throat.
 pregnancy: Keeping your potassium in the normal range is not expected to harm the baby.
 breastfeeding: Potassium is a normal part of milk, and the supplement barely changes it.
 pregnancyRisk: low

@@ -11,6 +11,6 @@ dosage: Shake the bottle well, then put in one or two drops two to four times a 
 interactions: Used with anti-inflammatory eye drops, it can slow healing. Leave a few minutes between different drops.
 warnings: Never use leftover drops on a red eye, because steroids worsen herpes and fungal infections. Use for 10 days or more needs eye pressure checks, as it can cause glaucoma and cataracts. Increasing pain or fading sight needs same-day care.
 pregnancy: Steroid drops caused cleft palate in mice, and women have not been studied. Very little is absorbed at normal doses.
-breastfeeding: The amount that could reach milk from the eye is unlikely to matter.
+breastfeeding: The amount that could reach milk from the eye is unlikely to matter. The label is more cautious and advises a choice between the drops and breastfeeding, so check with your eye doctor.
 pregnancyRisk: unknown
 breastfeedingRisk: low

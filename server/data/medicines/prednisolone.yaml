@@ -11,9 +11,9 @@ dosage: Starting doses range from 5 to 60 mg a day, depending on the illness. Fo
 doseFacts:
   - { label: 'Starting dose, daily', value: 5–60 mg }
 interactions: Anti-inflammatory painkillers add to the risk of stomach bleeding, and warfarin and diabetes doses may need changing. Rifampin and phenytoin weaken it, while ketoconazole strengthens it. Avoid live vaccines on high doses.
-warnings: It can hide and worsen infections, so get advice quickly for fever or contact with chickenpox or measles. After more than a short course, stopping suddenly is dangerous. Report marked mood changes, great thirst, black stools or blurred sight.
+warnings: It can hide and worsen infections, so get advice quickly for fever or contact with chickenpox or measles; a fungal infection inside the body rules it out. After more than a short course, stopping suddenly is dangerous. Report marked mood changes, great thirst, black stools or blurred sight.
 pregnancy: It is used when an illness needs it. Early use may slightly raise the chance of cleft palate, and long courses can slow the baby's growth.
-breastfeeding: Little reaches the milk at usual doses. With long, high-dose treatment the baby's growth should be watched.
+breastfeeding: Little reaches the milk at usual doses. The label is more cautious, warning that steroids could slow a baby's growth, so ask about long or high-dose treatment.
 pregnancyRisk: caution
 breastfeedingRisk: low
 cautionWith: [diabetes, high_blood_pressure, heart_failure, stomach_ulcer, weak_immune_system]

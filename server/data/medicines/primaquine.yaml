@@ -16,5 +16,5 @@ warnings: A G6PD blood test is essential first, because it destroys red cells in
 pregnancy: It must not be used, since the baby may have G6PD deficiency even if you do not.
 breastfeeding: Do not breastfeed on it unless the baby has been tested and has normal G6PD.
 pregnancyRisk: avoid
-breastfeedingRisk: caution
+breastfeedingRisk: avoid
 cautionWith: [heart_disease]

@@ -14,7 +14,7 @@ doseFacts:
   - { label: Usual daily limit, value: 40 mg }
 interactions: Opioids and sedatives add to drowsiness. Metoclopramide and antipsychotics make movement side effects likelier, and it blocks Parkinson's medicines.
 warnings: Spasms of the neck, eyes or tongue, or fever with rigid muscles, need emergency care. Long use can cause lasting involuntary movements. It may make you drowsy or dizzy on standing.
-pregnancy: It is often prescribed for severe pregnancy sickness. Use in the last three months can cause tremor, stiffness or feeding trouble in the newborn.
+pregnancy: It is often prescribed for pregnancy sickness, but the label advises against it unless vomiting is severe and will not settle. Use in the last three months can cause jaundice, tremor, stiffness or feeding trouble in the newborn.
 breastfeeding: Some probably reaches the milk, so watch the baby for drowsiness.
 pregnancyRisk: caution
 breastfeedingRisk: unknown

@@ -12,7 +12,7 @@ doseFacts:
   - { label: Each insert, value: 100 mg }
   - { label: For up to, value: 10 weeks }
 interactions: Thrush creams and other vaginal products can change how much is absorbed. Enzyme inducers such as rifampin and carbamazepine may weaken it.
-warnings: Leg swelling, chest pain, breathlessness or sudden sight problems could be a clot and need emergency care. Call the clinic urgently about bleeding or one-sided belly pain. Past depression can return.
+warnings: It must not be used after a clot, a stroke or breast cancer, or with serious liver disease, unexplained bleeding, an ectopic pregnancy or a missed miscarriage. Leg swelling, chest pain, breathlessness or sudden sight problems need emergency care. Call the clinic urgently about bleeding or one-sided belly pain, and mention any return of depression.
 pregnancy: It is meant for use in early pregnancy. Continue for as long as your clinic advises.
 breastfeeding: A little reaches the milk, and one study found no effect on supply or on babies' growth.
 pregnancyRisk: low

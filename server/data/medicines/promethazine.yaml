@@ -14,7 +14,7 @@ doseFacts:
   - { label: 'Nausea, adults', value: 12.5–25 mg }
 interactions: Opioids, sleeping tablets and other sedatives can combine with it to suppress breathing. Bladder medicines and tricyclic antidepressants add to dryness and confusion, and MAOIs to movement side effects.
 warnings: It causes heavy drowsiness, so do not drive. Get emergency help for slow breathing, muscle spasms, or fever with stiffness. Ask first if you have lung disease, sleep apnoea, epilepsy, glaucoma or prostate trouble.
-pregnancy: It has long been used for pregnancy sickness. Tell your midwife if you take it in the last two weeks, when it may affect the newborn's platelets.
+pregnancy: It has long been used for pregnancy sickness, though the label notes a lack of good studies and allows it only when the benefit justifies the risk. Tell your midwife if you take it in the last two weeks, when it may affect the newborn's platelets.
 breastfeeding: Repeated doses may make the baby drowsy and reduce your supply.
 pregnancyRisk: low
 breastfeedingRisk: caution

@@ -11,6 +11,6 @@ dosage: By injection, a dietary shortage is treated with 10 to 20 mg a day for 3
 interactions: It cancels the effect of levodopa taken alone, but not of levodopa combined with carbidopa.
 warnings: High doses over months can damage nerves, so report tingling or numb hands and feet. The injection contains aluminium, which can build up when the kidneys are weak.
 pregnancy: Your need for it rises in pregnancy, and it sometimes helps with morning sickness.
-breastfeeding: It is a normal part of breast milk, and ordinary doses are fine.
+breastfeeding: It is a normal part of breast milk, and ordinary doses are fine. The label asks for caution with the injection.
 pregnancyRisk: low
 breastfeedingRisk: low

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Starting dose, value: 2.5 mg }
   - { label: Daily range, value: 2.5–20 mg }
 interactions: It must not be taken within 36 hours of sacubitril. Potassium, spironolactone and trimethoprim can raise potassium dangerously, and lithium can build up. Anti-inflammatories, angiotensin blockers and aliskiren add to the kidney risk.
-warnings: Swelling of the lips, tongue or throat is an emergency, even after years of use. A dry cough and early dizziness are common. Kidney function and potassium need checking, and you should get advice if vomiting or diarrhoea dries you out.
+warnings: Swelling of the lips, tongue or throat is an emergency, even after years of use, and anyone who has had such swelling (angioedema) must not take it. A dry cough and early dizziness are common. Kidney function and potassium need checking, and you should get advice if vomiting or diarrhoea dries you out.
 pregnancy: In the second and third trimesters it harms the baby's kidneys, lungs and skull. Arrange a safer medicine before conceiving, or the same day you find out.
 breastfeeding: Repeated doses have not been studied, and the label advises against it. Enalapril is a better-known alternative.
 pregnancyRisk: avoid

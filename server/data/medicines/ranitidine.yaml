@@ -14,8 +14,8 @@ doseFacts:
   - { label: Daily limit, value: 2 tablets }
 interactions: Less acid means poorer absorption of ketoconazole, atazanavir, rilpivirine and some cancer tablets. Do not add other acid reducers.
 warnings: Take old packs back to a pharmacy, as the impurity, NDMA, grows in storage and may cause cancer. Heartburn with sweating, breathlessness or spreading pain could be a heart attack. Painful swallowing or black stools needs a doctor.
-pregnancy: Long use showed no harm to babies, but ask for a currently supplied alternative instead of using old stock.
-breastfeeding: It enters milk without known ill effects; famotidine is now the usual choice.
+pregnancy: Long use showed no harm to babies, but the label says to get advice first. Ask for a currently supplied alternative instead of using old stock.
+breastfeeding: It enters milk without known ill effects, but the label says to ask before use. Famotidine is now the usual choice.
 pregnancyRisk: low
 breastfeedingRisk: low
 cautionWith: [kidney_disease]

@@ -14,7 +14,7 @@ doseFacts:
   - { label: Doses a day, value: Three }
   - { label: Highest single dose, value: 2.5 mg }
 interactions: Nitrates, poppers, sildenafil, tadalafil, vardenafil, vericiguat, dipyridamole and theophylline must not be used with it, as blood pressure can collapse. Ketoconazole and ritonavir raise its level, and smoking lowers it. Keep antacids an hour apart.
-warnings: Coughing up blood, fainting or suddenly worse breathing needs emergency care. Dizziness is common while the dose is being raised.
+warnings: Coughing up blood, fainting or suddenly worse breathing needs emergency care. Dizziness is common while the dose is being raised. It must not be used when the raised pressure comes from lung scarring of unknown cause.
 pregnancy: It caused malformations in animals and is ruled out. Ring your specialist the same day if you might be pregnant.
 breastfeeding: Breastfeeding is not advised, because of possible serious effects on the baby.
 pregnancyRisk: avoid

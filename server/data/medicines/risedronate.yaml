@@ -12,7 +12,7 @@ doseFacts:
   - { label: Once a week, value: 35 mg }
   - { label: Stay upright for, value: 30 minutes }
 interactions: Calcium, antacids and iron stop it being absorbed, so take them at another time of day. Aspirin and anti-inflammatories add to stomach irritation.
-warnings: Painful swallowing, chest pain or new heartburn needs advice before the next dose. Report thigh or jaw pain, and tell your dentist that you take it. It is unsuitable with low calcium, a narrowed gullet or severe kidney disease.
+warnings: Painful swallowing, chest pain or new heartburn needs advice before the next dose. Report thigh or jaw pain, and tell your dentist that you take it. It is unsuitable with low calcium, a narrowed gullet or severe kidney disease, or if you cannot stay upright for half an hour.
 pregnancy: It stays in bone for years and harmed animal offspring. Tell your prescriber as soon as you know, as it is normally stopped.
 breastfeeding: It has not been measured in human milk.
 pregnancyRisk: caution

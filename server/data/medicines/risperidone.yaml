@@ -13,7 +13,7 @@ doseFacts:
   - { label: 'Adult start, daily', value: 2–3 mg }
   - { label: 'Child start, daily', value: 0.25–0.5 mg }
 interactions: Fluoxetine and paroxetine raise its level, and carbamazepine and rifampin lower it. It adds to sedatives and blood pressure medicines and counters levodopa.
-warnings: Stroke signs, or a high temperature with stiffness, need an ambulance. Tell your doctor about tremor, restlessness or facial movements. It can cause weight gain, high blood sugar, breast swelling or milk, and missed periods.
+warnings: Do not take it if you are allergic to paliperidone. Stroke signs, or a high temperature with stiffness, need an ambulance. Tell your doctor about tremor, restlessness or facial movements, and about weight gain, great thirst, breast swelling or milk, and missed periods.
 pregnancy: Overall, studies have not established a link with birth defects. Newborns exposed in the last months can be floppy, shaky or slow to feed, so tell your maternity team and keep your psychiatrist involved.
 breastfeeding: It passes into milk, and sleepiness, jitteriness and poor weight gain have been reported.
 pregnancyRisk: caution

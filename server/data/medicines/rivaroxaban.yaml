@@ -13,7 +13,7 @@ doseFacts:
   - { label: Atrial fibrillation, value: 20 mg a day }
   - { label: After joint surgery, value: 10 mg a day }
 interactions: Aspirin, clopidogrel, anti-inflammatory painkillers, SSRIs and other blood thinners increase bleeding. Avoid ketoconazole and ritonavir, which raise its level, and rifampin, carbamazepine, phenytoin and St John's wort, which lower it.
-warnings: Go to hospital for a head injury, black stools, vomiting blood, bleeding that does not stop, or back pain with numb or weak legs. Tell anyone planning a procedure. It is unsuitable with a mechanical heart valve, antiphospholipid syndrome or significant liver disease.
+warnings: Go to hospital for a head injury, black stools, vomiting blood, bleeding that does not stop, or back pain with numb or weak legs. Tell anyone planning a procedure. It is unsuitable with active bleeding, a mechanical heart valve, antiphospholipid syndrome or significant liver disease.
 pregnancy: It may cause bleeding in you or the baby, and heparin injections are normally used instead. Call your prescriber the same day, and do not leave a gap in treatment.
 breastfeeding: It has been found in milk, and there is too little information on babies; ask which blood thinner suits.
 pregnancyRisk: caution

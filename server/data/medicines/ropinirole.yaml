@@ -14,8 +14,8 @@ doseFacts:
   - { label: Parkinson's limit, value: 24 mg a day }
 interactions: Ciprofloxacin, fluvoxamine and oestrogen HRT raise its level, and so does giving up smoking. Metoclopramide and antipsychotics work against it.
 warnings: Sleep can come on suddenly, even while driving. Family may be first to notice compulsive gambling, spending or sexual behaviour, or hallucinations. Report fainting, or restless legs starting earlier in the day, and only reduce it gradually.
-pregnancy: It affected development in rats, and there is little human information.
+pregnancy: It affected development in rats at doses close to human ones, and there is little information from women. Ask your prescriber whether it is still needed.
 breastfeeding: It is expected to reduce or dry up your milk.
-pregnancyRisk: unknown
+pregnancyRisk: caution
 breastfeedingRisk: caution
 alcohol: Drinking makes sudden sleepiness more likely.

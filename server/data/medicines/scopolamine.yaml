@@ -6,7 +6,7 @@ category: stomach
 otherNames: [scopolamine, hyoscine, hyoscine hydrobromide]
 brands: [Transderm Scop, Scopoderm]
 setId: 2a6f9aaf-a70a-481f-a82b-1dcaaadc185b
-uses: Prevents travel sickness, and sickness after an operation, in adults.
+uses: Prevents travel sickness, and sickness after an operation, in adults. Hyoscine butylbromide (Buscopan), for bowel cramps, is a different medicine.
 dosage: Stick one patch behind an ear at least 4 hours before travel, and wear it for up to 3 days. Never cut it or wear two. Wash your hands after touching it.
 doseFacts:
   - { label: Before travel, value: At least 4 h }

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Usual patch, value: 6 mg/24 h }
   - { label: Strongest patch, value: 12 mg/24 h }
 interactions: SSRIs, SNRIs, clomipramine, imipramine, pethidine, tramadol, methadone, dextromethorphan and carbamazepine must not be used with it or for two weeks after. Decongestants and stimulants can drive blood pressure up.
-warnings: A violent headache, chest pain, or fever with twitching and confusion needs an ambulance. Keep heating pads and saunas away from the patch. Report unusually high mood.
+warnings: A violent headache, chest pain, or fever with twitching and confusion needs an ambulance. Keep heating pads and saunas away from the patch, and report unusually high mood. It must not be used by anyone with a phaeochromocytoma, a tumour of the adrenal gland.
 pregnancy: Human data are insufficient, and high doses slightly increased defects in animals.
 breastfeeding: The label advises against breastfeeding during use and for some days afterwards.
 pregnancyRisk: unknown

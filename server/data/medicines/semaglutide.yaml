@@ -8,7 +8,7 @@ brands: [Ozempic, Wegovy]
 setId: ee06186f-2aa3-4990-a760-757579d8f77b
 boxedWarning: It caused thyroid tumours in rodents, and the risk in people is unknown. Do not use it if you or a relative has had medullary thyroid cancer or the condition MEN 2. Report a neck lump, hoarseness or trouble swallowing.
 uses: As Wegovy it aids weight loss and lowers the risk of heart attack and stroke in people with heart disease and excess weight. As Ozempic it treats type 2 diabetes.
-dosage: Inject it under the skin once a week, on the same day, starting with 0.25 mg for 4 weeks. Wegovy then steps up every 4 weeks to a usual 2.4 mg. Ozempic has its own, lower top dose, so follow your pen's instructions.
+dosage: Inject it under the skin once a week, on the same day, starting with 0.25 mg for 4 weeks. Wegovy then steps up every 4 weeks to a usual 2.4 mg. Ozempic has its own, lower top dose, so follow your pen's instructions; tablets sold under either name are taken daily, at different doses.
 doseFacts:
   - { label: Starting dose, value: 0.25 mg }
   - { label: How often, value: Once a week }

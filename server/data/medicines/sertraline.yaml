@@ -8,7 +8,7 @@ brands: [Zoloft, Lustral]
 setId: 957ba196-0b9b-4cda-bd15-28357ced8d2f
 boxedWarning: Antidepressants can bring on suicidal thoughts or actions in children, teenagers and young adults. Watch for worsening mood, especially at the start and after a dose change, and get help at once.
 uses: Treats depression, panic attacks, social anxiety, obsessive-compulsive disorder (OCD), post-traumatic stress and severe premenstrual mood symptoms.
-dosage: Adults start on 50 mg a day for depression or OCD, and 25 mg for panic, social anxiety or post-traumatic stress. The dose can go up weekly to at most 200 mg. Children aged 6 to 12 with OCD start on 25 mg.
+dosage: Adults start on 50 mg a day for depression or OCD, and 25 mg for panic, social anxiety or post-traumatic stress. The dose can go up weekly to at most 200 mg, with lower limits for premenstrual symptoms and mild liver disease; it is not advised with worse liver disease. Children aged 6 to 12 with OCD start on 25 mg.
 doseFacts:
   - { label: Adult starting dose, value: 25–50 mg }
   - { label: Daily limit, value: 200 mg }

@@ -14,7 +14,7 @@ doseFacts:
   - { label: Daily limit, value: 100 mg }
 interactions: Never combine it with nitrates such as nitroglycerin or isosorbide, with poppers, or with riociguat, as blood pressure can collapse. Alpha blockers and other blood pressure medicines add to dizziness. Ritonavir, erythromycin, ketoconazole and itraconazole raise its level.
 warnings: An erection lasting over 4 hours, or a sudden loss of sight or hearing, needs emergency care. If you get chest pain, call an ambulance and tell the crew when you took it. With heart disease or a recent stroke, ask first whether sex is safe for you.
-pregnancy: The few reports, from women treated for lung artery pressure, show no clear harm. That condition needs specialist care in pregnancy.
+pregnancy: This label is for men and has no data on pregnancy. The few reports from women treated for lung artery pressure show no clear harm, but that condition needs specialist care.
 breastfeeding: A little has been found in milk, and the effect on a baby is not known.
 pregnancyRisk: unknown
 breastfeedingRisk: unknown

@@ -12,7 +12,7 @@ doseFacts:
   - { label: 'Adults, each evening', value: 20–40 mg }
   - { label: Usual daily limit, value: 40 mg }
 interactions: It must not be combined with clarithromycin, erythromycin, itraconazole and similar antifungals, ritonavir, cobicistat, gemfibrozil, ciclosporin or danazol, which can lead to muscle breakdown. Amlodipine, diltiazem, verapamil, amiodarone, dronedarone and ranolazine call for a lower dose. It can strengthen warfarin.
-warnings: Call your doctor promptly about unexplained muscle pain or weakness, and the same day if your urine turns dark. Older age, kidney disease and an underactive thyroid raise that risk. Yellow skin or eyes may mean liver injury.
+warnings: Call your doctor promptly about unexplained muscle pain or weakness, and the same day if your urine turns dark. Older age, kidney disease and an underactive thyroid raise that risk. Yellow skin or eyes may mean liver injury, and it must not be used in liver failure or advanced cirrhosis.
 pregnancy: A growing baby needs cholesterol, so treatment is normally paused; tell your prescriber as soon as you know. Studies of accidental use have not found more birth defects.
 breastfeeding: Breastfeeding is not advised on a statin, since it could interfere with the baby's own cholesterol.
 pregnancyRisk: avoid

@@ -10,7 +10,7 @@ uses: Prevents tooth decay in children whose drinking water is low in fluoride.
 dosage: The dentist picks the strength from the child's age and the fluoride in your water. One dose a day is chewed or sucked, ideally at bedtime after brushing. The tablets are not for children under 3.
 interactions: Calcium supplements and antacids bind fluoride and stop it being absorbed.
 warnings: Too much over time mottles growing teeth, so do not add other fluoride supplements. Store it out of reach, and call a poisons service at once if a child swallows a handful.
-pregnancy: Animal studies show no birth defects, and everyday amounts in water and toothpaste are safe. Supplements are not usually needed.
+pregnancy: Animal studies show no birth defects, and everyday amounts in water and toothpaste are safe. The label does not intend these tablets for adults.
 breastfeeding: The label has no data on how much a supplement adds to milk.
 pregnancyRisk: low
 breastfeedingRisk: unknown

@@ -13,7 +13,7 @@ doseFacts:
   - { label: 'Start, twice a day', value: 80 mg }
   - { label: Usual daily total, value: 160–320 mg }
 interactions: Avoid other medicines that prolong the QT interval, including amiodarone, erythromycin and many antipsychotics. Water tablets add risk by lowering potassium, and verapamil, diltiazem and digoxin slow the heart further. Keep antacids two hours apart.
-warnings: Fainting or new palpitations needs an ambulance. Get same-day advice for heavy diarrhoea or vomiting, which drains potassium. It is unsafe with asthma, and stopping suddenly can trigger a heart attack.
+warnings: Fainting or new palpitations needs an ambulance. Get same-day advice for heavy diarrhoea or vomiting, which drains potassium. It must not be used with asthma, long QT syndrome, a slow pulse or heart block, low potassium or uncontrolled heart failure, and stopping suddenly can trigger a heart attack.
 pregnancy: It crosses the placenta and may slow the baby's growth and pulse. Untreated rhythm problems are harmful too, so your cardiologist will guide you.
 breastfeeding: The baby would get about a quarter of your dose for their weight, so the label advises against breastfeeding.
 pregnancyRisk: caution

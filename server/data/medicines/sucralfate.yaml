@@ -13,8 +13,8 @@ doseFacts:
   - { label: Course, value: 4–8 weeks }
 interactions: It binds ciprofloxacin, tetracycline, levothyroxine, digoxin, phenytoin and others, so take them at least two hours before it. Keep antacids half an hour away.
 warnings: Constipation is the usual side effect. Its aluminium can accumulate in kidney failure, and people with swallowing problems can choke on the tablets.
-pregnancy: Very little is absorbed, and animal studies found no harm.
-breastfeeding: It acts inside the gut and is unlikely to reach the milk.
+pregnancy: Very little is absorbed, and animal studies found no harm. Lacking studies in women, the label keeps it for a clear need.
+breastfeeding: It acts inside the gut and is unlikely to reach the milk, but this is untested and the label advises caution.
 pregnancyRisk: low
 breastfeedingRisk: low
 food: Take it on an empty stomach, about an hour before meals.

@@ -7,7 +7,7 @@ otherNames: [co-trimoxazole, cotrimoxazole, TMP-SMX, SMX-TMP, trimethoprim-sulfa
 brands: [Bactrim, Bactrim DS, Septra, Septrin, Sulfatrim]
 setId: 1b5de94f-973a-4b5a-91d7-45e05be78650
 uses: Treats urine, ear, chest and bowel infections, and treats and prevents Pneumocystis pneumonia.
-dosage: For a urine infection, the label's adult dose is 1 double-strength tablet every 12 hours for 10 to 14 days, though shorter courses are common. Children from 2 months are dosed by weight. Drink plenty of water with it.
+dosage: For a urine infection, the label's adult dose is 1 double-strength tablet every 12 hours for 10 to 14 days, though shorter courses are common. Children from 2 months are dosed by weight, and younger babies must not have it. Drink plenty of water with it.
 doseFacts:
   - { label: Double strength, value: 1 tablet }
   - { label: Every, value: 12 h }

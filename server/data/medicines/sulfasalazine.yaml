@@ -12,9 +12,9 @@ doseFacts:
   - { label: 'Colitis flare, daily', value: 3–4 g }
   - { label: 'Long term, daily', value: 2 g }
 interactions: It reduces absorption of folic acid and digoxin. Azathioprine and mercaptopurine add to the risk of low blood counts, and methotrexate to nausea.
-warnings: A sore throat, fever, bruising, rash or jaundice needs a blood test the same day. Do not take it if you are allergic to sulfa medicines or aspirin, or have porphyria. It turns urine orange and temporarily lowers sperm counts.
-pregnancy: It is commonly continued in pregnancy. It lowers folate, so ask about a higher dose of folic acid.
+warnings: A sore throat, fever, bruising, rash or jaundice needs a blood test the same day. Do not take it if you are allergic to sulfa medicines or aspirin, or have porphyria or a blocked bowel or urinary tract. It turns urine orange and temporarily lowers sperm counts.
+pregnancy: It is commonly continued, but the label is more cautious, noting reports of spine defects with no proven link. It lowers folate, so ask early about a higher dose of folic acid.
 breastfeeding: Part of it enters milk. Get advice if the baby is premature or jaundiced, or develops bloody diarrhoea.
-pregnancyRisk: low
+pregnancyRisk: caution
 breastfeedingRisk: caution
 cautionWith: [kidney_disease, liver_disease, asthma]

@@ -11,9 +11,9 @@ uses: Stops the body rejecting a transplanted kidney, liver or heart.
 dosage: Your transplant team sets the dose from your weight and then from blood levels. Ordinary capsules are taken every 12 hours, always with food or always without. Stay on the same brand, as once-daily forms are not interchangeable with them.
 interactions: Clarithromycin, azole antifungals, ritonavir (including Paxlovid) and diltiazem can make it toxic, while rifampin, phenytoin and St John's wort risk rejection. Avoid ciclosporin, anti-inflammatory painkillers and live vaccines. Clear every new medicine with your team.
 warnings: Ring your team the same day for fever, less urine, missed doses or lasting diarrhoea. Severe headache, confusion, lost vision or a seizure is an emergency. It can cause diabetes, high blood pressure and high potassium, and your skin needs sun protection.
-pregnancy: Early birth and low birth weight are more common, but losing the transplant is the greater danger. Keep taking it and tell your team at once.
-breastfeeding: It is present in milk at low levels. Many teams support breastfeeding with checks on the baby.
+pregnancy: The label warns of early birth, low birth weight and birth defects, but losing the transplant is the greater danger. Keep taking it and tell your team at once.
+breastfeeding: It is present in milk, and the label says its effect on babies is unassessed and that it harmed young rats. Many teams still support breastfeeding with checks on the baby, so ask yours.
 pregnancyRisk: caution
-breastfeedingRisk: unknown
+breastfeedingRisk: caution
 food: Do not have grapefruit or its juice.
 cautionWith: [kidney_disease, liver_disease, diabetes, high_blood_pressure]

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Usual daily dose, value: 20 mg }
   - { label: Usual course, value: 5 years }
 interactions: It strongly increases the effect of warfarin. Paroxetine, fluoxetine and bupropion may stop it being activated, and rifampin lowers its level. It should not be combined with anastrozole or letrozole.
-warnings: A painful swollen calf, sudden breathlessness or stroke signs need an ambulance. Have any unusual vaginal bleeding, pelvic pain or change in sight checked promptly. Hot flushes are common.
+warnings: A painful swollen calf, sudden breathlessness or stroke signs need an ambulance. Have any unusual vaginal bleeding, pelvic pain or change in sight checked promptly. For prevention or after DCIS, it must not be used by anyone who has had a clot in the leg or lung or who needs warfarin.
 pregnancy: It can harm the baby. Use non-hormonal contraception during treatment and for as long afterwards as your team advises, and call them at once if you conceive.
 breastfeeding: It suppresses milk and could harm the baby, so do not breastfeed.
 pregnancyRisk: avoid

@@ -7,7 +7,7 @@ otherNames: [tenofovir, TDF, tenofovir disoproxil fumarate]
 brands: [Viread]
 setId: a75c6be8-3719-4bb3-8a9e-06e5254d2a82
 boxedWarning: Hepatitis B can flare severely when this medicine is stopped. Liver tests are needed for several months afterwards, so never let your supply run out.
-uses: Treats long-term hepatitis B and, with other medicines, HIV.
+uses: Treats long-term hepatitis B and, with other medicines, HIV. Tenofovir alafenamide (Vemlidy) is a different form with a far smaller dose.
 dosage: Adults and children weighing at least 35 kg take 300 mg of the fumarate once a day, with or without food; UK packs state the same tablet with a smaller number. Lighter children are dosed by weight, and weak kidneys need longer gaps.
 doseFacts:
   - { label: 'Adults, once a day', value: 300 mg }

@@ -8,7 +8,7 @@ brands: [Lamisil AT, Lamisil Once]
 setId: 6016e546-6c02-4af0-888c-c0899865c5f0
 isOverTheCounter: true
 uses: Cures most athlete's foot, jock itch and ringworm.
-dosage: From age 12, apply it to clean, dry skin. Athlete's foot needs it twice a day, for 1 week between the toes or 2 weeks on the sole. For jock itch or ringworm, use it once a day for 1 week.
+dosage: From age 12, apply it to clean, dry skin. Athlete's foot needs it twice a day, for 1 week between the toes or 2 weeks on the sole. For jock itch or ringworm, use it once a day for 1 week. Lamisil Once is different, and goes on the feet a single time.
 doseFacts:
   - { label: Athlete's foot, value: Twice a day }
   - { label: 'Ringworm, jock itch', value: Once a day }

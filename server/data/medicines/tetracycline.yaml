@@ -14,7 +14,7 @@ doseFacts:
 interactions: Antacids, calcium, iron and zinc stop it being absorbed, so keep them hours apart. It strengthens warfarin and can blunt penicillin. With isotretinoin or acitretin it can raise pressure in the skull.
 warnings: It permanently stains developing teeth and is not for children under 8. A severe headache with blurred sight, or heavy diarrhoea, needs urgent care. You will burn more easily in the sun.
 pregnancy: In the second half of pregnancy it discolours the baby's teeth and affects bone growth. Ask for a different antibiotic.
-breastfeeding: It enters milk. A short course is unlikely to matter, but long use should be avoided.
+breastfeeding: It enters milk, and the label warns of possible serious effects on the baby. Many specialists accept a short course, but ask first, and avoid long use.
 pregnancyRisk: avoid
 breastfeedingRisk: caution
 food: Take it on an empty stomach, and not with milk or other dairy foods.

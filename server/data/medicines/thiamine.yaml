@@ -11,7 +11,7 @@ dosage: For beriberi, 10 to 20 mg is injected into a muscle three times a day fo
 interactions: It has no important interactions. When stores are low, it should be given before or with a glucose drip.
 warnings: Injections occasionally cause a severe allergic reaction, so you will be watched afterwards. Confusion, unsteadiness or double vision in someone at risk of deficiency is an emergency.
 pregnancy: Studies have shown no harm, and it is given to women with severe pregnancy sickness.
-breastfeeding: It is a normal and necessary part of breast milk.
+breastfeeding: It is a normal and necessary part of breast milk, though the injection's label advises care.
 pregnancyRisk: low
 breastfeedingRisk: low
 alcohol: Heavy drinking drains the body's thiamine.

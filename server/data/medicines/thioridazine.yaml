@@ -13,7 +13,7 @@ doseFacts:
   - { label: Starting single dose, value: 50–100 mg }
   - { label: Daily limit, value: 800 mg }
 interactions: Fluoxetine, paroxetine, fluvoxamine, propranolol and pindolol raise its level and must not be taken with it. Nor may any medicine that prolongs the QT interval.
-warnings: You need an ECG and potassium test first, and fainting or palpitations is an emergency. So is fever with rigid muscles. Report dim or brownish vision, and movements you cannot control.
+warnings: Long QT syndrome or a past rhythm disorder rules it out, so you need an ECG and potassium test first. Fainting, palpitations or fever with rigid muscles is an emergency. Report dim or brownish vision, and movements you cannot control.
 pregnancy: Babies exposed in the last three months may have breathing, feeding or movement problems. Ask your psychiatrist for an early review.
 breastfeeding: There is almost no published experience, so other antipsychotics are preferred.
 pregnancyRisk: caution

@@ -13,8 +13,8 @@ doseFacts:
   - { label: Usual start, value: Twice a day }
 interactions: Enough is absorbed to add to beta blocker tablets, verapamil, diltiazem and digoxin, slowing the heart. Quinidine, paroxetine and fluoxetine increase that effect.
 warnings: Even as drops it can cause a fatal asthma attack, so asthma, severe COPD, heart block, a slow pulse or uncontrolled heart failure rules it out. Wheezing or fainting needs emergency care. It can mask low blood sugar.
-pregnancy: There are no adequate studies. Tell your maternity team, who may check the baby's heart rate.
-breastfeeding: It has been found in milk after eye use, so watch for a sleepy baby or poor feeding.
-pregnancyRisk: unknown
+pregnancy: There are no adequate studies, and enough is absorbed to act as a beta blocker. Tell your maternity team, who may check the baby's heart rate.
+breastfeeding: It has been found in milk after eye use, and the label advises choosing between the drops and breastfeeding. If your doctor supports both, watch for a sleepy baby or poor feeding.
+pregnancyRisk: caution
 breastfeedingRisk: caution
 cautionWith: [asthma, copd, heart_failure, diabetes]

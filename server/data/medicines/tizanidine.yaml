@@ -14,9 +14,9 @@ doseFacts:
   - { label: Daily limit, value: 36 mg }
 interactions: Ciprofloxacin and fluvoxamine must never be taken with it, as they cause extreme sleepiness and low blood pressure. Contraceptive pills, cimetidine, amiodarone and verapamil also raise its level. Opioids, sedatives and clonidine add to its effects.
 warnings: It causes drowsiness and faintness, and sometimes hallucinations or liver injury. Stopping high doses abruptly can send blood pressure and pulse soaring.
-pregnancy: Women have not been studied, and animal studies showed harm at modest doses, so ask your prescriber.
+pregnancy: Women have not been studied, and animal studies showed losses and poor growth at less than the human dose, so ask your prescriber.
 breastfeeding: It enters animal milk, and its effect on a baby is unknown.
-pregnancyRisk: unknown
+pregnancyRisk: caution
 breastfeedingRisk: unknown
 alcohol: Alcohol raises its level and adds to the sedation.
 cautionWith: [liver_disease, kidney_disease]

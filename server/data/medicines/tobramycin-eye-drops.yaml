@@ -13,7 +13,7 @@ doseFacts:
   - { label: Every, value: 4 h }
 interactions: The drops are unlikely to affect other medicines, but mention them if you are also having aminoglycoside injections.
 warnings: Itchy, swollen lids or a rash may be an allergy, so seek advice before continuing. Keep the dropper clean and leave contact lenses out.
-pregnancy: Animal studies showed no harm, and little is absorbed from the eye.
+pregnancy: Animal studies showed no harm, and little is absorbed from the eye. Women have not been studied, so the label reserves it for a clear need.
 breastfeeding: The label is cautious, although the amount that could reach milk is very small.
 pregnancyRisk: low
 breastfeedingRisk: unknown

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Blood pressure, value: 5–10 mg }
   - { label: How often, value: Once a day }
 interactions: Anti-inflammatory painkillers weaken it and, like ACE inhibitors, add to kidney strain. It can make lithium toxic, and steroids increase potassium loss. Gentamicin and similar antibiotics add a risk to hearing.
-warnings: Faintness, cramps, confusion or very little urine can mean dehydration or low salts and needs prompt advice. It can raise blood sugar and bring on gout. Report ringing ears or hearing loss.
+warnings: Faintness, cramps, confusion or very little urine can mean dehydration or low salts and needs prompt advice. It can raise blood sugar and bring on gout, and ringing ears or hearing loss should be reported. It must not be used if the kidneys make no urine, or in coma from liver failure.
 pregnancy: There are no data from pregnant women, so it is used only for a clear need.
 breastfeeding: It has not been measured in milk, and strong water tablets can reduce your supply.
 pregnancyRisk: unknown

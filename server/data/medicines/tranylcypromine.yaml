@@ -13,7 +13,7 @@ doseFacts:
   - { label: Usual daily total, value: 30 mg }
   - { label: Daily limit, value: 60 mg }
 interactions: Other antidepressants and MAOIs, stimulants, decongestants, triptans, pethidine, tramadol, dextromethorphan and many more can be fatal with it. Gaps of a week or more are needed when switching, and five weeks after fluoxetine. Take nothing new without asking a pharmacist.
-warnings: A sudden severe headache, chest pain, or fever with rigidity and confusion needs an ambulance. It can also cause faintness on standing and liver injury. Do not stop it abruptly, and tell any anaesthetist or dentist.
+warnings: A sudden severe headache, chest pain, or fever with rigidity and confusion needs an ambulance. It can also cause faintness on standing and liver injury, and must not be used with an adrenal tumour (phaeochromocytoma). Do not stop it abruptly, and tell any anaesthetist or dentist.
 pregnancy: Data are scant, and it may reduce blood flow to the placenta. Get specialist advice early.
 breastfeeding: It gets into milk, and breastfeeding is not advised because of possible serious effects.
 pregnancyRisk: caution

@@ -11,6 +11,6 @@ dosage: From age 12, spread a thin layer over the whole acne-prone area each eve
 interactions: Benzoyl peroxide, salicylic acid, scrubs and alcohol-based toners increase irritation. Tetracyclines and thiazide water tablets add to sun sensitivity.
 warnings: Redness, peeling and a brief flare of spots are common early on; ask for advice if the skin blisters or swells. Use sunscreen, and keep it off sunburn and eczema.
 pregnancy: Studies of skin use have not shown harm, but retinoids by mouth cause birth defects. Most prescribers pause it as a precaution.
-breastfeeding: Very little is absorbed. Keep it off the chest and away from the baby's skin.
+breastfeeding: Very little is absorbed, although the label says it is not known whether any reaches milk. Keep it off the chest and away from the baby's skin.
 pregnancyRisk: caution
 breastfeedingRisk: low

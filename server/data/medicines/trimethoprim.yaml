@@ -14,7 +14,7 @@ doseFacts:
 interactions: With methotrexate it can cause fatal bone marrow failure. ACE inhibitors, angiotensin blockers and spironolactone can push potassium too high with it. It raises phenytoin, digoxin and dofetilide levels.
 warnings: A sore throat, fever, pallor or purple spots may signal a blood problem and needs a prompt test. Get urgent care for a severe rash or heavy diarrhoea. It is not for people with anaemia from lack of folate.
 pregnancy: It interferes with folate, so another antibiotic is normally chosen, above all in the first three months.
-breastfeeding: It enters milk, but a short course is not known to be harmful.
+breastfeeding: It enters milk, and the label advises caution because it may interfere with the baby's folate. A short course is not known to be harmful.
 pregnancyRisk: caution
 breastfeedingRisk: low
 cautionWith: [kidney_disease]

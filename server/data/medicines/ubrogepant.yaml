@@ -7,7 +7,7 @@ otherNames: []
 brands: [Ubrelvy]
 setId: fd9f9458-fd96-4688-be3f-f77b3d1af6ab
 uses: Relieves a migraine attack in adults, with or without aura. It is not a preventive.
-dosage: Take 50 or 100 mg, and a second dose after at least 2 hours if needed, up to 200 mg in 24 hours. With severe liver or kidney disease, each dose is 50 mg.
+dosage: Take 50 or 100 mg, and a second dose after at least 2 hours if needed, up to 200 mg in 24 hours. With severe liver or kidney disease, each dose is 50 mg, and it is avoided in kidney failure.
 doseFacts:
   - { label: Adults, value: 50 or 100 mg }
   - { label: Repeat after, value: 2 h }

@@ -12,8 +12,8 @@ doseFacts:
   - { label: 'To dissolve, daily', value: 8–10 mg/kg }
   - { label: 'To prevent, daily', value: 600 mg }
 interactions: Colestyramine, colestipol and aluminium antacids block its absorption. Oestrogens and fibrates encourage gallstones and work against it.
-warnings: Severe belly pain, fever, persistent vomiting or jaundice may mean a blockage and needs urgent care. It does not dissolve calcified stones, and scans are used to check progress.
-pregnancy: It is widely used in later pregnancy without signs of harm. Less is known about the first three months.
+warnings: Severe belly pain, fever, persistent vomiting or jaundice may mean a blockage and needs urgent care. It does not dissolve calcified stones, and is not for a blocked bile duct, an acutely inflamed gallbladder or gallstone pancreatitis.
+pregnancy: Specialists widely use it in later pregnancy without signs of harm. The US label is more cautious and does not recommend it, for lack of good studies, so check with your prescriber.
 breastfeeding: The label has no data, but reported levels in milk are very low.
 pregnancyRisk: low
 breastfeedingRisk: low

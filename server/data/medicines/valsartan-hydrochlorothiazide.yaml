@@ -14,7 +14,7 @@ doseFacts:
   - { label: How often, value: Once a day }
   - { label: Daily limit, value: 320/25 mg }
 interactions: Avoid aliskiren and ACE inhibitors. Lithium levels climb, anti-inflammatories strain the kidneys, and spironolactone or potassium tablets can raise potassium too far.
-warnings: Kidney function and salts need checking. Report fainting or cramps, and treat sudden eye pain or swelling of the mouth as an emergency. It is not for people allergic to sulfonamides.
+warnings: Kidney function and salts need checking. Report fainting or cramps, and treat sudden eye pain or swelling of the mouth as an emergency. It is not for people allergic to sulfonamides, or whose kidneys make no urine.
 pregnancy: It reduces the fluid around the baby and damages its kidneys, so a safer medicine is needed.
 breastfeeding: The label does not recommend breastfeeding on it.
 pregnancyRisk: avoid

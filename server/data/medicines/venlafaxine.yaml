@@ -12,7 +12,7 @@ dosage: With slow-release capsules, most adults take 75 mg once a day with food,
 doseFacts:
   - { label: Usual daily dose, value: 75 mg }
   - { label: Daily limit, value: 225 mg }
-interactions: It must not be started within 14 days of an MAOI. Serotonin syndrome can also follow its use with other antidepressants, triptans, opioids, lithium, amphetamines or St John's wort. Aspirin, anti-inflammatories and blood thinners add to bleeding.
+interactions: It must not be started within 14 days of an MAOI, and an MAOI must not be taken with it or in the week after. Serotonin syndrome can also follow its use with other antidepressants, triptans, opioids, lithium, amphetamines or St John's wort. Aspirin, anti-inflammatories and blood thinners add to bleeding.
 warnings: It can raise blood pressure, so have that checked. Even a missed dose can cause dizziness and shock-like sensations, and it must be tapered slowly. Fever with agitation, a seizure, eye pain or any overdose is an emergency.
 pregnancy: It has not been linked to birth defects, but may add to the risk of pre-eclampsia, bleeding after birth and a jittery newborn. Weigh this with your prescriber before changing anything.
 breastfeeding: It passes into milk, but studies have not shown ill effects in babies.

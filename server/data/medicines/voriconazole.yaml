@@ -11,7 +11,7 @@ dosage: After starting by drip, adults usually take 200 mg every 12 hours, or ha
 doseFacts:
   - { label: Adults, value: 200 mg }
   - { label: Every, value: 12 h }
-interactions: Rifampin, rifabutin, carbamazepine, phenobarbital and St John's wort make it fail. It must not be taken with sirolimus, pimozide, quinidine, ivabradine, lurasidone, eplerenone or ergot medicines. It also strongly raises warfarin, tacrolimus, some statins and opioids.
+interactions: Rifampin, rifabutin, carbamazepine, phenobarbital, efavirenz, ritonavir and St John's wort make it fail. It must not be taken with sirolimus, pimozide, quinidine, ivabradine, lurasidone, eplerenone or ergot medicines. It also strongly raises warfarin, tacrolimus, some statins and opioids.
 warnings: Blurred or oddly bright vision is common, so do not drive at night. Cover up in the sun, as it causes burns and, with long use, skin cancer. Jaundice, fainting or a blistering rash needs urgent care.
 pregnancy: It caused cleft palate and kidney defects in animals. Use contraception, and tell your specialist at once if you conceive.
 breastfeeding: There are no data on it in breast milk.

@@ -13,9 +13,9 @@ doseFacts:
   - { label: Repeat after, value: 2 h }
   - { label: Limit in 24 hours, value: 10 mg }
 interactions: Other triptans and ergot medicines must be 24 hours away, and MAOIs two weeks. Cimetidine means a lower dose. SSRI and SNRI antidepressants carry a small risk of serotonin syndrome.
-warnings: It is unsafe with coronary disease, Wolff-Parkinson-White syndrome, a past stroke or uncontrolled blood pressure. Call an ambulance for crushing chest pain, stroke signs or sudden belly pain with bloody diarrhoea. Overuse makes headaches more frequent.
+warnings: It is unsafe with coronary disease, Wolff-Parkinson-White syndrome, a past stroke, poor circulation to the legs or bowel, hemiplegic or basilar migraine, or uncontrolled blood pressure. Call an ambulance for crushing chest pain, stroke signs or sudden belly pain with bloody diarrhoea. Overuse makes headaches more frequent.
 pregnancy: Human data are inadequate and animal studies showed harm, so sumatriptan is usually preferred.
 breastfeeding: The label has no information on human milk.
-pregnancyRisk: unknown
+pregnancyRisk: caution
 breastfeedingRisk: unknown
 cautionWith: [heart_disease, stroke, high_blood_pressure, liver_disease]

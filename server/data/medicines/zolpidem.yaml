@@ -8,7 +8,7 @@ brands: [Ambien, Stilnoct, Ambien CR, Edluar, Intermezzo, Zolpimist]
 setId: 1584bad1-7bf4-4805-bdd9-7eb0fac92721
 boxedWarning: People have walked, driven and done other things while not fully awake, with serious injuries and deaths. If this happens even once, the label says to take no more; contact your prescriber straight away.
 uses: Helps adults fall asleep, for short-term use.
-dosage: With ordinary tablets, women start on 5 mg and men on 5 or 10 mg, once, just before bed, with 7 to 8 hours left to sleep. Never exceed 10 mg a night. Older people and those with milder liver disease take 5 mg; severe liver disease rules it out.
+dosage: With ordinary tablets, women start on 5 mg and men on 5 or 10 mg, once, just before bed, with 7 to 8 hours left to sleep. Never exceed 10 mg a night; slow-release tablets have their own dose, and Intermezzo a much smaller one. Older people and those with milder liver disease take 5 mg; severe liver disease rules it out.
 doseFacts:
   - { label: 'Women, older adults', value: 5 mg }
   - { label: Men, value: 5 or 10 mg }

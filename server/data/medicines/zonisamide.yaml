@@ -14,7 +14,7 @@ doseFacts:
 interactions: Topiramate and acetazolamide add to the risk of acidic blood and kidney stones. Carbamazepine and phenytoin lower its level, and sedatives add to drowsiness.
 warnings: It is a sulfonamide, so a sulfa allergy rules it out and any rash needs urgent care. So do eye pain, overheating without sweat and suicidal thoughts. Sudden withdrawal can bring on seizures.
 pregnancy: It caused defects in animals and may restrict a baby's growth. See your specialist promptly, and keep taking it meanwhile.
-breastfeeding: It passes readily into milk, so the baby should be watched for sleepiness, poor feeding and fever.
+breastfeeding: It passes readily into milk, and the label advises a choice between it and breastfeeding. If your specialist supports both, watch the baby for sleepiness, poor feeding and fever.
 pregnancyRisk: caution
 breastfeedingRisk: caution
 alcohol: Alcohol worsens the drowsiness and slowed thinking.
