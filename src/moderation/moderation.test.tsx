@@ -19,7 +19,7 @@ async function givenReportedComment() {
 }
 
 async function reportAsSpam() {
-  await tap('Report what Ana wrote');
+  await tap(/^Report what/);
   await tap('Spam');
   await tap('Send report');
 }
@@ -35,7 +35,16 @@ test('a comment reported from its page reaches the moderators with its reason', 
   expect(items.find((item) => item.id === id).reasons).toEqual([{ reason: 'spam', count: 1, notes: [] }]);
 });
 
-test('reporting it a second time says so', async () => {
+test('a review is reported from its facility’s page', async () => {
+  const { user: staff } = await demoAccount('staff');
+  await openApp({ path: `/care/facilities/${staff.facilityId}` });
+
+  await reportAsSpam();
+
+  expect(await screen.findByText('Thank you. A moderator will look at it.')).toBeOnTheScreen();
+});
+
+test('reporting something a second time says so', async () => {
   const { reporter, page } = await givenReportedComment();
   await openApp({ account: reporter, path: page });
 

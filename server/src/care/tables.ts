@@ -3,9 +3,10 @@ import type { ReviewTarget } from '@halewise/core/care/review';
 import type { SlotStatus } from '@halewise/core/care/slot';
 import type { Specialty } from '@halewise/core/care/specialty';
 import { sql } from 'drizzle-orm';
-import { boolean, index, numeric, pgTable, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, numeric, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
 import { facilities, listingColumns } from '../facilities/tables';
+import { ratingColumns } from '../ratings/columns';
 import { users } from '../users/tables';
 
 export const doctors = pgTable(
@@ -78,16 +79,9 @@ export const appointments = pgTable(
 export const reviews = pgTable(
   'reviews',
   {
-    id: uuid().primaryKey().defaultRandom(),
-    authorId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    ...ratingColumns,
     targetType: text().$type<ReviewTarget['targetType']>().notNull(),
     targetId: uuid().notNull(),
-    stars: smallint().notNull(),
-    text: text().notNull(),
-    hidden: boolean().notNull().default(false),
-    writtenAt: instant().notNull(),
   },
   (table) => [
     uniqueIndex('reviews_one_a_target').on(table.authorId, table.targetType, table.targetId),

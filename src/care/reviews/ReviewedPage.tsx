@@ -2,6 +2,7 @@ import type { ReviewSummary, ReviewTarget } from '@halewise/core/care/review';
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactNode } from 'react';
 import { useReviewsInfiniteQuery, useReviewSummaryQuery } from '@/src/api/reviews';
+import { ReportableReview } from '@/src/flags/ReportableReview';
 import { copy } from '@/src/i18n/copy';
 import { Button } from '@/src/ui/Button';
 import { useSheet } from '@/src/ui/overlay/sheets';
@@ -9,7 +10,6 @@ import type { PageProps } from '@/src/ui/page/Page';
 import { QueryListPage } from '@/src/ui/page/QueryListPage';
 import { QueryView } from '@/src/ui/QueryView';
 import { RatingSummary } from '@/src/ui/RatingSummary';
-import { ReviewRow } from '@/src/ui/ReviewRow';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
 import { openReviewForm, whyNoReview } from './review-links';
@@ -58,8 +58,8 @@ export function ReviewedPage({
     <QueryListPage
       {...page}
       query={{ ...reviews, refetch }}
-      renderItem={({ firstName, stars, text, writtenAt }) => (
-        <ReviewRow author={firstName} stars={stars} text={text} writtenAt={writtenAt} />
+      renderItem={(review) => (
+        <ReportableReview kind="review" review={review} isOwn={review.id === summary.data?.own?.id} />
       )}
     >
       {children}

@@ -1,38 +1,13 @@
-import type { Review, ReviewInput, ReviewSummary, ReviewTarget } from '@halewise/core/care/review';
-import { id, instant } from '@halewise/core/contracts/fields';
-import type { Page, PageQuery } from '@halewise/core/contracts/page';
-import { firstName } from '@halewise/core/users/user';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { z } from 'zod';
+import type { ReviewInput, ReviewSummary, ReviewTarget } from '@halewise/core/care/review';
+import { and, eq } from 'drizzle-orm';
 import type { Database } from '../../database/connect';
-import { readCursor, toPage } from '../../http/paging';
 import { conflict, Refusal } from '../../http/refusal';
-import { users } from '../../users/tables';
+import { readSpread } from '../../ratings/queries';
 import { appointments, doctors, reviews } from '../tables';
-import { isAbout, readSpread, recomputeRating } from './rating';
+import { isAbout, recomputeRating, reviewsOf } from './rating';
 
-const cursorKey = z.tuple([instant, id]);
 const VISITED = { doctor: doctors.id, facility: doctors.facilityId };
 const isShown = eq(reviews.hidden, false);
-
-export async function listReviews(db: Database, target: ReviewTarget, page: PageQuery): Promise<Page<Review>> {
-  const last = readCursor(page.cursor, cursorKey);
-  const rows = await db
-    .select({
-      id: reviews.id,
-      name: users.name,
-      stars: reviews.stars,
-      text: reviews.text,
-      writtenAt: reviews.writtenAt,
-    })
-    .from(reviews)
-    .innerJoin(users, eq(users.id, reviews.authorId))
-    .where(and(isAbout(target), isShown, last && sql`(${reviews.writtenAt}, ${reviews.id}) < (${last[0]}, ${last[1]})`))
-    .orderBy(desc(reviews.writtenAt), desc(reviews.id))
-    .limit(page.limit + 1);
-  const items = rows.map(({ name, ...review }) => ({ ...review, firstName: firstName(name) }));
-  return toPage(items, page.limit, (item) => [item.writtenAt, item.id]);
-}
 
 export async function summariseReviews(db: Database, patientId: string, target: ReviewTarget): Promise<ReviewSummary> {
   const [own = null] = await db
@@ -51,7 +26,7 @@ export async function summariseReviews(db: Database, patientId: string, target: 
       ),
     )
     .limit(1);
-  return { spread: await readSpread(db, target), mayReview: own ? !own.hidden : visit !== undefined, own };
+  return { spread: await readSpread(db, reviewsOf(target)), mayReview: own ? !own.hidden : visit !== undefined, own };
 }
 
 /** A hidden review can be neither changed nor deleted, or writing it afresh would undo the moderator's decision. */

@@ -2,7 +2,9 @@ import { review, reviewInput, reviewSummary, reviewTarget } from '@halewise/core
 import { pageOf, pageQuery } from '@halewise/core/contracts/page';
 import type { App } from '../../http/app';
 import type { ServerParts } from '../../parts';
-import { deleteReview, listReviews, summariseReviews, writeReview } from './queries';
+import { pageOfRatings } from '../../ratings/queries';
+import { deleteReview, summariseReviews, writeReview } from './queries';
+import { reviewsOf } from './rating';
 
 const PATH = '/reviews/:targetType/:targetId';
 const summary = { params: reviewTarget, response: { 200: reviewSummary } };
@@ -14,7 +16,7 @@ export function reviewRoutes(app: App, { db, now }: ServerParts): void {
       config: { roles: ['patient'] },
       schema: { params: reviewTarget, querystring: pageQuery, response: { 200: pageOf(review) } },
     },
-    ({ params, query }) => listReviews(db, params, query),
+    ({ params, query }) => pageOfRatings(db, reviewsOf(params), query),
   );
 
   app.get(`${PATH}/summary`, { config: { roles: ['patient'] }, schema: summary }, ({ user, params }) =>
