@@ -57,6 +57,7 @@ describe('a feature', () => {
 
   test.each([
     ['Point', [11, 51, 30], { lng: 11, lat: 51 }],
+    ['MultiPoint', [['-11.5', '51']], { lng: -11.5, lat: 51 }],
     ['LineString', SQUARE, { lng: 11, lat: 51 }],
     ['MultiPolygon', [[SQUARE]], { lng: 11, lat: 51 }],
     ['Polygon', [ACROSS_THE_DATE_LINE], { lng: -179, lat: 1 }],

@@ -15,8 +15,10 @@ const feature = z.object({
   geometry: z.object({ coordinates: z.unknown().optional() }).nullish(),
 });
 
+const numberOrItsText = z.union([z.number(), z.string().regex(z.regexes.number).transform(Number)]);
+
 const position = z
-  .tuple([point.shape.lng, point.shape.lat], z.number())
+  .tuple([numberOrItsText.pipe(point.shape.lng), numberOrItsText.pipe(point.shape.lat)], z.unknown())
   .transform(([lng, lat]): Point[] => [{ lat, lng }]);
 
 /** Every position of a point, a line or an outline, however deeply they are nested. */
