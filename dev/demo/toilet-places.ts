@@ -19,7 +19,7 @@ const FREE_FOR_ALL = { access: 'public', paid: false } as const;
 const WELL_EQUIPPED = { accessible: true, babyChanging: true };
 
 export const TOILETS = [
-  toilet('Clinic annexe', 30, -40, { access: 'key', accessible: true, note: 'Ask at reception for the keycard.' }),
+  toilet('Clinic annexe', 80, -70, { access: 'key', accessible: true, note: 'Ask at reception for the keycard.' }),
   toilet('Park gate pavilion', -120, 160, {
     ...FREE_FOR_ALL,
     ...WELL_EQUIPPED,

@@ -18,7 +18,7 @@ export const toilets = {
   unknown: 'Unknown',
   accessUnknown: 'Access unknown',
   access: {
-    label: 'Who can use it',
+    label: 'Entry',
     public: 'Open to all',
     customers: 'Customers only',
     key: 'Key, card or code',

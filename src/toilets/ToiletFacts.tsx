@@ -1,6 +1,10 @@
 import { formatCoordinates } from '@halewise/core/geo/coordinates';
 import type { Toilet } from '@halewise/core/toilets/toilet';
+import Accessibility from 'lucide-react-native/icons/accessibility';
+import Baby from 'lucide-react-native/icons/baby';
 import Clock from 'lucide-react-native/icons/clock';
+import Coins from 'lucide-react-native/icons/coins';
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import Info from 'lucide-react-native/icons/info';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ToiletIcon from 'lucide-react-native/icons/toilet';
@@ -13,7 +17,6 @@ import { Grid } from '@/src/ui/Grid';
 import { Icon, type Glyph } from '@/src/ui/Icon';
 import { Row } from '@/src/ui/Row';
 import { Text } from '@/src/ui/Text';
-import { FILTER_ICONS } from './icons';
 import { answerTo } from './wording';
 
 const words = copy.toilets;
@@ -52,20 +55,20 @@ export function ToiletFacts({ toilet }: { toilet: Toilet }): ReactNode {
       <PlacePicture point={toilet} label={name} icon={ToiletIcon} />
       <Grid columns={2}>
         <Fact
-          icon={FILTER_ICONS.openToAll}
+          icon={DoorOpen}
           label={words.access.label}
           answer={access && words.access[access]}
           isWelcome={access === 'public'}
         />
-        <Fact icon={FILTER_ICONS.free} label={words.paid.label} answer={answerTo('paid', toilet)} isWelcome={!paid} />
+        <Fact icon={Coins} label={words.paid.label} answer={answerTo('paid', toilet)} isWelcome={!paid} />
         <Fact
-          icon={FILTER_ICONS.accessible}
+          icon={Accessibility}
           label={words.accessible.label}
           answer={answerTo('accessible', toilet)}
           isWelcome={accessible}
         />
         <Fact
-          icon={FILTER_ICONS.babyChanging}
+          icon={Baby}
           label={words.babyChanging.label}
           answer={answerTo('babyChanging', toilet)}
           isWelcome={babyChanging}

@@ -6,7 +6,7 @@ import { phoneSignedInAs } from '../support/browser';
 test('a patient reports a comment, a moderator hides it, and it leaves the toilet’s page', async ({ browser }) => {
   const patient = await phoneSignedInAs(browser, LOGINS.chronic.email);
   await tap(patient, 'Toilets');
-  await tap(patient, /Clinic annexe.*50 m/);
+  await tap(patient, /Clinic annexe.*110 m/);
   await tap(patient, 'Report what Camila wrote');
   await tap(patient, 'Not true');
   await tap(patient, 'Send report');

@@ -13,7 +13,6 @@ import { Button } from '@/src/ui/Button';
 import { Chip, ChipCloud } from '@/src/ui/Chip';
 import { Empty } from '@/src/ui/Empty';
 import { QueryView } from '@/src/ui/QueryView';
-import { FILTER_ICONS } from '../icons';
 import { ToiletRow } from './ToiletRow';
 import { useToiletMap } from './use-toilet-map';
 import { MOST_LISTED, useToiletSearch, type ToiletSearchState } from './use-toilet-search';
@@ -49,7 +48,6 @@ export function ToiletsScreen(): ReactNode {
         <Chip
           key={filter}
           role="checkbox"
-          icon={FILTER_ICONS[filter]}
           label={words.filters[filter]}
           isSelected={filters[filter]}
           onPress={() => setFilters({ ...filters, [filter]: !filters[filter] })}
