@@ -121,12 +121,12 @@ CREATE TABLE "doctors" (
 CREATE TABLE "reviews" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"author_id" uuid NOT NULL,
-	"target_type" text NOT NULL,
-	"target_id" uuid NOT NULL,
 	"stars" smallint NOT NULL,
 	"text" text NOT NULL,
 	"hidden" boolean DEFAULT false NOT NULL,
-	"written_at" timestamp with time zone NOT NULL
+	"written_at" timestamp with time zone NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "slots" (

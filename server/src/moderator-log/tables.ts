@@ -1,5 +1,5 @@
-import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { ModeratorAction } from '@halewise/core/moderation/moderator-action';
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
 import { users } from '../users/tables';
 
