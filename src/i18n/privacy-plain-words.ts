@@ -3,7 +3,7 @@ export const plainWords = {
   promise: {
     title: 'Your data is yours',
     message:
-      'Halewise has no adverts and no trackers. You can take a copy of your data, or delete it, whenever you like.',
+      'Halewise shows no adverts and does not track you. You can take a copy of your data, or delete it, whenever you like.',
   },
   whoSees: 'Who sees what',
   you: {
@@ -37,11 +37,11 @@ export const plainWords = {
   },
   server: {
     title: 'On the server',
-    text: 'Your data travels encrypted to the Halewise server. The people who run that server can reach what is stored on it. Its logs and our e-mails hold no health details.',
+    text: 'Your data travels encrypted to the Halewise server. The people who run that server can reach what is stored on it. Our e-mails and its logs hold no health details.',
   },
   location: {
     title: 'Your location',
-    text: 'It is used to search near you. It is stored only with an ambulance request, or as the pin of a toilet that you add.',
+    text: 'It is used to search near you. It is stored only with an ambulance request, or as the pin of a toilet that you add. Our maps are shown in a viewer made by Apple or Google.',
   },
   howLong: {
     title: 'For how long',

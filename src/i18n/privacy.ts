@@ -1,7 +1,7 @@
 import { count } from './plural';
 import { plainWords } from './privacy-plain-words';
 
-const SIGNED_OUT = 'All your phones are signed out and wiped.';
+const SIGNED_OUT = 'You are signed out everywhere, and your data is removed from your phones.';
 
 export const privacy = {
   title: 'Privacy',
@@ -22,7 +22,7 @@ export const privacy = {
     whileOn: 'While it is on',
     emergency: { title: 'Help stays one tap away', detail: 'The emergency call needs no unlocking' },
     switcher: { title: 'Hidden in the app switcher', detail: 'On Android this also stops screenshots' },
-    notices: { title: 'Notifications still arrive', detail: 'Choose what they show' },
+    notices: { title: 'Notifications still arrive', detail: 'The app lock does not hide them' },
     couldNotHide: 'Halewise could not hide itself in the app switcher. Close it and open it again.',
     locked: {
       title: 'Halewise is locked',
@@ -41,7 +41,7 @@ export const privacy = {
       everything: { title: 'Everything else', detail: 'Pregnancy, babies, visits, checks and reviews, as JSON' },
       work: { title: 'Your account and your work', detail: 'What you did and when, as JSON. It names no patient.' },
     },
-    hint: 'With many photos the file can be large, so Wi-Fi is best.',
+    hint: 'The file can be large, so Wi-Fi is best.',
     unsent: 'An export holds only what has reached the server.',
     unsentQuestion: (unsent: number) => ({
       title: `Export without ${count(unsent, 'unsent entry', 'unsent entries')}?`,
@@ -92,7 +92,7 @@ export const privacy = {
       },
     },
     exportFirst: { title: 'Take a copy first', detail: 'Export your data while you can' },
-    sendCode: 'E-mail me a code',
+    sendCode: 'Send a code to confirm',
     confirmTitle: 'Delete your account?',
     codeSentTo: (email: string): string => `Enter the six digits that we sent to ${email}.`,
     confirm: 'Delete my account for good',

@@ -93,7 +93,7 @@ describe('export', () => {
 describe('deleting the account', () => {
   async function deleteWith(code) {
     const app = await openApp({ path: '/settings/delete-account' });
-    await tap('E-mail me a code');
+    await tap('Send a code to confirm');
     await type('Six-digit code', code);
     await tap('Delete my account for good');
     return app;

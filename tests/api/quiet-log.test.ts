@@ -1,11 +1,12 @@
 import { createLogger } from '@halewise/server/logger';
+import { serverSettings } from '@halewise/server/settings';
 import { expect, test } from 'vitest';
 import { givenPatientOfEveryFeature, PLACE } from '@/tests/support/every-feature';
 import { deleteAccount, exportOf, signInByCode } from '@/tests/support/privacy';
 import { START, startTestServer } from '@/tests/support/test-server';
 
 const lines = [];
-const server = await startTestServer({ logger: createLogger('trace', { write: (line) => lines.push(line) }) });
+const server = await startTestServer({ logger: createLogger('info', { write: (line) => lines.push(line) }) });
 
 /** Sends a private word to every route, in its path, its query and its body, as someone who may call it. */
 async function visitEveryRoute() {
@@ -59,3 +60,10 @@ test.each([
 ])('the log holds no %s', (_what, pattern) => {
   expect(linesWith(pattern)).toEqual([]);
 });
+
+test.each(['debug', 'trace'])(
+  "the level cannot be set to %s, at which libraries may log a request's headers",
+  (level) => {
+    expect(serverSettings.shape.LOG_LEVEL.safeParse(level).success).toBe(false);
+  },
+);

@@ -1,5 +1,5 @@
-import { subDays } from 'date-fns/subDays';
 import type { Page } from '@playwright/test';
+import { subDays } from 'date-fns/subDays';
 import { control, tap, type } from '../../browser/phone';
 import { demoId } from '../../demo/demo';
 import type { Shot } from '../shot';
@@ -37,7 +37,7 @@ async function prepareExport(page: Page): Promise<void> {
 }
 
 async function startTypingDeletionCode(page: Page): Promise<void> {
-  await tap(page, 'E-mail me a code');
+  await tap(page, 'Send a code to confirm');
   await type(page, 'Six-digit code', '4829');
 }
 

@@ -1,8 +1,8 @@
+import { router } from 'expo-router';
+import BellRing from 'lucide-react-native/icons/bell-ring';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
-import BellRing from 'lucide-react-native/icons/bell-ring';
 import Phone from 'lucide-react-native/icons/phone';
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useDevice } from '@/src/device/context';
 import { copy } from '@/src/i18n/copy';
