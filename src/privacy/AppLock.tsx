@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useDevice } from '@/src/device/context';
 import { copy } from '@/src/i18n/copy';
 import { useLocalValue } from '@/src/store/hooks';
+import { IsLockedContext } from '@/src/ui/is-locked';
 import { useToast } from '@/src/ui/overlay/toast';
 import { isLockOn } from './lock/lock-settings';
 import { LockedScreen } from './lock/LockedScreen';
@@ -23,7 +24,7 @@ export function AppLock({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       <View className="flex-1" aria-hidden={isCovered} pointerEvents={isCovered ? 'none' : 'auto'} collapsable={false}>
-        {status !== 'locked since launch' && children}
+        <IsLockedContext value={isCovered}>{status !== 'locked since launch' && children}</IsLockedContext>
       </View>
       {isCovered && (
         <View className="absolute inset-0 bg-page">{status !== 'away' && <LockedScreen onUnlocked={open} />}</View>
