@@ -3,6 +3,7 @@ import { UPDATE_EVERY_MS } from '@halewise/core/ambulance/tracking';
 import { id as requestId } from '@halewise/core/contracts/fields';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect } from 'react';
+import { z } from 'zod';
 import { ambulanceApi, useAmbulanceRequestQuery, useOpenAmbulanceRequestQuery } from '@/src/api/ambulance';
 import { useLocalValue, useServices } from '@/src/store/hooks';
 import { defineLocalValue, localValueSet } from '@/src/store/local-values';
@@ -10,6 +11,9 @@ import type { TimedQuery } from './use-server-now';
 
 /** Kept until the person has learnt how the request ended, so that neither a restart nor a lost signal hides it. */
 export const followedRequest = defineLocalValue('followedAmbulanceRequest', requestId.nullable(), null);
+
+/** Whether the last request took the emergency card, so that "Request again" keeps to that choice. */
+export const wasCardSent = defineLocalValue('wasEmergencyCardSent', z.boolean(), true);
 
 /** Also finds a request that was made on another phone, or whose answer never arrived. */
 export function useFollowedRequestId(): string | null {

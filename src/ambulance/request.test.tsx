@@ -5,6 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 import { newPatient } from '@/tests/support/accounts';
 import { crewOnDutyAt, interceptCalls, lostOnTheWay, newTown, openAppAt } from '@/tests/support/crews';
 import { newDevice, openApp, restartApp, setOnline, tap, type } from '@/tests/support/phone';
+import { searchAndChoose } from '@/tests/support/symptom-check';
 
 async function givenACrewNearby(options = {}) {
   const town = newTown();
@@ -69,6 +70,18 @@ describe('a request', () => {
     expect((await crew.board()).job.card).toBeNull();
   });
 
+  test('made again still leaves the card out', async () => {
+    await givenACrewNearby();
+    await tap('Send my emergency card');
+    await send();
+    await tap('Cancel request');
+    await tap('Yes, cancel it');
+
+    await tap('Request again');
+
+    expect(await screen.findByRole('switch', { name: 'Send my emergency card' })).not.toBeChecked();
+  });
+
   test('whose answer was lost is found without a second tap', async () => {
     const { services } = await givenACrewNearby();
     interceptCalls(services, '/ambulance', (call) => call().then(lostOnTheWay));
@@ -76,6 +89,30 @@ describe('a request', () => {
     await tap('Send request');
 
     expect(await screen.findByText('Request sent')).toBeOnTheScreen();
+  });
+});
+
+describe("a request from someone else's symptom check", () => {
+  async function acceptedJob() {
+    const { crew } = await givenACrewNearby({ path: '/symptoms/new' });
+    await tap('Someone else');
+    await type('Age', '70');
+    await tap('Male');
+    await tap('Continue');
+    await searchAndChoose('Chest pain');
+    await tap('See what to do');
+    await tap('Call ambulance');
+    await send();
+    await crew.send('accept');
+    return (await crew.board()).job;
+  }
+
+  test("does not give the crew the owner's emergency card", async () => {
+    expect((await acceptedJob()).card).toBeNull();
+  });
+
+  test('tells the crew whom it is for', async () => {
+    expect((await acceptedJob()).note).toBe('For someone else · Male · 70 years old · Chest pain');
   });
 });
 

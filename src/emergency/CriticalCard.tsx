@@ -9,6 +9,7 @@ import { Icon } from '@/src/ui/Icon';
 import { Text } from '@/src/ui/Text';
 import { TextButton, type TextButtonProps } from '@/src/ui/TextButton';
 import { useAnnouncement } from '@/src/ui/use-announcement';
+import { ambulanceLink } from './ambulance-link';
 import { PhoneEmergencyButton } from './PhoneEmergencyButton';
 
 interface CriticalCardProps {
@@ -19,11 +20,14 @@ interface CriticalCardProps {
   detail?: string;
   /** Filled in as the ambulance request's note. */
   reason: string;
+  /** The alarm is about a baby or another person, whom a crew must not treat by the owner's emergency card. */
+  isForSomeoneElse?: boolean;
   actions?: TextButtonProps[];
 }
 
 /** The solid red card, with both ways to get help. */
-export function CriticalCard({ label, figure, headline, detail, reason, actions }: CriticalCardProps): ReactNode {
+export function CriticalCard(props: CriticalCardProps): ReactNode {
+  const { label, figure, headline, detail, reason, isForSomeoneElse, actions } = props;
   useAnnouncement([label, figure, headline].filter(Boolean).join('. '));
   return (
     <View role="alert" className="gap-3 rounded-card bg-critical p-5">
@@ -46,7 +50,7 @@ export function CriticalCard({ label, figure, headline, detail, reason, actions 
         variant="onCritical"
         icon={Ambulance}
         label={copy.common.callAmbulance}
-        onPress={() => router.push({ pathname: '/ambulance', params: { reason } })}
+        onPress={() => router.push(ambulanceLink(reason, { sendsCard: !isForSomeoneElse }))}
       />
       <PhoneEmergencyButton variant="whiteOutline" />
       {actions && (

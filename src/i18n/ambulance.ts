@@ -8,7 +8,7 @@ export const ambulance = {
   title: 'Ambulance',
   nobodyYet: NOBODY_YET,
   statuses: {
-    requested: 'Sent',
+    requested: 'Requested',
     accepted: 'Accepted',
     en_route: 'En route',
     on_scene: 'On scene',

@@ -175,6 +175,7 @@ export const symptoms = {
     used: 'Used from your record',
     usedNothing: 'Nothing in your record bore on this check.',
     forSomeoneElse: 'This check was for someone else, so nothing from your record was used.',
+    notTheCaller: 'For someone else',
     findDoctor: 'Find a doctor nearby',
     failed: 'No result',
     notSaved: 'This check is not saved yet',

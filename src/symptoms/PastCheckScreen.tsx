@@ -53,6 +53,7 @@ export function PastCheckScreen(): ReactNode {
       overline={formatMoment(check.createdAt, now)}
       actions={<DeleteButton check={check} />}
       result={check.result}
+      person={check}
       symptoms={check.symptoms}
     >
       <CheckDetails check={check} />

@@ -1,7 +1,8 @@
-import type { ReportedSymptom, Urgency } from '@halewise/core/symptoms/check';
+import type { ReportedSymptom, SymptomCheck, Urgency } from '@halewise/core/symptoms/check';
 import { copy } from '@/src/i18n/copy';
 import { joinDetails } from '@/src/i18n/format';
 import type { Tone } from '@/src/ui/tokens';
+import { inHandiestUnit } from './age';
 
 export const URGENCY_TONES: Record<Urgency, Tone> = { self_care: 'accent', see_doctor: 'caution', emergency: 'danger' };
 
@@ -19,4 +20,20 @@ export function inSentence(names: string[]): string {
 /** "Sore throat, fever". */
 export function listNames(items: { name: string }[]): string {
   return inSentence(items.map(({ name }) => name)).replace(/^./, (first) => first.toUpperCase());
+}
+
+export type Person = Pick<SymptomCheck, 'isForSomeoneElse' | 'age' | 'sex'>;
+
+/** "Male · 9 months old". */
+export function describePerson({ age, sex }: Person): string {
+  const { amount, unit } = inHandiestUnit(age);
+  return joinDetails(copy.symptoms.who.sexes[sex], copy.symptoms.who.aged(amount, unit));
+}
+
+/** A crew sees the account's name, so the note must say when the patient is another person. */
+export function ambulanceNote(person: Person, symptoms: { name: string }[]): string {
+  const names = listNames(symptoms);
+  return person.isForSomeoneElse
+    ? joinDetails(copy.symptoms.result.notTheCaller, describePerson(person), names)
+    : names;
 }

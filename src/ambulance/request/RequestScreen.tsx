@@ -1,7 +1,7 @@
 import { UPDATE_EVERY_MS } from '@halewise/core/ambulance/tracking';
 import type { Point } from '@halewise/core/geo/point';
 import { skipToken } from '@reduxjs/toolkit/query';
-import { Redirect, useLocalSearchParams } from 'expo-router';
+import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useAmbulanceCoverQuery } from '@/src/api/ambulance';
 import { copy } from '@/src/i18n/copy';
@@ -20,14 +20,13 @@ const words = copy.ambulance.request;
 
 /** The request form, unless something stands in a request's way. Then the emergency number takes its place. */
 export function RequestScreen(): ReactNode {
-  const { reason = '' } = useLocalSearchParams<{ reason?: string }>();
   const isOnline = useIsOnline();
   const me = useMyPosition();
   const pickPlace = usePickPlace();
   const [pin, setPin] = useState<Point | null>(null);
   const [insists, setInsists] = useState(false);
   const point = pin ?? me.position;
-  const draft = useRequestForm(reason, point);
+  const draft = useRequestForm(point);
   const cover = useAmbulanceCoverQuery(point ?? skipToken, { pollingInterval: UPDATE_EVERY_MS });
   const followed = usePolledRequest(useFollowedRequestId()).currentData;
 

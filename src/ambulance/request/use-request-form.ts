@@ -3,6 +3,7 @@ import { text } from '@halewise/core/contracts/fields';
 import { phoneNumber } from '@halewise/core/contracts/phone-number';
 import type { Point } from '@halewise/core/geo/point';
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useRequestAmbulanceMutation } from '@/src/api/ambulance';
@@ -11,7 +12,7 @@ import { defineLocalValue } from '@/src/store/local-values';
 import { useNewId } from '@/src/store/logs/hooks';
 import { useSubmit } from '@/src/ui/form/use-submit';
 import { useEmergencyCard } from '../card/use-emergency-card';
-import { followedRequest } from '../followed-request';
+import { followedRequest, wasCardSent } from '../followed-request';
 
 const lastCallBackNumber = defineLocalValue('callBackNumber', z.string(), '');
 
@@ -33,20 +34,28 @@ export interface RequestDraft {
   sentId: string | undefined;
 }
 
-export function useRequestForm(reason: string, point: Point | null): RequestDraft {
+/** Starts from what `ambulanceLink` put in the screen's address. */
+export function useRequestForm(point: Point | null): RequestDraft {
+  const linked = useLocalSearchParams<{ reason?: string; card?: string }>();
   const id = useNewId();
   const card = useEmergencyCard();
   const [lastNumber, rememberNumber] = useLocalValue(lastCallBackNumber);
   const [, follow] = useLocalValue(followedRequest);
+  const [, rememberCardSent] = useLocalValue(wasCardSent);
   const [requestAmbulance, { data, error, isLoading }] = useRequestAmbulanceMutation();
   const form = useForm({
     resolver: zodResolver(requestForm),
-    defaultValues: { note: reason.slice(0, MAX_NOTE_LENGTH), callBackNumber: lastNumber, sendsCard: true },
+    defaultValues: {
+      note: linked.reason?.slice(0, MAX_NOTE_LENGTH) ?? '',
+      callBackNumber: lastNumber,
+      sendsCard: linked.card !== 'none',
+    },
   });
 
   const send = useSubmit(form, async ({ sendsCard, ...typed }) => {
     if (!point) return;
     rememberNumber(typed.callBackNumber ?? '');
+    rememberCardSent(sendsCard);
     const sent = await requestAmbulance({ id, ...point, ...typed, card: sendsCard ? card : undefined }).unwrap();
     follow(sent.id);
   });

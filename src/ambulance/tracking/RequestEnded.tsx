@@ -2,32 +2,31 @@ import type { AmbulanceRequest } from '@halewise/core/ambulance/request';
 import { router, useFocusEffect } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
+import { ambulanceLink } from '@/src/emergency/ambulance-link';
 import { PhoneEmergencyButton } from '@/src/emergency/PhoneEmergencyButton';
 import { copy } from '@/src/i18n/copy';
+import { useLocalValue } from '@/src/store/hooks';
 import { Button } from '@/src/ui/Button';
 import { Empty } from '@/src/ui/Empty';
 import { goBack } from '@/src/ui/go-back';
 import { Hint } from '@/src/ui/Hint';
 import { Page } from '@/src/ui/page/Page';
-import { useStopFollowing } from '../followed-request';
+import { useStopFollowing, wasCardSent } from '../followed-request';
 import { PhoneNowScreen } from '../PhoneNowScreen';
 import { failureOf } from './failure';
 
 const words = copy.ambulance.ended;
 
-export function RequestEnded({
-  request,
-  status,
-}: {
+interface RequestEndedProps {
   request: AmbulanceRequest;
   status: 'done' | 'cancelled';
-}): ReactNode {
+}
+
+export function RequestEnded({ request, status }: RequestEndedProps): ReactNode {
   useFocusEffect(useStopFollowing());
+  const [sendsCard] = useLocalValue(wasCardSent);
   const failure = failureOf(request);
-  const again = {
-    label: words.again,
-    onPress: () => router.replace({ pathname: '/ambulance', params: { reason: request.note } }),
-  };
+  const again = { label: words.again, onPress: () => router.replace(ambulanceLink(request.note, { sendsCard })) };
 
   if (failure) {
     return (

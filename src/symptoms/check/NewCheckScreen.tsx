@@ -31,6 +31,8 @@ export function NewCheckScreen(): ReactNode {
   if (!subject || step === 'who') {
     const start = (given: Subject): void => {
       setSubject(given);
+      // They are not on screen to be corrected, and may have been about another person.
+      setDraft({ ...draft, answers: [] });
       setStep('symptoms');
     };
     return <WhoStep form={whoForm} onDone={start} />;
@@ -65,6 +67,14 @@ export function NewCheckScreen(): ReactNode {
         />
       );
     case 'result':
-      return <Outcome input={input} flags={flags} symptoms={confirmedIn(draft)} onBack={() => setStep('symptoms')} />;
+      return (
+        <Outcome
+          input={input}
+          person={subject}
+          flags={flags}
+          symptoms={confirmedIn(draft)}
+          onBack={() => setStep('symptoms')}
+        />
+      );
   }
 }

@@ -16,18 +16,20 @@ import { Skeleton } from '@/src/ui/Skeleton';
 import { CheckDetails } from '../result/CheckDetails';
 import { Disclaimer } from '../result/Disclaimer';
 import { ResultPage } from '../result/ResultPage';
+import type { Person } from '../wording';
 
 const { title: overline, result: words } = copy.symptoms;
 
 interface OutcomeProps {
   input: CheckInput;
+  person: Person;
   /** Raised on this phone. They show at once, whatever the server says and whether or not it answers. */
   flags: RedFlag[];
   symptoms: { name: string }[];
   onBack(): void;
 }
 
-export function Outcome({ input, flags, symptoms, onBack }: OutcomeProps): ReactNode {
+export function Outcome({ input, person, flags, symptoms, onBack }: OutcomeProps): ReactNode {
   const device = useDevice();
   const [runCheck, { data: check, error }] = useRunCheckMutation();
   const send = (): void => void runCheck(input);
@@ -57,7 +59,7 @@ export function Outcome({ input, flags, symptoms, onBack }: OutcomeProps): React
 
   if (result) {
     return (
-      <ResultPage overline={overline} result={result} symptoms={symptoms}>
+      <ResultPage overline={overline} result={result} person={person} symptoms={symptoms}>
         {check ? <CheckDetails check={check} /> : pending(words.notSaved)}
       </ResultPage>
     );

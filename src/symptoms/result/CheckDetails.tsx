@@ -1,28 +1,22 @@
 import type { SymptomCheck } from '@halewise/core/symptoms/check';
 import type { ReactNode } from 'react';
 import { copy } from '@/src/i18n/copy';
-import { joinDetails } from '@/src/i18n/format';
 import { Badge } from '@/src/ui/Badge';
 import { Rows } from '@/src/ui/Card';
 import { Hint } from '@/src/ui/Hint';
 import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
-import { inHandiestUnit } from '../age';
-import { describeCourse } from '../wording';
+import { describeCourse, describePerson } from '../wording';
 
 const { result: words, who, questions } = copy.symptoms;
 
 /** All that a result rests on. */
 export function CheckDetails({ check }: { check: SymptomCheck }): ReactNode {
-  const { amount, unit } = inHandiestUnit(check.age);
   return (
     <>
       <SectionLabel title={words.told} />
       <Rows>
-        <Row
-          title={check.isForSomeoneElse ? who.someoneElse : who.me}
-          detail={joinDetails(who.sexes[check.sex], who.aged(amount, unit))}
-        />
+        <Row title={check.isForSomeoneElse ? who.someoneElse : who.me} detail={describePerson(check)} />
         {check.symptoms.map((symptom, place) => (
           <Row key={place} title={symptom.name} detail={describeCourse(symptom)} />
         ))}

@@ -9,7 +9,7 @@ import { Button } from '@/src/ui/Button';
 import { Page, type PageProps } from '@/src/ui/page/Page';
 import { Steps } from '@/src/ui/Steps';
 import { Text } from '@/src/ui/Text';
-import { listNames, URGENCY_TONES } from '../wording';
+import { ambulanceNote, listNames, URGENCY_TONES, type Person } from '../wording';
 import { Causes } from './Causes';
 import { Disclaimer } from './Disclaimer';
 
@@ -18,11 +18,12 @@ const SCALE = urgencyContract.options;
 
 interface ResultPageProps extends Pick<PageProps, 'overline' | 'actions' | 'children'> {
   result: CheckResult;
+  person: Person;
   /** They become the note of an ambulance request. */
   symptoms: { name: string }[];
 }
 
-export function ResultPage({ result, symptoms, children, ...header }: ResultPageProps): ReactNode {
+export function ResultPage({ result, person, symptoms, children, ...header }: ResultPageProps): ReactNode {
   const { urgency, isSameDay, advice, redFlags, emergencyIf, specialty } = result;
   const level = SCALE.indexOf(urgency);
   const findCare = (
@@ -50,7 +51,8 @@ export function ResultPage({ result, symptoms, children, ...header }: ResultPage
           label={words.doNotWait}
           headline={listNames(redFlags.map((name) => ({ name }))) || words.mayBeDangerous}
           detail={advice}
-          reason={listNames(symptoms)}
+          reason={ambulanceNote(person, symptoms)}
+          isForSomeoneElse={person.isForSomeoneElse}
         />
       ) : (
         <Text>{advice}</Text>
