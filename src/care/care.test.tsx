@@ -98,6 +98,16 @@ describe('an upcoming visit', () => {
   });
 });
 
+test('a declined request opens from the inbox, ready to be booked again', async () => {
+  const { staff, patient, visit } = await givenRequestedVisit();
+  await staff.api.post(`/appointments/${visit.id}/decline`, { reason: 'The doctor is away' });
+  await openApp({ account: patient, path: '/inbox' });
+
+  await tap(/The doctor is away/);
+
+  expect(await screen.findByText('Book another visit')).toBeOnTheScreen();
+});
+
 test("a review after a completed visit appears on the doctor's page under a first name", async () => {
   await openApp({ account: await demoAccount('pregnant'), path: `/care/doctors/${doctorId('Ana Ferreira')}` });
 

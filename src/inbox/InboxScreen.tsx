@@ -35,7 +35,7 @@ function NoticeRow({ kind, subjectId, about, facilityName, reason, at, isRead }:
       title={words.kinds[kind](about)}
       detail={joinDetails(facilityName, formatTime(at))}
       trailing={!isRead && <Badge label={words.new} />}
-      onPress={() => router.push(kind.startsWith('record') ? `/records/${subjectId}` : '/appointments')}
+      onPress={() => router.push(kind.startsWith('record') ? `/records/${subjectId}` : `/appointments/${subjectId}`)}
     >
       {reason ? (
         <Text variant="caption" color="ink">
