@@ -1,1 +1,1 @@
-export { RequestsScreen as default } from '@/src/staff/today/requests';
+export { RequestsScreen as default } from '@/src/staff/today/RequestsScreen';

@@ -1,1 +1,1 @@
-export { ApplyAgainScreen as default } from '@/src/accounts/ApplicationForms';
+export { ApplyAgainScreen as default } from '@/src/accounts/ApplyAgainScreen';

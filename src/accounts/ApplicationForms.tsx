@@ -1,4 +1,9 @@
-import { crewApplication, facilityApplication, type FacilityApplication } from '@halewise/core/accounts/application';
+import {
+  crewApplication,
+  facilityApplication,
+  type Application,
+  type FacilityApplication,
+} from '@halewise/core/accounts/application';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -8,7 +13,6 @@ import { blankFacility, FacilityFields } from '@/src/map/FacilityFields';
 import { useUser } from '@/src/store/hooks';
 import { FormPage } from '@/src/ui/form/FormPage';
 import { TextField } from '@/src/ui/form/TextField';
-import { goBack } from '@/src/ui/go-back';
 import { Hint } from '@/src/ui/Hint';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 
@@ -22,16 +26,27 @@ const NAME = {
 } as const;
 const LICENCE = { name: 'licence', label: words.licence, hint: words.licenceHint, autoCorrect: false } as const;
 
-/** A first application needs no `onSent`: the account's new standing moves the app on. */
+/** A first application needs neither: the account's new standing moves the app on. */
 interface ApplicationProps {
+  /** The one to start from. */
+  rejected?: Application | null;
   onSent?(): void;
 }
 
-export function FacilityApplicationScreen({ onSent }: ApplicationProps): ReactNode {
+function facilityOf({ kind, name, address, phone }: Application): Partial<FacilityApplication> {
+  return kind === 'crew' ? {} : { kind, name, address: address ?? '', phone };
+}
+
+export function FacilityApplicationScreen({ rejected, onSent }: ApplicationProps): ReactNode {
   const [apply] = useApplyForFacilityMutation();
   const form = useForm<FacilityApplication>({
     resolver: zodResolver(facilityApplication),
-    defaultValues: { ...blankFacility(), applicantName: useUser().name ?? '', licence: '' },
+    defaultValues: {
+      ...blankFacility(),
+      ...(rejected && facilityOf(rejected)),
+      applicantName: useUser().name ?? '',
+      licence: rejected?.licence ?? '',
+    },
   });
   return (
     <FormPage {...PAGE} title={applyAs.staff.title} form={form} onSubmit={(sent) => apply(sent).unwrap().then(onSent)}>
@@ -44,11 +59,16 @@ export function FacilityApplicationScreen({ onSent }: ApplicationProps): ReactNo
   );
 }
 
-export function CrewApplicationScreen({ onSent }: ApplicationProps): ReactNode {
+export function CrewApplicationScreen({ rejected, onSent }: ApplicationProps): ReactNode {
   const [apply] = useApplyAsCrewMutation();
   const form = useForm({
     resolver: zodResolver(crewApplication),
-    defaultValues: { applicantName: useUser().name ?? '', unitName: '', phone: '', licence: '' },
+    defaultValues: {
+      applicantName: useUser().name ?? '',
+      unitName: rejected?.name ?? '',
+      phone: rejected?.phone ?? '',
+      licence: rejected?.licence ?? '',
+    },
   });
   const { control } = form;
   return (
@@ -60,9 +80,4 @@ export function CrewApplicationScreen({ onSent }: ApplicationProps): ReactNode {
       <Hint>{oneRole}</Hint>
     </FormPage>
   );
-}
-
-export function ApplyAgainScreen(): ReactNode {
-  const Form = useUser().role === 'crew' ? CrewApplicationScreen : FacilityApplicationScreen;
-  return <Form onSent={goBack} />;
 }

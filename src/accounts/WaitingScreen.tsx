@@ -8,8 +8,7 @@ import { useMeQuery } from '@/src/api/account';
 import { useOwnApplicationQuery } from '@/src/api/applications';
 import { copy } from '@/src/i18n/copy';
 import { joinDetails } from '@/src/i18n/format';
-import { ConnectionNotice } from '@/src/offline/SyncNotice';
-import { useAppSelector, useUser } from '@/src/store/hooks';
+import { useUser } from '@/src/store/hooks';
 import { Banner } from '@/src/ui/Banner';
 import { Button } from '@/src/ui/Button';
 import { Card, Rows } from '@/src/ui/Card';
@@ -22,6 +21,7 @@ import { Steps } from '@/src/ui/Steps';
 import { kindName, lookOf } from './application-kinds';
 import { Invitations } from './Invitations';
 import { WHILE_WAITING } from './polling';
+import { SignInAgainNotice } from './SignInAgainNotice';
 
 const words = copy.accounts.waiting;
 const LOOKS = {
@@ -34,7 +34,6 @@ const LOOKS = {
 /** All that an account sees while it is not active. */
 export function WaitingScreen(): ReactNode {
   const { standing } = useUser();
-  const isExpired = useAppSelector((state) => state.session.isExpired);
   const me = useMeQuery(undefined, WHILE_WAITING);
   const own = useOwnApplicationQuery(undefined, WHILE_WAITING);
   if (standing === 'active') return null;
@@ -49,7 +48,7 @@ export function WaitingScreen(): ReactNode {
       }
       onRefresh={() => Promise.all([me.refetch(), own.refetch()])}
     >
-      {isExpired && <ConnectionNotice />}
+      <SignInAgainNotice />
       <Empty {...LOOKS[standing]} {...words[standing]} />
       {standing === 'pending' && (
         <Card>

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 import { demoAccount, newAddress, signInAs } from '@/tests/support/accounts';
 import { openApp, returnAt, tap, type } from '@/tests/support/phone';
 
@@ -62,14 +62,24 @@ describe('an applicant', () => {
     await waitFor(() => expect(screen).toHavePathname('/crew'));
   });
 
-  test('who is rejected reads why, and applies again', async () => {
+  async function openAsRejected() {
     const { account, decide } = await givenCrewApplicant();
     await decide({ decision: 'rejected', reason: 'The licence has lapsed' });
     await openApp({ account });
-    await screen.findByText('The licence has lapsed');
+  }
+
+  test('who is rejected reads why', async () => {
+    await openAsRejected();
+
+    expect(await screen.findByText('The licence has lapsed')).toBeOnTheScreen();
+  });
+
+  test('who is rejected applies again by mending only what was wrong', async () => {
+    await openAsRejected();
 
     await tap('Apply again');
-    await sendCrewApplication();
+    await type('Licence or registration number', 'AMB 2290');
+    await tap('Send application');
 
     expect(await screen.findByText('We are checking your application')).toBeOnTheScreen();
   });
@@ -107,6 +117,13 @@ describe('a colleague', () => {
     return { staff, account: await signInAs(email) };
   }
 
+  async function givenJoined() {
+    const { staff, account } = await givenInvited();
+    const [invitation] = (await account.api.get('/me/invitations')).data.items;
+    const { data: user } = await account.api.post(`/me/invitations/${invitation.id}/accept`, {});
+    return { staff, account: { ...account, user } };
+  }
+
   test('is invited by e-mail from the Team tab', async () => {
     const email = newAddress();
     await openApp({ account: await demoAccount('staff'), path: '/staff/team' });
@@ -126,10 +143,20 @@ describe('a colleague', () => {
     await waitFor(async () => expect((await api.get('/me')).data.role).toBe('staff'));
   });
 
+  test('whose session has ended is offered a way to sign in', async () => {
+    const { api, device } = await openApp({ account: (await givenJoined()).account });
+    await screen.findByText('Riverside Hospital');
+    const [phone] = (await api.get('/me/phones')).data.items;
+    await api.delete(`/me/phones/${phone.id}`);
+    await returnAt(device, device.now());
+
+    await tap('Sign in');
+
+    expect(screen).toHavePathname('/sign-in');
+  });
+
   test('is removed from the Team tab', async () => {
-    const { staff, account } = await givenInvited();
-    const [invitation] = (await account.api.get('/me/invitations')).data.items;
-    await account.api.post(`/me/invitations/${invitation.id}/accept`, {});
+    const { staff, account } = await givenJoined();
     await openApp({ account: staff, path: '/staff/team' });
 
     await tap(`Remove ${account.user.email}`);

@@ -9,11 +9,11 @@ import { Banner } from '@/src/ui/Banner';
 import { Button } from '@/src/ui/Button';
 import { Card } from '@/src/ui/Card';
 import { Stats } from '@/src/ui/Figure';
+import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { FacilityContact } from './FacilityContact';
 import { ReviewedPage } from './reviews/ReviewedPage';
 import { formatSoon } from './visit-time';
-import { WhenLoaded } from './WhenLoaded';
 
 const words = copy.care.doctor;
 

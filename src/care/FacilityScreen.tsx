@@ -5,11 +5,11 @@ import { useFacilityDetailQuery } from '@/src/api/care';
 import { copy } from '@/src/i18n/copy';
 import { Rows } from '@/src/ui/Card';
 import { Hint } from '@/src/ui/Hint';
+import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { FacilityPicture, PhoneRow } from './FacilityContact';
-import { DoctorRow } from './listing-rows';
+import { DoctorRow } from './ListingRows';
 import { ReviewedPage } from './reviews/ReviewedPage';
-import { WhenLoaded } from './WhenLoaded';
 
 const words = copy.care.facility;
 const DOCTORS_AT_FIRST = 4;

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import History from 'lucide-react-native/icons/history';
 import type { ReactNode } from 'react';
+import { SignInAgainNotice } from '@/src/accounts/SignInAgainNotice';
 import { useServerNow } from '@/src/ambulance/use-server-now';
 import { copy } from '@/src/i18n/copy';
-import { ConnectionNotice } from '@/src/offline/SyncNotice';
 import { useAppSelector } from '@/src/store/hooks';
 import { Banner } from '@/src/ui/Banner';
 import { Empty } from '@/src/ui/Empty';
@@ -55,7 +55,7 @@ export function DispatchScreen(): ReactNode {
         </>
       }
     >
-      {isExpired && <ConnectionNotice />}
+      <SignInAgainNotice />
       <QueryView query={query}>
         {(board) => (
           <>

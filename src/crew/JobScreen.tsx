@@ -12,8 +12,7 @@ import { useTripArea } from '@/src/ambulance/use-trip-area';
 import { copy } from '@/src/i18n/copy';
 import { formatDistance } from '@/src/map/distance';
 import { MapScreen } from '@/src/map/MapScreen';
-import { Page } from '@/src/ui/page/Page';
-import { QueryView } from '@/src/ui/QueryView';
+import { PendingPage } from '@/src/ui/page/PendingPage';
 import { Text } from '@/src/ui/Text';
 import { JobButtons } from './JobButtons';
 import { PatientCard } from './PatientCard';
@@ -55,9 +54,5 @@ export function JobScreen(): ReactNode {
   }, [hasEnded]);
 
   if (board?.job) return <Job job={board.job} position={board.position} now={now} />;
-  return (
-    <Page title={words.current}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Page>
-  );
+  return <PendingPage title={words.current} query={query} />;
 }

@@ -8,6 +8,7 @@ export const accounts = {
     crew: { title: 'Register a crew', detail: 'Answer ambulance requests' },
   },
   crew: 'Ambulance crew',
+  signedOut: { title: 'You have been signed out', message: 'Nothing new will reach you until you sign in again.' },
   form: {
     lead: 'A moderator checks these details first.',
     applicantName: 'Your full name',

@@ -1,7 +1,6 @@
-import type { HospitalRecord, RecordType } from '@halewise/core/records/record';
+import type { RecordType } from '@halewise/core/records/record';
 import { hasEveryWord } from '@halewise/core/text/has-every-word';
 import { router } from 'expo-router';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -12,46 +11,19 @@ import { copy } from '@/src/i18n/copy';
 import { ConnectionNotice } from '@/src/offline/SyncNotice';
 import { useIsOnline } from '@/src/store/hooks';
 import { Banner } from '@/src/ui/Banner';
-import { Chip, ChipStrip, ChoiceChips } from '@/src/ui/Chip';
+import { ChipStrip, ChoiceChips } from '@/src/ui/Chip';
 import { Empty } from '@/src/ui/Empty';
-import { useChoose } from '@/src/ui/overlay/use-choose';
 import { ListPage } from '@/src/ui/page/ListPage';
 import type { PageProps } from '@/src/ui/page/Page';
 import { QueryView } from '@/src/ui/QueryView';
 import { useRefetchOnReturn } from '@/src/ui/use-refetch-on-return';
+import { ANY_FACILITY, FacilityChip } from './FacilityChip';
 import { RECORD_LOOKS, RecordRow } from './RecordRow';
 import { TYPE_FILTERS } from './type-filter';
 import { useMyRecords } from './use-my-records';
 
 const words = copy.records;
-const ANY_FACILITY = '';
 const SHOW_CODE = { icon: QrCode, label: words.empty.action, onPress: () => router.push('/patient-code') };
-
-interface FacilityChipProps {
-  records: HospitalRecord[];
-  facilityId: string;
-  onChange(facilityId: string): void;
-}
-
-function FacilityChip({ records, facilityId, onChange }: FacilityChipProps): ReactNode {
-  const choose = useChoose();
-  const names = new Map(records.map((record) => [record.facilityId, record.facilityName]));
-
-  async function chooseFacility(): Promise<void> {
-    const options = [...names].map(([value, label]) => ({ value, label }));
-    const any = { value: ANY_FACILITY, label: words.allFacilities };
-    onChange((await choose(words.facility, [any, ...options], facilityId)) ?? facilityId);
-  }
-
-  return (
-    <Chip
-      label={names.get(facilityId) ?? words.facility}
-      isSelected={facilityId !== ANY_FACILITY}
-      trailingIcon={ChevronDown}
-      onPress={chooseFacility}
-    />
-  );
-}
 
 export function RecordList({ search, children, ...page }: PageProps & { search: string }): ReactNode {
   const { query, records } = useMyRecords();

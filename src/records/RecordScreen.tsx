@@ -3,9 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useMarkRecordSeenMutation } from '@/src/api/records';
 import { copy } from '@/src/i18n/copy';
 import { GonePage } from '@/src/ui/page/GonePage';
-import { Page } from '@/src/ui/page/Page';
-import { QueryView } from '@/src/ui/QueryView';
-import { Skeleton } from '@/src/ui/Skeleton';
+import { PendingPage } from '@/src/ui/page/PendingPage';
 import { RecordViewer } from './RecordViewer';
 import { useMyRecords } from './use-my-records';
 
@@ -21,10 +19,6 @@ export function RecordScreen(): ReactNode {
   }, [id, isNew, markSeen]);
 
   if (record) return <RecordViewer record={record} shelf="records" />;
-  if (!query.isFetching && !query.error) return <GonePage />;
-  return (
-    <Page title={copy.records.title}>
-      <QueryView query={query}>{() => query.isFetching && <Skeleton />}</QueryView>
-    </Page>
-  );
+  const mayStillCome = query.isFetching || query.hasNextPage || Boolean(query.error);
+  return mayStillCome ? <PendingPage title={copy.records.title} query={query} /> : <GonePage />;
 }

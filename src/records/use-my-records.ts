@@ -3,13 +3,12 @@ import { useEffect } from 'react';
 import { useMyRecordsInfiniteQuery } from '@/src/api/records';
 import { useDevice } from '@/src/device/context';
 import { keepOnly, type FileId } from '@/src/files/shelves';
-import { itemsOf } from '@/src/ui/page/QueryListPage';
-import type { QueryState } from '@/src/ui/QueryView';
+import { itemsOf, type ListQuery } from '@/src/ui/page/QueryListPage';
 
 export const recordFile = (key: string): FileId => ({ key, mime: 'application/pdf' });
 
 /** All of a patient's records, so that filters and search work offline. A withdrawn one's file leaves the phone. */
-export function useMyRecords(): { query: QueryState<unknown>; records: HospitalRecord[] } {
+export function useMyRecords(): { query: ListQuery<HospitalRecord>; records: HospitalRecord[] } {
   const { files } = useDevice();
   const query = useMyRecordsInfiniteQuery();
   const { data, hasNextPage, fetchNextPage } = query;

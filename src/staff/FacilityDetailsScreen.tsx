@@ -3,12 +3,12 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useEditWorkplaceMutation, useWorkplaceQuery } from '@/src/api/workplace';
-import { WhenLoaded } from '@/src/care/WhenLoaded';
 import { copy } from '@/src/i18n/copy';
 import { FacilityFields } from '@/src/map/FacilityFields';
 import { FormPage } from '@/src/ui/form/FormPage';
 import { goBack } from '@/src/ui/go-back';
 import { useToast } from '@/src/ui/overlay/toast';
+import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
 
 const { title } = copy.staff.facility;
 

@@ -2,7 +2,7 @@ import type { ToiletDetail } from '@halewise/core/toilets/toilet';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useToiletQuery } from '@/src/api/toilets';
-import { WhenLoaded } from '@/src/care/WhenLoaded';
+import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
 
 interface RoutedToiletProps {
   /** The page's title until the toilet has come. */

@@ -25,7 +25,7 @@ export function AppointmentActions({ visit }: { visit: Appointment }): ReactNode
   });
 
   if (mayMove('cancel', visit, now)) {
-    return <Button variant="destructive" label={words.cancel} onPress={cancel.run} />;
+    return <Button variant="destructive" label={words.cancel} isBusy={cancel.isBusy} onPress={cancel.run} />;
   }
   if (isUpcoming(visit, now)) {
     const { phone } = visit.facility;

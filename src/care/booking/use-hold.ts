@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useHoldSlotMutation, useReleaseSlotMutation } from '@/src/api/care';
 import { useDevice } from '@/src/device/context';
 
-export interface HeldSlot {
+interface HeldSlot {
   slot: Slot;
   /** By this phone's clock, in milliseconds. */
   endsAt: number;

@@ -18,7 +18,7 @@ import { Empty } from '@/src/ui/Empty';
 import { QueryView } from '@/src/ui/QueryView';
 import { RoundButton } from '@/src/ui/RoundButton';
 import { SearchBox } from '@/src/ui/SearchBox';
-import { DoctorRow, FacilityRow } from '../listing-rows';
+import { DoctorRow, FacilityRow } from '../ListingRows';
 import { CareFilters, WIDEST_KM } from './CareFilters';
 import { facilityOf, useCareSearch } from './use-care-search';
 

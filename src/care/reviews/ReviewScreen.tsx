@@ -10,7 +10,7 @@ import { Empty } from '@/src/ui/Empty';
 import { RatingForm } from '@/src/ui/form/RatingForm';
 import { GonePage } from '@/src/ui/page/GonePage';
 import { Page } from '@/src/ui/page/Page';
-import { WhenLoaded } from '../WhenLoaded';
+import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
 import { whyNoReview } from './review-links';
 
 const words = copy.care.reviews;

@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { ReactNode } from 'react';
 import { useOwnDoctorsQuery, useWorkplaceQuery } from '@/src/api/workplace';
-import { DoctorRow } from '@/src/care/listing-rows';
+import { DoctorRow } from '@/src/care/ListingRows';
 import { copy } from '@/src/i18n/copy';
 import { Button } from '@/src/ui/Button';
 import { Empty } from '@/src/ui/Empty';

@@ -2,9 +2,9 @@ import type { DoctorInput } from '@halewise/core/care/doctor';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useEditDoctorMutation, useOwnDoctorQuery } from '@/src/api/workplace';
-import { WhenLoaded } from '@/src/care/WhenLoaded';
 import { copy } from '@/src/i18n/copy';
 import { goBack } from '@/src/ui/go-back';
+import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
 import { DoctorForm } from './DoctorForm';
 
 const title = copy.staff.doctors.edit;

@@ -2,8 +2,8 @@ import type { DoctorInput } from '@halewise/core/care/doctor';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAddDoctorMutation, useOwnDoctorsQuery } from '@/src/api/workplace';
-import { WhenLoaded } from '@/src/care/WhenLoaded';
 import { copy } from '@/src/i18n/copy';
+import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
 import { DoctorForm } from './DoctorForm';
 
 const title = copy.staff.doctors.add;

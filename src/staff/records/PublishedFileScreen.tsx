@@ -4,16 +4,14 @@ import { usePublishedRecordQuery } from '@/src/api/records';
 import { useBorrowedShelf } from '@/src/files/shelves';
 import { copy } from '@/src/i18n/copy';
 import { RecordViewer } from '@/src/records/RecordViewer';
-import { Page } from '@/src/ui/page/Page';
-import { QueryView } from '@/src/ui/QueryView';
+import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
 
 export function PublishedFileScreen(): ReactNode {
   const query = usePublishedRecordQuery(useLocalSearchParams<{ id: string }>().id);
   const shelf = useBorrowedShelf();
-  if (query.data) return <RecordViewer record={query.data} shelf={shelf} />;
   return (
-    <Page title={copy.records.title}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Page>
+    <WhenLoaded title={copy.records.title} query={query}>
+      {(record) => <RecordViewer record={record} shelf={shelf} />}
+    </WhenLoaded>
   );
 }

@@ -5,6 +5,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Hospital from 'lucide-react-native/icons/hospital';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState, type ReactNode } from 'react';
+import { SignInAgainNotice } from '@/src/accounts/SignInAgainNotice';
 import { useAppointmentRequestsInfiniteQuery, useVisitsOnInfiniteQuery } from '@/src/api/appointments';
 import { useWorkplaceQuery } from '@/src/api/workplace';
 import { StatusBadge } from '@/src/care/appointments/StatusBadge';
@@ -20,7 +21,8 @@ import { SectionLabel } from '@/src/ui/SectionLabel';
 import { SettingsButton } from '@/src/ui/SettingsButton';
 import { Text } from '@/src/ui/Text';
 import { DayStepper } from './DayStepper';
-import { KEPT_FRESH, SoonestRequests } from './requests';
+import { KEPT_FRESH } from './polling';
+import { SoonestRequests } from './SoonestRequests';
 
 const words = copy.staff.today;
 
@@ -68,6 +70,7 @@ export function TodayScreen(): ReactNode {
       renderItem={(visit) => <VisitRow visit={visit} />}
       empty={<Empty icon={CalendarCheck} tone="blue" {...words.noVisits} />}
     >
+      <SignInAgainNotice />
       <Rows>
         <Row icon={ScanLine} {...words.publish} onPress={() => router.push('/staff/publish')} />
       </Rows>

@@ -4,13 +4,13 @@ import type { ReactNode } from 'react';
 import { useAppointmentQuery } from '@/src/api/appointments';
 import { DoctorAndReason } from '@/src/care/appointments/DoctorAndReason';
 import { StatusBadge } from '@/src/care/appointments/StatusBadge';
-import { WhenLoaded } from '@/src/care/WhenLoaded';
 import { useToday } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
 import { formatClockTime, formatDay } from '@/src/i18n/format';
 import { Rows } from '@/src/ui/Card';
 import { Hint } from '@/src/ui/Hint';
 import { Page } from '@/src/ui/page/Page';
+import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
 import { Row } from '@/src/ui/Row';
 import { VisitMoves } from './VisitMoves';
 

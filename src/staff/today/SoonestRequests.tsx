@@ -1,13 +1,11 @@
 import type { Appointment } from '@halewise/core/care/appointment';
-import { SECOND_MS } from '@halewise/core/time/durations';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { useAppointmentRequestsInfiniteQuery } from '@/src/api/appointments';
 import { copy } from '@/src/i18n/copy';
 import { Button } from '@/src/ui/Button';
 import { Rows } from '@/src/ui/Card';
-import { itemsOf, QueryListPage, type ListQuery } from '@/src/ui/page/QueryListPage';
+import { itemsOf, type ListQuery } from '@/src/ui/page/QueryListPage';
 import { QueryView } from '@/src/ui/QueryView';
 import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
@@ -15,9 +13,6 @@ import { RequestCard } from './RequestCard';
 
 const words = copy.staff.today;
 const SHOWN_ON_TODAY = 2;
-
-/** Nothing is pushed to the phone, so an open screen asks again. */
-export const KEPT_FRESH = { pollingInterval: 30 * SECOND_MS, skipPollingIfUnfocused: true };
 
 function NoneWaiting(): ReactNode {
   return (
@@ -47,17 +42,5 @@ export function SoonestRequests({ query }: { query: ListQuery<Appointment> }): R
         />
       )}
     </>
-  );
-}
-
-export function RequestsScreen(): ReactNode {
-  return (
-    <QueryListPage
-      title={words.waiting}
-      look="cards"
-      query={useAppointmentRequestsInfiniteQuery(undefined, KEPT_FRESH)}
-      renderItem={(request) => <RequestCard request={request} />}
-      empty={<NoneWaiting />}
-    />
   );
 }
