@@ -1,5 +1,6 @@
 import { toiletInput } from '@halewise/core/toilets/toilet';
-import { isNotNull, sql } from 'drizzle-orm';
+import { isNotNull, sql, type Name, type SQL } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { alias } from 'drizzle-orm/pg-core';
 import type { Database } from '../../database/connect';
 import type { AdminCommand } from '../../feature';
@@ -7,23 +8,25 @@ import { toilets } from '../tables';
 import { readFeature, type ImportedToilet, type SkipReason } from './read-feature';
 import { readFeatures, unreadable } from './read-features';
 
-const BATCH_SIZE = 2000;
+const BATCH_SIZE = 5000;
 
 /** All that an import may change in a toilet that it has seen before. Ratings and `hidden` are not among them. */
 const FACTS = toiletInput.keyof().options;
-const offered = alias(toilets, 'excluded');
+const excluded = alias(toilets, 'excluded');
 const isImported = isNotNull(toilets.importKey);
 
-/** Answers with how many were added or changed. */
+/** Answers with how many were added or changed. One array a column is far quicker to send than a value a cell. */
 async function storeBatch(tx: Database, batch: ImportedToilet[]): Promise<number> {
-  const { rowCount } = await tx
-    .insert(toilets)
-    .values(batch)
-    .onConflictDoUpdate({
-      target: toilets.importKey,
-      set: Object.fromEntries(FACTS.map((fact) => [fact, sql`${offered[fact]}`])),
-      setWhere: sql`${FACTS.map((fact) => toilets[fact])} is distinct from ${FACTS.map((fact) => offered[fact])}`,
-    });
+  const fields = [...FACTS, 'importKey'] as const;
+  const nameOf = (field: string): Name => sql.identifier(toSnakeCase(field));
+  const valuesOf = (field: keyof ImportedToilet): SQL =>
+    sql`${sql.param(batch.map((toilet) => toilet[field]))}::${sql.raw(toilets[field].getSQLType())}[]`;
+  const stored = FACTS.map((fact) => toilets[fact]);
+  const offered = FACTS.map((fact) => excluded[fact]);
+
+  const { rowCount } = await tx.execute(sql`
+    insert into ${toilets} ${fields.map(nameOf)} select * from unnest${fields.map(valuesOf)}
+    on conflict (import_key) do update set ${FACTS.map(nameOf)} = ${offered} where ${stored} is distinct from ${offered}`);
   return rowCount ?? 0;
 }
 
