@@ -18,14 +18,17 @@ function toilet(name: string, north: number, east: number, facts: Partial<DemoTo
 const FREE_FOR_ALL = { access: 'public', paid: false } as const;
 const WELL_EQUIPPED = { accessible: true, babyChanging: true };
 
+/** The best-described toilet, which the `mother` login added. */
+export const PAVILION = toilet('Park gate pavilion', -120, 160, {
+  ...FREE_FOR_ALL,
+  ...WELL_EQUIPPED,
+  hours: 'Every day, 7:00 to 21:00',
+  note: 'Behind the kiosk, on the left as you enter the park.',
+});
+
 export const TOILETS = [
   toilet('Clinic annexe', 80, -70, { access: 'key', accessible: true, note: 'Ask at reception for the keycard.' }),
-  toilet('Park gate pavilion', -120, 160, {
-    ...FREE_FOR_ALL,
-    ...WELL_EQUIPPED,
-    hours: 'Every day, 7:00 to 21:00',
-    note: 'Behind the kiosk, on the left as you enter the park.',
-  }),
+  PAVILION,
   toilet('Café Ombú', 260, 110, { access: 'customers', paid: false, accessible: false, hours: '8:00 to 19:00' }),
   toilet('Corner kiosk', 180, -330, { access: 'public', paid: true }),
   toilet('Bus terminal, arrivals', -190, -470, { ...FREE_FOR_ALL, ...WELL_EQUIPPED, hours: 'Day and night' }),

@@ -7,7 +7,7 @@ import { eq } from 'drizzle-orm';
 import type { Demo } from './demo';
 import { commentId, seedReports } from './reports';
 import { seedUser } from './seed-user';
-import { toiletId, TOILETS } from './toilet-places';
+import { PAVILION, toiletId, TOILETS } from './toilet-places';
 
 const VISITORS = ['Camila Duarte', 'Bruno Lema', 'Paula Viera', 'Andrés Mora', 'Irene Castro'];
 
@@ -46,7 +46,7 @@ async function seedRatings(tx: Database, { today }: Demo, visitors: User[]): Pro
 
 export async function seedToilets(demo: Demo): Promise<void> {
   const { parts, people } = demo;
-  const isPavilion = eq(toilets.id, toiletId('Park gate pavilion'));
+  const isPavilion = eq(toilets.id, PAVILION.id);
   if ((await parts.db.$count(toilets, isPavilion)) > 0) return;
 
   const visitors = await Promise.all(

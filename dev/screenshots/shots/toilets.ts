@@ -1,9 +1,10 @@
+import { formatCoordinates } from '@halewise/core/geo/coordinates';
 import { control, tap, type } from '../../browser/phone';
-import { toiletId } from '../../demo/toilet-places';
+import { PAVILION, toiletId } from '../../demo/toilet-places';
 import type { Shot } from '../shot';
 import { openStaged } from '../staged-answers';
 
-const PAVILION = `/toilets/${toiletId('Park gate pavilion')}`;
+const PAGE = `/toilets/${PAVILION.id}`;
 
 export const shots: Shot[] = [
   { name: 'map', as: 'mother', path: '/toilets' },
@@ -33,10 +34,10 @@ export const shots: Shot[] = [
       await control(page, 'Try again').waitFor();
     },
   },
-  { name: 'toilet', as: 'mother', path: PAVILION },
+  { name: 'toilet', as: 'mother', path: PAGE },
   { name: 'toilet-unknown', as: 'mother', path: `/toilets/${toiletId('Fountain square')}` },
-  { name: 'rate', as: 'mother', path: `${PAVILION}/rate`, act: (page) => tap(page, '4 stars') },
-  { name: 'correct', as: 'mother', path: `${PAVILION}/edit` },
+  { name: 'rate', as: 'mother', path: `${PAGE}/rate`, act: (page) => tap(page, '4 stars') },
+  { name: 'correct', as: 'mother', path: `${PAGE}/edit` },
   {
     name: 'add',
     as: 'mother',
@@ -44,7 +45,7 @@ export const shots: Shot[] = [
     async act(page) {
       await tap(page, /Place on the map/);
       await tap(page, 'Coordinates');
-      await type(page, 'Latitude and longitude', '-34.8918, -56.1604');
+      await type(page, 'Latitude and longitude', formatCoordinates(PAVILION));
       await tap(page, 'Use this place');
       await control(page, 'See that toilet').waitFor();
     },
@@ -52,7 +53,7 @@ export const shots: Shot[] = [
   {
     name: 'report',
     as: 'mother',
-    path: PAVILION,
+    path: PAGE,
     async act(page) {
       await tap(page, 'Report this toilet');
       await tap(page, 'Wrong details');
