@@ -1,5 +1,6 @@
 import { hasEmergency, redFlagsIn } from '@halewise/core/symptoms/red-flags';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useDevice } from '@/src/device/context';
 import { useIsOnline } from '@/src/store/hooks';
 import { useNewId } from '@/src/store/logs/hooks';
@@ -25,7 +26,9 @@ export function NewCheckScreen(): ReactNode {
   const [draft, setDraft] = useState<Draft>({ complaints: [], background: [], answers: [] });
 
   const stepBefore = step === 'result' ? undefined : STEPS[STEPS.indexOf(step) - 1];
-  useEffect(() => stepBefore && device.interceptBack(() => setStep(stepBefore)), [device, stepBefore]);
+  useFocusEffect(
+    useCallback(() => stepBefore && device.interceptBack(() => setStep(stepBefore)), [device, stepBefore]),
+  );
   useDiscardWarning(step !== 'result' && draft.complaints.length > 0);
 
   if (!subject || step === 'who') {
