@@ -22,7 +22,7 @@ export function PositionAge({ position, now, isLost }: { position: Position; now
   return (
     <View className={`min-h-[38px] shrink flex-row items-center gap-1.5 rounded-sheet border px-3.5 ${look}`}>
       <Icon icon={isLost ? WifiOff : Radio} color={isLost ? 'caution' : 'accent'} size={15} />
-      <Text variant="label" color={isLost ? 'caution' : 'ink'} className="shrink">
+      <Text variant="label" color={isLost ? 'caution' : 'ink'} className="shrink" maxFontSizeMultiplier={1.3}>
         {words.updated(formatPositionAge(position, now))}
       </Text>
     </View>

@@ -3,11 +3,11 @@ import IdCard from 'lucide-react-native/icons/id-card';
 import type { ReactNode } from 'react';
 import { EmergencyCardView } from '@/src/ambulance/card/EmergencyCardView';
 import { copy } from '@/src/i18n/copy';
-import { joinDetails } from '@/src/i18n/format';
 import { Rows } from '@/src/ui/Card';
 import { Hint } from '@/src/ui/Hint';
 import { useSheet } from '@/src/ui/overlay/sheets';
 import { Row } from '@/src/ui/Row';
+import { Text } from '@/src/ui/Text';
 
 const words = copy.crew.job;
 const { title } = copy.ambulance.card;
@@ -21,19 +21,21 @@ export function PatientCard({ job: { card, status } }: { job: CrewJob }): ReactN
   if (status === 'on_scene') return wholeCard;
 
   const { weeksPregnant, allergies } = card;
-  const detail = joinDetails(
-    weeksPregnant !== null && words.pregnant(weeksPregnant),
-    allergies.length > 0 && words.allergic(allergies),
-  );
   return (
     <Rows>
       <Row
         icon={IdCard}
         tone="danger"
         title={title}
-        detail={detail}
+        detail={weeksPregnant === null ? undefined : words.pregnant(weeksPregnant)}
         onPress={() => openSheet(title, () => wholeCard)}
-      />
+      >
+        {allergies.length > 0 && (
+          <Text variant="label" color="danger">
+            {words.allergic(allergies)}
+          </Text>
+        )}
+      </Row>
     </Rows>
   );
 }

@@ -38,7 +38,7 @@ export function EmergencyCardView({ card }: { card: EmergencyCard }): ReactNode 
   const { bloodGroup, ageYears, sex, weeksPregnant, contact } = card;
   const now = useNow();
   const dial = useDial();
-  const alerts = card.alerts.map(({ title, takenAt }) => joinDetails(formatAge(takenAt, now), title));
+  const alerts = card.alerts.map(({ title, takenAt }) => joinDetails(title, formatAge(takenAt, now)));
   const stats = [
     { label: words.bloodGroup, value: bloodGroup ?? words.notKnown },
     { label: words.age, value: ageYears === null ? words.notKnown : formatNumber(ageYears) },

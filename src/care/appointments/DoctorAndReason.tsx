@@ -5,6 +5,7 @@ import { copy } from '@/src/i18n/copy';
 import { initialsOf, Monogram } from '@/src/ui/Avatar';
 import { Rows } from '@/src/ui/Card';
 import { Row } from '@/src/ui/Row';
+import { Text } from '@/src/ui/Text';
 
 export function DoctorAndReason({ visit, onDoctorPress }: { visit: Appointment; onDoctorPress(): void }): ReactNode {
   const { doctorName, specialty, reason } = visit;
@@ -16,7 +17,9 @@ export function DoctorAndReason({ visit, onDoctorPress }: { visit: Appointment; 
         detail={copy.care.specialties[specialty]}
         onPress={onDoctorPress}
       />
-      <Row icon={MessageSquareText} title={copy.care.booking.reason} detail={reason} />
+      <Row icon={MessageSquareText} title={copy.care.booking.reason}>
+        <Text>{reason}</Text>
+      </Row>
     </Rows>
   );
 }

@@ -12,7 +12,7 @@ export function StuckJobsScreen(): ReactNode {
   const jobs = useStuckJobsInfiniteQuery();
   return (
     <QueryListPage
-      overline={copy.ambulance.title}
+      overline={copy.moderation.overline}
       title={words.title}
       subtitle={words.subtitle}
       query={jobs}

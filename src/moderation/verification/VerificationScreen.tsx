@@ -27,6 +27,7 @@ export function VerificationScreen(): ReactNode {
 
   return (
     <QueryListPage
+      overline={copy.moderation.overline}
       title={words.title}
       query={query}
       renderItem={({ id, kind, name, at }) => (

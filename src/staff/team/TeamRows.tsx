@@ -33,13 +33,8 @@ export function MemberRow({ id, name, email }: Team['members'][number]): ReactNo
       leading={<Monogram text={initialsOf(title)} />}
       title={title}
       detail={name ? email : undefined}
-      control={
-        isMe ? (
-          <Badge tone="neutral" label={words.you} />
-        ) : (
-          <RoundButton icon={UserMinus} label={label} onPress={remove.run} />
-        )
-      }
+      trailing={isMe && <Badge tone="neutral" label={words.you} />}
+      control={!isMe && <RoundButton icon={UserMinus} label={label} onPress={remove.run} />}
     />
   );
 }
