@@ -11,7 +11,7 @@ export const staff = {
     publish: { title: 'Publish a report or invoice', detail: "Scan or type the patient's ID code" },
     waiting: 'Waiting for an answer',
     noneWaiting: { title: 'Every request is answered', detail: 'New ones appear here.' },
-    allRequests: 'See all requests',
+    allRequests: (amount: string): string => `See all ${amount}`,
     visits: 'Visits',
     day: 'Day',
     dayBefore: 'The day before',

@@ -22,7 +22,7 @@ import { SettingsButton } from '@/src/ui/SettingsButton';
 import { Text } from '@/src/ui/Text';
 import { DayStepper } from './DayStepper';
 import { KEPT_FRESH } from './polling';
-import { SoonestRequests } from './SoonestRequests';
+import { SoonestRequest } from './SoonestRequest';
 
 const words = copy.staff.today;
 
@@ -74,7 +74,7 @@ export function TodayScreen(): ReactNode {
       <Rows>
         <Row icon={ScanLine} {...words.publish} onPress={() => router.push('/staff/publish')} />
       </Rows>
-      <SoonestRequests query={requests} />
+      <SoonestRequest query={requests} />
       <SectionLabel title={words.visits} />
       <DayStepper day={day} onChange={(chosen) => setDaysAhead(daysBetween(today, chosen))} />
     </QueryListPage>
