@@ -144,7 +144,9 @@ describe('a colleague', () => {
   });
 
   test('whose session has ended is offered a way to sign in', async () => {
-    const { api, device } = await openApp({ account: (await givenJoined()).account });
+    const { account } = await givenJoined();
+    const { data: user } = await account.api.patch('/me', { name: 'Valeria Ruiz' });
+    const { api, device } = await openApp({ account: { ...account, user } });
     await screen.findByText('Riverside Hospital');
     const [phone] = (await api.get('/me/phones')).data.items;
     await api.delete(`/me/phones/${phone.id}`);
