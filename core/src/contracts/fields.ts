@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+const NUL_OR_HALF_A_CHARACTER = /[\0\ud800-\udfff]/u;
+
 const isBelievableYear = (value: string): boolean => value >= '1900' && value < '2200';
 const unbelievableYear = { error: 'Check the year.', abort: true };
 
@@ -13,8 +15,8 @@ export const calendarDate = z.iso
 /** A moment in time. Any offset is accepted; it is kept in UTC, so instants sort as text. */
 export const instant = z.iso
   .datetime({ offset: true, error: 'Choose a date and time.', abort: true })
-  .refine(isBelievableYear, unbelievableYear)
-  .overwrite((value) => new Date(value).toISOString());
+  .overwrite((value) => new Date(value).toISOString())
+  .refine(isBelievableYear, unbelievableYear);
 
 /** A wall-clock time as `HH:mm`. */
 export const clockTime = z.iso.time({ precision: -1, error: 'Choose a time.' });
@@ -24,7 +26,7 @@ export function text(maxLength: number): z.ZodString {
     .string({ error: 'Fill this in.' })
     .trim()
     .max(maxLength, `Keep this to ${maxLength} characters.`)
-    .refine((value) => !value.includes('\0'), 'This holds a character that cannot be stored.');
+    .refine((value) => !NUL_OR_HALF_A_CHARACTER.test(value), 'This holds a character that cannot be stored.');
 }
 
 export function requiredText(maxLength: number, whenEmpty: string): z.ZodString {
