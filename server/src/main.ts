@@ -35,7 +35,7 @@ async function serve(): Promise<void> {
 
   await prepareDatabase(parts.db);
   const app = await buildServer(parts, { https, trustProxy: settings.TRUST_PROXY });
-  const worker = await startWorker(parts);
+  const worker = startWorker(parts);
 
   closeWithGrace({ delay: SHUTDOWN_GRACE_MS, logger }, async ({ err }) => {
     if (err) logger.error({ err }, 'Stopping after an unexpected error');

@@ -1,8 +1,7 @@
 import { fileURLToPath } from 'node:url';
-import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { runMigrations } from 'graphile-worker';
-import type { DatabasePool } from './database/connect';
+import { databaseOn, type DatabasePool } from './database/connect';
 import { features } from './features';
 
 const migrationsFolder = fileURLToPath(new URL('../migrations', import.meta.url));
@@ -14,7 +13,7 @@ export async function prepareDatabase({ $client: pool }: DatabasePool): Promise<
   try {
     await client.query('set statement_timeout = 0');
     await client.query('select pg_advisory_lock($1)', [START_LOCK]);
-    const db = drizzle(client, { casing: 'snake_case' });
+    const db = databaseOn(client);
     await migrate(db, { migrationsFolder });
     await runMigrations({ pgPool: pool });
     for (const feature of features) await feature.loadBundledData?.(db);

@@ -8,6 +8,9 @@ export type Database = PgDatabase<NodePgQueryResultHKT>;
 export type DatabasePool = Database & { $client: pg.Pool };
 
 const STATEMENT_TIMEOUT_MS = 10_000;
+const NAMING = { casing: 'snake_case' } as const;
+
+export const databaseOn = (client: pg.PoolClient): Database => drizzle(client, NAMING);
 
 export function connectDatabase(url: string, logger: Logger): DatabasePool {
   const pool = new pg.Pool({
@@ -20,5 +23,14 @@ export function connectDatabase(url: string, logger: Logger): DatabasePool {
   const logLoss = (err: Error): void => logger.warn({ err }, 'Lost a database connection');
   pool.on('error', logLoss);
   pool.on('connect', (client) => client.on('error', logLoss));
-  return drizzle(pool, { casing: 'snake_case' });
+
+  const db = drizzle(pool, NAMING);
+  // Drizzle's own never gives a connection back when `begin` fails, so each restart of PostgreSQL could shrink the pool.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    return databaseOn(client)
+      .transaction(work, config)
+      .finally(() => client.release());
+  };
+  return db;
 }

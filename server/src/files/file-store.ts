@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { statSync } from 'node:fs';
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { access, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
@@ -22,6 +22,12 @@ export interface FileStore {
   removeUnfinished(before: Date): Promise<void>;
 }
 
+/** Until its directory is flushed, a power cut can undo a file's renaming. */
+async function flushNames(directory: string): Promise<void> {
+  const handle = await open(directory);
+  await handle.sync().finally(() => handle.close());
+}
+
 export async function openFileStore(directory: string): Promise<FileStore> {
   const incoming = join(directory, 'incoming');
   await mkdir(incoming, { recursive: true, mode: 0o700 });
@@ -36,14 +42,18 @@ export async function openFileStore(directory: string): Promise<FileStore> {
           name,
           sizeBytes: (await stat(path)).size,
           firstBytes: await buffer((await open(path)).createReadStream({ end: SIGNATURE_BYTES })),
-          keep: () => rename(path, join(directory, name)),
+          keep: () => rename(path, join(directory, name)).then(() => flushNames(directory)),
         });
       } finally {
         await rm(path, { force: true });
       }
     },
     read: async (name) => (await open(join(directory, name))).createReadStream(),
-    remove: (name) => rm(join(directory, name), { force: true }),
+    async remove(name) {
+      await rm(join(directory, name), { force: true });
+      // A file also seems to be gone while its volume is not mounted.
+      await access(incoming);
+    },
     async removeUnfinished(before) {
       for (const name of await readdir(incoming)) {
         const path = join(incoming, name);

@@ -1,9 +1,11 @@
+import { DAY_MS } from '@halewise/core/time/durations';
 import { lt, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../database/connect';
 import { queueJob, type Job } from '../jobs/job';
 import { files } from './tables';
-import { UNATTACHED_LIFETIME_MS } from './upload';
+
+export const UNATTACHED_LIFETIME_MS = DAY_MS;
 
 export const eraseFilesJob: Job = {
   name: 'erase_files',

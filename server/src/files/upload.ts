@@ -1,13 +1,12 @@
 import type { Readable } from 'node:stream';
 import { mimeOfContent } from '@halewise/core/files/content';
 import type { FileRef } from '@halewise/core/files/file';
-import { DAY_MS } from '@halewise/core/time/durations';
 import { and, eq, inArray, isNotNull, type SQL } from 'drizzle-orm';
 import { foundOr404, Refusal } from '../http/refusal';
+import { commitOrUndo } from '../jobs/job';
 import type { ServerParts } from '../parts';
+import { eraseFilesJob, UNATTACHED_LIFETIME_MS } from './remove';
 import { files } from './tables';
-
-export const UNATTACHED_LIFETIME_MS = DAY_MS;
 
 const expiryFrom = (now: Date): string => new Date(now.getTime() + UNATTACHED_LIFETIME_MS).toISOString();
 
@@ -21,23 +20,16 @@ export function storeUpload(parts: ServerParts, ownerId: string, key: string, co
     const mime = mimeOfContent(firstBytes);
     if (!mime) throw new Refusal(415, 'wrong_type', 'That file is not a JPEG, a PNG or a PDF.');
 
-    return parts.db.transaction(async (tx) => {
+    // Bytes kept without their row would outlive even the account.
+    return commitOrUndo(parts.db, { job: eraseFilesJob, payload: { names: [name] } }, async (tx) => {
       const [added] = await tx
         .insert(files)
         .values({ key, ownerId, storedAs: name, mime, sizeBytes, expiresAt: expiryFrom(parts.now()) })
         .onConflictDoNothing()
         .returning();
       if (added) await keep();
-      return (
-        added ??
-        foundOr404(
-          await tx
-            .select()
-            .from(files)
-            .where(ownedAmong(ownerId, [key])),
-          'file',
-        )
-      );
+      const isTheirs = ownedAmong(ownerId, [key]);
+      return added ?? foundOr404(await tx.select().from(files).where(isTheirs), 'file');
     });
   });
 }

@@ -1,0 +1,87 @@
+import { rename } from 'node:fs/promises';
+import { queueMail } from '@halewise/server/inbox/queue-mail';
+import { freeAbandonedJob } from '@halewise/server/jobs/free-abandoned';
+import { startWorker } from '@halewise/server/jobs/worker';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { upload } from '@/tests/support/records';
+import { copiesOnDisk, samplePdf } from '@/tests/support/sample-files';
+import { startTestServer } from '@/tests/support/test-server';
+
+const server = await startTestServer();
+const { files, mailer } = server.parts;
+const pool = server.db.$client;
+const patient = await server.newUser();
+
+const queueLetter = (subject) => queueMail(server.db, patient.user.id, { subject, text: '' });
+const subjectsSent = () => server.sentMail.map(({ subject }) => subject);
+const changeQueuedJobs = (change) => pool.query(`update graphile_worker._private_jobs set ${change}`);
+
+afterEach(() => vi.restoreAllMocks());
+
+test('a connection that dies as its transaction begins is given back', async () => {
+  pool.once('acquire', (client) => client.end());
+
+  await expect(server.db.transaction(async () => undefined)).rejects.toThrow();
+
+  expect(pool.idleCount).toBe(pool.totalCount);
+});
+
+test('a job that a dead process had in hand is run by another', async () => {
+  await queueLetter('Abandoned');
+  await changeQueuedJobs("locked_by = 'a dead process', locked_at = now() - interval '2 minutes'");
+
+  await freeAbandonedJob.run(server.parts);
+  await server.runQueuedJobs();
+
+  expect(subjectsSent()).toContain('Abandoned');
+});
+
+test('an upload that reached the disk but not the database is erased', async () => {
+  const { receive } = files;
+  const failingAfterKeep = (arrival) => ({
+    ...arrival,
+    keep: () => arrival.keep().then(() => Promise.reject(new Error())),
+  });
+  vi.spyOn(files, 'receive').mockImplementation((sent, decide) =>
+    receive(sent, (one) => decide(failingAfterKeep(one))),
+  );
+  const content = samplePdf();
+  await upload(server, patient, content);
+
+  await changeQueuedJobs('run_at = now()');
+  await server.runQueuedJobs();
+
+  expect(copiesOnDisk(server.filesDir, content)).toBe(0);
+});
+
+test('an upload that was acknowledged is never erased', async () => {
+  const content = samplePdf();
+  await upload(server, patient, content);
+
+  await changeQueuedJobs('run_at = now()');
+  await server.runQueuedJobs();
+
+  expect(copiesOnDisk(server.filesDir, content)).toBe(1);
+});
+
+test('a file does not count as erased while its directory is away', async () => {
+  await rename(server.filesDir, `${server.filesDir}-away`);
+  onTestFinished(() => rename(`${server.filesDir}-away`, server.filesDir));
+
+  await expect(files.remove('any')).rejects.toMatchObject({ code: 'ENOENT' });
+});
+
+test('the worker carries on after the database was away as a job ended', async () => {
+  const outage = vi.fn().mockRejectedValue(new Error('The database is away'));
+  vi.spyOn(mailer, 'send').mockImplementationOnce(
+    async () => void vi.spyOn(pool, 'connect').mockImplementation(outage),
+  );
+  await queueLetter('Before');
+  onTestFinished(startWorker(server.parts).stop);
+  await expect.poll(() => outage.mock.calls.length).toBeGreaterThan(3);
+
+  vi.restoreAllMocks();
+  await queueLetter('After');
+
+  await expect.poll(subjectsSent).toContain('After');
+});
