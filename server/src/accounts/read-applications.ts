@@ -1,7 +1,7 @@
 import type { Application, ApplicationsQuery } from '@halewise/core/accounts/application';
 import type { Page } from '@halewise/core/contracts/page';
 import type { User } from '@halewise/core/users/user';
-import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { folded, matchesTyped } from '../facilities/name-search';
 import { facilities } from '../facilities/tables';
@@ -11,14 +11,12 @@ import { foundOr404 } from '../http/refusal';
 import { users } from '../users/tables';
 import { applications, crews } from './tables';
 
-const name = sql<string>`coalesce(${facilities.name}, ${crews.unitName})`;
-
 function readApplications(db: Database, which: SQL | undefined, limit: number): Promise<Application[]> {
   return db
     .select({
       ...getTableColumns(applications),
       kind: sql<Application['kind']>`coalesce(${facilities.kind}, 'crew')`,
-      name,
+      name: sql<string>`coalesce(${facilities.name}, ${crews.unitName})`,
       phone: sql<string>`coalesce(${facilities.phone}, ${crews.phone})`,
       address: facilities.address,
       applicantName: users.name,
@@ -33,10 +31,25 @@ function readApplications(db: Database, which: SQL | undefined, limit: number): 
     .limit(limit);
 }
 
+/** Each kind of name is searched in its own table, where its index is. */
+function isNamed(db: Database, typed: string): SQL {
+  const ofFacilities = db
+    .select({ id: applications.id })
+    .from(applications)
+    .innerJoin(facilities, eq(facilities.id, applications.facilityId))
+    .where(matchesTyped(facilities.searchName, typed));
+  const ofCrews = db
+    .select({ id: applications.id })
+    .from(applications)
+    .innerJoin(crews, eq(crews.userId, applications.crewId))
+    .where(matchesTyped(folded(crews.unitName), typed));
+  return inArray(applications.id, ofFacilities.unionAll(ofCrews));
+}
+
 export async function pageOfApplications(db: Database, query: ApplicationsQuery): Promise<Page<Application>> {
   const which = and(
     eq(applications.status, query.status),
-    matchesTyped(folded(name), query.q),
+    query.q ? isNamed(db, query.q) : undefined,
     olderThan(query.cursor, applications),
   );
   return toPage(await readApplications(db, which, query.limit + 1), query.limit, (last) => [last.at, last.id]);

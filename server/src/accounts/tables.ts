@@ -1,16 +1,21 @@
 import type { ApplicationStatus } from '@halewise/core/accounts/application';
 import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
+import { folded, wordIndex } from '../facilities/name-search';
 import { facilities } from '../facilities/tables';
 import { users } from '../users/tables';
 
-export const crews = pgTable('crews', {
-  userId: uuid()
-    .primaryKey()
-    .references(() => users.id, { onDelete: 'cascade' }),
-  unitName: text().notNull(),
-  phone: text().notNull(),
-});
+export const crews = pgTable(
+  'crews',
+  {
+    userId: uuid()
+      .primaryKey()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    unitName: text().notNull(),
+    phone: text().notNull(),
+  },
+  (table) => [wordIndex('crews_name', folded(table.unitName))],
+);
 
 /** Where a facility or a crew stands with the moderators. Each row is for one or the other. */
 export const applications = pgTable(
@@ -29,7 +34,10 @@ export const applications = pgTable(
     reason: text(),
     at: instant().notNull(),
   },
-  (table) => [index('applications_in_order').on(table.status, table.at, table.id)],
+  (table) => [
+    index('applications_in_order').on(table.status, table.at, table.id),
+    index('applications_applicant').on(table.applicantId),
+  ],
 );
 
 export const invitations = pgTable(
@@ -50,5 +58,6 @@ export const invitations = pgTable(
   (table) => [
     unique('invitations_one_each').on(table.inviteeId, table.facilityId),
     index('invitations_facility').on(table.facilityId),
+    index('invitations_inviter').on(table.inviterId),
   ],
 );

@@ -80,7 +80,7 @@ export const crewDeclines = pgTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
   },
-  (table) => [primaryKey({ columns: [table.requestId, table.crewId] })],
+  (table) => [primaryKey({ columns: [table.requestId, table.crewId] }), index('crew_declines_crew').on(table.crewId)],
 );
 
 /** A crew's own history. It holds nothing about the patient, so it outlives their account. */

@@ -1,4 +1,5 @@
 import { and, or, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
+import { index, type IndexBuilder } from 'drizzle-orm/pg-core';
 
 const MAX_WORDS = 6;
 const MIN_LETTERS_TO_FORGIVE = 4;
@@ -10,9 +11,19 @@ export function folded(text: SQLWrapper | string): SQL {
   return sql`lower(regexp_replace(normalize(${text}, NFD), '[\\u0300-\\u036f]', '', 'g'))`;
 }
 
+/** The index that finds a word of three letters or more in a text, as typed or with one slip. */
+export function wordIndex(name: string, foldedText: SQLWrapper): IndexBuilder {
+  return index(name).using('gin', sql`${foldedText} gin_trgm_ops`);
+}
+
 function holdsWord(foldedText: SQLWrapper, word: string, likeness: number): SQL | undefined {
-  const startsAWord = sql`strpos(' ' || translate(${foldedText}, '-_.(/''’', '       '), ' ' || ${folded(word)}) > 0`;
+  const startsAWord = and(
+    sql`${foldedText} like ${folded(`%${word}%`)}`,
+    sql`strpos(' ' || translate(${foldedText}, '-_.(/''’', '       '), ' ' || ${folded(word)}) > 0`,
+  );
   if (likeness === LIKENESS.exact || word.length < MIN_LETTERS_TO_FORGIVE) return startsAWord;
+  // This operator can use `wordIndex`, but knows only PostgreSQL's own threshold, which is 0.5.
+  if (likeness === LIKENESS.oneSlip) return or(startsAWord, sql`${folded(word)} <<% ${foldedText}`);
   return or(startsAWord, sql`strict_word_similarity(${folded(word)}, ${foldedText}) >= ${likeness}`);
 }
 

@@ -2,7 +2,7 @@ import type { FacilityKind } from '@halewise/core/facilities/facility';
 import { sql } from 'drizzle-orm';
 import { boolean, doublePrecision, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { placeIndex } from '../geo/nearness';
-import { folded } from './name-search';
+import { folded, wordIndex } from './name-search';
 
 /** What facilities and doctors share: both are found by name, and rated. */
 export const listingColumns = {
@@ -25,5 +25,5 @@ export const facilities = pgTable(
     timeZone: text().notNull(),
     verified: boolean().notNull().default(false),
   },
-  (table) => [placeIndex('facilities_place', table)],
+  (table) => [placeIndex('facilities_place', table), wordIndex('facilities_name', table.searchName)],
 );

@@ -6,11 +6,11 @@ import { and, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import { z } from 'zod';
 import type { Database } from '../database/connect';
-import { folded } from '../facilities/name-search';
 import { facilities } from '../facilities/tables';
 import { readCursor, toPage } from '../http/paging';
 import { foundOr404 } from '../http/refusal';
 import { users } from '../users/tables';
+import { matchingSearch } from './search';
 import { hospitalRecords as records } from './tables';
 
 const withdrawers = alias(users, 'withdrawers');
@@ -45,20 +45,13 @@ async function readRecords(
   return user.role === 'staff' ? rows : rows.map((row) => ({ ...row, withdrawnByName: null, withdrawalReason: null }));
 }
 
-/** Forgives case and accents but no typos, which would offer one patient's records for another's name. */
-function holdsEveryWord(searched: SQL, search: string): SQL {
-  const patterns = search.split(/\s+/).map((word) => folded(`%${word.replace(/[\\%_]/g, '\\$&')}%`));
-  return sql`${folded(searched)} like all(array[${sql.join(patterns, sql`, `)}])`;
-}
-
 export async function pageOfRecords(db: Database, user: User, query: RecordsQuery): Promise<Page<HospitalRecord>> {
   const before = readCursor(query.cursor, pageKey);
-  const otherParty = user.role === 'staff' ? users.name : facilities.name;
   const which = and(
     before && sql`(${records.issuedAt}, ${records.publishedAt}, ${records.id}) < ${before}`,
     query.type && eq(records.type, query.type),
     query.facilityId ? eq(records.facilityId, query.facilityId) : undefined,
-    query.q ? holdsEveryWord(sql`concat_ws(' ', ${records.title}, ${otherParty})`, query.q) : undefined,
+    query.q ? await matchingSearch(db, user, query.q) : undefined,
   );
   const rows = await readRecords(db, user, which, query.limit + 1);
   return toPage(rows, query.limit, (last) => [last.issuedAt, last.publishedAt, last.id]);

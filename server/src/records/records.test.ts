@@ -86,6 +86,10 @@ describe('the list', async () => {
     expect(await titlesAt(hospital, 'q=tomas')).toEqual(['Cardiology visit']);
   });
 
+  test('is searched by staff by a name and a title together', async () => {
+    expect(await titlesAt(hospital, 'q=cardio+tomas')).toEqual(['Cardiology visit']);
+  });
+
   test('goes on from its cursor', async () => {
     const { nextCursor } = (await patient.get('/records?limit=2')).body;
 

@@ -2,6 +2,7 @@ import type { AccessKind } from '@halewise/core/records/look-up';
 import type { RecordType } from '@halewise/core/records/record';
 import { boolean, date, index, numeric, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
+import { folded, wordIndex } from '../facilities/name-search';
 import { facilities } from '../facilities/tables';
 import { files } from '../files/tables';
 import { users } from '../users/tables';
@@ -33,6 +34,9 @@ export const hospitalRecords = pgTable(
   (table) => [
     index('hospital_records_of_patient').on(table.patientId, table.issuedAt, table.publishedAt, table.id),
     index('hospital_records_of_facility').on(table.facilityId, table.issuedAt, table.publishedAt, table.id),
+    index('hospital_records_publisher').on(table.publishedBy),
+    index('hospital_records_withdrawer').on(table.withdrawnBy),
+    wordIndex('hospital_records_title', folded(table.title)),
   ],
 );
 
@@ -51,5 +55,8 @@ export const recordAccesses = pgTable(
     recordId: uuid().references(() => hospitalRecords.id),
     at: instant().notNull(),
   },
-  (table) => [index('record_accesses_in_order').on(table.patientId, table.at, table.id)],
+  (table) => [
+    index('record_accesses_in_order').on(table.patientId, table.at, table.id),
+    index('record_accesses_staff').on(table.staffId),
+  ],
 );

@@ -1,6 +1,7 @@
 import type { BloodGroup, Role, Sex, Standing } from '@halewise/core/users/user';
 import { date, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from '../database/columns';
+import { folded, wordIndex } from '../facilities/name-search';
 import { facilities } from '../facilities/tables';
 
 export const users = pgTable(
@@ -18,5 +19,5 @@ export const users = pgTable(
     facilityId: uuid().references(() => facilities.id),
     createdAt: instant().notNull(),
   },
-  (table) => [index('users_facility').on(table.facilityId)],
+  (table) => [index('users_facility').on(table.facilityId), wordIndex('users_name', folded(table.name))],
 );
