@@ -13,7 +13,7 @@ import { findOrCreateUser } from '../users/queries';
 import { invitationLetter } from './letters';
 import { invitations } from './tables';
 import { takeRole } from './take-role';
-import { facilityIdOf, lockFacility } from './workplace';
+import { facilityIdOf, lockFacility, lockWorkplace } from './workplace';
 
 const INVITATIONS: RateLimit = { name: 'invitations', max: 100, windowMs: DAY_MS };
 
@@ -29,7 +29,7 @@ export async function invite(parts: ServerParts, staff: User, email: string): Pr
   const expiresAt = new Date(parts.now().getTime() + INVITATION_DAYS * DAY_MS).toISOString();
   const terms = { inviterId: staff.id, expiresAt };
   await parts.db.transaction(async (tx) => {
-    const facility = await lockFacility(tx, facilityId);
+    const facility = await lockWorkplace(tx, staff);
     await tx
       .insert(invitations)
       .values({ facilityId, inviteeId: invitee.id, ...terms })

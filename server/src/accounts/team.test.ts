@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { BLANK_PROFILE, givenRecord, newColleagueOf, newStaff } from '@/tests/support/records';
 import { startTestServer } from '@/tests/support/test-server';
 import { facilities } from '../facilities/tables';
+import { invite as inviteAs } from './invitations';
 
 const server = await startTestServer();
 
@@ -128,4 +129,12 @@ describe('removing a colleague', () => {
 
     expect(answers.filter(({ status }) => status === 204)).toHaveLength(1);
   });
+});
+
+test('an invitation that was under way as its sender was removed is refused', async () => {
+  const staff = await newStaff(server);
+  const leaver = await newColleagueOf(server, staff);
+  await remove(staff, leaver);
+
+  await expect(inviteAs(server.parts, leaver.user, 'second@example.org')).rejects.toMatchObject({ status: 404 });
 });

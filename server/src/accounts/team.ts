@@ -6,7 +6,7 @@ import { conflict, foundOr404 } from '../http/refusal';
 import { users } from '../users/tables';
 import { isOpenAt } from './invitations';
 import { invitations } from './tables';
-import { facilityIdOf, lockFacility } from './workplace';
+import { facilityIdOf, lockWorkplace } from './workplace';
 
 export async function readTeam(db: Database, staff: User, now: Date): Promise<Team> {
   const facilityId = facilityIdOf(staff);
@@ -24,10 +24,9 @@ export async function readTeam(db: Database, staff: User, now: Date): Promise<Te
 
 /** Their open invitations go too, since one could be to a second address of their own. */
 export async function removeColleague(db: Database, staff: User, colleagueId: string): Promise<void> {
-  const facilityId = facilityIdOf(staff);
-  const worksHere = eq(users.facilityId, facilityId);
+  const worksHere = eq(users.facilityId, facilityIdOf(staff));
   await db.transaction(async (tx) => {
-    await lockFacility(tx, facilityId);
+    await lockWorkplace(tx, staff);
     const removed = await tx
       .update(users)
       .set({ standing: 'removed', facilityId: null })
