@@ -9,6 +9,8 @@ export interface Asker {
   now: Date;
 }
 
+export const UNHELD = { heldBy: null, heldUntil: null };
+
 /** Open, still ahead, and held by nobody else. */
 export function isFreeFor({ userId, now }: Asker): SQL | undefined {
   const isUnheld = or(isNull(slots.heldBy), eq(slots.heldBy, userId), lte(slots.heldUntil, now.toISOString()));

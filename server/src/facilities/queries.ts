@@ -2,8 +2,9 @@ import type { Page } from '@halewise/core/contracts/page';
 import type { Facility } from '@halewise/core/facilities/facility';
 import type { User } from '@halewise/core/users/user';
 import { and, desc, eq, sql } from 'drizzle-orm';
+import { facilityIdOf } from '../accounts/workplace';
 import type { Database } from '../database/connect';
-import { foundOr404, notFound } from '../http/refusal';
+import { foundOr404 } from '../http/refusal';
 import { folded, searchForgivingly } from './name-search';
 import { facilities } from './tables';
 
@@ -22,7 +23,12 @@ export async function facilitiesNamed(db: Database, typed: string): Promise<Page
   return { items: rows, nextCursor: null };
 }
 
-export async function workplaceOf(db: Database, { facilityId }: User): Promise<Facility> {
-  if (!facilityId) throw notFound('facility');
-  return foundOr404(await db.select().from(facilities).where(eq(facilities.id, facilityId)), 'facility');
+export async function workplaceOf(db: Database, staff: User): Promise<Facility> {
+  return foundOr404(
+    await db
+      .select()
+      .from(facilities)
+      .where(eq(facilities.id, facilityIdOf(staff))),
+    'facility',
+  );
 }

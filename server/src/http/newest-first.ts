@@ -3,7 +3,7 @@ import { sql, type Column, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import { readCursor } from './paging';
 
-const momentKey = z.tuple([instant, id]);
+export const momentKey = z.tuple([instant, id]);
 
 /** For a list ordered by `at` and then `id`, newest first: the rows that come after a cursor. */
 export function olderThan(cursor: string | undefined, columns: { at: Column; id: Column }): SQL | undefined {

@@ -1,22 +1,20 @@
 import type { Appointment } from '@halewise/core/care/appointment';
 import { RUNNING_LATE_MS, statusAt } from '@halewise/core/care/appointment-rules';
-import { id, instant } from '@halewise/core/contracts/fields';
 import type { Page, PageQuery } from '@halewise/core/contracts/page';
 import { addDays, type CalendarDate } from '@halewise/core/time/calendar';
 import type { User } from '@halewise/core/users/user';
 import { and, asc, desc, eq, gt, gte, inArray, lt, not, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
 import type { Database } from '../../database/connect';
 import { instantIn, onClockIn } from '../../facilities/facility-clock';
 import { workplaceOf } from '../../facilities/queries';
 import { facilities } from '../../facilities/tables';
+import { momentKey } from '../../http/newest-first';
 import { readCursor, toPage } from '../../http/paging';
 import { foundOr404 } from '../../http/refusal';
 import { users } from '../../users/tables';
 import { worksWith } from '../doctors/queries';
 import { appointments, doctors } from '../tables';
 
-const cursorKey = z.tuple([instant, id]);
 const SOONEST_FIRST = { sort: asc, comesAfter: gt };
 const LATEST_FIRST = { sort: desc, comesAfter: lt };
 
@@ -41,7 +39,7 @@ async function readAppointments(
   now: Date,
   { sort, comesAfter } = SOONEST_FIRST,
 ): Promise<Page<Appointment>> {
-  const last = readCursor(page.cursor, cursorKey);
+  const last = readCursor(page.cursor, momentKey);
   const rows = await db
     .select({
       stored: appointments,

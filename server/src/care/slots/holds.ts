@@ -7,13 +7,11 @@ import { facilities } from '../../facilities/tables';
 import { conflict, foundOr404 } from '../../http/refusal';
 import { users } from '../../users/tables';
 import { isUpcomingAt } from '../appointments/queries';
-import { isFreeFor, type Asker } from '../free-slots';
+import { isFreeFor, UNHELD, type Asker } from '../free-slots';
 import { appointments, doctors, slots } from '../tables';
 import { takesBookings } from './queries';
 
 type SlotRow = typeof slots.$inferSelect;
-
-const UNHELD = { heldBy: null, heldUntil: null };
 
 /** Makes one patient's bookings take turns, whichever phone or process they come through. */
 export async function lockPatient(tx: Database, patientId: string): Promise<void> {

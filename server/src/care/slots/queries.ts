@@ -10,7 +10,7 @@ import { facilities } from '../../facilities/tables';
 import { readCursor, toPage } from '../../http/paging';
 import { conflict, foundOr404 } from '../../http/refusal';
 import { lockOwnDoctor, worksWith } from '../doctors/queries';
-import { isFreeFor, type Asker } from '../free-slots';
+import { isFreeFor, UNHELD, type Asker } from '../free-slots';
 import { doctors, slots } from '../tables';
 
 const cursorKey = z.tuple([instant]);
@@ -55,7 +55,7 @@ export async function editSlot(db: Database, staff: User, slotId: string, edit: 
   const slot = foundOr404(items, 'slot');
   const { rowCount } = await db
     .update(slots)
-    .set({ ...edit, heldBy: null, heldUntil: null })
+    .set({ ...edit, ...UNHELD })
     .where(and(eq(slots.id, slotId), hasNoVisit));
   if (rowCount === 0)
     throw conflict('has_visit', 'A patient has asked for this time. Decline or cancel the visit first.');
