@@ -1,3 +1,5 @@
+import { addDays, localMoment } from '@halewise/core/time/calendar';
+import { applications } from '@halewise/server/accounts/tables';
 import { addSlots } from '@halewise/server/care/slots/pattern';
 import { doctors } from '@halewise/server/care/tables';
 import { workplaceOf } from '@halewise/server/facilities/queries';
@@ -10,7 +12,7 @@ import { wobble, type Demo } from './demo';
 const MORNINGS = { from: '09:00', to: '11:40', weekdays: [1, 2, 3, 4, 5] };
 const AFTERNOONS = { from: '14:00', to: '18:00', weekdays: [1, 3, 5, 6] };
 
-async function seedListings({ parts: { db }, people }: Demo): Promise<void> {
+async function seedListings({ parts: { db }, people, today }: Demo): Promise<void> {
   const { timeZone } = await workplaceOf(db, people.staff);
   const places = FACILITIES.map(([key, name, kind, lat, lng, address], place) => ({
     id: facilityId(key),
@@ -24,6 +26,14 @@ async function seedListings({ parts: { db }, people }: Demo): Promise<void> {
     timeZone,
   }));
   await db.insert(facilities).values(places).onConflictDoNothing();
+
+  const approvals = places.map(({ id }, place) => ({
+    facilityId: id,
+    licence: `MSP 09-${1200 + 37 * place}`,
+    status: 'approved' as const,
+    at: localMoment(addDays(today, -120 - place)).toISOString(),
+  }));
+  await db.insert(applications).values(approvals).onConflictDoNothing();
 
   const withFees = DOCTORS.map((doctor) => ({
     ...doctor,

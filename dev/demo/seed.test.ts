@@ -1,3 +1,6 @@
+import { applications } from '@halewise/server/accounts/tables';
+import { facilities } from '@halewise/server/facilities/tables';
+import { isNotNull } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { dumpTables } from '@/tests/support/database-dump';
 import { startTestServer } from '@/tests/support/test-server';
@@ -15,4 +18,12 @@ test('seeding twice changes nothing', async () => {
   await seedDemo(server.parts);
 
   expect(await dumpData()).toEqual(once);
+});
+
+test('every facility has an application for a moderator to act on', async () => {
+  await seedDemo(server.parts);
+
+  expect(await server.db.$count(applications, isNotNull(applications.facilityId))).toBe(
+    await server.db.$count(facilities),
+  );
 });
