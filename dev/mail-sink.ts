@@ -31,3 +31,7 @@ export async function startMailSink(port = 0): Promise<MailSink> {
     stop: () => new Promise((resolve) => smtp.close(() => resolve())),
   };
 }
+
+export function lastCodeIn(messages: string[]): string | undefined {
+  return messages.flatMap((message) => /Your code is (\d+)/.exec(message)?.[1] ?? []).at(-1);
+}
