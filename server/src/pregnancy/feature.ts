@@ -1,7 +1,10 @@
 import { dueDateOf } from '@halewise/core/pregnancy/gestation';
+import { moodLog } from '@halewise/core/pregnancy/mood';
+import { movementLog } from '@halewise/core/pregnancy/movements';
 import { feedingLog, postnatalLog, type PostnatalCheck } from '@halewise/core/pregnancy/postnatal-check';
 import { pregnancyLog } from '@halewise/core/pregnancy/pregnancy';
 import { questionLog, visitLog, type AntenatalVisit } from '@halewise/core/pregnancy/visit';
+import { weighInLog } from '@halewise/core/pregnancy/weight-gain';
 import type { Feature } from '../feature';
 import { serveLog } from '../logs/serve-log';
 import { ONE_ACTIVE_PREGNANCY } from '../logs/tables';
@@ -20,6 +23,9 @@ export const pregnancyFeature: Feature = {
     serveLog<AntenatalVisit>(app, parts, visitLog, checkUpHooks);
     serveLog<PostnatalCheck>(app, parts, postnatalLog, checkUpHooks);
     serveLog(app, parts, questionLog);
+    serveLog(app, parts, weighInLog);
+    serveLog(app, parts, movementLog);
     serveLog(app, parts, feedingLog);
+    serveLog(app, parts, moodLog);
   },
 };
