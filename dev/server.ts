@@ -70,7 +70,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   const app = await buildServer(parts);
   allowPreview(app);
   const url = await app.listen({ host: options.host, port: options.port });
-  const worker = startWorker(parts);
+  const worker = await startWorker(parts);
   return {
     url,
     parts,

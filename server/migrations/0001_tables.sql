@@ -440,10 +440,14 @@ ALTER TABLE "toilet_ratings" ADD CONSTRAINT "toilet_ratings_toilet_id_toilets_id
 ALTER TABLE "toilets" ADD CONSTRAINT "toilets_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "users" ADD CONSTRAINT "users_facility_id_facilities_id_fk" FOREIGN KEY ("facility_id") REFERENCES "public"."facilities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "applications_in_order" ON "applications" USING btree ("status","at","id");--> statement-breakpoint
+CREATE INDEX "applications_applicant" ON "applications" USING btree ("applicant_id");--> statement-breakpoint
+CREATE INDEX "crews_name" ON "crews" USING gin (lower(regexp_replace(normalize("unit_name", NFD), '[\u0300-\u036f]', '', 'g')) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "invitations_facility" ON "invitations" USING btree ("facility_id");--> statement-breakpoint
+CREATE INDEX "invitations_inviter" ON "invitations" USING btree ("inviter_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ambulance_requests_one_open" ON "ambulance_requests" USING btree ("patient_id") WHERE "ambulance_requests"."ending" is null;--> statement-breakpoint
 CREATE INDEX "ambulance_requests_patient" ON "ambulance_requests" USING btree ("patient_id");--> statement-breakpoint
 CREATE INDEX "ambulance_requests_waiting" ON "ambulance_requests" USING btree ("lapses_at") WHERE "ambulance_requests"."status" = 'requested';--> statement-breakpoint
+CREATE INDEX "crew_declines_crew" ON "crew_declines" USING btree ("crew_id");--> statement-breakpoint
 CREATE INDEX "crew_past_jobs_in_order" ON "crew_past_jobs" USING btree ("crew_id","ended_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "appointments_one_live_a_slot" ON "appointments" USING btree ("slot_id") WHERE status not in ('declined', 'cancelled', 'lapsed');--> statement-breakpoint
@@ -457,6 +461,7 @@ CREATE INDEX "reviews_in_order" ON "reviews" USING btree ("target_id","written_a
 CREATE UNIQUE INDEX "slots_in_order" ON "slots" USING btree ("doctor_id","start");--> statement-breakpoint
 CREATE UNIQUE INDEX "slots_one_hold_a_patient" ON "slots" USING btree ("held_by") WHERE held_by is not null;--> statement-breakpoint
 CREATE INDEX "facilities_place" ON "facilities" USING gist (cube(array[6371000::float8 * cosd("lat") * cosd("lng"), 6371000::float8 * cosd("lat") * sind("lng"), 6371000::float8 * sind("lat")]));--> statement-breakpoint
+CREATE INDEX "facilities_name" ON "facilities" USING gin ("search_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "files_owner" ON "files" USING btree ("owner_id","document_id");--> statement-breakpoint
 CREATE INDEX "files_unattached" ON "files" USING btree ("expires_at") WHERE expires_at is not null;--> statement-breakpoint
 CREATE INDEX "inbox_notices_in_order" ON "inbox_notices" USING btree ("patient_id","at","id");--> statement-breakpoint
@@ -472,7 +477,11 @@ CREATE INDEX "reported_items_comment" ON "reported_items" USING btree ("comment_
 CREATE INDEX "moderator_log_in_order" ON "moderator_log" USING btree ("at","id");--> statement-breakpoint
 CREATE INDEX "hospital_records_of_patient" ON "hospital_records" USING btree ("patient_id","issued_at","published_at","id");--> statement-breakpoint
 CREATE INDEX "hospital_records_of_facility" ON "hospital_records" USING btree ("facility_id","issued_at","published_at","id");--> statement-breakpoint
+CREATE INDEX "hospital_records_publisher" ON "hospital_records" USING btree ("published_by");--> statement-breakpoint
+CREATE INDEX "hospital_records_withdrawer" ON "hospital_records" USING btree ("withdrawn_by");--> statement-breakpoint
+CREATE INDEX "hospital_records_title" ON "hospital_records" USING gin (lower(regexp_replace(normalize("title", NFD), '[\u0300-\u036f]', '', 'g')) gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "record_accesses_in_order" ON "record_accesses" USING btree ("patient_id","at","id");--> statement-breakpoint
+CREATE INDEX "record_accesses_staff" ON "record_accesses" USING btree ("staff_id");--> statement-breakpoint
 CREATE INDEX "symptom_checks_in_order" ON "symptom_checks" USING btree ("owner_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "toilet_ratings_one_a_toilet" ON "toilet_ratings" USING btree ("author_id","toilet_id");--> statement-breakpoint
 CREATE INDEX "toilet_ratings_in_order" ON "toilet_ratings" USING btree ("toilet_id","written_at","id");--> statement-breakpoint
@@ -483,6 +492,7 @@ CREATE INDEX "toilets_place_accessible" ON "toilets" USING gist (cube(array[6371
 CREATE INDEX "toilets_place_babychanging" ON "toilets" USING gist (cube(array[6371000::float8 * cosd("lat") * cosd("lng"), 6371000::float8 * cosd("lat") * sind("lng"), 6371000::float8 * sind("lat")])) WHERE baby_changing;--> statement-breakpoint
 CREATE INDEX "toilets_place_opentoall" ON "toilets" USING gist (cube(array[6371000::float8 * cosd("lat") * cosd("lng"), 6371000::float8 * cosd("lat") * sind("lng"), 6371000::float8 * sind("lat")])) WHERE access = 'public';--> statement-breakpoint
 CREATE INDEX "users_facility" ON "users" USING btree ("facility_id");--> statement-breakpoint
+CREATE INDEX "users_name" ON "users" USING gin (lower(regexp_replace(normalize("name", NFD), '[\u0300-\u036f]', '', 'g')) gin_trgm_ops);--> statement-breakpoint
 CREATE VIEW "public"."current_interactions" AS (
   select drug_a, drug_b, severity, note, advice, source, is_removed, 'interaction' as kind, editor_id, edited_at
   from interaction_edits

@@ -35,9 +35,11 @@ async function serve(): Promise<void> {
 
   await prepareDatabase(parts.db);
   const app = await buildServer(parts, { https, trustProxy: settings.TRUST_PROXY });
-  const worker = startWorker(parts);
+  const worker = await startWorker(parts);
 
-  closeWithGrace({ delay: SHUTDOWN_GRACE_MS, logger }, async ({ err }) => {
+  // graphile-worker leaves a rejection unhandled when a job ends while PostgreSQL is away. That job runs again later.
+  process.on('unhandledRejection', (err) => logger.error({ err }, 'Work in the background failed'));
+  closeWithGrace({ delay: SHUTDOWN_GRACE_MS, logger, skip: ['unhandledRejection'] }, async ({ err }) => {
     if (err) logger.error({ err }, 'Stopping after an unexpected error');
     await app.close();
     await worker.stop();

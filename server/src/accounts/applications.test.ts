@@ -47,6 +47,14 @@ describe('applying', () => {
     expect(body.items).toContainEqual(expect.objectContaining({ id, kind: 'crew', licence: 'MSP 4471' }));
   });
 
+  test('is found by a name with a slip in it', async () => {
+    const { id } = await givenApplicant('facility');
+
+    const { body } = await moderator.get('/applications?q=laboratry');
+
+    expect(body.items).toContainEqual(expect.objectContaining({ id }));
+  });
+
   test('never converts a patient with a profile', async () => {
     expect((await apply(patient, 'facility')).body.code).toBe('role_taken');
   });

@@ -1,12 +1,8 @@
-import { once } from 'node:events';
-import { setTimeout as sleep } from 'node:timers/promises';
-import { Logger, run, type RunnerOptions, type Task } from 'graphile-worker';
+import { Logger, run, type Runner, type RunnerOptions, type Task } from 'graphile-worker';
 import { features } from '../features';
 import type { ServerParts } from '../parts';
 import { freeAbandonedJob } from './free-abandoned';
 import type { Job } from './job';
-
-const RESTART_AFTER_MS = 1000;
 
 const jobs = [freeAbandonedJob, ...features.flatMap((feature) => feature.jobs ?? [])];
 
@@ -33,36 +29,8 @@ export function workerOptions(parts: ServerParts): RunnerOptions {
   };
 }
 
-async function runUntil(parts: ServerParts, stopped: Promise<unknown>): Promise<void> {
+export function startWorker(parts: ServerParts): Promise<Runner> {
   // These go ahead of a backlog of mail.
   const crontab = jobs.flatMap(({ name, schedule }) => (schedule ? `${schedule} ${name} ?max=1&priority=-1` : []));
-  const runner = await run({
-    ...workerOptions(parts),
-    concurrency: 2,
-    crontab: `${crontab.join('\n')}\n`,
-    // Unbatched, a job that ends while PostgreSQL is away ends the whole process. Batched, it ends only this runner.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-  });
-  await Promise.race([runner.promise, stopped.then(() => runner.stop())]);
-}
-
-/** Runs jobs until it is stopped, starting again whenever the runner gives up. */
-export function startWorker(parts: ServerParts): { stop(): Promise<void> } {
-  const stopping = new AbortController();
-  const stopped = once(stopping.signal, 'abort');
-
-  async function keepRunning(): Promise<void> {
-    while (!stopping.signal.aborted) {
-      await runUntil(parts, stopped).catch((err) => parts.logger.error({ err }, 'The job worker failed'));
-      await Promise.race([sleep(RESTART_AFTER_MS), stopped]);
-    }
-  }
-
-  const running = keepRunning();
-  return {
-    stop() {
-      stopping.abort();
-      return running;
-    },
-  };
+  return run({ ...workerOptions(parts), concurrency: 2, crontab: `${crontab.join('\n')}\n` });
 }
