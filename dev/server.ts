@@ -41,9 +41,6 @@ function allowPreview(app: App): void {
     response.setHeader('access-control-allow-methods', '*');
     response.setHeader('access-control-allow-headers', 'authorization, *');
   });
-  app.addHook('onSend', async (_request, reply) => {
-    void reply.header('cross-origin-resource-policy', 'cross-origin');
-  });
   app.options('*', { config: { roles: 'anyone' }, schema: { hide: true } }, (_request, reply) =>
     reply.code(204).send(),
   );

@@ -1,11 +1,11 @@
 import type { ServerOptions } from 'node:https';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyServerOptions } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import { guardRoutes } from './auth/access';
 import { features } from './features';
 import type { App } from './http/app';
+import { enforceContracts } from './http/contracts';
 import { answerError } from './http/error-handler';
 import { notFound } from './http/refusal';
 import type { ServerParts } from './parts';
@@ -18,6 +18,14 @@ export interface Transport {
 
 const MAX_BODY_BYTES = 2 * 1024 * 1024;
 
+// OWASP's list for an API that serves no pages.
+const PROTECTIVE_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
+
 export async function buildServer(parts: ServerParts, transport: Transport = {}): Promise<App> {
   const loggerInstance: FastifyBaseLogger = parts.logger;
   const options: FastifyServerOptions = {
@@ -26,18 +34,18 @@ export async function buildServer(parts: ServerParts, transport: Transport = {})
     // Fastify's own request log quotes the address, which may hold a search term or a position.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    exposeHeadRoutes: false,
     frameworkErrors: answerError,
   };
   const app: App = fastify(options).withTypeProvider();
 
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  enforceContracts(app);
   app.setErrorHandler(answerError);
   app.setNotFoundHandler(() => {
     throw notFound('address');
   });
   app.addHook('onRequest', (_request, reply, done) => {
-    void reply.header('cache-control', 'no-store');
+    void reply.headers(PROTECTIVE_HEADERS);
     done();
   });
   app.addHook('onResponse', ({ log, method, routeOptions }, { statusCode, elapsedTime }, done) => {
@@ -45,7 +53,6 @@ export async function buildServer(parts: ServerParts, transport: Transport = {})
     done();
   });
 
-  await app.register(helmet);
   await app.register(swagger, {
     openapi: {
       info: { title: 'Halewise', version: '1' },

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 
 interface LoggedError {
   type: string;
@@ -18,6 +18,9 @@ function describeError(thrown: Error): LoggedError {
   };
 }
 
-export function createLogger(level: string, destination?: DestinationStream): Logger {
+export function createLogger(
+  level: string,
+  destination: DestinationStream = pino.destination({ sync: false }),
+): Logger {
   return pino({ level, serializers: { err: describeError, req: () => undefined } }, destination);
 }

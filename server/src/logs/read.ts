@@ -1,14 +1,10 @@
-import { id } from '@halewise/core/contracts/fields';
 import type { Page, PageQuery } from '@halewise/core/contracts/page';
 import type { ChangesPage, ChangesQuery } from '@halewise/core/logs/changes';
-import { sortKeyOf, type Log, type LogEntry } from '@halewise/core/logs/log';
-import { and, desc, eq, gt, gte, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
-import { z } from 'zod';
+import type { Log, LogEntry } from '@halewise/core/logs/log';
+import { and, eq, gt, gte, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import { readCursor, toPage } from '../http/paging';
+import { pageOfEntryTexts } from './page';
 import { logCounters, logEntries } from './tables';
-
-const pageKey = z.tuple([z.string(), id]);
 
 function inLog(ownerId: string, log: Log): SQL | undefined {
   return and(eq(logEntries.ownerId, ownerId), eq(logEntries.kind, log.kind));
@@ -24,18 +20,10 @@ export async function pageOfEntries<Entry extends LogEntry>(
   db: Database,
   ownerId: string,
   log: Log<Entry>,
-  { limit, cursor }: PageQuery,
+  query: PageQuery,
 ): Promise<Page<Entry>> {
-  const before = readCursor(cursor, pageKey);
-  const isOlder = before && sql`(${logEntries.sortKey}, ${logEntries.id}) < (${before[0]}, ${before[1]})`;
-  const rows = await db
-    .select({ entry: storedEntry<Entry>() })
-    .from(logEntries)
-    .where(and(inLog(ownerId, log), isNotNull(logEntries.data), isOlder))
-    .orderBy(desc(logEntries.sortKey), desc(logEntries.id))
-    .limit(limit + 1);
-  const entries = rows.map(({ entry }) => entry);
-  return toPage(entries, limit, (last) => [sortKeyOf(log, last), last.id]);
+  const { items, nextCursor } = await pageOfEntryTexts(db, ownerId, log, query);
+  return { items: items.map((text): Entry => JSON.parse(text)), nextCursor };
 }
 
 /** A short log whole, or a growing one from a date or instant on. Oldest first. */

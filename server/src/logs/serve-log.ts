@@ -7,7 +7,8 @@ import type { Callers } from '../auth/access';
 import type { App } from '../http/app';
 import { invalid, notFound, Refusal } from '../http/refusal';
 import type { ServerParts } from '../parts';
-import { findEntries, pageOfEntries } from './read';
+import { pageOfEntryTexts, sendPage } from './page';
+import { findEntries } from './read';
 import { deleteEntry, saveEntries, type LogHooks, type Sent } from './save';
 import { sentContract } from './sent-contract';
 
@@ -46,8 +47,13 @@ export function serveLog<Entry extends LogEntry, Filled extends keyof Entry & st
     return saved;
   }
 
-  app.get(log.path, { config, schema: { querystring: pageQuery, response: { 200: pageOf(entry) } } }, (request) =>
-    pageOfEntries(db, request.user.id, log, request.query),
+  app.get(
+    log.path,
+    { config, schema: { querystring: pageQuery, response: { 200: pageOf(entry) } } },
+    async (request, reply) => {
+      const page = await pageOfEntryTexts(db, request.user.id, log, request.query);
+      await sendPage(reply, page);
+    },
   );
 
   app.get(`${log.path}/:id`, { config, schema: { params: idParams, response: { 200: entry } } }, async (request) => {
