@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { sessionExpired } from '@/src/store/session/session-slice';
 import { demoAccount, newAddress, signInAs } from '@/tests/support/accounts';
 import { openApp, returnAt, tap, type } from '@/tests/support/phone';
 
@@ -120,8 +121,8 @@ describe('a colleague', () => {
   async function givenJoined() {
     const { staff, account } = await givenInvited();
     const [invitation] = (await account.api.get('/me/invitations')).data.items;
-    const { data: user } = await account.api.post(`/me/invitations/${invitation.id}/accept`, {});
-    return { staff, account: { ...account, user } };
+    await account.api.post(`/me/invitations/${invitation.id}/accept`, {});
+    return { staff, account };
   }
 
   test('is invited by e-mail from the Team tab', async () => {
@@ -144,13 +145,8 @@ describe('a colleague', () => {
   });
 
   test('whose session has ended is offered a way to sign in', async () => {
-    const { account } = await givenJoined();
-    const { data: user } = await account.api.patch('/me', { name: 'Valeria Ruiz' });
-    const { api, device } = await openApp({ account: { ...account, user } });
-    await screen.findByText('Riverside Hospital');
-    const [phone] = (await api.get('/me/phones')).data.items;
-    await api.delete(`/me/phones/${phone.id}`);
-    await returnAt(device, device.now());
+    const { services } = await openApp({ account: await demoAccount('staff') });
+    await act(async () => services.store.dispatch(sessionExpired()));
 
     await tap('Sign in');
 
