@@ -46,7 +46,7 @@ export function useRequestForm(point: Point | null): RequestDraft {
   const form = useForm({
     resolver: zodResolver(requestForm),
     defaultValues: {
-      note: linked.reason?.slice(0, MAX_NOTE_LENGTH) ?? '',
+      note: [...(linked.reason ?? '')].slice(0, MAX_NOTE_LENGTH).join(''),
       callBackNumber: lastNumber,
       sendsCard: linked.card !== 'none',
     },
