@@ -75,19 +75,16 @@ export function withLogsLocked<Result>(
   });
 }
 
-/** Deletes an entry and all that hangs from it, for good. Call it with the logs locked. */
+/** Deletes an entry and its children, for good. Call it with the logs locked. */
 export async function deleteEntryTree(tx: Database, ownerId: string, log: Log, id: string): Promise<void> {
   await tx.execute(sql`
-    with recursive tree as (
+    with family as (
       select id, kind from log_entries
-      where owner_id = ${ownerId} and id = ${id} and kind = ${log.kind} and data is not null
-      union
-      select child.id, child.kind from log_entries child join tree on child.parent_id = tree.id
-      where child.owner_id = ${ownerId}
+      where owner_id = ${ownerId} and (id = ${id} and kind = ${log.kind} or parent_id = ${id})
     ),
-    numbered as (select id, kind, row_number() over () - 1 as from_end from tree),
+    numbered as (select id, kind, row_number() over () - 1 as from_end from family),
     counter as (
-      update log_counters set last_change = last_change + (select count(*) from tree)
+      update log_counters set last_change = last_change + (select count(*) from family)
       where owner_id = ${ownerId} returning last_change
     )
     update log_entries entry
