@@ -1,12 +1,46 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { withEntitlementsPlist, withGradleProperties } from 'expo/config-plugins';
 
 const IDENTIFIER = 'org.halewise.app';
 const BRAND_GREEN = '#0B4A3F';
 const CAMERA_REASON = 'Halewise uses the camera to photograph your documents and to scan patient codes.';
-const LOCATION_REASON = 'Halewise uses your location to find care near you and to bring an ambulance to you.';
+const LOCATION_REASON =
+  'Halewise uses your location to find care near you and to bring an ambulance to you. Crews share theirs while on duty.';
 const FACE_ID_REASON = 'Halewise uses Face ID to unlock your health data.';
 const androidMapsKey = process.env.ANDROID_MAPS_KEY;
+
+// Libraries merge these into the manifest. Two more look unused and must stay: the camera needs WRITE_EXTERNAL_STORAGE
+// before Android 10, and expo-screen-capture crashes without DETECT_SCREEN_CAPTURE.
+const UNUSED_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.READ_MEDIA_IMAGES',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+];
+
+// expo-notifications brings these for a count on the app's icon, which we never show.
+const BADGE_PERMISSIONS = [
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
 
 /** Android gives AsyncStorage 6 MB unless told otherwise, which years of readings outgrow. */
 function withRoomForHistory(config: ExpoConfig): ExpoConfig {
@@ -17,7 +51,15 @@ function withRoomForHistory(config: ExpoConfig): ExpoConfig {
   });
 }
 
-export default withRoomForHistory({
+/** expo-notifications always asks iOS for push, and every notification of ours is made on the phone. */
+function withoutPush(config: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(config, (entitlements) => {
+    delete entitlements.modResults['aps-environment'];
+    return entitlements;
+  });
+}
+
+const app: ExpoConfig = {
   name: 'Halewise',
   slug: 'halewise',
   scheme: 'halewise',
@@ -43,7 +85,7 @@ export default withRoomForHistory({
       backgroundColor: BRAND_GREEN,
     },
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
-    blockedPermissions: ['android.permission.RECORD_AUDIO', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: [...UNUSED_PERMISSIONS, ...BADGE_PERMISSIONS],
   },
   extra: { hasAndroidMapsKey: Boolean(androidMapsKey) },
   plugins: [
@@ -87,4 +129,6 @@ export default withRoomForHistory({
       },
     ],
   ],
-});
+};
+
+export default withoutPush(withRoomForHistory(app));
