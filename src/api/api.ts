@@ -4,7 +4,7 @@ import { ApiError, type ApiProblem } from './api-error';
 import type { ApiRequest, Http } from './http';
 
 /** The only answers that stay on the phone, to be read offline. The profile and the emergency number have slices. */
-export type KeptAnswer = 'records' | 'findings' | `drug/${string}`;
+export type KeptAnswer = 'records' | `drug/${string}`;
 
 export interface Query extends ApiRequest {
   keepAs?: KeptAnswer;

@@ -82,7 +82,8 @@ export function createDataServices(device: DataDevice, apiUrl: string): DataServ
     await token.load();
     await cache.load();
     await rehydrate();
-    if (!store.getState().session.user) await token.drop();
+    // A wipe may have been cut short. If this one fails too, the next sign-in tries again and shows why.
+    if (!store.getState().session.user) await session.wipe().catch(() => undefined);
     if (!token.current()) store.dispatch(sessionExpired());
     view.showEverything();
     store.dispatch(statusChanged({ storage: 'open', hasHistory: cache.cursor().hasReachedEnd }));

@@ -83,7 +83,7 @@ describe.each([
   ['the storage fails', (device) => Object.assign(device.storage, { getItem: fail })],
   ['the secure store fails', (device) => Object.assign(device.secureStore, { get: fail })],
   ['the key seems to be missing', (device) => Object.assign(device.secureStore, { get: async () => null })],
-  ['a value does not decrypt', (device) => Object.assign(device.cipher, { open: fail })],
+  ['a value does not decrypt', (device) => Object.assign(device, { cipher: { ...device.cipher, open: fail } })],
 ])('when at launch %s', (_case, tamper) => {
   test('the app knows that its data is unreadable', async () => {
     const { phone } = await givenPhone();

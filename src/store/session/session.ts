@@ -5,6 +5,7 @@ import { ApiError } from '@/src/api/api-error';
 import type { Http } from '@/src/api/http';
 import type { SecureStore } from '@/src/device/storage';
 import { SECRETS } from '../disk/secrets';
+import { oneAtATime } from '../one-at-a-time';
 import type { PersistedStore } from '../store';
 import type { Sync } from '../sync/sync';
 import { wiped } from '../wiped';
@@ -15,7 +16,7 @@ export interface Session {
   /** Starts a session. If the phone holds someone else's data, that is wiped first. */
   start(signedIn: SignedIn): Promise<void>;
   signOut(): Promise<void>;
-  /** Removes everything of the person's from this phone. */
+  /** Removes everything of the person's from this phone. A step that fails holds up no other, and is thrown. */
   wipe(): Promise<void>;
   /** Adds a step to every wipe, for what a feature keeps outside the store. */
   onWipe(step: () => Promise<void>): void;
@@ -34,14 +35,17 @@ interface SessionParts extends Pick<PersistedStore, 'store' | 'flush'> {
 export function createSession({ store, flush, http, token, sync, secureStore }: SessionParts): Session {
   const wipeSteps: (() => Promise<void>)[] = [];
 
-  async function wipe(): Promise<void> {
-    await token.drop();
+  // The person goes first. Nothing more can then be written for them, and a launch that finds nobody finishes the wipe.
+  const wipe = oneAtATime(async () => {
+    token.forget();
     await sync.interrupt();
-    for (const step of wipeSteps) await step();
     store.dispatch(wiped());
     store.dispatch(api.util.resetApiState());
-    await flush();
-  }
+
+    const failures: unknown[] = [];
+    for (const step of [flush, token.drop, ...wipeSteps]) await step().catch((error) => failures.push(error));
+    if (failures.length > 0) throw failures[0];
+  });
 
   async function revokeEndedToken(): Promise<void> {
     const ended = await secureStore.get(SECRETS.tokenToRevoke);

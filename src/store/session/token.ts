@@ -6,6 +6,8 @@ export interface TokenHolder {
   current(): string | null;
   load(): Promise<void>;
   keep(token: string): Promise<void>;
+  /** Stops its use at once, and leaves it stored. */
+  forget(): void;
   drop(): Promise<void>;
 }
 
@@ -19,6 +21,9 @@ export function createTokenHolder(secureStore: SecureStore): TokenHolder {
     async keep(token) {
       await secureStore.set(SECRETS.token, token);
       current = token;
+    },
+    forget() {
+      current = null;
     },
     async drop() {
       current = null;

@@ -34,6 +34,10 @@ export const outboxSlice = createSlice({
   initialState,
   reducers: {
     itemsQueued: (state, { payload }: PayloadAction<OutboxItem[]>) => ({ items: withWrites(itemsOf(state), payload) }),
+    /** What was waiting may depend on what the server lost, so it goes after that, and is judged anew. */
+    lostItemsQueued: (state, { payload }: PayloadAction<OutboxItem[]>) => ({
+      items: [...payload, ...itemsOf(state).map(({ refusal, ...item }) => item)],
+    }),
     itemsRemoved(state, { payload }: PayloadAction<string[]>) {
       const tickets = new Set(payload);
       return { items: itemsOf(state).filter(({ ticket }) => !tickets.has(ticket)) };
@@ -45,4 +49,4 @@ export const outboxSlice = createSlice({
   extraReducers: (builder) => builder.addCase(wiped, () => initialState),
 });
 
-export const { itemsQueued, itemsRemoved, itemRefused } = outboxSlice.actions;
+export const { itemsQueued, lostItemsQueued, itemsRemoved, itemRefused } = outboxSlice.actions;

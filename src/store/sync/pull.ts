@@ -2,7 +2,7 @@ import { logsByKind } from '@halewise/core/logs/all-logs';
 import { changesPage, type ChangesPage } from '@halewise/core/logs/changes';
 import type { Change } from '../logs/change';
 import { statusChanged } from '../status-slice';
-import { itemsQueued, type OutboxItem } from './outbox-slice';
+import { lostItemsQueued, type OutboxItem } from './outbox-slice';
 import type { SyncParts } from './sync-parts';
 
 /** A newer server may have logs that this version does not know. They are passed over. */
@@ -23,7 +23,7 @@ async function startOver({ store, flush, cache, newTicket }: SyncParts): Promise
     )
     .filter(({ id }) => !unsentIds.has(id))
     .sort((a, b) => (a.entry.editedAt < b.entry.editedAt ? -1 : 1));
-  store.dispatch(itemsQueued(writes));
+  store.dispatch(lostItemsQueued(writes));
   await flush();
   await cache.moveCursor({ ...cache.cursor(), since: 0, epoch: null });
 }
