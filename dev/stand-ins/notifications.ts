@@ -41,14 +41,14 @@ export function notificationsStandIn(): NotificationsStandIn {
   const granted = signal<Permission>('granted');
   const pending = signal<ScheduledNotice[]>([]);
   const shown = signal<ShownNotice[]>([]);
-  const responses = signal<NoticeResponse>({ url: '/' });
+  const unheard = signal<NoticeResponse | null>(null);
   const pendingWithout = (id: string): ScheduledNotice[] => pending.get().filter((notice) => notice.id !== id);
 
   return {
     granted,
     pending,
     shown,
-    respond: responses.set,
+    respond: unheard.set,
     deliver(from, to) {
       const due = pending
         .get()
@@ -63,10 +63,18 @@ export function notificationsStandIn(): NotificationsStandIn {
     open(notice, button) {
       const { url, subject, shownAt } = notice;
       shown.set(shown.get().filter((other) => other !== notice));
-      responses.set(button && subject && shownAt ? { url, press: { button, subject, shownAt } } : { url });
+      unheard.set(button && subject && shownAt ? { url, press: { button, subject, shownAt } } : { url });
     },
 
-    watchResponses: responses.watch,
+    watchResponses(listener) {
+      function report(response: NoticeResponse | null): void {
+        if (!response) return;
+        unheard.set(null);
+        listener(response);
+      }
+      report(unheard.get());
+      return unheard.watch(report);
+    },
     watchConditions: granted.watch,
     openExactAlarmSetting: null,
     permission: async () => granted.get(),

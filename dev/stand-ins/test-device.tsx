@@ -56,6 +56,7 @@ export function testDevice(adapter: AxiosAdapter, disk?: Disk): TestDevice {
       watch: scheme.watch,
       choose: (choice) => scheme.set(choice === 'dark' ? 'dark' : 'light'),
     },
+    timeZone: { hasChanged: () => false, restartInIt: () => Promise.resolve() },
     datePicker: { Inline: TypedDatePicker },
     exchange: {
       sharePdf: async (fileName, content) => void device.shared.push({ fileName, content }),

@@ -8,6 +8,7 @@ import type { Lock } from './lock';
 import type { Maps } from './maps';
 import type { Notifications } from './notifications';
 import type { Cipher, SecureStore, Storage } from './storage';
+import type { TimeZone } from './time-zone';
 import type { Tracking } from './tracking';
 
 export type Unsubscribe = () => void;
@@ -38,6 +39,7 @@ export interface Device extends DataDevice {
   /** Takes over Android's back button until unsubscribed. */
   interceptBack(handler: () => void): Unsubscribe;
   appearance: Appearance;
+  timeZone: TimeZone;
   datePicker: DatePicker;
   notifications: Notifications;
   exchange: Exchange;

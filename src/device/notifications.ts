@@ -45,7 +45,7 @@ export interface Notifications {
   cancel(id: string): Promise<void>;
   /** Cancels what is pending and clears what has been shown. */
   clear(): Promise<void>;
-  /** Reports a change that what is pending does not follow by itself, such as a new permission or time zone. */
+  /** Reports a change that what is pending does not follow by itself, such as a new permission. */
   watchConditions(listener: () => void): () => void;
   /** Reports each tap or press, including the one that started the app. */
   watchResponses(listener: (response: NoticeResponse) => void): () => void;

@@ -23,6 +23,13 @@ export const notifications = {
     setting: 'Exact alarms',
     settingDetail: 'Keep “Alarms and reminders” on, or reminders can be late',
   },
+  newTimeZone: {
+    title: 'Your time zone has changed',
+    message: 'Halewise must restart to show local times and move your reminders. All that you have saved is kept.',
+    yes: 'Restart now',
+    no: 'Later',
+    isHarmless: true,
+  },
   lockScreen: {
     title: 'Lock screen',
     hide: 'Hide health details',

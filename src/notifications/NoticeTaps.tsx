@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useDevice } from '@/src/device/context';
 import { useLocalValue } from '@/src/store/hooks';
@@ -9,13 +9,15 @@ export function NoticeTaps(): ReactNode {
   const { notifications } = useDevice();
   const [, setPress] = useLocalValue(waitingPress);
 
-  useEffect(
-    () =>
-      notifications.watchResponses(({ url, press }) => {
-        if (press) setPress(press);
-        router.navigate(url);
-      }),
-    [notifications, setPress],
-  );
+  // A tap that started the app waits for the move to the first screen, which would otherwise undo its own.
+  const isStarting = usePathname() === '/';
+
+  useEffect(() => {
+    if (isStarting) return;
+    return notifications.watchResponses(({ url, press }) => {
+      if (press) setPress(press);
+      router.navigate(url);
+    });
+  }, [isStarting, notifications, setPress]);
   return null;
 }

@@ -5,6 +5,7 @@ import { NoticeTaps } from '@/src/notifications/NoticeTaps';
 import { useAppSelector } from '@/src/store/hooks';
 import { ScreenStack } from '@/src/ui/navigation/ScreenStack';
 import { selectArea } from './area';
+import { TimeZoneQuestion } from './TimeZoneQuestion';
 
 export function RoleStack(): ReactNode {
   const area = useAppSelector(selectArea);
@@ -44,6 +45,7 @@ export function RoleStack(): ReactNode {
         </Stack.Protected>
       </ScreenStack>
       {area !== 'welcome' && <NoticeTaps />}
+      <TimeZoneQuestion />
     </>
   );
 }

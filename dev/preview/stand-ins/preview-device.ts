@@ -30,6 +30,8 @@ export const previewDevice: Device = {
   dial: async (phoneNumber) => alert(`A phone would now dial ${phoneNumber}.`),
   openSystemSettings: async () => alert("A phone would now open the app's settings."),
   vibrate: () => undefined,
+  // A browser's dates follow a new zone by themselves.
+  timeZone: { hasChanged: () => false, restartInIt: async () => window.location.reload() },
   interceptBack: () => () => undefined,
   watchForeground: isInFront.watch,
   watchConnection(listener) {

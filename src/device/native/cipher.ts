@@ -13,6 +13,8 @@ export const cipher: Cipher = {
   async open(key, sealed) {
     // Android's fromCombined takes only bytes, whatever its type says.
     const data = AESSealedData.fromCombined(toByteArray(sealed));
-    return new TextDecoder().decode(await aesDecryptAsync(data, await AESEncryptionKey.import(key, 'base64')));
+    const bytes = await aesDecryptAsync(data, await AESEncryptionKey.import(key, 'base64'));
+    // expo-crypto hands over Android's whole output buffer, which older versions make longer than the text.
+    return new TextDecoder().decode(bytes.slice(0, data.combinedSize - data.ivSize - data.tagSize));
   },
 };

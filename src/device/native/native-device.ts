@@ -2,11 +2,11 @@ import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { getLocales } from 'expo-localization';
-import { addNetworkStateListener, getNetworkStateAsync, type NetworkState } from 'expo-network';
 import { AppState, BackHandler, Linking, Platform } from 'react-native';
 import type { Device } from '../device';
 import { appearance } from './appearance';
 import { cipher } from './cipher';
+import { watchConnection } from './connection';
 import { datePicker } from './date-picker';
 import { exchange } from './exchange';
 import { files } from './files';
@@ -15,6 +15,7 @@ import { lock } from './lock';
 import { maps } from './maps';
 import { notifications } from './notifications';
 import { secureStore, storage } from './storage';
+import { timeZone } from './time-zone';
 import { tracking } from './tracking';
 
 const FEEDBACK = {
@@ -33,12 +34,7 @@ export const nativeDevice: Device = {
   openSystemSettings: () => Linking.openSettings(),
   vibrate: (feeling) => void notificationAsync(FEEDBACK[feeling]),
 
-  watchConnection(listener) {
-    const report = ({ isConnected }: NetworkState): void => listener(isConnected !== false);
-    void getNetworkStateAsync().then(report);
-    const subscription = addNetworkStateListener(report);
-    return () => subscription.remove();
-  },
+  watchConnection,
   watchForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) => {
       // iOS is "inactive" under its own prompts, while the app is still in view.
@@ -58,6 +54,7 @@ export const nativeDevice: Device = {
   secureStore,
   cipher,
   appearance,
+  timeZone,
   datePicker,
   notifications,
   exchange,

@@ -1,4 +1,4 @@
-import { MINUTE_MS, SECOND_MS } from '@halewise/core/time/durations';
+import { SECOND_MS } from '@halewise/core/time/durations';
 import Constants from 'expo-constants';
 import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Native from 'expo-notifications';
@@ -73,17 +73,6 @@ async function openExactAlarmSetting(): Promise<void> {
   await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data });
 }
 
-/** Neither React Native nor Expo has an event for a new time zone. */
-function watchTimeZone(listener: () => void): () => void {
-  let knownOffset = new Date().getTimezoneOffset();
-  const timer = setInterval(() => {
-    const offset = new Date().getTimezoneOffset();
-    if (offset !== knownOffset) listener();
-    knownOffset = offset;
-  }, MINUTE_MS);
-  return () => clearInterval(timer);
-}
-
 const permissionListeners = new Set<() => void>();
 
 export const notifications: Notifications = {
@@ -107,11 +96,7 @@ export const notifications: Notifications = {
     // A launch counts too: a forced stop clears Android's alarms, though they are still listed as pending.
     if (AppState.currentState === 'active') listener();
     permissionListeners.add(listener);
-    const stopWatchingZone = watchTimeZone(listener);
-    return () => {
-      permissionListeners.delete(listener);
-      stopWatchingZone();
-    };
+    return () => void permissionListeners.delete(listener);
   },
   watchResponses(listener) {
     function report(native: Native.NotificationResponse | null): void {
