@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { get, type IncomingMessage } from 'node:http';
 import { buffer } from 'node:stream/consumers';
-import type { Files, OutgoingFile, PickedFile } from '@/src/device/files';
+import { DownloadRefused, type Files, type OutgoingFile, type PickedFile } from '@/src/device/files';
 import { PdfView, Scanner } from './file-views';
 import { signal, type Signal } from './signal';
 
@@ -57,7 +57,7 @@ export function filesStandIn(): FilesStandIn {
       async download(url, uri, { headers }) {
         const response: IncomingMessage = (await once(get(url, { headers }), 'response'))[0];
         const content = await buffer(response);
-        if (response.statusCode !== 200) throw new Error(`The server answered ${response.statusCode}`);
+        if (response.statusCode !== 200) throw new DownloadRefused(Number(response.statusCode));
         write(content.subarray(0, content.length / 2), uri);
         if (files.cutsDownloadsShort.get()) throw new Error('The connection was lost');
         write(content, uri);

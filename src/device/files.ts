@@ -23,6 +23,16 @@ export interface DownloadOptions {
   onProgress(progress: { bytesWritten: number; totalBytes: number }): void;
 }
 
+/** The server answered a download with an error. A phone gives its status, and not its words. */
+export class DownloadRefused extends Error {
+  readonly status: number;
+
+  constructor(status: number) {
+    super(`The server answered ${status}`);
+    this.status = status;
+  }
+}
+
 export interface Scratch {
   newUri(): string;
   /** Throws unless the whole file came, and may then leave part of it at `uri`. */

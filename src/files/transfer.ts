@@ -1,6 +1,7 @@
-import { unreachable } from '@/src/api/api-error';
+import { ApiError, unreachable } from '@/src/api/api-error';
 import { postFile, type Transfer } from '@/src/api/files';
-import type { Shelf } from '@/src/device/files';
+import { DownloadRefused, type Shelf } from '@/src/device/files';
+import { copy } from '@/src/i18n/copy';
 import type { Services } from '@/src/store/services';
 import { shelfName, type FileId } from './shelves';
 
@@ -11,6 +12,15 @@ export async function uploadFile(services: Services, shelf: Shelf, file: FileId,
   const uri = await shelves.find(shelf, name);
   if (uri) await postFile(services.http, file.key, await formWith({ uri, name, mime: file.mime }), transfer);
   return uri !== null;
+}
+
+function refusal({ status }: DownloadRefused): ApiError {
+  const messages: Partial<Record<number, string>> = copy.files.downloadRefusals;
+  return new ApiError({
+    status,
+    code: 'download_refused',
+    message: messages[status] ?? copy.common.somethingWentWrong,
+  });
 }
 
 /** Streams an answer of any size into scratch space, and answers with its address. A failure leaves nothing there. */
@@ -28,9 +38,9 @@ export async function downloadWhole(
       onProgress: ({ bytesWritten, totalBytes }) => totalBytes > 0 && transfer.onProgress?.(bytesWritten / totalBytes),
     });
     return uri;
-  } catch {
+  } catch (error) {
     await scratch.discard(uri);
-    throw unreachable();
+    throw error instanceof DownloadRefused ? refusal(error) : unreachable();
   }
 }
 

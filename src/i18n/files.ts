@@ -28,6 +28,10 @@ export const files = {
   uploading: 'Uploading',
   download: 'Download',
   downloaded: 'Saved to the folder you chose',
+  downloadRefusals: {
+    401: 'Sign in again to download this.',
+    429: 'That is too many for now. Try again in an hour.',
+  },
   notDownloaded: {
     title: 'The file did not download',
     message: 'Nothing of it was kept. Check your connection and try again.',

@@ -1,5 +1,5 @@
 import { del, get, keys, set } from 'idb-keyval';
-import type { Files, OutgoingFile, PickedFile } from '@/src/device/files';
+import { DownloadRefused, type Files, type OutgoingFile, type PickedFile } from '@/src/device/files';
 import { chooseFiles, offerDownload } from './browser-files';
 import { PastedScanner } from './PastedScanner';
 import { PdfPages } from './PdfPages';
@@ -38,7 +38,7 @@ export const files: Files = {
     newUri,
     async download(url, uri, { headers, signal }) {
       const response = await fetch(url, { headers, signal });
-      if (!response.ok) throw new Error(`The server answered ${response.status}`);
+      if (!response.ok) throw new DownloadRefused(response.status);
       inScratch.set(uri, await response.blob());
     },
     async inspect(uri, byteCount) {

@@ -1,10 +1,12 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import type { Scratch } from '../../files';
+import { DownloadRefused, type Scratch } from '../../files';
 
 const OWN_FOLDER = 'scratch';
 const LIBRARY_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+// expo-file-system gives the server's status only in the words of its error.
+const STATUS_IN_ERROR = /response has status:? (\d+)/;
 
 export const scratch: Scratch = {
   newUri() {
@@ -13,7 +15,12 @@ export const scratch: Scratch = {
     return new File(folder, randomUUID()).uri;
   },
   async download(url, uri, options) {
-    await File.downloadFileAsync(url, new File(uri), options);
+    try {
+      await File.downloadFileAsync(url, new File(uri), options);
+    } catch (error) {
+      const status = STATUS_IN_ERROR.exec(String(error))?.[1];
+      throw status ? new DownloadRefused(Number(status)) : error;
+    }
   },
   async inspect(uri, byteCount) {
     const file = new File(uri);
