@@ -329,6 +329,20 @@
   advice: Keep the shoulder gently moving. Physiotherapy, and sometimes an injection, speeds recovery.
   emergencyIf: the pain comes with chest pressure, sweating or breathlessness.
 
+- name: Shoulder strain (rotator cuff tendonitis)
+  howCommon: common
+  ages: [16, 65]
+  course: [12h, 2w]
+  always: [shoulder_pain]
+  often: [joint_pain_with_use]
+  sometimes: [arm_pain, joint_stiffness, neck_pain, poor_sleep]
+  risks: { overuse: 5 }
+  care: self_care
+  raisedBy: [fever, injury]
+  specialty: general_practice
+  advice: Keep the shoulder moving gently, and leave overhead work and heavy lifting for now. See a doctor if it is no better in two weeks.
+  emergencyIf: it comes with chest pain, sweating or breathlessness, or the joint turns hot and swollen.
+
 - name: Tendon overuse (tennis elbow, tendonitis)
   howCommon: common
   ages: [16, 70]

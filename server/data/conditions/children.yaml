@@ -219,6 +219,18 @@
   specialty: paediatrics
   advice: Forceful vomiting after every feed dries a baby out quickly, and needs a small operation. Go to hospital now.
 
+- name: Twisted or blocked bowel in a baby (volvulus)
+  howCommon: very_rare
+  ages: [0, 1]
+  course: [0h, 2d]
+  always: [vomiting]
+  usually: [green_vomit]
+  often: [swollen_belly, fussy, poor_feeding, belly_pain]
+  sometimes: [no_wind, blood_in_stool, drawing_up_legs, floppy_baby]
+  care: emergency
+  specialty: paediatrics
+  advice: Green vomit in a baby can mean a twisted bowel, which needs surgery within hours. Stop feeding and go to hospital now.
+
 - name: Newborn jaundice
   howCommon: very_common
   ages: [0, 0.06]
@@ -256,3 +268,16 @@
   specialty: paediatrics
   advice: A child with a new limp should be examined, to rule out an infected joint.
   emergencyIf: there is a fever, or the child will not stand at all.
+
+- name: Growing pains
+  howCommon: common
+  ages: [3, 12]
+  course: [1d, 6m]
+  always: [leg_pain]
+  often: [poor_sleep]
+  sometimes: [calf_pain, muscle_cramps]
+  care: self_care
+  raisedBy: [fever, limping, joint_swelling, tiredness, pale_skin]
+  specialty: paediatrics
+  advice: Aches in both legs that come at night and are gone by morning are harmless. Massage and warmth help. See a doctor if only one leg hurts, or it hurts by day.
+  emergencyIf: the child will not stand, or a joint is hot and swollen.

@@ -110,6 +110,18 @@
   advice: Attacks of vertigo with ringing and muffled hearing need a hearing test. Less salt and caffeine may help.
   emergencyIf: there is double vision, slurred speech or weakness.
 
+- name: Motion sickness (travel sickness)
+  howCommon: common
+  ages: [2, 60]
+  course: [0h, 1d]
+  always: [travel_sickness]
+  often: [vomiting, dizziness]
+  sometimes: [pale_skin, sweating, headache, tiredness]
+  care: self_care
+  specialty: general_practice
+  advice: Sit at the front, look at the horizon and get fresh air. A pharmacist can suggest a remedy to take before the next journey.
+  emergencyIf: it goes on after the journey with double vision, slurred speech or trouble walking.
+
 - name: Sudden sensorineural hearing loss
   howCommon: very_rare
   ages: [16, 120]

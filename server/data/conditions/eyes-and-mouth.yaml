@@ -219,10 +219,10 @@
   advice: An abscess needs a dentist to drain it. Take painkillers and rinse with salt water until then.
   emergencyIf: swelling spreads to the eye or neck, or it is hard to swallow or breathe.
 
-- name: Gum disease (gingivitis)
+- name: Gum disease (gingivitis, periodontitis)
   howCommon: common
   ages: [14, 120]
-  course: [1w, 10y]
+  course: [3w, 10y]
   always: [sore_gums]
   often: [bad_breath]
   risks: { smoker: 2, pregnant: 2 }
@@ -230,6 +230,19 @@
   specialty: dentistry
   advice: Brush twice a day, clean between the teeth, and book a dental check.
   emergencyIf: bleeding will not stop.
+
+- name: Inflamed gums (early gingivitis)
+  howCommon: common
+  ages: [10, 120]
+  course: [1d, 2w]
+  always: [sore_gums]
+  often: [bad_breath]
+  risks: { smoker: 2, pregnant: 2 }
+  care: self_care
+  raisedBy: [fever, takes_blood_thinner]
+  specialty: dentistry
+  advice: Brush gently along the gumline twice a day and clean between the teeth. See a dentist if the gums still bleed after two weeks.
+  emergencyIf: the bleeding will not stop, or swelling makes it hard to swallow or breathe.
 
 - name: Jaw joint pain (temporomandibular disorder)
   howCommon: uncommon

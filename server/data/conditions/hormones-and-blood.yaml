@@ -226,7 +226,7 @@
   advice: Keep regular hours, get daylight and exercise, and cut down on caffeine and alcohol. See a doctor if it lasts a month.
   emergencyIf: there is chest pain, breathlessness or confusion.
 
-- name: Light-headedness from too little fluid or food
+- name: Mild dehydration, or light-headedness from too little food
   howCommon: common
   ages: [8, 65]
   course: [0h, 2d]

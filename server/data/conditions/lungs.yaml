@@ -83,6 +83,21 @@
   advice: A cough with fever like this needs the chest listened to, and often antibiotics. Rest and drink plenty meanwhile.
   emergencyIf: breathing becomes fast or hard, the lips turn blue, or there is confusion.
 
+- name: Walking pneumonia (mycoplasma, atypical pneumonia)
+  howCommon: uncommon
+  ages: [5, 40]
+  course: [5d, 3w]
+  always: [cough]
+  usually: [fever, tiredness]
+  often: [dry_cough, headache, feeling_unwell]
+  sometimes: [sore_throat, breathless_on_effort, chills, wheeze, chest_crackles, ear_pain, body_aches]
+  risks: { sick_contact: 2 }
+  care: doctor_today
+  raisedBy: [low_oxygen, fast_breathing]
+  specialty: general_practice
+  advice: A cough with a fever that has not settled in five days needs a doctor to listen to the chest today. It may need antibiotics.
+  emergencyIf: breathing becomes fast or hard, the lips turn blue, or there is confusion.
+
 - name: Asthma
   howCommon: common
   ages: [2, 60]

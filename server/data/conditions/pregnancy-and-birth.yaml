@@ -18,7 +18,7 @@
   femaleShare: 1
   course: [1d, 3m]
   onlyIf: [pregnant]
-  always: [nausea]
+  always: [nausea, morning_sickness]
   often: [vomiting, tiredness]
   sometimes: [poor_appetite, breast_pain, missed_period]
   risks: { early_pregnancy: 2, late_pregnancy: 0.1 }

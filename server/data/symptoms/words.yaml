@@ -27,7 +27,7 @@ same:
   nausea: feeling sick, feel sick, feels sick
   blood: bleeding, bloody, bleed, bleeds, bled, haemorrhage, hemorrhage, bloodstained
   nose blood: nosebleed, nosebleeds
-  loss: lost, losing, lose, decreased, decrease, reduced, less, poor, diminished, lack, lacking, fewer
+  loss: lost, losing, lose, decreased, decrease, reduced, less, poor, diminished, lack, lacking, fewer, barely, hardly
   syncope: fainted, fainting, faints, passed out, passing out, pass out, blacked out, blacking out, blackout, syncopal
   dizzy: lightheaded, lightheadedness, light headed, light headedness
   trouble breath: breathless, breathlessness, short of breath, shortness of breath, out of breath, dyspnoea, dyspnea

@@ -19,7 +19,7 @@ symptoms:
     kindOf: [fussy]
   drawing_up_legs:
     name: Drawing the knees up in pain
-    also: drawing up legs, pulling knees to chest, pulling legs up
+    also: drawing up legs, pulling knees to chest, pulling legs up, drawing legs up
   odd_cry:
     name: A weak or high-pitched cry
     also: high pitched cry, weak cry, moaning cry
@@ -48,7 +48,7 @@ symptoms:
     needsDoctor: true
   teething:
     name: Chewing on things, with sore gums
-    also: teething, chewing on everything, tooth coming through, gnawing fists
+    also: teething, chewing on everything, tooth coming through, gnawing fists, chewing on things, chewing toys, chewing fingers
   nappy_rash:
     name: Rash in the nappy area
     also: nappy rash, red bottom, red buttocks

@@ -54,7 +54,7 @@ symptoms:
     kindOf: [belly_pain]
   nausea:
     name: Feeling sick
-    also: nausea, queasy, nauseous, nauseated, sick to my stomach, want to vomit, morning sickness, upset stomach
+    also: nausea, queasy, nauseous, nauseated, sick to my stomach, want to vomit, upset stomach
   vomiting:
     name: Vomiting
     also: being sick, retching, nausea and vomiting, dry heaving
@@ -120,7 +120,7 @@ symptoms:
     needsDoctor: true
   bloating:
     name: Bloating
-    also: bloated belly, gas, flatulence, trapped wind, farting, passing a lot of wind, rumbling stomach
+    also: bloated belly, gas, flatulence, trapped wind, farting, passing a lot of wind, rumbling stomach, wind, windy
   swollen_belly:
     name: Swollen belly
     also: abdominal distension, distended abdomen, ascites, belly getting bigger, increased girth
@@ -142,6 +142,7 @@ symptoms:
   anal_itch:
     name: Itchy bottom
     also: anal itching, pruritus ani, scratching bottom at night, itchy anus at night
+    canWaitIfSevere: true
   anal_lump:
     name: A lump at the back passage
     also: anal lump, piles, haemorrhoids, swelling near anus, lump on bottom
@@ -163,3 +164,8 @@ symptoms:
     name: A pulsing lump in the belly
     also: pulsatile abdominal mass, pulsating belly, pulsating mass
     kindOf: [belly_lump]
+  travel_sickness:
+    name: Feeling sick in a car, boat or plane
+    also: motion sickness, travel sickness, car sickness, carsick, sea sickness, seasick, airsick
+    kindOf: [nausea]
+    canWaitIfSevere: true

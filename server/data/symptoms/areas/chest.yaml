@@ -52,7 +52,7 @@ symptoms:
     kindOf: [breathing_difficulty]
   breathless_on_effort:
     name: Getting puffed more easily on effort
-    also: breathless on exertion, short of breath on exertion, exertional dyspnoea, out of breath on stairs, short of breath when walking, reduced exercise tolerance, winded easily, breathless climbing stairs, short of breath climbing stairs, breathless walking
+    also: breathless on exertion, short of breath on exertion, exertional dyspnoea, out of breath on stairs, short of breath when walking, reduced exercise tolerance, winded easily, breathless climbing stairs, short of breath climbing stairs, breathless walking, winded
   fast_breathing:
     name: Fast breathing
     also: tachypnoea, hyperventilating, hyperventilation, panting, deep rapid breathing, kussmaul breathing, high respiratory rate, heavy breathing, breathing heavily, deep breathing
@@ -112,7 +112,7 @@ symptoms:
     kindOf: [coughing_fits]
   coughing_blood:
     name: Coughing up blood
-    also: haemoptysis, blood in phlegm, blood streaked sputum, pink frothy sputum
+    also: haemoptysis, blood in phlegm, blood streaked sputum, pink frothy sputum, frothy sputum
     kindOf: [cough]
     needsDoctor: true
   chest_crackles:

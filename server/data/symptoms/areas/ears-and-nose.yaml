@@ -33,14 +33,17 @@ symptoms:
   nose_trouble:
     name: Runny or blocked nose
     also: cold symptoms, a cold, head cold, common cold, coryza, catarrh, sniffles
+    canWaitIfSevere: true
   runny_nose:
     name: Runny nose
     also: rhinorrhoea, nasal discharge, dripping nose, streaming nose, snot, clear nasal discharge, watery nose, rhinitis
     kindOf: [nose_trouble]
+    canWaitIfSevere: true
   blocked_nose:
     name: Blocked nose
     also: nasal congestion, congestion, bunged up, nasal obstruction, cannot breathe through nose, sinus congestion, mouth breathing
     kindOf: [nose_trouble]
+    canWaitIfSevere: true
   thick_nasal_discharge:
     name: Thick green or yellow mucus from the nose
     also: purulent nasal discharge, green nasal discharge, yellow nasal discharge, green snot, thick nasal discharge, discoloured nasal discharge
@@ -48,12 +51,15 @@ symptoms:
   postnasal_drip:
     name: Mucus dripping down the throat
     also: postnasal drip, post nasal drip, throat clearing, mucus in throat, postnasal drainage
+    canWaitIfSevere: true
   sneezing:
     name: Sneezing
     also: sneezing fits, sneezing attacks
+    canWaitIfSevere: true
   itchy_nose:
     name: Itchy nose or throat
     also: itchy nose, itchy throat, itchy palate, itchy roof of mouth
+    canWaitIfSevere: true
   smell_loss:
     name: Loss of smell or taste
     also: anosmia, cannot smell, cannot taste, loss of smell, loss of taste, ageusia, altered taste, no sense of smell, no taste

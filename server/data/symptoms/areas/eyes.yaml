@@ -21,12 +21,14 @@ symptoms:
   itchy_eyes:
     name: Itchy eyes
     also: rubbing eyes, itchy watery eyes, ocular itching, dark circles under eyes, allergic shiners
+    canWaitIfSevere: true
   watery_eyes:
     name: Watery eyes
     also: tearing, streaming eyes, lacrimation, runny eyes, teary eye, watery eye discharge, clear eye discharge
+    canWaitIfSevere: true
   sticky_eyes:
     name: Sticky discharge from the eye
-    also: eye discharge, sticky eyes, crusty eyes, pus in eye, eyelids stuck together, gunky eyes, eyes stuck shut in the morning, yellow eye discharge
+    also: eye discharge, sticky eyes, crusty eyes, pus in eye, eyelids stuck together, gunky eyes, eyes stuck shut in the morning, yellow eye discharge, goopy eyes, gummy eyes, mucky eyes
   gritty_eyes:
     name: Dry or gritty eyes
     also: dry eyes, gritty eyes, burning eyes, sand in eye, foreign body sensation in eye, irritated eyes, feels like something in eye, stinging eyes, scratchy eyes, eye irritation, eye discomfort

@@ -37,6 +37,7 @@ symptoms:
   body_aches:
     name: Aching muscles
     also: body aches, myalgia, general aches and pains, pain all over, widespread pain, flu like symptoms, flu, general aches, muscle stiffness, muscle and joint pain
+    canWaitIfSevere: true
   sweating:
     name: Sweating a lot
     also: sweats, excessive sweating, perspiration, hyperhidrosis, diaphoresis, diaphoretic, drenched in sweat
@@ -60,7 +61,7 @@ symptoms:
     also: not hungry, no appetite, off food, anorexia, not eating, eating less, refusing food, does not want to eat, reduced oral intake, poor oral intake, not eating or drinking
   hunger:
     name: Unusually hungry
-    also: increased appetite, always hungry, hunger, polyphagia, eating more
+    also: increased appetite, always hungry, hunger, polyphagia, eating more, hungry
   thirst:
     name: Very thirsty
     also: thirst, excessive thirst, polydipsia, drinking a lot of water, always thirsty, increased thirst, drinking more than usual

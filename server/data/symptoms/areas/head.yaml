@@ -41,7 +41,7 @@ symptoms:
     kindOf: [dizziness]
   positional_vertigo:
     name: Spinning when the head moves
-    also: positional vertigo, dizzy turning over in bed, dizzy rolling over, dizzy looking up, dizzy with head movement, dizzy turning head, brief spells of vertigo, vertigo on changing position, spinning when turning in bed
+    also: positional vertigo, dizzy turning over in bed, dizzy rolling over, dizzy looking up, dizzy with head movement, dizzy turning head, brief spells of vertigo, vertigo on changing position, spinning when turning in bed, room spins when rolling over, room spins when turning head
     kindOf: [vertigo]
   dizzy_on_standing:
     name: Light-headed on standing up
@@ -52,7 +52,7 @@ symptoms:
     also: passed out, blackout, collapse, loss of consciousness, fainting spell
   seizure:
     name: A seizure or fit
-    also: seizure, fit, convulsion, jerking, tonic clonic, shaking and unresponsive, jerking of arms and legs, eyes rolled back, febrile convulsion, tongue biting
+    also: seizure, fit, convulsion, jerking, tonic clonic, shaking and unresponsive, jerking of arms and legs, eyes rolled back, febrile convulsion, tongue biting, bitten tongue
   confusion:
     name: New confusion
     also: confusion, confused, disoriented, disorientation, delirium, delirious, altered mental status, not making sense, muddled, acting strangely, altered consciousness, incoherent

@@ -13,7 +13,7 @@ symptoms:
     kindOf: [injury]
   head_injury:
     name: A blow to the head
-    also: head injury, hit head, head trauma, banged head, bump on head, concussion, fell on head
+    also: head injury, hit head, head trauma, banged head, bump on head, concussion, fell on head, bumped head, knocked head, whacked head
     alwaysAsk: [takes_blood_thinner]
   knocked_out:
     name: Knocked out by a blow to the head
@@ -39,7 +39,7 @@ symptoms:
     also: severe bleeding, heavy bleeding, spurting blood, uncontrolled bleeding, losing a lot of blood, bleeding will not stop
   burn:
     name: A burn or scald
-    also: burnt, scald, burned hand, boiling water, thermal burn
+    also: burnt, scald, burned hand, boiling water, thermal burn, small burn, minor burn, superficial burn, oven burn, steam burn
   deep_burn:
     name: A large, deep, chemical or electrical burn
     also: large burn, deep burn, chemical burn, electrical burn, charred skin, electrocuted

@@ -20,7 +20,7 @@ symptoms:
     also: saddle anaesthesia, saddle numbness, numb genitals, numb buttocks, perineal numbness, numb groin, numbness around anus, numb inner thighs
   neck_pain:
     name: Neck pain
-    also: cricked neck, wry neck, pain turning head, torticollis, neck spasm, neck and shoulder tension, tight neck muscles
+    also: cricked neck, wry neck, pain turning head, torticollis, neck spasm, neck and shoulder tension, tight neck muscles, tight shoulders
   arm_nerve_pain:
     name: Pain shooting from the neck down the arm
     also: neck pain spreading to arm, shooting arm pain, trapped nerve in neck
@@ -89,7 +89,7 @@ symptoms:
     also: knee locking, knee giving way, unstable knee, pop in knee, knee buckling
   shoulder_hip_stiffness:
     name: Both shoulders and hips ache and are stiff
-    also: shoulder and hip stiffness, shoulder and hip pain, girdle pain, trouble getting out of a chair
+    also: shoulder and hip stiffness, shoulder and hip pain, girdle pain, trouble getting out of a chair, pain in both shoulders, both shoulders stiff
   heel_pain:
     name: Pain in the heel or sole
     also: heel pain, foot pain, arch pain, heel pain with first steps in morning, achilles pain, pain in bottom of foot
@@ -119,7 +119,7 @@ symptoms:
     alwaysAsk: [recent_surgery, immobility]
   both_legs_swelling:
     name: Both ankles or legs are swollen
-    also: both legs swollen, both ankles swollen, pitting oedema, peripheral oedema, fluid retention, swollen feet and ankles
+    also: both legs swollen, both ankles swollen, pitting oedema, peripheral oedema, fluid retention, swollen feet and ankles, swollen ankles, swollen legs, swollen feet
     kindOf: [leg_swelling]
   red_leg:
     name: A red, warm leg

@@ -3,7 +3,7 @@ ages: [6, 120]
 symptoms:
   low_mood:
     name: Low mood
-    also: depressed, depression, sad, feeling down, tearful, unhappy, crying spells, feeling low, depressed mood, weepy, crying all the time, sadness
+    also: depressed, depression, sad, feeling down, tearful, unhappy, crying spells, feeling low, depressed mood, weepy, crying all the time, sadness, crying a lot
     alwaysAsk: [self_harm]
   hopelessness:
     name: Feeling hopeless or worthless
@@ -14,7 +14,7 @@ symptoms:
     also: anhedonia, loss of interest, no motivation, not enjoying anything, withdrawn, social withdrawal, apathy, not bonding with baby
   self_harm:
     name: Thoughts of suicide or self-harm
-    also: suicidal, suicidal thoughts, suicidal ideation, want to die, self harm, kill myself, end my life, cutting myself, better off dead, suicide plan, thoughts of hurting myself, thoughts of death, do not want to live, suicide, thinking about suicide, thoughts of ending it all, life is not worth living, wish I was dead
+    also: suicidal, suicidal thoughts, suicidal ideation, want to die, self harm, kill myself, end my life, cutting myself, better off dead, suicide plan, thoughts of hurting myself, thoughts of death, do not want to live, suicide, thinking about suicide, thoughts of ending it all, life is not worth living, wish I was dead, want to hurt myself, want to harm myself, want to cut myself, urge to hurt myself, thinking of hurting myself, might hurt myself, plan to hurt myself, harming myself, hurt myself on purpose
   harm_others:
     name: Thoughts of harming a baby or someone else
     also: thoughts of harming baby, thoughts of hurting baby, want to hurt someone, homicidal thoughts

@@ -24,7 +24,7 @@ symptoms:
     also: dysphagia, hard to swallow, lump in throat
   food_sticking:
     name: Food sticks on the way down
-    also: food getting stuck, trouble swallowing solids, food stuck in chest, progressive dysphagia
+    also: food getting stuck, trouble swallowing solids, food stuck in chest, progressive dysphagia, food sticking, food sticks in throat
     kindOf: [swallowing_trouble]
     needsDoctor: true
   drooling:
@@ -33,6 +33,7 @@ symptoms:
   hoarse_voice:
     name: Hoarse voice
     also: hoarseness, lost voice, croaky voice, raspy voice, dysphonia, husky voice, voice change, laryngitis
+    canWaitIfSevere: true
   muffled_voice:
     name: Muffled voice
     also: hot potato voice, thick voice

@@ -1,6 +1,7 @@
 area: pregnancy
 sex: female
 ages: [12, 55]
+means: [pregnant]
 symptoms:
   fewer_movements:
     name: Baby is moving less
@@ -15,3 +16,7 @@ symptoms:
     name: A hard, constantly painful bump
     also: uterine tenderness, rigid uterus, tender womb, hard uterus
     kindOf: [belly_pain]
+  morning_sickness:
+    name: Morning sickness
+    also: pregnancy sickness, nausea in pregnancy
+    kindOf: [nausea]

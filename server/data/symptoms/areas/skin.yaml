@@ -2,10 +2,11 @@ area: skin
 symptoms:
   rash:
     name: Rash
-    also: skin rash, spots, skin eruption, red rash, red spots, red patches, skin lesions, red bumps, blotches, papules, rash on arms, rash on legs, rash on face, rash on hands, exanthem, rash on neck
+    also: skin rash, spots, skin eruption, red rash, red spots, red patches, skin lesions, red bumps, blotches, papules, rash on arms, rash on legs, rash on face, rash on hands, exanthem, rash on neck, prickly heat
   itching:
     name: Itchy skin
     also: itching, scratching, itchy all over, itchy arms, itchy legs, intense itching
+    canWaitIfSevere: true
   itchy_rash:
     name: Itchy rash
     also: itchy spots, itchy red patches, itchy bumps, itchy red skin, itchy red rash
@@ -20,7 +21,7 @@ symptoms:
     kindOf: [itching]
   widespread_rash:
     name: A rash over much of the body
-    also: rash all over, widespread rash, maculopapular rash, generalised rash, rash spreading from face to body, rash on trunk, blotchy rash, rash on chest and back, morbilliform rash, body rash
+    also: rash all over, widespread rash, maculopapular rash, generalised rash, rash spreading from face to body, rash on trunk, blotchy rash, rash on chest and back, morbilliform rash, body rash, sunburn like rash, lacy rash
     kindOf: [rash]
   non_blanching_rash:
     name: A rash that does not fade under a glass
@@ -88,6 +89,7 @@ symptoms:
   dry_skin:
     name: Dry or flaky skin
     also: dry cracked hands, dry skin, flaky skin, cracked skin, rough skin, scaly skin, xerosis, thickened skin, dry patches
+    canWaitIfSevere: true
   dry_itchy_skin:
     name: Dry, itchy skin
     also: dry itchy patches, itchy scaly skin
@@ -121,7 +123,7 @@ symptoms:
     needsDoctor: true
   golden_crusts:
     name: Sores with golden crusts
-    also: honey coloured crusts, yellow crusts, crusty sores, sores around nose and mouth, weeping sores, scabs, oozing rash
+    also: honey coloured crusts, yellow crusts, crusty sores, sores around nose and mouth, weeping sores, scabs, oozing rash, sores around mouth, sores around nose
     kindOf: [rash]
   slow_healing:
     name: A sore that will not heal
@@ -139,25 +141,28 @@ symptoms:
     also: skin lump, lump, cyst, soft lump, lipoma
   warts:
     name: Small, rough or pearly growths
-    also: wart, verruca, rough bump, molluscum, small dimpled bumps, flesh coloured bumps
+    also: wart, verruca, rough bump, molluscum, small dimpled bumps, flesh coloured bumps, small pearly bumps, pearly papules
   itchy_feet:
     name: Itchy, cracked skin between the toes
     also: athletes foot, itchy feet, itching between toes, peeling between toes, scaly feet, rash on feet
+    canWaitIfSevere: true
   nail_change:
     name: Thick or discoloured nails
     also: yellow nail, thick toenail, crumbly nail, brittle nails, nail pitting
   sore_nail:
     name: Red, sore skin beside a nail
-    also: ingrown toenail, swelling around nail, painful nail, pus beside nail, infected finger
+    also: ingrown toenail, swelling around nail, painful nail, pus beside nail, infected finger, pus around nail
   itchy_scalp:
     name: Itchy scalp
     also: itchy head, scratching head
+    canWaitIfSevere: true
   lice:
     name: Lice or nits in the hair
     also: nits, head lice, eggs in hair, lice, something crawling in hair
   dandruff:
     name: Flaky scalp
     also: dandruff, scaly scalp, cradle cap, greasy scales, white flakes in hair
+    canWaitIfSevere: true
   hair_loss:
     name: Hair loss
     also: thinning hair, alopecia, bald patches, hair falling out, brittle hair, coarse hair, dry hair

@@ -5,7 +5,7 @@ symptoms:
     also: dysuria, painful urination, burning urination, stinging when peeing, cystitis, pain passing urine, burning when passing urine
   frequent_urination:
     name: Peeing more often
-    also: frequent urination, urinary frequency, peeing a lot, polyuria, increased urination, excessive urination, passing lots of urine
+    also: frequent urination, urinary frequency, peeing a lot, polyuria, increased urination, excessive urination, passing lots of urine, frequency
   night_urination:
     name: Getting up at night to pee
     also: nocturia, peeing at night, waking to urinate
@@ -28,7 +28,7 @@ symptoms:
     also: foamy urine, proteinuria, protein in urine
   little_urine:
     name: Passing very little urine
-    also: oliguria, reduced urine output, peeing less, fewer wet nappies, dry nappies, not peeing much, no urine, anuria, no wet nappies
+    also: oliguria, reduced urine output, peeing less, fewer wet nappies, dry nappies, not peeing much, no urine, anuria, no wet nappies, scanty urine, little urine
     needsDoctor: true
   cannot_urinate:
     name: Cannot pee despite a full bladder
@@ -49,7 +49,7 @@ symptoms:
     also: flank pain, loin pain, kidney pain, side pain, costovertebral angle tenderness, pain in side and back, renal angle tenderness
   flank_to_groin_pain:
     name: Waves of pain from the side to the groin
-    also: loin to groin pain, flank pain spreading to groin, renal colic, pain spreading to groin, back pain spreading to groin, colicky flank pain
+    also: loin to groin pain, flank pain spreading to groin, renal colic, pain spreading to groin, back pain spreading to groin, colicky flank pain, pain in side and groin
     kindOf: [flank_pain]
   genital_sores:
     name: Sores or blisters on the genitals

@@ -50,7 +50,7 @@ export function careNeeded(candidates: TriagedCandidate[], { findings }: Case): 
   const cannotWait =
     emergencyChance >= CHANCE_NEEDED.emergencyToRuleOut ||
     chanceOfNeeding('doctor_today') >= CHANCE_NEEDED.doctorToday ||
-    severeIdsIn(findings).size > 0 ||
+    findings.some(({ id, severity }) => severity === 'severe' && !termOf(id).canWaitIfSevere) ||
     idsLasting(findings, LONG_FEVER_HOURS).has('fever');
   if (cannotWait) return 'doctor_today';
 

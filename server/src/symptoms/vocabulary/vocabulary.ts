@@ -14,6 +14,8 @@ const entry = z.strictObject({
   kindOf: z.array(z.string()).default([]),
   /** Never left to self-care, whatever its likely cause. */
   needsDoctor: z.boolean().default(false),
+  /** Often severe in a harmless illness, so that its severity alone is no reason to be seen today. */
+  canWaitIfSevere: z.boolean().default(false),
   /** What a doctor would never fail to ask someone who has it. */
   alwaysAsk: z.array(z.string()).default([]),
   /** True of anyone who takes one of these. */
@@ -25,6 +27,8 @@ const symptomFile = z.strictObject({
   area: bodyArea,
   sex: z.enum(['female', 'male']).optional(),
   ages: ageRange,
+  /** What must be true of anyone who reports one of these: contractions mean a pregnancy. */
+  means: z.array(z.string()).default([]),
   symptoms: z.record(z.string().regex(/^[a-z0-9_]+$/), entry),
 });
 
@@ -49,7 +53,10 @@ function lookUp<Entry>(entries: Map<string, Entry>, id: string): Entry {
 
 export const vocabulary = onFirstUse((): Map<string, Term> => {
   const entries = readEntries();
-  const impliedBy = (id: string): string[] => lookUp(entries, id).kindOf.flatMap((kind) => [kind, ...impliedBy(kind)]);
+  const impliedBy = (id: string): string[] => {
+    const { kindOf, means } = lookUp(entries, id);
+    return [...kindOf, ...means].flatMap((implied) => [implied, ...impliedBy(implied)]);
+  };
   return new Map([...entries].map(([id, fields]) => [id, { ...fields, implies: [...new Set(impliedBy(id))] }]));
 });
 
