@@ -7,6 +7,7 @@ export interface Pattern {
   and?: string[];
   severe?: string[];
   lasting?: { id: string; hours: number };
+  fromAge?: number;
   underAge?: number;
   isCriticalReading?: true;
 }
@@ -21,6 +22,7 @@ export interface RedFlag {
 const THREE_MONTHS = 0.25;
 const SIX_MONTHS = 0.5;
 const SECOND_DAY = 2 / 365.25;
+const OLDER_AGE = 65;
 export const MATERNAL = ['pregnant', 'pregnant_in_last_year'];
 const INFECTION = ['fever', 'rigors', 'low_temperature'];
 
@@ -146,6 +148,34 @@ export const RED_FLAGS: RedFlag[] = [
     },
     { underAge: THREE_MONTHS, any: ['yellow_palms', 'slow_breathing', 'tiredness'] },
     { underAge: SECOND_DAY, any: ['jaundice'] },
+  ),
+  emergency(
+    'Signs of appendicitis or another emergency in the belly',
+    'Go to an emergency department now, even if there is diarrhoea too. Have nothing to eat or drink on the way.',
+    { any: ['lower_right_belly_pain'], with: ['fever', 'slight_fever', 'vomiting', 'rigid_belly'] },
+    { severe: ['lower_right_belly_pain', 'rigid_belly'] },
+    { severe: ['belly_pain'], with: ['fever'] },
+  ),
+  emergency(
+    'Signs of pneumonia in an older person',
+    'At this age a chest infection can turn dangerous within hours, even with little fever. Get emergency care now.',
+    {
+      fromAge: OLDER_AGE,
+      any: [...INFECTION, 'slight_fever'],
+      with: ['breathless_on_effort', 'fast_breathing', 'low_oxygen', 'chest_crackles'],
+    },
+    {
+      fromAge: OLDER_AGE,
+      any: INFECTION,
+      with: ['cough'],
+      and: ['rigors', 'fast_heartbeat', 'coughing_blood', 'weakness', 'unsteady', 'little_urine', 'dehydration'],
+    },
+  ),
+  emergency(
+    'Signs of a tick-borne spotted fever',
+    'This needs antibiotics at once. Go to an emergency department, and tell them of any ticks, camping or hiking.',
+    { any: ['fever'], with: ['tick_bite'], and: ['widespread_rash', 'wrist_ankle_rash', 'hand_foot_rash'] },
+    { any: ['fever'], with: ['headache'], and: ['wrist_ankle_rash'] },
   ),
   emergency(
     'A critical reading in the last day',

@@ -8,6 +8,8 @@ const analysed = (urgency) => analysis.parse({ causes: [{ name: 'A cause' }], ur
 
 const MATERNAL = 'A danger sign in or after pregnancy';
 const NEWBORN = 'A danger sign in a young baby';
+const BELLY = 'Signs of appendicitis or another emergency in the belly';
+const PNEUMONIA = 'Signs of pneumonia in an older person';
 
 test.each([
   [['chest_pain'], 'Chest pain'],
@@ -26,6 +28,8 @@ test.each([
   [['pregnant', 'high_pressure_reading', 'headache'], MATERNAL],
   [['pregnant_in_last_year', 'fever'], MATERNAL],
   [['fewer_movements'], MATERNAL],
+  [['lower_right_belly_pain', 'diarrhoea', 'vomiting'], BELLY],
+  [['fever', 'headache', 'widespread_rash', 'tick_bite'], 'Signs of a tick-borne spotted fever'],
 ])('%j in an adult is an emergency: %s', (ids, name) => {
   expect(redFlagsIn(has(...ids), 30)[0]).toMatchObject({ name, urgency: 'emergency' });
 });
@@ -60,6 +64,24 @@ test.each([
   ['jaundice', 0.01, undefined],
 ])('%s at %d years raises %s', (id, age, name) => {
   expect(redFlagsIn(has(id), age)[0]?.name).toBe(name);
+});
+
+test.each([
+  ['severe', [BELLY]],
+  ['moderate', []],
+])('%s belly pain with fever and diarrhoea raises %j', (severity, names) => {
+  const pain = { id: 'belly_pain', implies: [], severity };
+
+  expect(namesOf(redFlagsIn([...has('fever', 'diarrhoea'), pain], 30))).toEqual(names);
+});
+
+test.each([
+  [['fever', 'breathless_on_effort'], 65, [PNEUMONIA]],
+  [['fever', 'breathless_on_effort'], 64, []],
+  [['fever', 'cough', 'unsteady'], 80, [PNEUMONIA]],
+  [['fever', 'cough'], 80, []],
+])('%j at %d raises %j', (ids, age, names) => {
+  expect(namesOf(redFlagsIn(has(...ids), age))).toEqual(names);
 });
 
 describe('the result', () => {

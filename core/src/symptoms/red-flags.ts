@@ -8,6 +8,7 @@ export function redFlagsIn(findings: readonly Finding[], age: number): RedFlag[]
   const severe = severeIdsIn(findings);
 
   const isMet = (pattern: Pattern): boolean =>
+    age >= (pattern.fromAge ?? 0) &&
     age < (pattern.underAge ?? Infinity) &&
     [pattern.any, pattern.with, pattern.and].every((ids) => ids?.some((id) => present.has(id)) ?? true) &&
     (pattern.severe?.some((id) => severe.has(id)) ?? true) &&

@@ -114,7 +114,7 @@
   always: [joint_pain]
   usually: [joint_stiffness]
   often: [knee_pain, joint_pain_with_use, hip_pain, joint_grating, hand_joint_pain]
-  sometimes: [joint_swelling, limping, morning_stiffness]
+  sometimes: [joint_swelling, limping, morning_stiffness, groin_pain]
   risks: { overweight: 2 }
   care: doctor_soon
   specialty: orthopaedics
@@ -220,6 +220,7 @@
       limping,
       joint_stiffness,
       hip_pain,
+      groin_pain,
     ]
   risks: { overuse: 8 }
   care: self_care
@@ -260,6 +261,8 @@
   often: [ankle_pain, joint_swelling, leg_swelling, bruise, limping, local_swelling]
   sometimes: [wrist_pain, knee_pain, joint_stiffness, heel_pain, hand_joint_pain]
   care: self_care
+  raisedBy: [wrist_pain]
+  raisedFromAge: 65
   specialty: orthopaedics
   advice: Rest it, use ice for 15 minutes at a time, support it and raise it. Start moving it gently after two days.
   emergencyIf: the limb looks bent, or turns numb, cold or blue.
@@ -285,7 +288,7 @@
   course: [0h, 3d]
   always: [hip_pain]
   usually: [injury, cannot_bear_weight]
-  often: [deformity]
+  often: [deformity, groin_pain]
   sometimes: [bruise, leg_pain]
   care: emergency
   specialty: orthopaedics

@@ -320,6 +320,7 @@
   femaleShare: 0.2
   course: [2d, 5y]
   always: [groin_lump]
+  often: [groin_pain]
   sometimes: [lower_belly_pain, hip_pain, testicle_swelling]
   risks: { overuse: 2 }
   care: doctor_soon
@@ -333,7 +334,7 @@
   course: [1h, 2d]
   always: [groin_lump]
   usually: [stuck_hernia, vomiting, belly_pain]
-  often: [swollen_belly, no_wind, hip_pain]
+  often: [swollen_belly, no_wind, hip_pain, groin_pain]
   sometimes: [fever, red_skin]
   care: emergency
   specialty: general_surgery

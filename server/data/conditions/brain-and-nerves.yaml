@@ -21,11 +21,28 @@
   usually: [throbbing_headache, one_sided_headache, nausea, light_sensitivity]
   often: [sound_sensitivity, aura, vomiting]
   sometimes: [dizziness, vision_change, pain_behind_eye, tiredness, floaters, numbness]
-  risks: { migraine: 6, stress: 1.5 }
+  risks: { migraine: 2, stress: 1.5 }
   care: doctor_soon
   specialty: neurology
   advice: Rest in a dark, quiet room and take a painkiller early. A doctor can confirm it and offer medicine that stops or prevents attacks.
   emergencyIf: it is sudden and the worst ever, or comes with weakness, slurred speech, or fever and a stiff neck.
+
+- name: An attack of known migraine
+  howCommon: very_common
+  ages: [12, 60]
+  femaleShare: 0.75
+  course: [1h, 3d]
+  onlyIf: [migraine]
+  always: [headache]
+  usually: [throbbing_headache, one_sided_headache, nausea, light_sensitivity]
+  often: [sound_sensitivity, aura, vomiting]
+  sometimes: [dizziness, pain_behind_eye, tiredness]
+  risks: { migraine: 3 }
+  care: self_care
+  raisedBy: [pregnant, recent_birth, fever]
+  specialty: general_practice
+  advice: If it feels like your usual migraine, take your usual painkiller early, drink water and rest in a dark room. See a doctor if it is different or comes more often.
+  emergencyIf: it is sudden or your worst ever, or comes with weakness, confusion, fever or a stiff neck.
 
 - name: Cluster headache
   howCommon: rare

@@ -261,7 +261,7 @@
   course: [6h, 10d]
   usually: [limping, hip_pain]
   often: [knee_pain, leg_pain, cannot_bear_weight]
-  sometimes: [slight_fever]
+  sometimes: [slight_fever, groin_pain]
   risks: { recent_cold: 4 }
   care: doctor_today
   raisedBy: [fever]

@@ -47,6 +47,17 @@
   specialty: general_practice
   advice: An infection that overwhelms the body needs antibiotics within the hour. Call an ambulance and say that it may be sepsis.
 
+- name: Serious infection with a weak immune system (neutropenic sepsis)
+  howCommon: common
+  course: [0h, 5d]
+  onlyIf: [weak_immune_system]
+  always: [fever]
+  often: [chills, feeling_unwell, tiredness]
+  sometimes: [rigors, high_fever, sore_throat, mouth_ulcers, cough, diarrhoea, fast_heartbeat]
+  care: emergency
+  specialty: general_practice
+  advice: With a weak immune system, a fever needs antibiotics within the hour. Go to hospital now, and tell them about any chemotherapy.
+
 - name: Malaria
   howCommon: very_rare
   course: [12h, 2w]
@@ -114,9 +125,9 @@
   howCommon: very_rare
   course: [1d, 10d]
   always: [fever]
-  usually: [headache, rash]
-  often: [tick_bite, wrist_ankle_rash, body_aches, high_fever, vomiting, hand_foot_rash, non_blanching_rash]
-  sometimes: [belly_pain, confusion, joint_pain, widespread_rash, chills, light_sensitivity]
+  usually: [headache, rash, tick_bite]
+  often: [wrist_ankle_rash, body_aches, high_fever, vomiting, hand_foot_rash, non_blanching_rash, widespread_rash]
+  sometimes: [belly_pain, confusion, joint_pain, chills, light_sensitivity]
   care: emergency
   specialty: general_practice
   advice: Fever, headache and a rash after possible tick bites need antibiotics at once, before any test result.

@@ -257,7 +257,7 @@
   often: [red_skin, skin_pain, blisters]
   sometimes: [local_swelling]
   care: self_care
-  raisedBy: [fever, diabetes]
+  raisedBy: [blisters]
   specialty: general_practice
   advice: Cool it under running water for 20 minutes and cover it loosely with cling film. Use no ice or creams.
   emergencyIf: it is larger than the person's hand, white or charred, or on the face or genitals.

@@ -23,7 +23,8 @@
     [rigors, blood_in_urine, lower_belly_pain, feeling_unwell, low_back_pain, tiredness, fast_heartbeat, confusion]
   risks: { pregnant: 2, diabetes: 2 }
   care: doctor_today
-  raisedBy: [pregnant, persistent_vomiting, kidney_disease]
+  raisedBy: [pregnant, persistent_vomiting, kidney_disease, rigors]
+  raisedIfSevere: [flank_pain]
   specialty: general_practice
   advice: A kidney infection needs a urine test and antibiotics without delay. Drink plenty, and take paracetamol rather than ibuprofen.
   emergencyIf: you cannot keep fluids down, become confused, or pass no urine all day.
@@ -37,7 +38,16 @@
   usually: [flank_to_groin_pain, nausea]
   often: [blood_in_urine, vomiting, restlessness, back_pain]
   sometimes:
-    [sweating, painful_urination, frequent_urination, urgent_urination, lower_belly_pain, testicle_pain, hip_pain]
+    [
+      sweating,
+      painful_urination,
+      frequent_urination,
+      urgent_urination,
+      lower_belly_pain,
+      testicle_pain,
+      hip_pain,
+      groin_pain,
+    ]
   care: doctor_today
   raisedBy: [fever, vomiting, little_urine, kidney_disease]
   raisedIfSevere: [flank_pain, belly_pain, back_pain]
@@ -131,6 +141,7 @@
   always: [testicle_pain]
   usually: [sudden_testicle_pain, nausea]
   often: [testicle_swelling, vomiting, lower_belly_pain]
+  sometimes: [groin_pain]
   care: emergency
   specialty: urology
   advice: A twisted testicle must be operated on within about six hours. Go to hospital now, and eat and drink nothing.
@@ -143,7 +154,7 @@
   always: [testicle_pain]
   usually: [testicle_swelling]
   often: [painful_urination, fever]
-  sometimes: [penis_discharge, frequent_urination, slight_fever]
+  sometimes: [penis_discharge, frequent_urination, slight_fever, groin_pain]
   risks: { unprotected_sex: 3 }
   care: doctor_today
   raisedBy: [sudden_testicle_pain]
@@ -159,7 +170,7 @@
   course: [3d, 1y]
   always: [testicle_lump]
   often: [testicle_swelling]
-  sometimes: [testicle_pain]
+  sometimes: [testicle_pain, groin_pain]
   care: doctor_soon
   specialty: urology
   advice: Most lumps are harmless cysts, but each needs an examination and a scan within two weeks.
@@ -215,3 +226,14 @@
   specialty: urology
   advice: It is common and treatable, and a reason to have blood pressure, sugar and cholesterol checked.
   emergencyIf: an erection lasts over four hours.
+
+- name: A trapped erection (priapism)
+  howCommon: very_rare
+  ages: [5, 120]
+  femaleShare: 0
+  course: [1h, 2d]
+  always: [lasting_erection]
+  risks: { sickle_cell_disease: 20 }
+  care: emergency
+  specialty: urology
+  advice: An erection that lasts over two hours can do lasting damage. Go to an emergency department now.

@@ -65,6 +65,20 @@
   advice: Breathe out slowly; an attack peaks within minutes. A doctor can rule out other causes and offer therapy.
   emergencyIf: there is chest pain, fainting or breathlessness.
 
+- name: An eating disorder (anorexia, bulimia, binge eating)
+  howCommon: uncommon
+  ages: [11, 45]
+  femaleShare: 0.8
+  course: [4w, 10y]
+  always: [disordered_eating]
+  often: [weight_loss, missed_period, feeling_cold, low_mood, tiredness]
+  sometimes: [dizziness, hair_loss, anxiety, constipation, vomiting, slow_heartbeat, weight_gain]
+  care: doctor_soon
+  raisedBy: [dizziness, palpitations, slow_heartbeat]
+  specialty: psychiatry
+  advice: This is an illness, and it is easier to treat early. See a doctor soon, and take someone you trust if that helps.
+  emergencyIf: you faint, the heart beats unevenly, or you have thoughts of suicide.
+
 - name: Short-term stress or insomnia
   howCommon: common
   ages: [10, 120]
@@ -106,15 +120,14 @@
   emergencyIf: anyone is in danger.
 
 - name: Alcohol withdrawal
-  howCommon: uncommon
+  howCommon: very_rare
   ages: [20, 80]
   femaleShare: 0.3
   course: [6h, 5d]
-  onlyIf: [heavy_drinking]
   usually: [tremor, sweating, anxiety]
   often: [vomiting, poor_sleep, restlessness, fast_heartbeat]
   sometimes: [hallucinations, seizure, confusion, headache]
-  risks: { stopped_drinking: 15 }
+  risks: { stopped_drinking: 15, heavy_drinking: 9 }
   care: doctor_today
   raisedBy: [hallucinations, fever]
   raisedIfSevere: [tremor]

@@ -242,7 +242,7 @@
   sometimes: [blocked_nose, injury]
   risks: { takes_blood_thinner: 3, recent_cold: 2 }
   care: self_care
-  raisedBy: [takes_blood_thinner, dizziness]
+  raisedBy: [takes_blood_thinner, dizziness, high_blood_pressure]
   specialty: ear_nose_throat
   advice: Lean forward and pinch the soft part of the nose for 15 minutes. Avoid blowing it and hot drinks for a day.
   emergencyIf: the bleeding lasts over 20 minutes, is very heavy, or you feel faint.

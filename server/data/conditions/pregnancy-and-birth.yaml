@@ -18,8 +18,8 @@
   femaleShare: 1
   course: [1d, 3m]
   onlyIf: [pregnant]
-  always: [nausea, morning_sickness]
-  often: [vomiting, tiredness]
+  always: [nausea]
+  often: [vomiting, tiredness, morning_sickness]
   sometimes: [poor_appetite, breast_pain, missed_period]
   risks: { early_pregnancy: 2, late_pregnancy: 0.1 }
   care: self_care
@@ -177,7 +177,7 @@
   course: [4h, 10d]
   onlyIf: [recent_birth]
   usually: [fever, lower_belly_pain, smelly_discharge]
-  often: [chills, feeling_unwell, hard_womb, fast_heartbeat]
+  often: [chills, feeling_unwell, fast_heartbeat]
   sometimes: [vaginal_bleeding, infected_wound, high_fever]
   care: emergency
   specialty: obstetrics

@@ -78,6 +78,7 @@ same:
   smelly: foul smelling, malodorous, offensive, foul, bad smelling
   frequent: often, frequency
   constant: persistent, continuous, ongoing, chronic
+  continue: go on, carry on
   recurring: recurrent, repeated
   severe: intense, excruciating, terrible, extreme, extremely, unbearable, profuse, profound, marked
   mild: slight, slightly, minor
@@ -103,4 +104,4 @@ same:
   pus: purulent, purulence, exudate, exudates
   urticaria: hives
   haemorrhoids: piles
-  'no': absence, absent, not, denies, without, never, doesnt, dont, isnt, wont, hasnt, havent, didnt
+  'no': absence, absent, not, denies, negative for, without, never, doesnt, dont, isnt, wont, hasnt, havent, didnt

@@ -31,14 +31,14 @@ symptoms:
     also: high blood pressure, hypertension, history of hypertension
   heart_disease:
     name: Heart disease
-    also: previous heart attack, coronary artery disease, history of angina, stent, atrial fibrillation, high cholesterol, heart valve disease, heart murmur
+    also: previous heart attack, coronary artery disease, history of angina, stent, atrial fibrillation, high cholesterol, heart valve disease, heart murmur, heart attack years ago
   heart_failure:
     name: Heart failure
     also: congestive heart failure, weak heart
     kindOf: [heart_disease]
   stroke:
     name: A stroke in the past
-    also: previous stroke, history of stroke, previous tia
+    also: previous stroke, history of stroke, previous tia, stroke years ago
   blood_clots:
     name: A blood clot in the past
     also: previous dvt, history of blood clots, clotting disorder, thrombophilia

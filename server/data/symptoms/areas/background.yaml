@@ -25,7 +25,7 @@ symptoms:
     also: undercooked food, undercooked chicken, bad food, food poisoning, contaminated water, raw seafood, undercooked meat, takeaway, picnic, leftovers, stream water, unpasteurised milk, undercooked beef burger, ate at restaurant
   after_dairy:
     name: Worse after milk or dairy
-    also: after dairy, after drinking milk, lactose
+    also: after dairy, after drinking milk, lactose, bloating after milk
   after_gluten:
     name: Worse after bread or pasta
     also: gluten, after wheat, after eating bread
@@ -40,7 +40,7 @@ symptoms:
     also: heavy lifting, overuse, after exercise, repetitive movements, after the gym, lifted boxes, strenuous activity, overexertion, pulled muscle, typing, after running, shovelling
   heat_exposure:
     name: A long time in the heat
-    also: heat exposure, hot weather, heatwave, overheated, exercising in heat, working in the sun
+    also: heat exposure, hot weather, heatwave, overheated, exercising in heat, working in the sun, heatstroke, heat stroke, sunstroke
   cold_exposure:
     name: A long time in the cold
     also: cold exposure, fell in cold water, freezing weather
@@ -61,7 +61,7 @@ symptoms:
     also: unvaccinated, not vaccinated, not immunised, missed vaccines, no tetanus shot, unimmunised, no vaccinations
   asthma:
     name: Asthma
-    also: history of asthma, asthmatic, uses an inhaler
+    also: history of asthma, asthmatic, uses an inhaler, previous asthma attacks
   diabetes:
     name: Diabetes
     also: diabetic, type 1 diabetes, history of diabetes

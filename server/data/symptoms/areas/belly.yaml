@@ -29,7 +29,7 @@ symptoms:
     kindOf: [belly_pain]
   lower_belly_pain:
     name: Pain low in the belly or pelvis
-    also: lower abdominal pain, pelvic pain, suprapubic pain, bladder pain, lower belly cramps, pelvic cramps, pelvic pressure, bladder pressure, one sided pelvic pain
+    also: lower abdominal pain, pelvic pain, suprapubic pain, bladder pain, lower belly cramps, pelvic cramps, pelvic pressure, bladder pressure, one sided pelvic pain, uterine tenderness, tender womb
     kindOf: [belly_pain]
     alwaysAsk: [missed_period]
   lower_right_belly_pain:
@@ -55,13 +55,14 @@ symptoms:
   nausea:
     name: Feeling sick
     also: nausea, queasy, nauseous, nauseated, sick to my stomach, want to vomit, upset stomach
+    canWaitIfSevere: true
   vomiting:
     name: Vomiting
     also: being sick, retching, nausea and vomiting, dry heaving
     kindOf: [nausea]
   persistent_vomiting:
     name: Cannot keep fluids down
-    also: persistent vomiting, cannot keep anything down, constant vomiting, intractable vomiting, cannot stop vomiting, vomiting everything, cannot keep food down
+    also: persistent vomiting, cannot keep anything down, constant vomiting, intractable vomiting, cannot stop vomiting, vomiting everything, cannot keep food down, will not stop vomiting
     kindOf: [vomiting]
     needsDoctor: true
   green_vomit:
@@ -71,11 +72,11 @@ symptoms:
     needsDoctor: true
   vomiting_blood:
     name: Vomiting blood
-    also: haematemesis, coffee ground vomit
+    also: haematemesis, coffee ground vomit, blood in sick
     kindOf: [vomiting]
   diarrhoea:
     name: Diarrhoea
-    also: loose stools, runny poo, the runs, frequent stools, loose bowels, frequent diarrhoea
+    also: loose stools, runny poo, the runs, frequent stools, loose bowels, frequent diarrhoea, loose motions
   watery_diarrhoea:
     name: Watery diarrhoea
     also: watery stools, liquid stool, rice water stool, explosive diarrhoea
@@ -93,10 +94,10 @@ symptoms:
     also: mucus in stool, slimy stool
   constipation:
     name: Constipation
-    also: has not had a poo, constipated, hard stools, straining, cannot poo, infrequent stools, pellet stools, trouble passing stool, no bowel movement, straining on toilet, hard poo, dry stools, no poo for days
+    also: has not had a poo, constipated, hard stools, straining, cannot poo, infrequent stools, pellet stools, trouble passing stool, no bowel movement, straining on toilet, hard poo, dry stools, no poo for days, cannot go to the toilet
   no_wind:
     name: Cannot pass wind or poo at all
-    also: cannot pass gas, not passing wind, obstipation, no flatus, absolute constipation
+    also: cannot pass gas, not passing wind, obstipation, no flatus, absolute constipation, not passing gas
     kindOf: [constipation]
   bowel_habit_change:
     name: A lasting change in bowel habit
@@ -169,3 +170,6 @@ symptoms:
     also: motion sickness, travel sickness, car sickness, carsick, sea sickness, seasick, airsick
     kindOf: [nausea]
     canWaitIfSevere: true
+  groin_pain:
+    name: Groin pain
+    also: dragging in groin, inguinal pain, pulled groin

@@ -5,7 +5,7 @@ symptoms:
     also: heart pain, central chest pain, substernal pain, retrosternal pain, left sided chest pain, pain behind breastbone, chest pain at rest, sudden severe chest pain, burning chest pain
   crushing_chest_pain:
     name: Crushing or heavy chest pain
-    also: chest pressure, crushing chest pain, heavy chest, squeezing chest pain, weight on chest, elephant on chest, substernal pressure
+    also: chest pressure, crushing chest pain, heavy chest, squeezing chest pain, weight on chest, elephant on chest, substernal pressure, having a heart attack
     kindOf: [chest_pain]
   tight_chest:
     name: Tight chest
@@ -33,7 +33,7 @@ symptoms:
     kindOf: [chest_pain]
   breathing_difficulty:
     name: Difficulty breathing
-    also: shortness of breath, breathless, dyspnoea, cannot catch breath, hard to breathe, gasping, laboured breathing, respiratory distress, out of breath, breathless at rest, air hunger, sob, cannot get enough air, short of breath at rest, tripod position, fighting for breath, suffocating
+    also: shortness of breath, breathless, dyspnoea, cannot catch breath, hard to breathe, gasping, laboured breathing, respiratory distress, out of breath, breathless at rest, air hunger, sob, cannot get enough air, short of breath at rest, tripod position, fighting for breath, suffocating, asthma attack, drowning, nearly drowned
   sudden_breathlessness:
     name: Breathlessness that came on suddenly
     also: sudden shortness of breath, sudden breathlessness, sudden dyspnoea
@@ -74,7 +74,7 @@ symptoms:
     needsDoctor: true
   blue_lips:
     name: Blue or grey lips
-    also: blue lips, cyanosis, turning blue, blue skin, blue tongue, cyanotic, blue face
+    also: blue lips, cyanosis, turning blue, blue skin, blue tongue, cyanotic, blue face, baby is blue
   low_oxygen:
     name: Low oxygen reading
     also: low oxygen, hypoxia, low oxygen saturation, low sats, hypoxaemia

@@ -31,7 +31,7 @@ symptoms:
     also: eye discharge, sticky eyes, crusty eyes, pus in eye, eyelids stuck together, gunky eyes, eyes stuck shut in the morning, yellow eye discharge, goopy eyes, gummy eyes, mucky eyes
   gritty_eyes:
     name: Dry or gritty eyes
-    also: dry eyes, gritty eyes, burning eyes, sand in eye, foreign body sensation in eye, irritated eyes, feels like something in eye, stinging eyes, scratchy eyes, eye irritation, eye discomfort
+    also: dry eyes, gritty eyes, burning eyes, sand in eye, foreign body sensation in eye, irritated eyes, feels like something in eye, stinging eyes, scratchy eyes, eye irritation, eye discomfort, tired eyes, eye strain
   eyelid_lump:
     name: A lump on the eyelid
     also: stye, painful eyelid, eyelid pimple, chalazion, hordeolum, tender red lump on eyelid, lump on eye

@@ -36,7 +36,7 @@ symptoms:
     also: weakness, general weakness, feeling weak, no strength, asthenia, muscle weakness
   body_aches:
     name: Aching muscles
-    also: body aches, myalgia, general aches and pains, pain all over, widespread pain, flu like symptoms, flu, general aches, muscle stiffness, muscle and joint pain
+    also: body aches, myalgia, general aches and pains, pain all over, widespread pain, flu like symptoms, flu, general aches, muscle stiffness, muscle and joint pain, muscle tension
     canWaitIfSevere: true
   sweating:
     name: Sweating a lot
@@ -84,7 +84,7 @@ symptoms:
     also: swollen lymph nodes, lymphadenopathy, tender lymph nodes, adenopathy, lump in armpit, swollen glands in groin, swollen glands in armpit
   neck_glands:
     name: Swollen glands in the neck
-    also: tender lumps in neck, cervical lymphadenopathy, tender neck glands, swollen neck lymph nodes, tender anterior cervical nodes, posterior cervical nodes, cervical adenopathy, swollen glands under jaw
+    also: tender lumps in neck, cervical lymphadenopathy, tender neck glands, swollen neck lymph nodes, tender anterior cervical nodes, posterior cervical nodes, cervical adenopathy, swollen glands under jaw, tender cervical lymph nodes
     kindOf: [swollen_glands]
   feeling_cold:
     name: Feeling the cold more than others
@@ -107,7 +107,7 @@ symptoms:
     also: drowsy, difficult to wake, hard to rouse, somnolence, stupor, reduced level of consciousness, obtunded, unusually sleepy, barely responsive, less responsive, not alert, cannot stay awake
   unresponsive:
     name: Unconscious and not waking
-    also: unresponsive, unconscious, not responding, coma, will not wake up
+    also: unresponsive, unconscious, not responding, coma, will not wake up, unrousable, no response, baby will not wake, no pulse
     kindOf: [drowsiness]
   high_pressure_reading:
     name: High blood pressure reading

@@ -6,7 +6,7 @@ symptoms:
     alwaysAsk: [thunderclap_headache]
   thunderclap_headache:
     name: Sudden, worst-ever headache
-    also: thunderclap headache, worst headache of my life, sudden severe headache, worst headache, explosive headache, sudden excruciating headache
+    also: thunderclap headache, worst headache of my life, sudden severe headache, worst headache, explosive headache, sudden excruciating headache, never had a headache this bad
     kindOf: [headache]
   one_sided_headache:
     name: Headache on one side
@@ -55,7 +55,7 @@ symptoms:
     also: seizure, fit, convulsion, jerking, tonic clonic, shaking and unresponsive, jerking of arms and legs, eyes rolled back, febrile convulsion, tongue biting, bitten tongue
   confusion:
     name: New confusion
-    also: confusion, confused, disoriented, disorientation, delirium, delirious, altered mental status, not making sense, muddled, acting strangely, altered consciousness, incoherent
+    also: confusion, confused, disoriented, disorientation, delirium, delirious, altered mental status, not making sense, muddled, acting strangely, altered consciousness, incoherent, altered mental state, mental status change
   memory_loss:
     name: Becoming forgetful
     also: memory loss, forgetful, memory problems, forgetting things, repeating questions, getting lost in familiar places, cognitive decline, amnesia, misplacing things
@@ -67,7 +67,7 @@ symptoms:
     also: eye will not close, cannot raise eyebrow, cannot wrinkle forehead, incomplete eye closure
   one_sided_weakness:
     name: Weak or numb on one side of the body
-    also: one sided weakness, hemiparesis, hemiplegia, arm weakness, left sided weakness, right sided weakness, numbness on one side, weak arm and leg, paralysis, unilateral weakness, numb face and arm, sudden weakness in one arm or leg, cannot move arm, cannot lift one arm, one side weak
+    also: one sided weakness, hemiparesis, hemiplegia, arm weakness, left sided weakness, right sided weakness, numbness on one side, weak arm and leg, paralysis, unilateral weakness, numb face and arm, sudden weakness in one arm or leg, cannot move arm, cannot lift one arm, one side weak, having a stroke, no strength in one arm
   speech_trouble:
     name: Slurred or muddled speech
     also: slurred speech, trouble speaking, aphasia, dysarthria, dysphasia, cannot find words, garbled speech, slurring words, loss of speech, jumbled words

@@ -9,7 +9,7 @@ symptoms:
     kindOf: [injury]
   deformity:
     name: A limb looks bent or out of place
-    also: deformity, deformed limb, broken bone, bone sticking out, dislocated, fracture, leg shortened and turned out, crooked arm, heard a snap, deformed wrist
+    also: deformity, deformed limb, broken bone, bone sticking out, dislocated, fracture, leg shortened and turned out, crooked arm, heard a snap, deformed wrist, bone poking through skin, open fracture
     kindOf: [injury]
   head_injury:
     name: A blow to the head
@@ -42,7 +42,7 @@ symptoms:
     also: burnt, scald, burned hand, boiling water, thermal burn, small burn, minor burn, superficial burn, oven burn, steam burn
   deep_burn:
     name: A large, deep, chemical or electrical burn
-    also: large burn, deep burn, chemical burn, electrical burn, charred skin, electrocuted
+    also: large burn, deep burn, chemical burn, electrical burn, charred skin, electrocuted, had an electric shock
     kindOf: [burn]
   sunburn:
     name: Sunburn
@@ -70,7 +70,7 @@ symptoms:
     kindOf: [eye_injury]
   poisoning:
     name: An overdose, or swallowed something harmful
-    also: overdose, poisoning, took too many pills, swallowed poison, swallowed battery, drank bleach, swallowed magnets, toxic ingestion, paracetamol overdose
+    also: overdose, poisoning, took too many pills, swallowed poison, swallowed battery, drank bleach, swallowed magnets, toxic ingestion, paracetamol overdose, drank antifreeze, drank pesticide, swallowed cleaning fluid, ate wild mushrooms
   choking:
     name: Choking
     also: something stuck in airway, inhaled object, choked on food, inhaled foreign body

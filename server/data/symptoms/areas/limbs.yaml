@@ -49,7 +49,7 @@ symptoms:
     kindOf: [joint_pain]
   hip_pain:
     name: Hip pain
-    also: groin pain, stiff hip
+    also: stiff hip
     kindOf: [joint_pain]
   knee_pain:
     name: Knee pain
@@ -106,7 +106,7 @@ symptoms:
     alwaysAsk: [recent_surgery, immobility]
   walking_leg_pain:
     name: Leg pain on walking that stops with rest
-    also: claudication, intermittent claudication, calf pain when walking relieved by rest, calf cramp when walking, leg pain when walking
+    also: claudication, intermittent claudication, calf pain when walking relieved by rest, calf cramp when walking, leg pain when walking, calf pain when walking
     kindOf: [leg_pain]
   leg_swelling:
     name: Swollen leg, ankle or foot
@@ -127,11 +127,11 @@ symptoms:
     kindOf: [hot_red_skin]
   cold_limb:
     name: A limb suddenly cold, pale and painful
-    also: cold pale leg, cold leg, no pulse in foot, blue foot, pulseless limb, one cold foot, pale leg
+    also: cold pale leg, cold leg, no pulse in foot, blue foot, pulseless limb, one cold foot, pale leg, cold foot
     needsDoctor: true
   cold_fingers:
     name: Fingers turn white or blue in the cold
-    also: raynauds, cold hands and feet, white fingers, cold hands, blue fingers, cold extremities, fingers change colour
+    also: raynauds, cold hands and feet, white fingers, cold hands, blue fingers, cold extremities, fingers change colour, cold feet
   varicose_veins:
     name: Bulging veins in the legs
     also: varicose veins, twisted veins, swollen veins, dilated veins
@@ -148,14 +148,14 @@ symptoms:
     kindOf: [numbness]
   leg_numbness:
     name: Numb or tingling leg
-    also: numb leg, tingling leg, numb thigh
+    also: numb leg, tingling leg, numb thigh, cannot feel legs, no feeling in legs
     kindOf: [numbness]
   weak_grip:
     name: Weak grip
     also: dropping things, hand weakness, clumsy hand
   leg_weakness:
     name: Weak legs
-    also: muscle weakness in legs, foot drop, legs giving way, weakness in both legs, weak foot, cannot lift foot
+    also: muscle weakness in legs, foot drop, legs giving way, weakness in both legs, weak foot, cannot lift foot, cannot move legs
     needsDoctor: true
   rising_weakness:
     name: Weakness spreading up from the feet

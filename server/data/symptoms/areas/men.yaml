@@ -30,3 +30,6 @@ symptoms:
   erection_trouble:
     name: Trouble with erections
     also: erectile dysfunction, impotence
+  lasting_erection:
+    name: An erection that will not go down
+    also: priapism, painful erection, prolonged erection

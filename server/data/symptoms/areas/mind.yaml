@@ -3,7 +3,7 @@ ages: [6, 120]
 symptoms:
   low_mood:
     name: Low mood
-    also: depressed, depression, sad, feeling down, tearful, unhappy, crying spells, feeling low, depressed mood, weepy, crying all the time, sadness, crying a lot
+    also: depressed, depression, sad, feeling down, tearful, unhappy, crying spells, feeling low, depressed mood, weepy, crying all the time, sadness, crying a lot, baby blues
     alwaysAsk: [self_harm]
   hopelessness:
     name: Feeling hopeless or worthless
@@ -14,7 +14,7 @@ symptoms:
     also: anhedonia, loss of interest, no motivation, not enjoying anything, withdrawn, social withdrawal, apathy, not bonding with baby
   self_harm:
     name: Thoughts of suicide or self-harm
-    also: suicidal, suicidal thoughts, suicidal ideation, want to die, self harm, kill myself, end my life, cutting myself, better off dead, suicide plan, thoughts of hurting myself, thoughts of death, do not want to live, suicide, thinking about suicide, thoughts of ending it all, life is not worth living, wish I was dead, want to hurt myself, want to harm myself, want to cut myself, urge to hurt myself, thinking of hurting myself, might hurt myself, plan to hurt myself, harming myself, hurt myself on purpose
+    also: suicidal, suicidal thoughts, suicidal ideation, want to die, self harm, kill myself, end my life, cutting myself, better off dead, suicide plan, thoughts of hurting myself, thoughts of death, do not want to live, suicide, thinking about suicide, thoughts of ending it all, life is not worth living, wish I was dead, want to hurt myself, want to harm myself, want to cut myself, urge to hurt myself, thinking of hurting myself, might hurt myself, plan to hurt myself, harming myself, hurt myself on purpose, do not want to be here anymore, cannot go on, cannot go on anymore, no reason to live, nothing to live for, do not want to be alive, take my own life
   harm_others:
     name: Thoughts of harming a baby or someone else
     also: thoughts of harming baby, thoughts of hurting baby, want to hurt someone, homicidal thoughts
@@ -40,7 +40,7 @@ symptoms:
     kindOf: [tiredness]
   poor_concentration:
     name: Trouble concentrating
-    also: brain fog, poor concentration, cannot focus, cannot concentrate, foggy, slow thinking, dazed
+    also: brain fog, poor concentration, cannot focus, cannot concentrate, foggy, slow thinking, dazed, not thinking clearly
   hallucinations:
     name: Seeing, hearing or believing things that others do not
     also: hearing things, hallucinations, hearing voices, paranoia, paranoid, delusions, psychosis, seeing things
@@ -52,4 +52,8 @@ symptoms:
   personality_change:
     name: A change in personality
     also: behaviour change, out of character
+    needsDoctor: true
+  disordered_eating:
+    name: Fear of gaining weight, or eating out of control
+    also: fear of gaining weight, binge eating, making myself sick, purging, starving myself, bulimia, anorexia nervosa, eating disorder
     needsDoctor: true

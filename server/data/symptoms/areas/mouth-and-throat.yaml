@@ -39,7 +39,7 @@ symptoms:
     also: hot potato voice, thick voice
   throat_swelling:
     name: Swollen tongue or a closing throat
-    also: throat swelling, swollen tongue, throat closing, tight throat, airway swelling, swollen lips and tongue, throat constriction
+    also: throat swelling, swollen tongue, throat closing, tight throat, airway swelling, swollen lips and tongue, throat constriction, anaphylaxis, anaphylactic shock
   lip_swelling:
     name: Swollen lips
     also: angioedema, swollen lips and face, swollen lips and eyes, swollen mouth
@@ -87,7 +87,7 @@ symptoms:
     also: xerostomia, parched, dry tongue
   bad_breath:
     name: Bad breath
-    also: halitosis, smelly breath, bad taste in mouth
+    also: halitosis, smelly breath, bad taste in mouth, bad taste
   fruity_breath:
     name: Breath smells fruity
     also: fruity breath, acetone breath, pear drop breath, ketotic breath

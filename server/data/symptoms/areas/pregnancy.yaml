@@ -14,7 +14,7 @@ symptoms:
     also: contractions, tightenings, labour pains, in labour, belly tightening, uterine contractions
   hard_womb:
     name: A hard, constantly painful bump
-    also: uterine tenderness, rigid uterus, tender womb, hard uterus
+    also: rigid uterus, hard uterus
     kindOf: [belly_pain]
   morning_sickness:
     name: Morning sickness

@@ -21,11 +21,11 @@ symptoms:
     kindOf: [itching]
   widespread_rash:
     name: A rash over much of the body
-    also: rash all over, widespread rash, maculopapular rash, generalised rash, rash spreading from face to body, rash on trunk, blotchy rash, rash on chest and back, morbilliform rash, body rash, sunburn like rash, lacy rash
+    also: rash all over, widespread rash, maculopapular rash, generalised rash, rash spreading from face to body, rash on trunk, blotchy rash, rash on chest and back, morbilliform rash, body rash, sunburn like rash, lacy rash, spreading rash
     kindOf: [rash]
   non_blanching_rash:
     name: A rash that does not fade under a glass
-    also: non blanching rash, petechiae, purpura, purple spots, petechial rash, purple rash, purpuric rash, pinprick blood spots, rash does not fade when pressed, nonblanching rash
+    also: non blanching rash, petechiae, purpura, purple spots, petechial rash, purple rash, purpuric rash, pinprick blood spots, rash does not fade when pressed, nonblanching rash, rash does not fade, spots do not fade
     kindOf: [rash]
   hives:
     name: Raised, itchy welts
@@ -45,7 +45,7 @@ symptoms:
     kindOf: [blisters]
   skin_pain:
     name: Burning or tender skin
-    also: burning skin, skin pain, burning pain, skin sensitive to touch, allodynia, tingling skin, nerve pain, stinging skin
+    also: burning skin, skin pain, burning pain, skin sensitive to touch, allodynia, tingling skin, nerve pain, stinging skin, electric shock pain
   crease_rash:
     name: Rash in the creases of elbows or knees
     also: flexural rash, rash behind knees, rash inside elbows, eczema, rash in skin folds, itchy patches behind knees and elbows, antecubital rash
@@ -116,7 +116,7 @@ symptoms:
     also: swollen face, swollen hands, swollen fingers, rings too tight
   boil:
     name: A painful lump with pus
-    also: boil, abscess, painful skin lump, pus filled lump, furuncle, red tender lump, pus
+    also: boil, abscess, painful skin lump, pus filled lump, furuncle, red tender lump, pus, pus beside nail
   infected_wound:
     name: A wound that is red or oozing
     also: infected wound, pus from wound, infected cut, wound discharge, red wound, wound opening
@@ -151,7 +151,7 @@ symptoms:
     also: yellow nail, thick toenail, crumbly nail, brittle nails, nail pitting
   sore_nail:
     name: Red, sore skin beside a nail
-    also: ingrown toenail, swelling around nail, painful nail, pus beside nail, infected finger, pus around nail
+    also: ingrown toenail, swelling around nail, painful nail, infected finger
   itchy_scalp:
     name: Itchy scalp
     also: itchy head, scratching head

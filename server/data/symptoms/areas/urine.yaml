@@ -39,14 +39,14 @@ symptoms:
     also: weak stream, hesitancy, dribbling urine, straining to pee, poor urine flow, incomplete bladder emptying, trouble starting to pee, trouble urinating, bladder does not feel empty
   urine_leaks:
     name: Leaking urine
-    also: urinary incontinence, incontinence, wetting myself, bedwetting, wetting the bed, leaking when coughing or sneezing, stress incontinence
+    also: urinary incontinence, incontinence, wetting myself, bedwetting, wetting the bed, leaking when coughing or sneezing, stress incontinence, wetting herself, wetting himself
   lost_control:
     name: New loss of bladder or bowel control
     also: loss of bladder control, loss of bowel control, faecal incontinence, bowel incontinence, soiling
     needsDoctor: true
   flank_pain:
     name: Pain in the side, below the ribs
-    also: flank pain, loin pain, kidney pain, side pain, costovertebral angle tenderness, pain in side and back, renal angle tenderness
+    also: flank pain, loin pain, kidney pain, side pain, costovertebral angle tenderness, pain in side and back, renal angle tenderness, cva tenderness
   flank_to_groin_pain:
     name: Waves of pain from the side to the groin
     also: loin to groin pain, flank pain spreading to groin, renal colic, pain spreading to groin, back pain spreading to groin, colicky flank pain, pain in side and groin

@@ -91,8 +91,8 @@ export function assess(person: Case): Analysis {
   const leading = causes.find(
     ({ care, probability }) => URGENCIES[care] === urgency && probability >= FIT_FROM.possible,
   )?.condition;
-  const speaksForResult =
-    leading && URGENCIES[leading.care] === urgency && (leading === causes[0]?.condition || urgency === 'self_care');
+  // A cause's advice is written for its usual level of care, and must not say "book a visit" to someone who cannot wait.
+  const speaksForResult = leading?.care === needed && (leading === causes[0]?.condition || urgency === 'self_care');
 
   return {
     urgency,

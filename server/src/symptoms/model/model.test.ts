@@ -62,6 +62,7 @@ describe('for anyone', () => {
           oneOf(pattern.severe, 'severe'),
         )
         .map((parts) => ({
+          fromAge: pattern.fromAge ?? 0,
           underAge: pattern.underAge ?? Infinity,
           signs: [
             ...parts.flat(),
@@ -72,8 +73,9 @@ describe('for anyone', () => {
     );
 
   test('a red flag always gives an emergency', () => {
-    const property = fc.property(anyone, emergencySigns, (one, { signs, underAge }) => {
-      const flagged = { ...one, age: Math.min(one.age, underAge / 2), findings: [...one.findings, ...signs] };
+    const property = fc.property(anyone, emergencySigns, (one, { signs, fromAge, underAge }) => {
+      const age = Math.max(fromAge, Math.min(one.age, underAge / 2));
+      const flagged = { ...one, age, findings: [...one.findings, ...signs] };
 
       expect(urgencyOf(flagged)).toBe('emergency');
     });
@@ -125,6 +127,55 @@ describe('the analysis', () => {
     [70, 'see_doctor'],
   ])('of flu at %d is %s', (age, expected) => {
     expect(assess(reporting(['fever', 'body_aches', 'dry_cough'], { age })).urgency).toBe(expected);
+  });
+
+  test.each([
+    [['lower_right_belly_pain', 'diarrhoea', 'nausea', 'poor_appetite'], 25, /^Appendicitis/],
+    [['lower_right_belly_pain', 'watery_diarrhoea', 'vomiting', 'fever'], 10, /^Appendicitis/],
+    [['fever', 'wet_cough', 'breathless_on_effort', 'tiredness'], 72, /^Pneumonia/],
+    [['fever', 'headache', 'rash', 'tick_bite'], 35, /^Tick-borne/],
+    [['fever', 'chills', 'weak_immune_system'], 55, /neutropenic/],
+    [['contractions', 'back_pain'], 28, /^Labour/],
+    [['green_vomit', 'swollen_belly'], 0.5, /volvulus/],
+  ])('of %j at %d is an emergency that names %s', (ids, age, name) => {
+    expect(assess(reporting(ids, { age }))).toMatchObject({
+      urgency: 'emergency',
+      causes: expect.arrayContaining([expect.objectContaining({ name: expect.stringMatching(name) })]),
+    });
+  });
+
+  test("of a bull's-eye rash with fever after a tick bite is a doctor's visit", () => {
+    expect(urgencyOf(reporting(['bullseye_rash', 'fever', 'headache', 'tick_bite']))).toBe('see_doctor');
+  });
+
+  test('of severe pain in the side with a fever is an emergency', () => {
+    expect(urgencyOf(person([finding('flank_pain', 12, 'severe'), finding('fever', 12)]))).toBe('emergency');
+  });
+
+  test('sends a wrist that swelled after a fall to be examined', () => {
+    expect(urgencyOf(reporting(['wrist_pain', 'joint_swelling', 'injury']))).toBe('see_doctor');
+  });
+
+  test.each([
+    ['blocked_nose', 'self_care'],
+    ['sore_throat', 'see_doctor'],
+  ])('of a severe %s is %s', (id, expected) => {
+    expect(urgencyOf(person([finding(id, 48, 'severe'), finding('sneezing')]))).toBe(expected);
+  });
+
+  test.each([
+    [['travel_sickness', 'dizziness'], 9],
+    [['leg_pain', 'poor_sleep'], 7],
+    [['morning_sickness', 'tiredness'], 30],
+    [['one_sided_headache', 'nausea', 'migraine'], 30],
+  ])('of %j at %d is self-care on the first day', (ids, age) => {
+    const findings = ids.map((id) => finding(id, 12));
+
+    expect(urgencyOf(person(findings, { age }))).toBe('self_care');
+  });
+
+  test('advises care today when a cause that can usually wait is severe', () => {
+    expect(assess(person([finding('sciatic_pain', 200, 'severe')])).advice).toContain('should not wait');
   });
 
   test('counts a plain no for more than silence', () => {

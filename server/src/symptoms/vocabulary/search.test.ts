@@ -25,6 +25,22 @@ test.each([
   ['fainted', 'fainting'],
   ['hives', 'hives'],
   ['thinking about suicide', 'self_harm'],
+  ['wanting to hurt myself', 'self_harm'],
+  ["I don't want to be here anymore", 'self_harm'],
+  ['he is having a heart attack', 'crushing_chest_pain'],
+  ['history of heart attack', 'heart_disease'],
+  ["a rash that doesn't fade", 'non_blanching_rash'],
+  ['bumped her head', 'head_injury'],
+  ['barely passing urine', 'little_urine'],
+  ['he is not breathing properly', 'stopped_breathing'],
+  ['not breathing and turning blue', 'stopped_breathing'],
+  ['I have no energy', 'tiredness'],
+  ['fever for 40 hours', 'fever'],
+  ['fever of 103°F', 'high_fever'],
+  ['temperature 37,6', 'slight_fever'],
+  ['temp 35', 'low_temperature'],
+  ['heart rate 130', 'fast_heartbeat'],
+  ['pulse of 42', 'slow_heartbeat'],
 ])('"%s" finds %s first', (q, id) => {
   expect(firstFor(q)).toBe(id);
 });
@@ -35,6 +51,17 @@ test.each(['no cough', 'denies chest pain', 'black toenail polish', 'qqqq', '%_\
     expect(['cough', 'chest_pain', 'black_stool']).not.toContain(firstFor(q));
   },
 );
+
+test.each([
+  'I have no fever',
+  "I don't have a cough",
+  'negative for fever',
+  'no shortness of breath',
+  'no blood in the urine',
+  'temperature of 36.8',
+])('"%s" finds nothing', (q) => {
+  expect(findSymptoms({ q })).toEqual([]);
+});
 
 test('every name of a symptom finds that symptom first', () => {
   const lost = [...vocabulary().values()].flatMap(({ id, name, also }) =>

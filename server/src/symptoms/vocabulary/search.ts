@@ -1,12 +1,14 @@
 import type { SymptomQuery } from '@halewise/core/symptoms/symptom';
 import SearchableMap from 'minisearch/SearchableMap';
 import { onFirstUse } from '../../drugs/bundle/files';
+import { withMeasurementsInWords } from './measurements';
 import { vocabulary, type Term } from './vocabulary';
 import { ideasOf, isWeak, listedWords, wordsOf } from './words';
 
 const MAX_RESULTS = 12;
 const MAX_WORDS = 20;
 const EXACT_SCORE = 2;
+const WHOLE_MATCH = 0.95;
 const MIN_SCORE = 0.25;
 const WEAK_WEIGHT = 0.8;
 const UNKNOWN_WEIGHT = 3;
@@ -23,8 +25,6 @@ const LETTERS_PER_EDIT = 4;
 const MAX_EDITS = 2;
 /** The end of "fever but no cough", or the start of "non-bloody diarrhoea". */
 const RULED_OUT = / (without|but no|with no|and no) .*|\bnon[- ]?(bloody|bilious|itchy|pruritic|tender|radiating)/gi;
-/** From 39 °C or 102 °F. */
-const HIGH_TEMPERATURE = /(fever|temp(erature)?)\D{0,10}(39|4[0-2]|10[2-7])(?!\d)/i;
 
 interface Name {
   term: Term;
@@ -77,7 +77,8 @@ function readWord(word: string, isLast: boolean): Readings[] {
   const ideas = ideasOf(word);
   const completions = isLast ? [...index().spellings.atPrefix(word).values()].flat() : [];
   if (ideas.every((idea) => index().weights.has(idea) || isWeak(idea))) {
-    return ideas.map((idea) => withCredit(completions, CREDIT.longerWord).set(idea, CREDIT.exact));
+    const longerWords = completions.filter((idea) => !ideas.includes(idea));
+    return ideas.map((idea) => withCredit(longerWords, CREDIT.longerWord).set(idea, CREDIT.exact));
   }
   if (completions.length > 0) return [withCredit(completions, CREDIT.completed)];
   return correctionOf(word).map((idea) => withCredit([idea], CREDIT.corrected));
@@ -105,15 +106,20 @@ function scoreOf(name: Name, typed: Readings[]): number {
   return (matched / whole) ** PARTIAL_POWER * (whole / (whole + spare));
 }
 
+/** "No urine" names a symptom. "No blood in the urine" denies one, and must not find the first. */
+function absencesAmong(names: Name[], typed: Readings[]): Name[] {
+  const mayBeDenial = names.some((name) => scoreOf(name, typed.slice(1)) >= WHOLE_MATCH);
+  return names.filter((name) => name.ideas.includes('no') && (!mayBeDenial || scoreOf(name, typed) >= WHOLE_MATCH));
+}
+
 function search(text: string): Term[] {
-  const words = wordsOf(text.replace(RULED_OUT, '').replace(HIGH_TEMPERATURE, 'high fever')).slice(0, MAX_WORDS);
+  const words = wordsOf(withMeasurementsInWords(text.replace(RULED_OUT, ''))).slice(0, MAX_WORDS);
   const spelling = words.join(' ');
   const typed = words.flatMap((word, place) => readWord(word, place === words.length - 1));
   const ideas = typed.flatMap((readings) => [...readings.keys()]).filter((idea) => !isWeak(idea));
-  // "No appetite" names a symptom, but "no cough" must not find a cough.
-  const isDenial = words.length > 1 && ideasOf(words[0] ?? '').includes('no');
-  const ranked = [...new Set(ideas.flatMap((idea) => index().namesByIdea.get(idea) ?? []))]
-    .filter((name) => !isDenial || name.ideas.includes('no'))
+  const names = [...new Set(ideas.flatMap((idea) => index().namesByIdea.get(idea) ?? []))];
+  const beginsWithNo = words.flatMap(ideasOf)[0] === 'no' && words.length > 1;
+  const ranked = (beginsWithNo ? absencesAmong(names, typed) : names)
     .map((name) => ({ term: name.term, score: name.spelling === spelling ? EXACT_SCORE : scoreOf(name, typed) }))
     .filter(({ score }) => score >= MIN_SCORE)
     .sort((a, b) => b.score - a.score || a.term.implies.length - b.term.implies.length);
