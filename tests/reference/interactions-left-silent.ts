@@ -7,6 +7,7 @@ export const LEFT_SILENT_FROM_NDF_RT = {
     'artemether|dofetilide',
     'artemether|pasireotide',
   ],
+  "Entacapone's label allows the pair": ['entacapone|selegiline'],
   'NDF-RT gives no reason, and we know of no mechanism strong enough to matter': [
     'amiodarone|clotrimazole',
     'amiodarone|isradipine',
@@ -33,6 +34,7 @@ export const LEFT_SILENT_FROM_LABELS = {
   'They are given together as hormone therapy': [
     'estradiol (vaginal)|medroxyprogesterone',
     'estradiol|medroxyprogesterone',
+    'estrogens, conjugated (usp)|medroxyprogesterone',
   ],
   "One treats or tests for the other's side effect": [
     'arsenic trioxide|thiamine',

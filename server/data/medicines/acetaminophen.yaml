@@ -4,7 +4,7 @@ route: oral
 class: Pain and fever reliever
 category: pain
 otherNames: [paracetamol, APAP]
-brands: [Tylenol, Panadol, Calpol, Mapap, Hedex, Disprol, FeverAll]
+brands: [Tylenol, Panadol, Calpol, Mapap, Hedex, Disprol, FeverAll, Tylenol Arthritis, Panadol Advance]
 setId: 0005aafa-08f8-4990-a54d-cc097195708f
 isOverTheCounter: true
 uses: Brings down a fever and eases everyday pain such as headache, toothache, backache, period cramps and the aches of a cold.

@@ -22,6 +22,12 @@ brands:
     Nordette,
     Trivora,
     Lybrel,
+    Altavera,
+    Kurvelo,
+    Sronyx,
+    Lessina,
+    Camrese,
+    Jolessa,
   ]
 setId: 00657f4e-9df8-4f58-91a0-eff5a467f988
 boxedWarning: Smoking on this pill makes serious heart and circulation problems more likely. Smokers over 35 must not take it.

@@ -19,6 +19,10 @@ brands:
     Norimin,
     Ovcon,
     Balziva,
+    Larin,
+    Aurovela,
+    Hailey,
+    Alyacen,
   ]
 setId: 140c50d6-c931-423a-9aa0-526eae7ab93c
 boxedWarning: Cigarettes add to this pill's risk of heart attack and stroke, more so with age. It should not be taken by women over 35 who smoke.

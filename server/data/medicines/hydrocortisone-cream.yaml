@@ -4,7 +4,7 @@ route: topical
 class: Mild steroid cream
 category: skin
 otherNames: [hydrocortisone ointment]
-brands: [Cortizone-10, Cortaid, HC45, Dermacort, Hytone, Mildison, Efcortelan]
+brands: [Cortizone-10, Cortaid, HC45, Dermacort, Hytone, Mildison, Efcortelan, Cortizone]
 setId: 00040bfe-001a-484e-bec0-e21e8b27f369
 isOverTheCounter: true
 uses: Settles itching and redness from eczema, insect bites and contact rashes.

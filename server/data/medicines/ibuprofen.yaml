@@ -4,7 +4,7 @@ route: oral
 class: Anti-inflammatory pain reliever
 category: pain
 otherNames: []
-brands: [Advil, Motrin, Nurofen, Brufen, Calprofen, Cuprofen, Nuprin]
+brands: [Advil, Motrin, Nurofen, Brufen, Calprofen, Cuprofen, Nuprin, Motrin IB, Advil Liqui-Gels, Nurofen Express]
 setId: 00653b7c-7099-487e-9a01-e89781c21323
 isOverTheCounter: true
 uses: Eases headache, toothache, period pain and sore muscles or joints, and brings down a fever.

@@ -4,7 +4,7 @@ route: injection
 class: Rapid-acting insulin
 category: diabetes
 otherNames: [aspart]
-brands: [NovoLog, NovoRapid, Fiasp, Trurapi, Merilog, Kirsty, Garzulys]
+brands: [NovoLog, NovoRapid, Fiasp, Trurapi, Merilog, Kirsty, Garzulys, NovoLog FlexPen]
 setId: 30c64769-d2f7-4604-ac9e-2a6bc09506c9
 uses: Covers the rise in blood sugar at mealtimes in adults and children with diabetes.
 dosage: Inject under the skin 5 to 10 minutes before eating, using a different spot each time, or give it by pump. Your diabetes team sets the units, usually alongside a long-acting insulin. Faster brands such as Fiasp have their own timing.

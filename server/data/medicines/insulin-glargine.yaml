@@ -4,7 +4,7 @@ route: injection
 class: Long-acting insulin
 category: diabetes
 otherNames: [glargine]
-brands: [Lantus, Basaglar, Toujeo, Semglee, Abasaglar, Rezvoglar]
+brands: [Lantus, Basaglar, Toujeo, Semglee, Abasaglar, Rezvoglar, Lantus SoloStar, Basaglar KwikPen]
 setId: d5e07a0c-7e14-4756-9152-9fea485d654a
 uses: Supplies all-day background insulin in type 1 and type 2 diabetes.
 dosage: Inject it into the belly, thigh or upper arm at the same time once a day, moving the spot around. The units are set from your own readings. It should look clear and must not be mixed with another insulin.

@@ -4,7 +4,7 @@ route: injection
 class: Rapid-acting insulin
 category: diabetes
 otherNames: [lispro]
-brands: [Humalog, Admelog, Lyumjev, Liprolog]
+brands: [Humalog, Admelog, Lyumjev, Liprolog, Humalog KwikPen]
 setId: c5a056e2-b568-4ca6-9ed8-79c010942d00
 uses: A fast insulin taken with meals to control blood sugar in diabetes.
 dosage: Most brands are injected shortly before eating; the faster Lyumjev goes in as a meal begins or within 20 minutes of starting. The units depend on your readings and food, as agreed with your team. Never draw insulin out of a pen with a syringe.

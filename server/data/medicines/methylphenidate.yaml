@@ -17,6 +17,8 @@ brands:
     Aptensio XR,
     Xaggitin XL,
     Relexxii,
+    QuilliChew ER,
+    Cotempla XR-ODT,
   ]
 setId: cd2c1226-fa19-4734-b62d-89fea73dcb0d
 boxedWarning: It has a high potential for misuse and addiction. High doses, snorting or injecting can be fatal, so store it securely and never pass it on.

@@ -4,7 +4,7 @@ route: oral
 class: Progestogen-only contraceptive pill
 category: womens_health
 otherNames: [norethisterone, mini pill]
-brands: [Micronor, Camila, Errin, Heather, Nora-BE, Noriday, Nor-QD, Aygestin, Primolut N]
+brands: [Micronor, Camila, Errin, Heather, Nora-BE, Noriday, Nor-QD, Aygestin, Primolut N, Jencycla, Incassia, Sharobel]
 setId: 0d2f8fea-3675-40d2-afd9-9fcb148dbd4b
 uses: Prevents pregnancy without oestrogen. Stronger tablets such as Aygestin and Primolut N treat period problems instead, on their own schedule, and are not contraceptives.
 dosage: For contraception, take one tablet at the same time every day, with no break between packs. If you are more than three hours late, take it when you remember and use condoms for the next two days.

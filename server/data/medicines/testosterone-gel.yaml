@@ -4,7 +4,7 @@ route: transdermal
 class: Male hormone replacement
 category: hormones
 otherNames: [topical testosterone, testosterone gel]
-brands: [AndroGel, Testogel, Testim, Axiron, Fortesta, Tostran]
+brands: [AndroGel, Testogel, Testim, Axiron, Fortesta, Tostran, Vogelxo]
 setId: ca5d4865-356b-45e7-b603-fe299e450abc
 boxedWarning: Children who touched treated skin have developed early puberty and enlarged genitals. Wash your hands after applying it, cover the area, and wash it before skin contact with anyone.
 uses: Restores testosterone through the skin in men with a proven deficiency.

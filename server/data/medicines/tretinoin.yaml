@@ -1,4 +1,4 @@
-name: Tretinoin gel or cream
+name: Tretinoin cream
 ingredients: [tretinoin]
 route: topical
 class: Retinoid for acne

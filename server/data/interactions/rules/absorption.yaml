@@ -172,3 +172,17 @@
   note: Magnesium makes misoprostol's diarrhoea worse.
   advice: Ask a pharmacist for an antacid without magnesium.
   sources: [INFERRED]
+
+- between: [colesevelam]
+  and: [cyclosporine, PHENYTOINS, olmesartan]
+  severity: moderate
+  note: Colesevelam can trap the other medicine in the gut.
+  advice: Take the other medicine at least four hours earlier.
+  sources: [colesevelam]
+
+- between: [quinapril]
+  and: [TETRACYCLINES, QUINOLONES]
+  severity: moderate
+  note: The magnesium in quinapril tablets can reduce how much antibiotic is absorbed.
+  advice: Ask a pharmacist how far apart to take them.
+  sources: [INFERRED]

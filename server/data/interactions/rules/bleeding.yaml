@@ -236,3 +236,17 @@
   note: Both can irritate the stomach, making an ulcer likelier.
   advice: Report stomach pain. Black stools need emergency care.
   sources: [donepezil]
+
+- between: [anagrelide]
+  and: [cilostazol]
+  severity: major
+  note: They act on the heart and platelets in the same way, risking a racing heartbeat and bleeding.
+  advice: Speak to your blood specialist before taking both.
+  sources: [anagrelide]
+
+- between: [cilostazol]
+  and: [omeprazole, esomeprazole, fluconazole, fluvoxamine, ticlopidine, diltiazem, erythromycin]
+  severity: major
+  note: Cilostazol builds up, which can cause bleeding or a racing heartbeat.
+  advice: Speak to your prescriber before taking both, as the cilostazol dose is usually halved.
+  sources: [cilostazol]

@@ -150,3 +150,24 @@
   note: Epinephrine may raise blood pressure less well than it should.
   advice: Still use epinephrine in an emergency, and tell the crew what you take.
   sources: [epinephrine, promethazine]
+
+- between: [COMT_INHIBITORS]
+  and: [PRESSORS, methyldopa, apomorphine]
+  severity: moderate
+  note: The other medicine's effect on pulse and blood pressure can be magnified.
+  advice: Tell whoever treats you. In a severe allergic reaction, still use epinephrine.
+  sources: [entacapone]
+
+- between: [midodrine]
+  and: [DECONGESTANTS, STIMULANTS, TRICYCLICS, droxidopa, fludrocortisone]
+  severity: moderate
+  note: Blood pressure can climb too high, most of all when you lie down.
+  advice: Check with your prescriber, and measure your pressure lying down.
+  sources: [midodrine, INFERRED]
+
+- between: [midodrine]
+  and: [BETA_BLOCKERS, ALPHA_BLOCKERS, digoxin]
+  severity: moderate
+  note: The pulse may slow too much, or the two may work against each other.
+  advice: Report dizziness, fainting or a slow pulse.
+  sources: [midodrine]

@@ -281,3 +281,10 @@
   note: Muscle spasms or restless movements can appear when either dose changes.
   advice: Report these to your prescriber promptly.
   sources: [methylphenidate]
+
+- between: [amantadine]
+  and: [triamterene, trimethoprim, quinine, quinidine]
+  severity: moderate
+  note: The kidneys may clear less amantadine, which can cause confusion.
+  advice: Report muddled thinking, jerks or hallucinations.
+  sources: [amantadine, INFERRED]

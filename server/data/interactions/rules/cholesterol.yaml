@@ -131,3 +131,10 @@
   note: Lomitapide levels can double.
   advice: Ask your specialist about the lower dose limit for this pair.
   sources: [lomitapide]
+
+- between: [rosuvastatin]
+  and: [ledipasvir]
+  severity: major
+  note: Rosuvastatin can build up enough to break down muscle.
+  advice: Ask about another statin for the length of your hepatitis treatment.
+  sources: [ledipasvir]

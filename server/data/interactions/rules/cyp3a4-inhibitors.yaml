@@ -384,3 +384,17 @@
   note: The heart rhythm medicine can build up.
   advice: Tell your heart specialist, and report palpitations or faintness.
   sources: [amiodarone, FDA]
+
+- between: [lemborexant]
+  and: [MODERATE_3A4_INHIBITORS]
+  severity: major
+  note: Lemborexant builds up severalfold, leaving you heavily sedated into the next day.
+  advice: Ask your prescriber about another sleep treatment before taking both.
+  sources: [lemborexant]
+
+- between: [venetoclax]
+  and: [PGP_INHIBITORS, ciprofloxacin]
+  severity: major
+  note: Venetoclax builds up, which can harm the kidneys and lower blood counts.
+  advice: Call your cancer team before taking both, as its dose must be cut.
+  sources: [venetoclax]

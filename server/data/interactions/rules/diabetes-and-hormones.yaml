@@ -212,3 +212,17 @@
   note: The effect of either can be a little stronger.
   advice: Mention palpitations, and keep your routine thyroid tests.
   sources: [levothyroxine, semaglutide]
+
+- between: [repaglinide]
+  and: [insulin isophane]
+  severity: major
+  note: Serious heart problems occurred in trials of this pair, and low blood sugar is likelier.
+  advice: Ask your diabetes team to review the combination.
+  sources: [repaglinide]
+
+- between: [CONTRACEPTIVE_HORMONES]
+  and: [clobazam]
+  severity: moderate
+  note: Clobazam can make hormonal contraception less reliable.
+  advice: Use a non-hormonal method as well, and ask your prescriber for how long.
+  sources: [clobazam]

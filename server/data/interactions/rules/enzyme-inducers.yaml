@@ -275,3 +275,10 @@
   note: The seizure medicine is cleared faster, so seizures may return.
   advice: Ask your prescriber for a blood level when rifampin starts and stops.
   sources: [carbamazepine]
+
+- between: [lemborexant, venetoclax, flibanserin]
+  and: [CYP3A4_INDUCERS]
+  severity: major
+  note: The liver clears one of these so fast that it may do nothing, and its label says to avoid the pair.
+  advice: Ask your prescriber about an alternative before taking both.
+  sources: [lemborexant, venetoclax, flibanserin]

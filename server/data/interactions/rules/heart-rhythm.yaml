@@ -202,3 +202,10 @@
   note: An abnormal heart rhythm is likelier with both.
   advice: Report palpitations. Never hold back epinephrine in a severe allergic reaction.
   sources: [digoxin]
+
+- between: [digoxin]
+  and: [flibanserin, ledipasvir, suvorexant, venetoclax, ibrutinib]
+  severity: moderate
+  note: More digoxin may be absorbed, causing sickness or a slow pulse.
+  advice: Ask for a digoxin level after the other medicine starts.
+  sources: [flibanserin, ledipasvir, suvorexant, venetoclax]

@@ -179,3 +179,31 @@
   note: The level of either can change.
   advice: Tell your HIV team, and report new side effects.
   sources: [nevirapine, fluconazole]
+
+- between: [atovaquone]
+  and: [tetracycline, metoclopramide]
+  severity: moderate
+  note: Less atovaquone reaches the blood, so it may not protect you.
+  advice: Ask a pharmacist about an alternative, and have any fever checked.
+  sources: [atovaquone]
+
+- between: [valganciclovir, ganciclovir]
+  and: [imipenem]
+  severity: major
+  note: Seizures have occurred with this pair.
+  advice: Make sure that the hospital team knows about both.
+  sources: [valganciclovir]
+
+- between: [valganciclovir, ganciclovir]
+  and: [MYCOPHENOLATES, MARROW_SUPPRESSANTS, dapsone, trimethoprim]
+  severity: moderate
+  note: Blood counts can fall further with both.
+  advice: Keep your blood tests, and report fever or bruising.
+  sources: [valganciclovir]
+
+- between: [mebendazole]
+  and: [metronidazole]
+  severity: major
+  note: A life-threatening blistering rash has followed taking these together.
+  advice: Ask a pharmacist whether the worm treatment can wait until the antibiotic is finished.
+  sources: [INFERRED]

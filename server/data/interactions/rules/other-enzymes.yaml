@@ -239,3 +239,24 @@
   note: Clozapine builds up, which can cause seizures and heavy sedation.
   advice: Ask your clozapine team about a blood level before starting or stopping either.
   sources: [clozapine, NDF-RT]
+
+- between: [alosetron]
+  and: [CYP1A2_INHIBITORS]
+  severity: major
+  note: Alosetron builds up, which can cause dangerous constipation or starve the bowel of blood.
+  advice: Speak to your prescriber before taking both.
+  sources: [alosetron]
+
+- between: [repaglinide]
+  and: [cyclosporine, abiraterone, leflunomide, trimethoprim, itraconazole, ketoconazole]
+  severity: moderate
+  note: Repaglinide levels rise, and blood sugar can fall too low.
+  advice: Test more often, and ask whether your dose needs a limit.
+  sources: [repaglinide, abiraterone, leflunomide]
+
+- between: [flibanserin]
+  and: [CYP2C19_INHIBITORS, ethinyl estradiol]
+  severity: moderate
+  note: Flibanserin levels can rise, with more dizziness and fainting.
+  advice: Tell your prescriber that you take both.
+  sources: [flibanserin]

@@ -107,3 +107,17 @@
   note: Diphenoxylate is a weak opioid, and adds to drowsiness and constipation.
   advice: Ask a pharmacist first, and keep to the stated dose.
   sources: [diphenoxylate]
+
+- between: [alosetron]
+  and: [OPIOIDS, loperamide, diphenoxylate, BLADDER_ANTIMUSCARINICS, OTHER_ANTIMUSCARINICS]
+  severity: major
+  note: Both slow the bowel, which can become blocked or tear.
+  advice: Ask your prescriber first, and call them the same day if you become constipated.
+  sources: [alosetron]
+
+- between: [naloxegol]
+  and: [naltrexone, naloxone, naldemedine, methylnaltrexone]
+  severity: major
+  note: Both block opioids, so withdrawal is likelier.
+  advice: Check with your prescriber before taking both regularly. In an overdose, always give naloxone.
+  sources: [naloxegol]

@@ -122,3 +122,10 @@
   note: Changes in the INR have been reported with this medicine.
   advice: Tell your warfarin clinic when it starts or stops.
   sources: [warfarin, torsemide, NDF-RT]
+
+- between: [warfarin]
+  and: [proguanil, entacapone, megestrol, venetoclax]
+  severity: moderate
+  note: This medicine can raise the INR.
+  advice: Ask for an extra INR test when it starts or ends.
+  sources: [proguanil, entacapone, venetoclax, INFERRED]
