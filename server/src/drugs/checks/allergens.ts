@@ -5,7 +5,7 @@ import { onFirstUse, readDataFile } from '../bundle/files';
 import { classifiedIngredients, ingredientsIn, memberList } from '../bundle/groups';
 import type { Directory } from '../directory/directory';
 import { obscurityOf } from '../directory/drug-names';
-import { resolveName } from '../directory/search';
+import { resolveName } from '../directory/resolve-name';
 import { findAsSpelt, findByName, ONE_SLIP, type NameMatch } from '../names/find-by-name';
 import { indexNames, SMALL_INDEX, type Named, type NameIndex } from '../names/name-index';
 import { capitalised, wordsOf } from '../names/words';

@@ -5,7 +5,7 @@ import { currentDirectory } from '../directory/current';
 import { isCovered, type Directory } from '../directory/directory';
 import type { Drug } from '../directory/drug';
 import { correctedSections, readCorrections, type StoredCorrection } from '../directory/page';
-import { resolveName } from '../directory/search';
+import { resolveName } from '../directory/resolve-name';
 import { keyWordsOf, wordsOf } from '../names/words';
 import { allergyFindings, allergyRisks } from './allergy-findings';
 import { everyPairOf, findingsBetween } from './pair-findings';

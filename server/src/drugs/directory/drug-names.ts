@@ -4,20 +4,25 @@ import type { Named } from '../names/name-index';
 import { FORM_WORDS } from '../names/words';
 import type { Drug } from './drug';
 
-const OBSCURITY = { uncommon: 0.8, notOral: 0.2, combination: 0.2, imported: 0.6 };
+const OBSCURITY = { uncommon: 0.8, notOral: 0.2, secondForm: 0.25, combination: 0.2, imported: 0.6 };
 
 const everydayPlaces = onFirstUse(() => {
   const ingredients = readDataFile('everyday-ingredients.yaml', z.array(z.string()));
   return new Map(ingredients.map((name, place) => [name, place / ingredients.length / 2]));
 });
 
-const lesserBrands = onFirstUse(() => readDataFile('lesser-brands.yaml', z.record(z.string(), z.array(z.string()))));
+/** A medicine's everyday form has the bare ingredient as its id: `tretinoin` is the cream, beside `tretinoin-capsules`. */
+function isSecondForm({ id, ingredients, isImported }: Drug): boolean {
+  return !isImported && id.startsWith(`${ingredients.join('-')}-`);
+}
 
-export function obscurityOf({ ingredients, route, isImported }: Drug): number {
+export function obscurityOf(drug: Drug): number {
+  const { ingredients, route, isImported } = drug;
   const rarity = Math.max(...ingredients.map((name) => everydayPlaces().get(name) ?? 1));
   return (
     OBSCURITY.uncommon * rarity +
     (route === 'oral' ? 0 : OBSCURITY.notOral) +
+    (isSecondForm(drug) ? OBSCURITY.secondForm : 0) +
     (ingredients.length > 1 ? OBSCURITY.combination : 0) +
     (isImported ? OBSCURITY.imported : 0)
   );
@@ -43,5 +48,5 @@ export function namedAs(drug: Drug, names: string[]): Named<Drug> {
 
 export function namesOfBundled(drug: Drug, plainForms: Map<string, Drug>): Named<Drug> {
   const named = namedAs(drug, [...(drug.entry?.otherNames ?? []), ...drug.brands]);
-  return { ...named, spellings: [...spellingsOf(drug.ingredients, plainForms), ...(lesserBrands()[drug.id] ?? [])] };
+  return { ...named, spellings: spellingsOf(drug.ingredients, plainForms) };
 }

@@ -4,7 +4,7 @@ import { bundledRules } from '../bundle/rules';
 import { findAsSpelt, findByName } from '../names/find-by-name';
 import { indexNames, SMALL_INDEX } from '../names/name-index';
 import { actingNamesOf, type Directory } from './directory';
-import { resolveName } from './search';
+import { resolveName } from './resolve-name';
 
 const MAX_SUGGESTIONS = 20;
 

@@ -19,13 +19,16 @@ describe('a search', () => {
     ['swapped letters', 'apsirin', 'aspirin'],
     ['a name written by ear', 'fenitoin', 'phenytoin'],
     ['a wrong first letter', 'zanax', 'alprazolam'],
-    ['a brand that the page does not list', 'Caldolor', 'ibuprofen'],
+    ['a plain brand', 'Panadol', 'acetaminophen'],
+    ['a brand with an extra ingredient', 'Panadol Extra', 'acetaminophen-caffeine'],
+    ['ingredients joined by "plus"', 'paracetamol plus codeine', 'acetaminophen-codeine'],
     ['a slip in a half-typed name', 'ibupo', 'ibuprofen'],
     ['a salt', 'losartan potassium', 'losartan'],
     ['a salt that is the medicine', 'potassium chloride', 'potassium-chloride'],
     ['a strength and a form', 'Metformin HCl ER 500mg tablets', 'metformin'],
     ['a strength with no space before it', 'ibuprofen200mg', 'ibuprofen'],
     ['a name with several forms, the oral one first', 'diclofenac', 'diclofenac'],
+    ['a name whose everyday form is not the oral one', 'tretinoin', 'tretinoin'],
     ['a form', 'diclofenac cream', 'diclofenac-gel'],
     ['a name split in two', 'hydro chlorothiazide', 'hydrochlorothiazide'],
     ['a name without its hyphen', 'coamoxiclav', 'amoxicillin-clavulanate'],
@@ -50,6 +53,14 @@ describe('a search', () => {
 
   test('owns up to a guess', async () => {
     expect((await search('warfrin'))[0]).toMatchObject({ id: 'warfarin', isGuess: true });
+  });
+
+  test('offers the plain brand only as a guess at one that we lack', async () => {
+    expect((await search('Imodium Plus'))[0]).toMatchObject({ id: 'loperamide', isGuess: true });
+  });
+
+  test('offers no look-alike for a real medicine that we lack', async () => {
+    expect(await search('bosentan')).toEqual([]);
   });
 
   test.each(['qqqqzzzz', '%', '药'])('for %s finds nothing', async (text) => {

@@ -13,7 +13,7 @@ const ROUTES: [Route, RegExp][] = [
   ['rectal', /^rectal$/],
   ['vaginal', /^vaginal$/],
   ['ophthalmic', /^(ophthalmic|intraocular|intravitreal)$/],
-  ['otic', /otic/],
+  ['otic', /\botic\b/],
   ['topical', /^(topical|cutaneous|dental)$/],
 ];
 

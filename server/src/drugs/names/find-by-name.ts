@@ -1,6 +1,6 @@
 import { nearWords } from './misspellings';
 import type { Indexed, IndexedName, NameIndex } from './name-index';
-import { keyWordsOf, wordsOf } from './words';
+import { ANY_FORM_WORD, keyWordsOf, VARIANT_WORDS, wordsOf } from './words';
 
 export interface NameMatch<Item> {
   item: Item;
@@ -27,6 +27,7 @@ const COST = {
   missedWord: 10,
   untypedWord: 1.5,
   notOwnName: 0.3,
+  untypedForm: 0.5,
 };
 export const ONE_SLIP = COST.prefix + COST.slip;
 const MAX_GUESSED_WORDS = 8;
@@ -59,6 +60,12 @@ function nameCost(typed: TypedWord[], name: IndexedName, entry: Indexed<unknown>
   return costs.reduce((sum, cost) => sum + cost, COST.untypedWord * untypedCount(typed, name));
 }
 
+/** Of equal matches, a medicine's own name comes first, and "Kenalog" before "Kenalog cream". */
+function tieBreak(typed: TypedWord[], name: IndexedName): number {
+  const hasUntypedForm = name.words.some((word) => ANY_FORM_WORD.has(word) && typed.every(({ text }) => text !== word));
+  return (name.isOwn ? 0 : COST.notOwnName) + (hasUntypedForm ? COST.untypedForm : 0);
+}
+
 type Scored<Item> = NameMatch<Item> & { missed: number; order: number };
 
 function score<Item>(allTyped: TypedWord[], entry: Indexed<Item>): Scored<Item> {
@@ -76,7 +83,7 @@ function score<Item>(allTyped: TypedWord[], entry: Indexed<Item>): Scored<Item> 
     fit: worstWord > COST.prefix ? 'guess' : sureFit,
     cost: cost + COST.missedWord * missed,
     missed,
-    order: cost + entry.obscurity + (name.isOwn ? 0 : COST.notOwnName),
+    order: cost + entry.obscurity + tieBreak(typed, name),
   };
 }
 
@@ -130,6 +137,7 @@ export function findAsSpelt<Item>(text: string, indexes: NameIndex<Item>[]): Nam
 export function findByName<Item>(text: string, indexes: NameIndex<Item>[]): NameMatch<Item>[] {
   const matches = findAsSpelt(text, indexes);
   if (matches.length > 0) return matches;
-  const typed = asTyped(wordsOf(text).slice(0, MAX_GUESSED_WORDS)).map((word) => forgiving(word, indexes));
-  return rank(typed, indexes);
+  const words = wordsOf(text).filter((word) => !VARIANT_WORDS.has(word));
+  const typed = asTyped(words.slice(0, MAX_GUESSED_WORDS)).map((word) => forgiving(word, indexes));
+  return rank(typed, indexes).map((match) => ({ ...match, fit: 'guess' }));
 }

@@ -20,16 +20,20 @@ export const FORM_WORDS: Record<Route, string[]> = {
 };
 export const ANY_FORM_WORD = new Set(Object.values(FORM_WORDS).flat());
 
-const JOINING_WORDS = new Set(split('and with plus'));
+const JOINING_WORDS = new Set(split('and with'));
+/** These are part of a name, as they often mark another ingredient: Nurofen Plus holds codeine. */
+export const VARIANT_WORDS = new Set(split('extra max maximum plus'));
 const PACKET_WORDS = new Set(
   split(`mg mcg ug µg g ml meq iu unit units milligrams micrograms er xr xl sr cr dr mr la ir ec cd odt extended delayed
-  modified slow release coated extra maximum max regular strength childrens infants liquid solution suspension drops
+  modified slow release coated regular strength childrens infants liquid solution suspension drops
   spray powder softgel softgels usp generic`),
 );
 
 export function wordsOf(name: string): string[] {
   const plain = foldText(name)
     .replace(/['’]/g, '')
+    .replace(/\b(extra|max|maximum)[ -]strength/g, 'strength')
+    .replace(/#(?= ?\d\b)/g, ' no ') // Tylenol #3
     .replace(/\b([bdk])[ -](\d{1,2})\b/g, '$1$2') // B-12
     .replace(/(\p{L}{3})(\d)/gu, '$1 $2'); // ibuprofen200mg
   return (plain.match(/[\p{L}\p{N}]+/gu) ?? []).filter((word) => !JOINING_WORDS.has(word) || word === plain);
