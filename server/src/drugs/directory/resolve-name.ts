@@ -43,8 +43,8 @@ function isRival(other: Match, best: Match): boolean {
   if (other.item.isImported !== best.item.isImported || contentsOf(other.item) === contentsOf(best.item)) return false;
   if (other.cost !== best.cost) return other.cost < best.cost;
   // A mineral reads as a salt, so "folic acid" fits "ferrous sulfate with folic acid" too, without meaning it.
-  const onlyAddsTo = best.item.ingredients.every((name) => other.item.ingredients.includes(name));
-  return other.fit === 'whole' && !onlyAddsTo;
+  const holdsBest = best.item.ingredients.every((name) => other.item.ingredients.includes(name));
+  return other.fit === 'whole' && !(holdsBest && JOINER.test(other.matchedName));
 }
 
 /**

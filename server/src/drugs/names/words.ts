@@ -5,7 +5,9 @@ import { SALT_WORDS } from './salts';
 const split = (words: string): string[] => words.split(/\s+/);
 
 export const FORM_WORDS: Record<Route, string[]> = {
-  oral: split('oral tablet tablets tab tabs capsule capsules cap caps caplet caplets pill pills syrup chewable'),
+  oral: split(
+    'oral tablet tablets tab tabs capsule capsules cap caps caplet caplets pill pills syrup chewable lozenge',
+  ),
   injection: split('injection injections injectable pen shot infusion iv'),
   inhaled: split('inhaled inhaler inhalation puffer hfa nebuliser nebulizer'),
   nasal: split('nasal nose'),
