@@ -9,7 +9,7 @@ import { copiesOnDisk, samplePdf } from '@/tests/support/sample-files';
 import { startTestServer } from '@/tests/support/test-server';
 
 const server = await startTestServer();
-const { files } = server.parts;
+const { files, mailer } = server.parts;
 const pool = server.db.$client;
 const patient = await server.newUser();
 
@@ -69,6 +69,26 @@ test('a file does not count as erased while its directory is away', async () => 
   onTestFinished(() => rename(`${server.filesDir}-away`, server.filesDir));
 
   await expect(files.remove('any')).rejects.toMatchObject({ code: 'ENOENT' });
+});
+
+test('codes that could not be mailed do not use up the limit', async () => {
+  const askForCode = () => server.stranger.post('/auth/request-code', { email: 'eager@example.org' });
+  vi.spyOn(mailer, 'send').mockRejectedValue(new Error('The mail server is away'));
+  await Promise.all(Array.from({ length: 10 }, askForCode));
+
+  vi.restoreAllMocks();
+
+  expect((await askForCode()).status).toBe(204);
+});
+
+test('a code that could not be mailed leaves the earlier one working', async () => {
+  const email = 'early@example.org';
+  await server.stranger.post('/auth/request-code', { email });
+  vi.spyOn(mailer, 'send').mockRejectedValue(new Error('The mail server is away'));
+
+  await server.stranger.post('/auth/request-code', { email });
+
+  expect((await server.stranger.post('/auth/verify', { email, code: server.lastCodeFor(email) })).status).toBe(200);
 });
 
 test('the server outlives a job whose end cannot be recorded', async () => {

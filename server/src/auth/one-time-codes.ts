@@ -4,12 +4,14 @@ import { CODE_LENGTH, CODE_LIFETIME_MINUTES } from '@halewise/core/users/sign-in
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { Refusal } from '../http/refusal';
 import type { ServerParts } from '../parts';
-import { countAgainst, type RateLimit } from '../rate-limits/rate-limit';
+import { countAgainst, uncount, type RateLimit } from '../rate-limits/rate-limit';
 import { oneTimeCodes } from './tables';
 
 const MAX_TRIES = 5;
-const HOURLY_PER_ADDRESS: RateLimit = { name: 'codes-hourly', max: 10, windowMs: HOUR_MS };
-const DAILY_PER_ADDRESS: RateLimit = { name: 'codes-daily', max: 30, windowMs: DAY_MS };
+const LIMITS_PER_ADDRESS: RateLimit[] = [
+  { name: 'codes-hourly', max: 10, windowMs: HOUR_MS },
+  { name: 'codes-daily', max: 30, windowMs: DAY_MS },
+];
 
 const PURPOSES = { signIn: 'sign in to Halewise', deleteAccount: 'delete your Halewise account' };
 export type CodePurpose = keyof typeof PURPOSES;
@@ -24,20 +26,9 @@ function keyedHash({ authSecret }: ServerParts, ...words: string[]): string {
 
 /** Mails a new code at once, in place of any earlier one. It is never queued, so that only its hash is stored. */
 export async function mailCode(parts: ServerParts, purpose: CodePurpose, email: string): Promise<void> {
-  await countAgainst(parts, HOURLY_PER_ADDRESS, email);
-  await countAgainst(parts, DAILY_PER_ADDRESS, email);
+  for (const limit of LIMITS_PER_ADDRESS) await countAgainst(parts, limit, email);
 
   const code = parts.newSignInCode(email);
-  const fresh = {
-    codeHash: keyedHash(parts, purpose, email, code),
-    tries: 0,
-    expiresAt: new Date(parts.now().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS).toISOString(),
-  };
-  await parts.db
-    .insert(oneTimeCodes)
-    .values({ subjectHash: keyedHash(parts, purpose, email), ...fresh })
-    .onConflictDoUpdate({ target: oneTimeCodes.subjectHash, set: fresh });
-
   const text = [
     `Your code is ${code}`,
     `Enter it to ${PURPOSES[purpose]}. It works once, for ${CODE_LIFETIME_MINUTES} minutes.`,
@@ -47,8 +38,20 @@ export async function mailCode(parts: ServerParts, purpose: CodePurpose, email: 
     await parts.mailer.send({ to: email, subject: 'Your Halewise code', text });
   } catch (err) {
     parts.logger.error({ err }, 'A code could not be mailed');
+    for (const limit of LIMITS_PER_ADDRESS) await uncount(parts, limit, email);
     throw new Refusal(503, 'mail_failed', 'We could not send the e-mail. Check the address, or try again shortly.');
   }
+
+  // Only now, or a failed send would bring fresh tries without being counted.
+  const fresh = {
+    codeHash: keyedHash(parts, purpose, email, code),
+    tries: 0,
+    expiresAt: new Date(parts.now().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS).toISOString(),
+  };
+  await parts.db
+    .insert(oneTimeCodes)
+    .values({ subjectHash: keyedHash(parts, purpose, email), ...fresh })
+    .onConflictDoUpdate({ target: oneTimeCodes.subjectHash, set: fresh });
 }
 
 /** Uses a code up, and answers whether it was right. The try is counted first, so parallel guesses gain nothing. */

@@ -1,6 +1,6 @@
 import { createHmac } from 'node:crypto';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-import { sql } from 'drizzle-orm';
+import { and, eq, gt, sql } from 'drizzle-orm';
 import { onlyRow } from '../database/errors';
 import { Refusal } from '../http/refusal';
 import type { ServerParts } from '../parts';
@@ -12,9 +12,13 @@ export interface RateLimit {
   windowMs: number;
 }
 
+function keyOf(authSecret: string, limit: RateLimit, who: string): string {
+  return createHmac('sha256', authSecret).update(`${limit.name} ${who}`).digest('hex');
+}
+
 /** Counts one use by `who`, and refuses it past the limit. The count is in PostgreSQL, so all processes share it. */
 export async function countAgainst({ db, now, authSecret }: ServerParts, limit: RateLimit, who: string): Promise<void> {
-  const key = createHmac('sha256', authSecret).update(`${limit.name} ${who}`).digest('hex');
+  const key = keyOf(authSecret, limit, who);
   const isOver = sql`${rateCounts.resetsAt} <= ${now().toISOString()}`;
   const { count, resetsAt } = await db
     .insert(rateCounts)
@@ -33,4 +37,12 @@ export async function countAgainst({ db, now, authSecret }: ServerParts, limit: 
     const wait = formatDistanceStrict(resetsAt, now(), { roundingMethod: 'ceil' });
     throw new Refusal(429, 'rate_limited', `That is too many for now. Try again in ${wait}.`);
   }
+}
+
+/** Takes back a counted use that failed on our side. */
+export async function uncount({ db, authSecret }: ServerParts, limit: RateLimit, who: string): Promise<void> {
+  await db
+    .update(rateCounts)
+    .set({ count: sql`${rateCounts.count} - 1` })
+    .where(and(eq(rateCounts.key, keyOf(authSecret, limit, who)), gt(rateCounts.count, 0)));
 }
