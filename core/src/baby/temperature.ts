@@ -3,17 +3,17 @@ import { fieldRule } from '../contracts/field-rule';
 import { id, instant } from '../contracts/fields';
 import { defineLog, entryFields } from '../logs/log';
 import { measuredErrors, temperatureUnit } from '../pregnancy/check-up';
+import { futureTimeErrors } from '../time/anywhere';
 import { localDate, wholeMonthsBetween } from '../time/calendar';
-import { DAY_MS, MINUTE_MS } from '../time/durations';
+import { DAY_MS } from '../time/durations';
 import { judgeReading, type Finding } from '../vitals/judge';
 import { correctedFrom, type BirthDates } from './age';
 import { underBaby } from './baby';
 
 const YOUNG_INFANT_MONTHS = 3;
-const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
 const ALERT_STANDS_MS = DAY_MS;
 
-export const babyTemperature = z
+const babyTemperature = z
   .object({
     ...entryFields,
     babyId: id,
@@ -31,8 +31,7 @@ export const temperatureLog = defineLog<BabyTemperature>({
   entry: babyTemperature,
   dateOf: ({ takenAt }) => takenAt,
   parent: underBaby,
-  errorsAt: ({ takenAt }, madeAt) =>
-    Date.parse(takenAt) > madeAt.getTime() + CLOCK_TOLERANCE_MS ? { takenAt: 'That time is still to come.' } : null,
+  errorsAt: futureTimeErrors,
 });
 
 export interface TemperatureFinding extends Finding {

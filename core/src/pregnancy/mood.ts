@@ -12,7 +12,7 @@ const howOften = z.number({ error: 'Choose the closest answer.' }).int().min(0).
 export const moodAnswers = z.object({ lostEnjoyment: howOften, feltLow: howOften });
 export type MoodAnswers = z.infer<typeof moodAnswers>;
 
-export const moodCheck = moodAnswers.extend({ ...entryFields, date: calendarDate });
+const moodCheck = moodAnswers.extend({ ...entryFields, date: calendarDate });
 export type MoodCheck = z.infer<typeof moodCheck>;
 
 export const moodLog = defineLog({

@@ -12,7 +12,7 @@ export type Bleeding = z.infer<typeof bleeding>;
 export const feeding = z.enum(['breast', 'mixed', 'no_breast_milk']);
 export type Feeding = z.infer<typeof feeding>;
 
-export const postnatalCheck = checkUp
+const postnatalCheck = checkUp
   .extend({
     /** Absent when only the birth was entered, which is also why this log has no parent. */
     pregnancyId: id.nullish(),
@@ -45,8 +45,7 @@ export function lastRecorded<Entry extends { date: CalendarDate; editedAt: strin
   return [...entries].sort((a, b) => (a.date + a.editedAt < b.date + b.editedAt ? -1 : 1)).at(-1);
 }
 
-export const feedingChange = z.object({ ...entryFields, date: calendarDate, feeding });
-export type FeedingChange = z.infer<typeof feedingChange>;
+const feedingChange = z.object({ ...entryFields, date: calendarDate, feeding });
 
 /** How she feeds now, said outside a check. One entry a person, under the natural key `'own'`. */
 export const feedingLog = defineLog({ kind: 'feeding', path: '/feedings', entry: feedingChange });

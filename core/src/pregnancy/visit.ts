@@ -13,7 +13,7 @@ export type UrineProtein = z.infer<typeof urineProtein>;
 
 const HAEMOGLOBIN_RANGE = 'Haemoglobin must be between 2 and 22 g/dL. A result of 115 g/L is 11.5 g/dL.';
 
-export const antenatalVisit = checkUp
+const antenatalVisit = checkUp
   .extend({
     pregnancyId: id,
     weightKg: motherWeightKg.nullish(),

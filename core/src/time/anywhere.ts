@@ -1,6 +1,8 @@
 import type { FieldErrors } from '../contracts/error';
 import { latestDateAt, type CalendarDate } from './calendar';
-import { HOUR_MS } from './durations';
+import { HOUR_MS, MINUTE_MS } from './durations';
+
+const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
 
 /** The earliest date anywhere on Earth (UTC−12). */
 export function earliestDateAt(moment: Date): CalendarDate {
@@ -19,4 +21,11 @@ export function futureDateErrors(
 ): FieldErrors | null {
   const future = Object.entries(dates).find(([, date]) => date && date > latestDateAt(madeAt));
   return future ? { [future[0]]: 'That day is still to come.' } : null;
+}
+
+/** Refuses a measurement timed after its entry was made, beyond what two clocks may differ by. */
+export function futureTimeErrors({ takenAt }: { takenAt: string }, madeAt: Date): FieldErrors | null {
+  return Date.parse(takenAt) > madeAt.getTime() + CLOCK_TOLERANCE_MS
+    ? { takenAt: 'That time is still to come.' }
+    : null;
 }

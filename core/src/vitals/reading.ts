@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { fieldRule } from '../contracts/field-rule';
 import { instant, text } from '../contracts/fields';
 import { defineLog, entryFields } from '../logs/log';
-import { MINUTE_MS } from '../time/durations';
+import { futureTimeErrors } from '../time/anywhere';
 import { measure, vitalType, vitalUnit } from './measures';
 import { valueErrors } from './plausible';
 
@@ -15,7 +15,6 @@ export const mealTiming = z.enum(['fasting', 'before_meal', 'one_hour_after', 't
 export type MealTiming = z.infer<typeof mealTiming>;
 
 export const MAX_NOTE_LENGTH = 500;
-const CLOCK_TOLERANCE_MS = 10 * MINUTE_MS;
 
 export const reading = z
   .object({
@@ -42,11 +41,10 @@ export const reading = z
   .check(fieldRule(valueErrors));
 export type Reading = z.infer<typeof reading>;
 
-export const vitalLog = defineLog({
+export const vitalLog = defineLog<Reading>({
   kind: 'vital',
   path: '/vitals',
   entry: reading,
   dateOf: ({ takenAt }) => takenAt,
-  errorsAt: ({ takenAt }, madeAt) =>
-    Date.parse(takenAt) > madeAt.getTime() + CLOCK_TOLERANCE_MS ? { takenAt: 'That time is still to come.' } : null,
+  errorsAt: futureTimeErrors,
 });
