@@ -56,6 +56,16 @@ test('a wrong code shows the error', async () => {
   expect(await screen.findByText(/That code is wrong or has expired/)).toBeOnTheScreen();
 });
 
+test('a digit typed after a wrong code starts a new one', async () => {
+  await openApp({ account: null, path: '/sign-in' });
+  await signIn(newAddress(), '000000');
+  await screen.findByText(/That code is wrong or has expired/);
+
+  await type('Six-digit code', '0000001');
+
+  expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('1');
+});
+
 test('a new code can be asked for after half a minute', async () => {
   const { device } = await openApp({ account: null, path: '/sign-in' });
   await askForCode(newAddress());

@@ -25,7 +25,7 @@ export const auth = {
   profile: {
     overline: 'Welcome',
     title: 'About you',
-    lead: 'Your age and sex decide which limits your readings are held to.',
+    lead: 'Your age and sex fit our warnings and symptom checks to you.',
     editTitle: 'Profile',
     name: 'Full name',
     birthDate: 'Birth date',

@@ -5,6 +5,12 @@ import { copy } from '@/src/i18n/copy';
 import { Input } from '../Input';
 import { Text } from '../Text';
 
+/** Digits that overflow the boxes start a new code. Shifting them in would spend a try on each one. */
+function codeAfter(before: string, typed: string): string {
+  const digits = typed.replace(/\D/g, '');
+  return (digits.length > CODE_LENGTH ? digits.slice(before.length) : digits).slice(0, CODE_LENGTH);
+}
+
 /** One real input lies unseen over the boxes, so that pasting and the phone's autofill work. */
 export function CodeBoxes({ code, onChange }: { code: string; onChange(code: string): void }): ReactNode {
   return (
@@ -22,7 +28,7 @@ export function CodeBoxes({ code, onChange }: { code: string; onChange(code: str
       <Input
         aria-label={copy.auth.code}
         value={code}
-        onChangeText={(typed) => onChange(typed.replace(/\D/g, '').slice(-CODE_LENGTH))}
+        onChangeText={(typed) => onChange(codeAfter(code, typed))}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus
