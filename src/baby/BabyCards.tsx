@@ -5,27 +5,22 @@ import { useAppSelector } from '@/src/store/hooks';
 import { Rows } from '@/src/ui/Card';
 import { BabyRow } from './BabyRow';
 import { selectBabies } from './select';
-import { TemperatureAlerts } from './temperature/TemperatureAlert';
 
 const ON_HOME_FOR_YEARS = 2;
 
-/** For Home: any child's temperature alert, and each baby until the second birthday. */
+/** For Home: each baby until the second birthday. */
 export function BabyCards(): ReactNode {
   const today = useToday();
   const babies = useAppSelector(selectBabies);
   const shown = babies.filter(
     ({ birthDate, isQuiet }) => !isQuiet && wholeYearsBetween(birthDate, today) < ON_HOME_FOR_YEARS,
   );
+  if (shown.length === 0) return null;
   return (
-    <>
-      <TemperatureAlerts />
-      {shown.length > 0 && (
-        <Rows>
-          {shown.map((baby) => (
-            <BabyRow key={baby.id} baby={baby} />
-          ))}
-        </Rows>
-      )}
-    </>
+    <Rows>
+      {shown.map((baby) => (
+        <BabyRow key={baby.id} baby={baby} />
+      ))}
+    </Rows>
   );
 }

@@ -1,3 +1,6 @@
+import { MedicineWarningBanner } from '@/src/drugs/review/MedicineWarningBanner';
+import { BleedingAlert } from '@/src/pregnancy/postnatal/BleedingAlert';
+import { TemperatureAlerts } from '@/src/baby/temperature/TemperatureAlert';
 import type { ReactNode } from 'react';
 import { OpenAlertBanner } from '@/src/alerts/OpenAlertBanner';
 import { OpenRequestCard } from '@/src/ambulance/OpenRequestCard';
@@ -30,12 +33,15 @@ export function HomeScreen(): ReactNode {
       <HomeHeader />
       <OpenRequestCard />
       <OpenAlertBanner />
+      <BleedingAlert />
+      <TemperatureAlerts />
+      <MedicineWarningBanner />
       <DriftNotices />
       <SyncNotice />
       <PregnancyCard />
       <BabyCards />
-      <NextAppointmentCard />
       <TodaysDoses />
+      <NextAppointmentCard />
       <FirstSteps />
       <SectionLabel title={copy.home.yourCare} />
       <CareTiles />

@@ -15,7 +15,6 @@ import { Ring } from '@/src/ui/Ring';
 import { Row } from '@/src/ui/Row';
 import { Text } from '@/src/ui/Text';
 import type { PregnancyProps } from './for-pregnancy';
-import { BleedingAlert } from './postnatal/BleedingAlert';
 import { PostnatalRow } from './postnatal/PostnatalRow';
 import { selectActivePregnancy, selectBirths, usePregnancyRecords } from './select';
 
@@ -53,15 +52,11 @@ export function PregnancyCard(): ReactNode {
   const today = useToday();
   const pregnancy = useAppSelector(selectActivePregnancy);
   const birth = recentBirth(useAppSelector(selectBirths), today);
+  if (!pregnancy && !birth) return null;
   return (
-    <>
-      <BleedingAlert />
-      {(pregnancy || birth) && (
-        <Rows>
-          {pregnancy && <WeekRow pregnancy={pregnancy} today={today} />}
-          {birth && <PostnatalRow birth={birth} />}
-        </Rows>
-      )}
-    </>
+    <Rows>
+      {pregnancy && <WeekRow pregnancy={pregnancy} today={today} />}
+      {birth && <PostnatalRow birth={birth} />}
+    </Rows>
   );
 }
