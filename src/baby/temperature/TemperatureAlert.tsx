@@ -44,6 +44,7 @@ export function TemperatureAlert({ baby }: BabyProps): ReactNode {
   }
   return (
     <CriticalCard
+      isForSomeoneElse
       label={joinDetails(copy.alerts.critical, formatAge(alert.reading.takenAt, now))}
       figure={figure}
       headline={words.critical[direction](baby.shownName)}

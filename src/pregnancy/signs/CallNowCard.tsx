@@ -8,12 +8,12 @@ import { useAppSelector } from '@/src/store/hooks';
 import { Button } from '@/src/ui/Button';
 import { Text } from '@/src/ui/Text';
 import { useAnnouncement } from '@/src/ui/use-announcement';
-import { EmergencyButtons } from './EmergencyButtons';
+import { EmergencyButtons, type HelpProps } from './EmergencyButtons';
 
 const words = copy.pregnancy.signs;
 
 /** For what starts with a call to her own midwife or doctor, with the emergency buttons behind it. */
-export function CallNowCard({ why, reason }: { why: string; reason: string }): ReactNode {
+export function CallNowCard({ why, ...help }: HelpProps & { why: string }): ReactNode {
   const carePhone = useAppSelector(selectBirthRecords).pregnancies.at(-1)?.carePhone;
   const dial = useDial();
   useAnnouncement(`${words.callNow}. ${why}`);
@@ -29,7 +29,7 @@ export function CallNowCard({ why, reason }: { why: string; reason: string }): R
       <Text variant="label" color="danger">
         {words.ifNoAnswer}
       </Text>
-      <EmergencyButtons variant="secondary" reason={reason} />
+      <EmergencyButtons variant="secondary" {...help} />
     </View>
   );
 }

@@ -26,7 +26,7 @@ import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
 import { CallNowCard } from './CallNowCard';
-import { EmergencyButtons } from './EmergencyButtons';
+import { EmergencyButtons, type HelpProps } from './EmergencyButtons';
 
 const words = copy.pregnancy.signs;
 
@@ -36,15 +36,15 @@ const MARKS: Record<SignAction, ReactNode> = {
 };
 
 /** `who` tells an ambulance crew whom the sign is about. */
-function SignRow({ sign, action, who }: { sign: DangerSign; action: SignAction; who: string }): ReactNode {
+function SignRow({ sign, action, who }: { sign: DangerSign; action: SignAction; who: HelpProps }): ReactNode {
   const openSheet = useSheet();
   const { title, advice } = words.each[sign];
-  const reason = joinDetails(who, title);
+  const help = { ...who, reason: joinDetails(who.reason, title) };
   const card =
     action === 'ambulance' ? (
-      <CriticalCard label={words.label} headline={words.getHelp} detail={advice} reason={reason} />
+      <CriticalCard label={words.label} headline={words.getHelp} detail={advice} {...help} />
     ) : (
-      <CallNowCard why={advice} reason={reason} />
+      <CallNowCard why={advice} {...help} />
     );
   return <Row leading={MARKS[action]} title={title} onPress={() => openSheet(title, () => card)} />;
 }
@@ -61,10 +61,13 @@ export function DangerSignsScreen(): ReactNode {
   const [chosen, setChosen] = useState(signGroup.safeParse(params.group).data);
   const group = chosen ?? groups[0];
   const weeks = group === 'pregnant' ? status.weeksPregnant : null;
-  const who = weeks === null ? words.whom[group] : copy.pregnancy.weeksPregnant(weeks);
+  const who = {
+    reason: weeks === null ? words.whom[group] : copy.pregnancy.weeksPregnant(weeks),
+    isForSomeoneElse: group === 'baby',
+  };
 
   return (
-    <Page overline={words.overline} title={words.title} footer={<EmergencyButtons variant="critical" reason={who} />}>
+    <Page overline={words.overline} title={words.title} footer={<EmergencyButtons variant="critical" {...who} />}>
       {groups.length > 1 && (
         <ChipStrip>
           <ChoiceChips options={optionsOf(groups, words.groups)} value={group} onChange={setChosen} />
