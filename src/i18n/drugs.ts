@@ -3,6 +3,11 @@ import { editor } from './drugs-editor';
 import { conditions, profile } from './drugs-profile';
 
 export const drugs = {
+  report: {
+    title: 'Before prescribing',
+    headings: ['Subject', 'Recorded in the app'],
+    warnings: 'Major warnings shown to the patient',
+  },
   checker,
   conditions,
   editor,

@@ -12,7 +12,8 @@ export const vitalsExchange = {
     periods: { 14: '2 weeks', 30: '1 month', 90: '3 months', 365: '1 year' },
     contents: 'In this report',
     share: 'Share the PDF',
-    privacy: 'It is made on this phone, with your medicines and any pregnancy. Only you decide who gets it.',
+    privacy:
+      'It is made on this phone, with your medicines, allergies, conditions and any pregnancy. Only you decide who gets it.',
     nothing: { title: 'No readings in this period', message: 'Choose a longer period, or add a reading first.' },
     line: (amount: number, average: string): string => `${readings(amount)} · average ${average}`,
     alertCount: (amount: number): string => count(amount, 'alert'),

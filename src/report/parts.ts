@@ -10,6 +10,11 @@ export function reportTable(headings: string[], rows: (string | Markup)[][]): Ma
   return markup`<table><thead><tr>${head}</tr></thead><tbody>${body}</tbody></table>`;
 }
 
+/** Null when there are no rows, so that a report holds only what was recorded. */
+export function tableSection(title: string, headings: string[], rows: (string | Markup)[][]): Markup | null {
+  return rows.length > 0 ? reportSection(title, reportTable(headings, rows)) : null;
+}
+
 export function reportFacts(facts: { label: string; value: string }[]): Markup {
   return markup`<dl>${facts.map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
 }

@@ -7,7 +7,7 @@ const WIDTH = 340;
 const MARGIN = { left: 30, right: 22, top: 8, bottom: 18 };
 
 /** The picture that `Chart` shows on screen, as SVG for paper. */
-export function reportChart(picture: ChartPicture, height = 110): Markup {
+export function reportChart(picture: ChartPicture, height = 130): Markup {
   const { xDomain, yDomain, xTicks, yTicks, lines, bands = [], limits = [], marks = [], notes = [] } = picture;
   const [left, right, top, bottom] = [MARGIN.left, WIDTH - MARGIN.right, MARGIN.top, height - MARGIN.bottom];
   const share = (value: number, [min, max]: [number, number]): number => (value - min) / (max - min);
@@ -28,7 +28,7 @@ export function reportChart(picture: ChartPicture, height = 110): Markup {
         markup`<path d="M${left} ${down(y)}H${right}" stroke="${colors.danger}" stroke-width="0.6" stroke-dasharray="3 3"/>`,
     ),
     ...lines.map(({ points, color, isDashed }) => {
-      const stroke = isDashed ? markup`stroke-width="0.7" stroke-dasharray="3 3"` : markup`stroke-width="1.3"`;
+      const stroke = isDashed ? markup`stroke-width="0.7" stroke-dasharray="3 3"` : markup`stroke-width="1"`;
       return markup`<polyline points="${path(points)}" fill="none" stroke="${colors[color]}" stroke-linejoin="round" ${stroke}/>`;
     }),
     ...marks.map(

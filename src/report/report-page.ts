@@ -9,28 +9,33 @@ export interface Report {
   sections: Markup[];
 }
 
-const { ink, secondary, caption, line, accent, danger } = PALETTES.light;
+const { ink, secondary, caption, line, page, accent, danger } = PALETTES.light;
 
 const STYLE = markup`<style>
   @page { size: A4; margin: 13mm; }
+  html { -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   body { margin: 0; font: 11px/1.4 -apple-system, Roboto, Helvetica, sans-serif; color: ${ink}; }
   header { border-bottom: 2px solid ${accent}; padding-bottom: 8px; }
   header b { color: ${accent}; }
-  h1 { margin: 0; font-size: 22px; }
-  h2 { margin: 14px 0 4px; font-size: 13px; color: ${accent}; break-after: avoid; }
-  p { margin: 2px 0; color: ${secondary}; }
+  header p { font-size: 13px; color: ${ink}; }
+  h1 { margin: 0; font-size: 24px; letter-spacing: -0.4px; }
+  h2 { margin: 16px 0 6px; font-size: 14px; color: ${accent}; break-after: avoid; }
+  p { margin: 4px 0; color: ${secondary}; }
   table { width: 100%; border-collapse: collapse; }
-  th { text-align: left; color: ${caption}; font-weight: 600; }
-  th, td { padding: 3px 10px 3px 0; border-bottom: 1px solid ${line}; vertical-align: top; overflow-wrap: break-word; }
-  tr, figure { break-inside: avoid; }
-  dl { display: flex; flex-wrap: wrap; gap: 6px 28px; margin: 4px 0; }
+  th { text-align: left; color: ${secondary}; background: ${page}; font-weight: 600; }
+  th, td { padding: 3px 8px; border-bottom: 1px solid ${line}; vertical-align: top; overflow-wrap: break-word; }
+  td:first-child { font-weight: 600; }
+  table, tr, figure, dl { break-inside: avoid; }
+  dl { display: flex; flex-wrap: wrap; gap: 6px; margin: 0; }
+  dl div { flex: auto; padding: 6px 10px; border-radius: 8px; background: ${page}; }
   dt, .note, footer { color: ${caption}; }
   dd { margin: 0; font-size: 14px; font-weight: 700; }
-  .figures { display: flex; flex-wrap: wrap; justify-content: space-between; }
-  figure { width: 49%; margin: 6px 0 0; }
+  .figures { display: flex; flex-wrap: wrap; justify-content: space-between; margin-bottom: 6px; }
+  figure { box-sizing: border-box; width: 49.5%; margin: 6px 0 0; padding: 6px 8px 2px; border: 1px solid ${line}; border-radius: 8px; }
   figcaption { font-weight: 600; }
+  svg { display: block; }
   .alert { color: ${danger}; }
-  footer { margin-top: 14px; }
+  footer { margin-top: 16px; break-before: avoid; }
 </style>`;
 
 export function reportPage({ title, subject, sections }: Report): string {

@@ -48,6 +48,12 @@ describe('a new major finding', () => {
     expect(await screen.findByText(/^Advil \+ Warfarin/)).toBeOnTheScreen();
   });
 
+  test('shows on Home', async () => {
+    await openTaking(['Warfarin', 'Advil'], '/home');
+
+    expect(await screen.findByText(/^Advil \+ Warfarin/)).toBeOnTheScreen();
+  });
+
   test('raises one notification, which names no medicine', async () => {
     const { device } = await openTaking(['Warfarin'], '/medicines');
 
@@ -223,4 +229,14 @@ test('daily methotrexate that the form never saw is a major finding', async () =
   await openTaking(['Methotrexate'], '/medicines');
 
   expect(await screen.findByText(/^Methotrexate more than once a week/)).toBeOnTheScreen();
+});
+
+test('the doctor’s report names a major finding', async () => {
+  const { device } = await openTaking(['Warfarin', 'Advil'], '/medicines');
+  await screen.findByText(/^Advil \+ Warfarin/);
+  await goTo('/vitals/report');
+
+  await tap('Share the PDF');
+
+  await waitFor(() => expect(device.shared[0].content).toContain('Advil + Warfarin'));
 });

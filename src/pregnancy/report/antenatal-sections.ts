@@ -10,13 +10,12 @@ import { copy } from '@/src/i18n/copy';
 import { formatDate, formatNumber } from '@/src/i18n/format';
 import { knownFacts } from '@/src/report/known-facts';
 import { markup, type Markup } from '@/src/report/markup';
-import { reportAlert, reportFigures, reportSection } from '@/src/report/parts';
+import { reportAlert, reportFigures, reportSection, tableSection } from '@/src/report/parts';
 import { reportChart } from '@/src/report/report-chart';
 import { formatMeasured } from '../check-ups/wording';
 import { pregnancyFacts } from '../details/pregnancy-facts';
 import type { PregnancyRecords } from '../select';
 import { formatGain, gainPicture, weighingsOf } from '../weight/weight-history';
-import { tableSection } from './table-section';
 
 const words = copy.pregnancy;
 

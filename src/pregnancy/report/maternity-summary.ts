@@ -6,14 +6,13 @@ import { alertTitle } from '@/src/alerts/wording';
 import { copy } from '@/src/i18n/copy';
 import { formatDate, joinDetails } from '@/src/i18n/format';
 import type { Markup } from '@/src/report/markup';
-import { reportAlert } from '@/src/report/parts';
+import { reportAlert, tableSection } from '@/src/report/parts';
 import type { Report } from '@/src/report/report-page';
 import { selectEntries } from '@/src/store/logs/select';
 import type { AppState } from '@/src/store/store';
 import { selectBirths, selectChecks, selectPregnancyRecords } from '../select';
 import { antenatalSections } from './antenatal-sections';
 import { postnatalSections } from './postnatal-sections';
-import { tableSection } from './table-section';
 
 const words = copy.pregnancy.report;
 const WARNINGS_SHOWN = 15;

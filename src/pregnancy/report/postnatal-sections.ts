@@ -5,8 +5,8 @@ import { formatBabyWeight } from '@/src/baby/units';
 import { copy } from '@/src/i18n/copy';
 import { formatClockTime, formatDate, joinDetails } from '@/src/i18n/format';
 import type { Markup } from '@/src/report/markup';
+import { tableSection } from '@/src/report/parts';
 import { formatMeasured } from '../check-ups/wording';
-import { tableSection } from './table-section';
 
 const { report: words, postnatal, earlier } = copy.pregnancy;
 

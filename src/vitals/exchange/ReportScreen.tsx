@@ -1,4 +1,3 @@
-import { vitalType } from '@halewise/core/vitals/measures';
 import { vitalLog } from '@halewise/core/vitals/reading';
 import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
@@ -20,10 +19,10 @@ import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { useAction } from '@/src/ui/use-action';
 import { lastDays } from '../history/period';
-import { vitalHistory, type VitalHistory } from '../history/vital-history';
+import type { VitalHistory } from '../history/vital-history';
 import { VITAL_ICONS } from '../icons';
 import { usePersonToday } from '../use-person';
-import { doctorReport } from './doctor-report';
+import { doctorReport, historiesIn } from './doctor-report';
 import { alertsIn } from './vitals-sections';
 
 const words = copy.vitals.exchange.report;
@@ -48,10 +47,7 @@ export function ReportScreen(): ReactNode {
   const person = usePersonToday();
   const months = useMonths(vitalLog);
   const [days, setDays] = useState(30);
-  const histories = useMemo(
-    () => vitalType.options.flatMap((type) => vitalHistory(months, type, lastDays(days, today), person) ?? []),
-    [months, days, today, person],
-  );
+  const histories = useMemo(() => historiesIn(months, lastDays(days, today), person), [months, days, today, person]);
   const share = useAction(() =>
     shareReport(device, doctorReport(store.getState(), histories, lastDays(days, today), device.now())),
   );

@@ -1,4 +1,10 @@
+import { localDate } from '@halewise/core/time/calendar';
+import { vitalType } from '@halewise/core/vitals/measures';
+import type { Months } from '@/src/store/logs/logs-slice';
+import type { Reading } from '@halewise/core/vitals/reading';
+import type { Person } from '@halewise/core/vitals/judge';
 import { homePressure } from '@halewise/core/vitals/home-pressure';
+import { prescribingSection } from '@/src/drugs/report-section';
 import { copy } from '@/src/i18n/copy';
 import { formatDate, joinDetails } from '@/src/i18n/format';
 import { pregnancySection } from '@/src/pregnancy/report/pregnancy-section';
@@ -6,11 +12,20 @@ import { medicinesSection } from '@/src/reminders/medicines-section';
 import type { Report } from '@/src/report/report-page';
 import type { AppState } from '@/src/store/store';
 import { selectDrifts } from '../drift';
-import type { Period } from '../history/period';
-import type { VitalHistory } from '../history/vital-history';
+import { startOf, type Period } from '../history/period';
+import { vitalHistory, type VitalHistory } from '../history/vital-history';
+import { readingsSince } from '../readings-by-type';
 import { alertsSection, homePressureSection, readingsSection } from './vitals-sections';
 
 const words = copy.vitals.exchange.report;
+
+/** Each vital measured in a period. Their charts share an axis that starts at the first reading, so none is half empty. */
+export function historiesIn(months: Months<Reading>, period: Period, person: Person): VitalHistory[] {
+  const since = startOf(period).toISOString();
+  const [first] = vitalType.options.flatMap((type) => readingsSince(months, type, since)[0]?.takenAt ?? []).sort();
+  const measured = { ...period, from: localDate(new Date(first ?? since)) };
+  return vitalType.options.flatMap((type) => vitalHistory(months, type, measured, person) ?? []);
+}
 
 export function doctorReport(state: AppState, histories: VitalHistory[], { from, to }: Period, now: Date): Report {
   const { name, birthDate } = state.session.user ?? {};
@@ -22,6 +37,7 @@ export function doctorReport(state: AppState, histories: VitalHistory[], { from,
     home && homePressureSection(home),
     hasReadings ? alertsSection(histories) : null,
     medicinesSection(state, from, to, now),
+    prescribingSection(state, to),
   ];
 
   return {
