@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Text as SvgText } from 'react-native-svg';
 import { VictoryArea, VictoryLine, VictoryScatter } from 'victory-native';
 import { useColors } from '../theme';
@@ -12,7 +12,7 @@ interface ChartProps {
   /** What the chart shows, in a sentence, for a screen reader. */
   summary: string;
   height?: number;
-  /** Reports the x value under a finger. */
+  /** Reports the x value under a finger, as it lands and as it slides. */
   onTouch?(x: number): void;
 }
 
@@ -50,76 +50,80 @@ export function Chart({ picture, summary, height = 190, onTouch }: ChartProps): 
     return x >= xDomain[1] ? 'end' : 'middle';
   }
 
+  function reportTouch({ nativeEvent }: GestureResponderEvent): void {
+    onTouch?.(xDomain[0] + (nativeEvent.locationX - padding.left) / pointsPerX);
+  }
+
   return (
-    <View accessible role="img" aria-label={summary} onLayout={onLayout} style={{ height }}>
-      {width > 0 && (
-        <Svg width={width} height={height}>
-          {bands.map(({ points, color, opacity = 1 }, key) => (
-            <VictoryArea
-              key={key}
-              {...frame}
-              data={points}
-              y="high"
-              y0="low"
-              style={{ data: { fill: colors[color], opacity } }}
-            />
-          ))}
-          {[...limitLines, ...lines].map(({ points, color, isDashed }, key) => (
-            <VictoryLine
-              key={key}
-              {...frame}
-              data={points}
-              style={{ data: { stroke: colors[color], ...strokeOf(points.length, isDashed) } }}
-            />
-          ))}
-          {marks.length > 0 && (
-            <VictoryScatter
-              {...frame}
-              size={4.5}
-              data={marks.map(({ x, y, color }) => ({ x, y, fill: colors[color] }))}
-              style={{ data: { fill: ({ datum }) => datum.fill, stroke: colors.card, strokeWidth: 1.5 } }}
-            />
-          )}
-          {yTicks.map(({ value, label, color = 'caption' }) => (
-            <SvgText key={value} {...LETTERING} x={0} y={baseline(value)} fill={colors[color]}>
-              {label}
-            </SvgText>
-          ))}
-          {xTicks.map(({ value, label }) => (
-            <SvgText
-              key={value}
-              {...LETTERING}
-              x={across(value)}
-              y={height - 4}
-              textAnchor={anchorAt(value)}
-              fill={colors.caption}
-            >
-              {label}
-            </SvgText>
-          ))}
-          {notes.map(({ x, y, text, side, color = 'caption' }, key) => (
-            <SvgText
-              key={key}
-              {...LETTERING}
-              x={across(x) + (side === 'left' ? -6 : 6)}
-              y={baseline(y)}
-              textAnchor={side === 'left' ? 'end' : 'start'}
-              fill={colors[color]}
-            >
-              {text}
-            </SvgText>
-          ))}
-        </Svg>
-      )}
-      {onTouch && (
-        <Pressable
-          accessible={false}
-          aria-hidden
-          tabIndex={-1}
-          className="absolute inset-0"
-          onPressIn={({ nativeEvent }) => onTouch(xDomain[0] + (nativeEvent.locationX - padding.left) / pointsPerX)}
-        />
-      )}
-    </View>
+    <Pressable
+      role="img"
+      aria-label={summary}
+      tabIndex={-1}
+      onLayout={onLayout}
+      onPressIn={reportTouch}
+      onPressMove={reportTouch}
+    >
+      <View pointerEvents="none" style={{ height }}>
+        {width > 0 && (
+          <Svg width={width} height={height}>
+            {bands.map(({ points, color, opacity = 1 }, key) => (
+              <VictoryArea
+                key={key}
+                {...frame}
+                data={points}
+                y="high"
+                y0="low"
+                style={{ data: { fill: colors[color], opacity } }}
+              />
+            ))}
+            {[...limitLines, ...lines].map(({ points, color, isDashed }, key) => (
+              <VictoryLine
+                key={key}
+                {...frame}
+                data={points}
+                style={{ data: { stroke: colors[color], ...strokeOf(points.length, isDashed) } }}
+              />
+            ))}
+            {marks.length > 0 && (
+              <VictoryScatter
+                {...frame}
+                size={4.5}
+                data={marks.map(({ x, y, color }) => ({ x, y, fill: colors[color] }))}
+                style={{ data: { fill: ({ datum }) => datum.fill, stroke: colors.card, strokeWidth: 1.5 } }}
+              />
+            )}
+            {yTicks.map(({ value, label, color = 'caption' }) => (
+              <SvgText key={value} {...LETTERING} x={0} y={baseline(value)} fill={colors[color]}>
+                {label}
+              </SvgText>
+            ))}
+            {xTicks.map(({ value, label }) => (
+              <SvgText
+                key={value}
+                {...LETTERING}
+                x={across(value)}
+                y={height - 4}
+                textAnchor={anchorAt(value)}
+                fill={colors.caption}
+              >
+                {label}
+              </SvgText>
+            ))}
+            {notes.map(({ x, y, text, side, color = 'caption' }, key) => (
+              <SvgText
+                key={key}
+                {...LETTERING}
+                x={across(x) + (side === 'left' ? -6 : 6)}
+                y={baseline(y)}
+                textAnchor={side === 'left' ? 'end' : 'start'}
+                fill={colors[color]}
+              >
+                {text}
+              </SvgText>
+            ))}
+          </Svg>
+        )}
+      </View>
+    </Pressable>
   );
 }

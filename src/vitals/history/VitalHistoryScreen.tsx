@@ -1,4 +1,4 @@
-import { localDate, type CalendarDate } from '@halewise/core/time/calendar';
+import { daysBetween, localDate, type CalendarDate } from '@halewise/core/time/calendar';
 import { MIN_BASELINE_DAYS } from '@halewise/core/vitals/drift';
 import { vitalType, type VitalType } from '@halewise/core/vitals/measures';
 import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
@@ -23,7 +23,7 @@ import { RoundButton } from '@/src/ui/RoundButton';
 import { DriftNotices } from '../DriftNotices';
 import { VITAL_ICONS } from '../icons';
 import { dayOfReading, ReadingRow } from '../ReadingRow';
-import { firstReading } from '../readings-by-type';
+import { firstReading, lastReadings } from '../readings-by-type';
 import { usePersonToday } from '../use-person';
 import { ChartCard } from './ChartCard';
 import { GlucoseTargets } from './GlucoseTargets';
@@ -42,13 +42,20 @@ function periodOf(range: Range, months: Months<Reading>, type: VitalType, today:
   return { from: first ? localDate(new Date(first.takenAt)) : today, to: today };
 }
 
+/** Two weeks, or as much longer as it takes to reach the latest reading. */
+function openingRange(months: Months<Reading>, type: VitalType, today: CalendarDate): Range {
+  const [latest] = lastReadings(months, type, 1);
+  const daysAgo = latest ? daysBetween(localDate(new Date(latest.takenAt)), today) : 0;
+  return (['fortnight', 'quarter', 'year'] as const).find((range) => daysAgo < DAYS_IN[range]) ?? 'all';
+}
+
 export function VitalHistoryScreen(): ReactNode {
   const type = vitalType.catch('bp').parse(useLocalSearchParams().type);
   const { sync } = useServices();
   const today = useToday();
   const person = usePersonToday();
   const months = useMonths(vitalLog);
-  const [range, setRange] = useState<Range>('fortnight');
+  const [range, setRange] = useState(() => openingRange(months, type, today));
   const history = useMemo(
     () => vitalHistory(months, type, periodOf(range, months, type, today), person),
     [months, type, range, today, person],
