@@ -1,3 +1,4 @@
+import type { Finding } from '@halewise/core/vitals/judge';
 import { directionOf } from '@halewise/core/vitals/alerts';
 import type { Reading } from '@halewise/core/vitals/reading';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
@@ -6,10 +7,14 @@ import type { ReactNode } from 'react';
 import { copy } from '@/src/i18n/copy';
 import { Badge } from '@/src/ui/Badge';
 
+export function FindingBadge({ finding }: { finding: Pick<Finding, 'level' | 'direction'> | null }): ReactNode {
+  if (!finding) return <Badge label={copy.alerts.inRange} />;
+  const icon = finding.direction === 'high' ? ArrowUp : ArrowDown;
+  if (finding.level === 'critical') return <Badge tone="critical" icon={icon} label={copy.alerts.critical} />;
+  return <Badge tone="danger" icon={icon} label={copy.alerts.directions[finding.direction]} />;
+}
+
 export function LevelBadge({ reading }: { reading: Reading }): ReactNode {
-  if (reading.alertLevel === 'none') return <Badge label={copy.alerts.inRange} />;
-  const direction = directionOf(reading);
-  const icon = direction === 'high' ? ArrowUp : ArrowDown;
-  if (reading.alertLevel === 'critical') return <Badge tone="critical" icon={icon} label={copy.alerts.critical} />;
-  return <Badge tone="danger" icon={icon} label={copy.alerts.directions[direction]} />;
+  const level = reading.alertLevel;
+  return <FindingBadge finding={level === 'none' ? null : { level, direction: directionOf(reading) }} />;
 }

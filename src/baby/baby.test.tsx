@@ -171,3 +171,34 @@ test('the health card holds the scores and the vaccines', async () => {
 
   await waitFor(() => expect(device.shared[0].content).toMatch(/8 kg · z -0\.98.*Measles, dose 1<\/td><td>Given/s));
 });
+
+test('deleting a baby who was opened from Home leaves no page of theirs to go back to', async () => {
+  const { baby } = await givenBaby();
+  await goTo(`/babies/${baby.id}/edit`);
+
+  await tap('Delete this record');
+  await tap('Delete for good');
+
+  await waitFor(() => expect(screen).toHavePathname('/home'));
+});
+
+describe('an ambulance for a baby leaves out the parent’s emergency card', () => {
+  test('after a fever', async () => {
+    await givenBaby({ screenName: '/temperature' });
+    await type('Temperature', '38');
+    await tap('Save temperature');
+
+    await tap('Call ambulance');
+
+    expect(screen.getSearchParams()).toMatchObject({ card: 'none' });
+  });
+
+  test('from the danger signs', async () => {
+    await givenBaby();
+    await goTo('/danger-signs?group=baby');
+
+    await tap('Call ambulance');
+
+    expect(screen.getSearchParams()).toMatchObject({ card: 'none' });
+  });
+});

@@ -1,8 +1,8 @@
+import { useUntilDeleted } from '@/src/ui/use-until-deleted';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { useAppSelector } from '@/src/store/hooks';
 import { GonePage } from '@/src/ui/page/GonePage';
-import { useLastKnown } from '@/src/ui/use-last-known';
 import { selectBabies, type NamedBaby } from './select';
 
 export interface BabyProps {
@@ -13,7 +13,7 @@ export interface BabyProps {
 export function forBaby(Screen: ComponentType<BabyProps>): () => ReactNode {
   return function BabyRoute() {
     const { id } = useLocalSearchParams<{ id: string }>();
-    const baby = useLastKnown(useAppSelector(selectBabies).find((one) => one.id === id));
+    const baby = useUntilDeleted(useAppSelector(selectBabies).find((one) => one.id === id));
     return baby ? <Screen baby={baby} /> : <GonePage />;
   };
 }

@@ -6,7 +6,6 @@ export const vitalsCheck = {
   step: (step: number, steps: number): string => `Feeling unwell? Step ${step} of ${steps}`,
   next: 'Next',
   cannotMeasure: 'I can’t measure this',
-  seeResult: 'See the result',
   dangerSigns: { title: 'Danger signs', detail: 'In pregnancy, after a birth and in a newborn' },
   onOxygen: 'I am on oxygen',
   lowTarget: 'My doctor set a target of 88–92%',

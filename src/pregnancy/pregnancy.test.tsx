@@ -2,7 +2,7 @@ import { localMoment } from '@halewise/core/time/calendar';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { localValueSet } from '@/src/store/local-values';
 import { discreetNotices } from '@/src/store/preferences';
-import { choose, givenWeek, pendingNotices, pressLast, TODAY } from '@/tests/support/family';
+import { choose, familyOn, givenWeek, pendingNotices, pressLast, TODAY } from '@/tests/support/family';
 import { goTo, pick, returnAt, setOnline, tap, type } from '@/tests/support/phone';
 
 async function savePressure(upper, lower) {
@@ -188,4 +188,20 @@ describe('a pregnancy ended at 11 weeks, with no reason given,', () => {
 
     expect(await screen.findByText('0 of 8 done')).toBeOnTheScreen();
   });
+});
+
+test('discreet notices after a birth mention no pregnancy, check or baby', async () => {
+  const family = await familyOn(TODAY);
+  await family.add('/babies', { name: 'Leo', sex: 'male', birthDate: '2027-01-10', ownerGaveBirth: true });
+  const { device, services } = await family.open('/home');
+  const pendingWords = () =>
+    device.notifications.pending
+      .get()
+      .flatMap(({ title, body }) => [title, body])
+      .join(' ');
+  await waitFor(() => expect(pendingWords()).toMatch(/postnatal/i));
+
+  await act(async () => services.store.dispatch(localValueSet(discreetNotices, true)));
+
+  await waitFor(() => expect(pendingWords()).toMatch(/^(?!.*(pregnan|natal|birth|baby|vaccin|Leo))Halewise/i));
 });

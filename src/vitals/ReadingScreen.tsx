@@ -1,3 +1,4 @@
+import { useUntilDeleted } from '@/src/ui/use-until-deleted';
 import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -44,7 +45,7 @@ function ReadingCard({ reading }: { reading: Reading }): ReactNode {
 
 export function ReadingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const reading = useEntry(vitalLog, id);
+  const reading = useUntilDeleted(useEntry(vitalLog, id));
   const now = useNow();
   if (!reading) return <GonePage />;
 

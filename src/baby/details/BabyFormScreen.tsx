@@ -1,3 +1,4 @@
+import { absentIfNull } from '@/src/ui/form/absent-if-null';
 import { babyLog } from '@halewise/core/baby/baby';
 import { calendarDate } from '@halewise/core/contracts/fields';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -23,7 +24,7 @@ import { useSaveBaby } from './use-save-baby';
 const words = copy.baby.form;
 
 const babyForm = newbornForm.extend({
-  dueDate: calendarDate.nullable().transform((date) => date ?? undefined),
+  dueDate: absentIfNull(calendarDate),
   ownerGaveBirth: z.boolean(),
   isQuiet: z.boolean(),
 });
@@ -55,7 +56,7 @@ export function BabyFormScreen({ baby }: Partial<BabyProps>): ReactNode {
   const deletion = baby && {
     label: words.delete,
     question: words.deleteQuestion,
-    run: () => logs.remove(babyLog, baby.id).then(() => router.dismissTo('/pregnancy')),
+    run: () => logs.remove(babyLog, baby.id),
   };
   return (
     <FormPage

@@ -1,3 +1,4 @@
+import { absentIfNull } from '@/src/ui/form/absent-if-null';
 import { baby, birthWeightKg, type Baby } from '@halewise/core/baby/baby';
 import { calendarDate, clockTime } from '@halewise/core/contracts/fields';
 import type { WeightUnit } from '@halewise/core/numbers/body-units';
@@ -10,7 +11,7 @@ export const newbornForm = z.object({
   name: baby.shape.name.unwrap().transform((name) => name || undefined),
   sex: z.string().pipe(sex),
   birthDate: calendarDate,
-  birthTime: clockTime.nullable().transform((time) => time ?? undefined),
+  birthTime: absentIfNull(clockTime),
   birthWeightKg: typedWeight.pipe(birthWeightKg.optional()),
 });
 export type TypedNewborn = z.input<typeof newbornForm>;

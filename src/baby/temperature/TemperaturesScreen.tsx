@@ -1,5 +1,5 @@
+import { FindingBadge } from '@/src/alerts/LevelBadge';
 import { judgeTemperature, type BabyTemperature } from '@halewise/core/baby/temperature';
-import type { Finding } from '@halewise/core/vitals/judge';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Thermometer from 'lucide-react-native/icons/thermometer';
@@ -10,7 +10,6 @@ import { formatMoment, joinDetails } from '@/src/i18n/format';
 import { SyncNotice } from '@/src/offline/SyncNotice';
 import { useServices } from '@/src/store/hooks';
 import { useIsUnsent } from '@/src/store/logs/hooks';
-import { Badge } from '@/src/ui/Badge';
 import { Button } from '@/src/ui/Button';
 import { Empty } from '@/src/ui/Empty';
 import { Hint } from '@/src/ui/Hint';
@@ -22,12 +21,6 @@ import { formatTemperature } from '../wording';
 import { TemperatureAlert } from './TemperatureAlert';
 
 const words = copy.baby.temperature;
-
-function FindingBadge({ finding }: { finding: Finding | null }): ReactNode {
-  if (!finding) return <Badge label={copy.alerts.inRange} />;
-  if (finding.level === 'critical') return <Badge tone="critical" label={copy.alerts.critical} />;
-  return <Badge tone="danger" label={copy.alerts.directions[finding.direction]} />;
-}
 
 function TemperatureRow({ baby, reading, now }: BabyProps & { reading: BabyTemperature; now: Date }): ReactNode {
   const isUnsent = useIsUnsent(reading.id);

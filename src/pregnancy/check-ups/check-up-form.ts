@@ -14,11 +14,6 @@ export const checkUpForm = z.object({
 });
 export type TypedCheckUp = z.input<typeof checkUpForm>;
 
-/** An optional choice or date is null in a form, and absent in an entry. */
-export function absentIfNull<Value>(field: z.ZodType<Value, Value>): z.ZodType<Value | undefined, Value | null> {
-  return field.nullable().transform((value) => value ?? undefined);
-}
-
 export function typedOrBlank(value: number | null | undefined): string {
   return typeof value === 'number' ? formatNumber(value) : '';
 }

@@ -1,3 +1,4 @@
+import { goBack } from '@/src/ui/go-back';
 import { InputError } from '@halewise/core/contracts/input-error';
 import { dueDateOf } from '@halewise/core/pregnancy/gestation';
 import { lmpErrors, MAX_LMP_AGE_DAYS, pregnancyLog } from '@halewise/core/pregnancy/pregnancy';
@@ -41,7 +42,8 @@ export function PregnancyFormScreen(): ReactNode {
     const errors = values.lmpDate !== saved?.lmpDate && lmpErrors(values.lmpDate, today);
     if (errors) throw new InputError(errors);
     await logs.save(pregnancyLog, { id: newId, status: 'active', ...saved, ...values, dueDate: dueDateOf(values) });
-    router.dismissTo('/pregnancy');
+    if (saved) goBack();
+    else router.dismissTo('/pregnancy');
   }
 
   return (

@@ -1,3 +1,4 @@
+import { absentIfNull } from '@/src/ui/form/absent-if-null';
 import { calendarDate } from '@halewise/core/contracts/fields';
 import { bleeding, feeding, postnatalLog } from '@halewise/core/pregnancy/postnatal-check';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -14,7 +15,7 @@ import { TextField } from '@/src/ui/form/TextField';
 import { optionalTypedNumber } from '@/src/ui/form/typed-number';
 import { optionsOf } from '@/src/ui/option';
 import { useLastKnown } from '@/src/ui/use-last-known';
-import { absentIfNull, checkUpForm, typedCheckUp, typedOrBlank } from '../check-ups/check-up-form';
+import { checkUpForm, typedCheckUp, typedOrBlank } from '../check-ups/check-up-form';
 import { PressureFields } from '../check-ups/PressureFields';
 import { useCheckUpWriter } from '../check-ups/use-check-up-writer';
 import { useChecks } from '../select';

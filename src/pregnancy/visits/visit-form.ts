@@ -1,3 +1,4 @@
+import { absentIfNull } from '@/src/ui/form/absent-if-null';
 import { calendarDate } from '@halewise/core/contracts/fields';
 import type { WeightUnit } from '@halewise/core/numbers/body-units';
 import { urineProtein, type AntenatalVisit, type UrineProtein } from '@halewise/core/pregnancy/visit';
@@ -5,7 +6,7 @@ import type { CalendarDate } from '@halewise/core/time/calendar';
 import type { z } from 'zod';
 import { typedIn, typedMetric } from '@/src/baby/units';
 import { optionalTypedNumber } from '@/src/ui/form/typed-number';
-import { absentIfNull, checkUpForm, typedCheckUp, typedOrBlank, type TypedCheckUp } from '../check-ups/check-up-form';
+import { checkUpForm, typedCheckUp, typedOrBlank, type TypedCheckUp } from '../check-ups/check-up-form';
 
 export interface TypedVisit extends TypedCheckUp {
   weightKg: string;

@@ -33,11 +33,13 @@ export function AddReadingScreen(): ReactNode {
   const blank = (type: VitalType): TypedReading => blankReading(type, unitFor(type, units));
   const form = useForm({ resolver: zodResolver(readingForm), defaultValues: blank(firstType) });
   const type = useWatch({ control: form.control, name: 'type' });
+  const { isDirty } = form.formState;
   const typedEarlier = useRef(new Map<VitalType, TypedReading>());
 
   function switchTo(next: VitalType): void {
     typedEarlier.current.set(type, form.getValues());
-    form.reset(typedEarlier.current.get(next) ?? blank(next));
+    // Keeping the defaults keeps the form changed, so that leaving still asks about what was typed.
+    form.reset(typedEarlier.current.get(next) ?? blank(next), { keepDefaultValues: isDirty });
   }
 
   function save(values: CheckedReading): Promise<void> {

@@ -32,11 +32,11 @@ export function ContextChips({ form }: { form: ReadingFormState }): ReactNode {
   return (
     <>
       <SectionLabel title={copy.vitals.form.how} />
-      <ChipCloud>
-        {names.map((name) => (
-          <OptionalChoice key={name} form={form} name={name} />
-        ))}
-      </ChipCloud>
+      {names.map((name) => (
+        <ChipCloud key={name}>
+          <OptionalChoice form={form} name={name} />
+        </ChipCloud>
+      ))}
     </>
   );
 }

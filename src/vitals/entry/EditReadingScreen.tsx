@@ -1,7 +1,8 @@
+import { useUntilDeleted } from '@/src/ui/use-until-deleted';
 import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useSaveReadings } from '@/src/alerts/use-save-readings';
 import { copy } from '@/src/i18n/copy';
@@ -24,13 +25,6 @@ function EditReading({ reading }: { reading: Reading }): ReactNode {
     return saveReadings([{ ...enteredReading(values, reading.id, device.now()), hasPreEclampsiaSigns }], reading);
   }
 
-  async function remove(): Promise<void> {
-    await logs.remove(vitalLog, reading.id);
-    // The screen behind this one shows the reading that has just gone.
-    if (router.canDismiss()) router.dismiss(2);
-    else router.replace('/vitals');
-  }
-
   return (
     <FormPage
       overline={copy.vitals.names[reading.type]}
@@ -38,7 +32,7 @@ function EditReading({ reading }: { reading: Reading }): ReactNode {
       form={form}
       submitLabel={words.save}
       onSubmit={save}
-      deletion={{ label: words.delete, question: words.deleteQuestion, run: remove }}
+      deletion={{ label: words.delete, question: words.deleteQuestion, run: () => logs.remove(vitalLog, reading.id) }}
     >
       <ReadingFields form={form} isNew={false} />
     </FormPage>
@@ -47,7 +41,6 @@ function EditReading({ reading }: { reading: Reading }): ReactNode {
 
 export function EditReadingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  // The form keeps the reading that it opened with, so it stays on screen while a deletion closes it.
-  const [reading] = useState(useEntry(vitalLog, id));
+  const reading = useUntilDeleted(useEntry(vitalLog, id));
   return reading ? <EditReading reading={reading} /> : <GonePage />;
 }

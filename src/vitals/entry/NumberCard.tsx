@@ -23,7 +23,9 @@ export function NumberCard({ form, name, label, unit, autoFocus, onTyped }: Numb
 
   return (
     <View className={`flex-1 justify-between pb-2 pt-4 ${boxClasses({ hasError: fieldState.invalid, isFocused })}`}>
-      <Text variant="caption">{label}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={1.5}>
+        {label}
+      </Text>
       <View className="flex-row flex-wrap items-end gap-x-1">
         <Input
           ref={ref}

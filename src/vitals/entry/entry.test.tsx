@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { newDevice, openApp, pick, tap, type } from '@/tests/support/phone';
+import { familyOn } from '@/tests/support/family';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { goTo, newDevice, openApp, pick, tap, type } from '@/tests/support/phone';
 
 async function savePressure(upper, lower) {
   await type('Upper (systolic)', upper);
@@ -116,4 +117,65 @@ test('going back asks before losing what was typed', async () => {
   await tap('Back');
 
   expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('going back asks too when what was typed is under another vital', async () => {
+  await openApp({ path: '/vitals/add' });
+  await type('Upper (systolic)', '124');
+  await tap('Oxygen');
+
+  await tap('Back');
+
+  expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+describe('with a pulse of 64 in November and of 71 in December, in mid-January', () => {
+  async function givenPulses(path) {
+    const { add, open } = await familyOn('2027-01-14');
+    const pulse = { type: 'hr', unit: 'bpm' };
+    await add('/vitals', { ...pulse, value1: 64, takenAt: '2026-11-01T12:00:00.000Z' });
+    const latest = await add('/vitals', { ...pulse, value1: 71, takenAt: '2026-12-20T12:00:00.000Z' });
+    await open(path);
+    return latest;
+  }
+
+  async function deleteReading() {
+    await tap('Delete reading');
+    await tap('Delete');
+  }
+
+  test('the history opens on a range that holds the latest', async () => {
+    await givenPulses('/vitals/history/hr');
+
+    expect(await screen.findByText('71 bpm')).toBeOnTheScreen();
+  });
+
+  test('touching the chart reads out the nearest one', async () => {
+    await givenPulses('/vitals/history/hr');
+    const chart = await screen.findByRole('img', { name: /^Chart of heart rate/ });
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320, height: 190 } } });
+
+    fireEvent(chart, 'pressIn', { nativeEvent: { locationX: 60 } });
+
+    expect(await screen.findByText(/Nov.*\d:\d\d/)).toBeOnTheScreen();
+  });
+
+  test('deleting one returns to the list that it was opened from', async () => {
+    await givenPulses('/vitals/history/hr');
+    await tap(/^71 bpm/);
+    await tap('Edit');
+
+    await deleteReading();
+
+    await waitFor(() => expect(screen).toHavePathname('/vitals/history/hr'));
+  });
+
+  test('deleting one whose form a link opened returns to the screen under it', async () => {
+    const { id } = await givenPulses('/thresholds');
+    await goTo(`/readings/${id}/edit`);
+
+    await deleteReading();
+
+    await waitFor(() => expect(screen).toHavePathname('/thresholds'));
+  });
 });

@@ -1,3 +1,4 @@
+import { WhenHistoryKnown } from '@/src/offline/WhenHistoryKnown';
 import { measureReminderLog, type MeasureReminder } from '@halewise/core/vitals/measure-reminder';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Plus from 'lucide-react-native/icons/plus';
@@ -41,7 +42,11 @@ export function MeasureRemindersScreen(): ReactNode {
           onPress={() => edit(reminder)}
         />
       )}
-      empty={<Empty icon={AlarmClock} {...words.empty} />}
+      empty={
+        <WhenHistoryKnown>
+          <Empty icon={AlarmClock} {...words.empty} />
+        </WhenHistoryKnown>
+      }
       footer={<Button icon={Plus} label={words.add} onPress={edit} />}
       onRefresh={sync.run}
     >
