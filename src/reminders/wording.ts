@@ -1,17 +1,11 @@
+import { MONDAY_FIRST, weekdayName } from '@/src/i18n/weekdays';
 import type { DoseEvent } from '@halewise/core/reminders/doses';
 import { EVERY_WEEKDAY, type Schedule } from '@halewise/core/reminders/reminder';
-import { addDays, localDate } from '@halewise/core/time/calendar';
+import { localDate } from '@halewise/core/time/calendar';
 import { copy } from '@/src/i18n/copy';
 import { formatClockTime, formatDate, formatTime } from '@/src/i18n/format';
 
 const words = copy.reminders;
-const A_SUNDAY = '2001-01-07';
-
-export const MONDAY_FIRST = [1, 2, 3, 4, 5, 6, 0];
-
-export function weekdayName(weekday: number): string {
-  return formatDate(addDays(A_SUNDAY, weekday), 'shortWeekday');
-}
 
 function describeDays({ days, everyDays }: Schedule): string {
   if (everyDays) return words.schedule.interval(everyDays);

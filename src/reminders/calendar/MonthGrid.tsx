@@ -1,3 +1,4 @@
+import { MONDAY_FIRST, weekdayName } from '@/src/i18n/weekdays';
 import { statusByDay } from '@halewise/core/reminders/adherence';
 import { addDays, addMonths, type CalendarDate } from '@halewise/core/time/calendar';
 import { createContext, use, type ReactNode } from 'react';
@@ -5,7 +6,6 @@ import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
 import { Text } from '@/src/ui/Text';
 import { useDoseEvents } from '../use-doses';
-import { MONDAY_FIRST, weekdayName } from '../wording';
 import { DAY_TEXT_SCALE, DayCell } from './DayCell';
 
 const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
