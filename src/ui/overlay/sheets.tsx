@@ -48,7 +48,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactNode {
 
   return (
     <SheetContext value={open}>
-      <View className="flex-1" aria-hidden={sheets.length > 0}>
+      {/* Flattened, this view would be made anew for each sheet, and the native screens moved into it. */}
+      <View collapsable={false} className="flex-1" aria-hidden={sheets.length > 0}>
         {children}
       </View>
       {sheets.map(({ key, title, content, dismiss }, place) => (

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@halewise/core/time/durations';
 import { createContext, use, useCallback, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '../Text';
 import { TextButton, type TextButtonProps } from '../TextButton';
@@ -22,6 +23,7 @@ export function useToast(): Toast {
 
 export function ToastHost({ children }: { children: ReactNode }): ReactNode {
   const { bottom } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const [shown, setShown] = useState<{ message: string; action?: TextButtonProps } | null>(null);
   const toast = useCallback<Toast>((message, action) => setShown({ message, action }), []);
   useAnnouncement(shown?.message);
@@ -44,10 +46,13 @@ export function ToastHost({ children }: { children: ReactNode }): ReactNode {
         <View
           pointerEvents={shown.action ? 'box-none' : 'none'}
           className="absolute inset-x-5 items-center"
-          style={{ bottom: bottom + ABOVE_FOOTER }}
+          style={{ bottom: Math.max(bottom, keyboardHeight) + ABOVE_FOOTER }}
         >
-          <View role="status" className="max-w-full flex-row items-center gap-4 rounded-card bg-accent px-4 py-3">
-            <Text variant="label" color="on-action" className="shrink">
+          <View
+            role="status"
+            className="max-w-full flex-row flex-wrap items-center gap-x-5 gap-y-3 rounded-card bg-accent px-4 py-3"
+          >
+            <Text variant="caption" color="on-action" className="shrink">
               {shown.message}
             </Text>
             {shown.action && <TextButton color="on-action" label={shown.action.label} onPress={act} />}

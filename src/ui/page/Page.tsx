@@ -1,8 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { EndOfPage, PageFrame } from './PageFrame';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
 import { usePullToRefresh } from './use-pull-to-refresh';
+
+// Between the caret and the keyboard: the rest of the field, its error, and the pinned button.
+const CARET_CLEARANCE = 130;
 
 interface PageBodyProps {
   children?: ReactNode;
@@ -17,7 +21,8 @@ export type PageProps = PageHeaderProps & PageBodyProps;
 export function PageBody({ children, footer, onRefresh }: PageBodyProps): ReactNode {
   return (
     <PageFrame footer={footer}>
-      <ScrollView
+      <KeyboardAwareScrollView
+        bottomOffset={CARET_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         refreshControl={usePullToRefresh(onRefresh)}
@@ -26,7 +31,7 @@ export function PageBody({ children, footer, onRefresh }: PageBodyProps): ReactN
           {children}
           <EndOfPage hasFooter={Boolean(footer)} />
         </View>
-      </ScrollView>
+      </KeyboardAwareScrollView>
     </PageFrame>
   );
 }
