@@ -18,6 +18,9 @@ const VARIANTS = {
 
 const SIZES = { small: 'min-h-11 px-4', regular: 'min-h-[52px] px-5', large: 'min-h-[60px] px-5' };
 
+// Any larger, and two pinned buttons would cover half of a small screen.
+const MAX_LABEL_SCALE = 1.6;
+
 export interface ButtonProps {
   label: string;
   onPress(): void;
@@ -43,11 +46,11 @@ export function Button(props: ButtonProps): ReactNode {
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       onPress={() => onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-sheet border py-2 active:opacity-70 ${SIZES[size]} ${classes} ${state} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-sheet border py-2 active:opacity-70 ${SIZES[size]} ${classes} ${state} ${className}`}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[color]} />}
       {icon && !isBusy && <Icon icon={icon} color={color} size={18} />}
-      <Text variant="strong" color={color} className="shrink text-center">
+      <Text variant="strong" color={color} className="shrink text-center" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
         {label}
       </Text>
     </Pressable>

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
-import { Pressable, ScrollView, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { createContext, use, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import type { Option } from './option';
 import { Text } from './Text';
@@ -14,16 +15,26 @@ interface ChipProps {
   spokenLabel?: string;
 }
 
+/** Scrolls the strip that a chip is in, if any, to bring this point of it to the middle. */
+const CentreStripOn = createContext<((x: number) => void) | null>(null);
+
 export function Chip(props: ChipProps): ReactNode {
   const { label, onPress, isSelected = false, role = 'button', icon, trailingIcon, spokenLabel } = props;
   const color = isSelected ? 'on-action' : 'ink';
   const look = isSelected ? 'border-action bg-action' : 'border-line bg-card';
+  const centreStripOn = use(CentreStripOn);
+  const [middle, setMiddle] = useState<number>();
+  useEffect(() => {
+    if (isSelected && middle !== undefined) centreStripOn?.(middle);
+  }, [isSelected, middle, centreStripOn]);
+
   return (
     <Pressable
       role={role}
       aria-label={spokenLabel ?? label}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
+      onLayout={({ nativeEvent: { layout } }) => setMiddle(layout.x + layout.width / 2)}
       className="max-w-full py-[3px] active:opacity-70"
     >
       <View
@@ -39,17 +50,25 @@ export function Chip(props: ChipProps): ReactNode {
   );
 }
 
-/** Chips on one line that scrolls out to the edges of the page. */
+/** Chips on one line that scrolls out to the edges of the page. The chosen one is kept in view. */
 export function ChipStrip({ children }: { children: ReactNode }): ReactNode {
+  const strip = useRef<ScrollView>(null);
+  const { width } = useWindowDimensions();
+  const animated = !useReducedMotion();
+  const centreOn = useCallback(
+    (x: number) => strip.current?.scrollTo({ x: Math.max(0, x - width / 2), animated }),
+    [width, animated],
+  );
   return (
     <ScrollView
+      ref={strip}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       className="-mx-5 -my-[3px] grow-0"
       contentContainerClassName="gap-2 px-5"
     >
-      {children}
+      <CentreStripOn value={centreOn}>{children}</CentreStripOn>
     </ScrollView>
   );
 }

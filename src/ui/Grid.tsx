@@ -1,13 +1,12 @@
+import { useIsLargeText } from './use-is-large-text';
 import { Children, isValidElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 const WIDTHS = ['w-full', 'w-1/2', 'w-1/3', 'w-1/4'];
-const LARGE_TEXT_SCALE = 1.3;
 
 /** Equal cells in rows. Large text gets one column fewer. */
 export function Grid({ columns, children }: { columns: 2 | 3 | 4; children: ReactNode }): ReactNode {
-  const { fontScale } = useWindowDimensions();
-  const width = WIDTHS[columns - (fontScale > LARGE_TEXT_SCALE ? 2 : 1)];
+  const width = WIDTHS[columns - (useIsLargeText() ? 2 : 1)];
   const cells = Children.toArray(children).filter(isValidElement);
   return (
     <View className="-m-1 flex-row flex-wrap">

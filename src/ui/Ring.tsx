@@ -20,7 +20,7 @@ export function Ring({ progress, size, tone = 'accent', children }: RingProps): 
   const around = 2 * Math.PI * circle.r;
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>
-      <View aria-hidden className="absolute -rotate-90">
+      <View aria-hidden className="absolute" style={{ transform: [{ rotate: '-90deg' }] }}>
         <Svg width={size} height={size}>
           <Circle {...circle} stroke={colors[`${tone}-tint`]} />
           {progress > 0 && (

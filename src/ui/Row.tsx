@@ -1,3 +1,4 @@
+import { useIsLargeText } from './use-is-large-text';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
@@ -23,16 +24,17 @@ export interface RowProps {
   onPress?(): void;
 }
 
-const LAYOUT = 'min-h-[52px] shrink grow basis-40 flex-row items-center gap-3 py-3';
-
+/** With large text, the icon's tile gives way and a wide control moves under the words, so that no name is broken. */
 export function Row(props: RowProps): ReactNode {
   const { title, detail, icon, tone, leading, trailing, control, children, titleColor, onPress } = props;
+  const isLargeText = useIsLargeText();
+  const layout = `min-h-[52px] shrink grow flex-row items-center gap-3 py-3 ${isLargeText ? 'basis-44' : 'basis-40'}`;
   const content = (
     <>
-      {icon ? <TintedIcon icon={icon} tone={tone} /> : leading}
+      {icon && !isLargeText ? <TintedIcon icon={icon} tone={tone} /> : leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className="shrink grow basis-28">
-          <Text variant="strong" color={titleColor}>
+        <View className={`shrink grow ${isLargeText ? 'basis-48' : 'basis-28'}`}>
+          <Text variant="strong" color={titleColor} maxFontSizeMultiplier={1.8}>
             {title}
           </Text>
           {detail ? <Text variant="caption">{detail}</Text> : null}
@@ -44,13 +46,13 @@ export function Row(props: RowProps): ReactNode {
     </>
   );
   return (
-    <View className="flex-row items-center gap-3">
+    <View className={`flex-row items-center gap-x-3 ${isLargeText && control ? 'flex-wrap pb-3' : 'flex-nowrap pb-0'}`}>
       {onPress ? (
-        <Pressable role="button" onPress={() => onPress()} className={`${LAYOUT} active:opacity-60`}>
+        <Pressable role="button" onPress={() => onPress()} className={`${layout} active:opacity-60`}>
           {content}
         </Pressable>
       ) : (
-        <View className={LAYOUT}>{content}</View>
+        <View className={layout}>{content}</View>
       )}
       {control}
     </View>

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
+import { useIsLargeText } from './use-is-large-text';
 
 interface SectionLabelProps {
   title: string;
@@ -11,8 +12,9 @@ interface SectionLabelProps {
 }
 
 export function SectionLabel({ title, note, action }: SectionLabelProps): ReactNode {
+  const wrapping = useIsLargeText() && (note || action) ? 'flex-wrap' : 'flex-nowrap';
   return (
-    <View className="mt-2 flex-row items-center gap-2.5">
+    <View className={`mt-2 flex-row items-center gap-2.5 ${wrapping}`}>
       <Text role="heading" variant="label" className="shrink">
         {title}
       </Text>

@@ -25,7 +25,7 @@ export function Steps({ labels, current, filledFrom = 0, tone = 'accent' }: Step
             <Text
               variant={isCurrent ? 'label' : 'caption'}
               color={isCurrent ? tone : 'caption'}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.1}
             >
               {label}
             </Text>

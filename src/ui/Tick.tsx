@@ -6,9 +6,9 @@ import { Row } from './Row';
 
 /** A circle that is filled and ticked once something is done. */
 export function Tick({ isDone }: { isDone: boolean }): ReactNode {
-  const look = isDone ? 'border-accent bg-accent' : 'border-line bg-transparent';
+  const look = isDone ? 'border-accent bg-accent' : 'border-caption bg-transparent';
   return (
-    <View className={`h-8 w-8 items-center justify-center rounded-full border-2 ${look}`}>
+    <View className={`h-8 w-8 items-center justify-center rounded-full border-[1.5px] ${look}`}>
       {isDone && <Icon icon={Check} color="on-action" size={16} />}
     </View>
   );

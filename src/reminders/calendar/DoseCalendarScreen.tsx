@@ -47,7 +47,7 @@ export function DoseCalendarScreen(): ReactNode {
       <Card>
         <View className="flex-row items-center gap-2">
           <RoundButton icon={ChevronLeft} label={words.earlier} onPress={() => setChosen(addMonths(chosen, -1))} />
-          <Text role="heading" variant="strong" className="flex-1 text-center">
+          <Text role="heading" variant="strong" className="flex-1 text-center" maxFontSizeMultiplier={1.6}>
             {formatDate(firstDate, 'monthYear')}
           </Text>
           <RoundButton icon={ChevronRight} label={words.later} onPress={() => setChosen(addMonths(chosen, 1))} />

@@ -25,7 +25,9 @@ export function ResendCode({ send }: { send(): Promise<unknown> }): ReactNode {
   return (
     <View className="min-h-11 items-center justify-center">
       {waitMs > 0 ? (
-        <Text variant="caption">{copy.auth.resendIn(formatCountdown(waitMs))}</Text>
+        <Text variant="caption" className="text-center">
+          {copy.auth.resendIn(formatCountdown(waitMs))}
+        </Text>
       ) : (
         <TextButton label={copy.auth.resend} onPress={resend.run} />
       )}

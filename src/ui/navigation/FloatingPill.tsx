@@ -1,3 +1,4 @@
+import { useIsLargeText } from '../use-is-large-text';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
@@ -17,6 +18,7 @@ function Highlight({ x, width, height }: LayoutRectangle): ReactNode {
 export function FloatingPill({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const { page, shadow } = useColors();
   const [places, setPlaces] = useState<Record<number, LayoutRectangle>>({});
+  const tabPadding = useIsLargeText() ? 'px-1.5' : 'px-3';
   const activePlace = places[state.index];
 
   return (
@@ -48,7 +50,7 @@ export function FloatingPill({ state, descriptors, navigation, insets }: BottomT
               aria-selected={index === state.index}
               onPress={() => navigation.navigate(route.name)}
               onLayout={({ nativeEvent: { layout } }) => setPlaces((known) => ({ ...known, [index]: layout }))}
-              className="min-h-11 shrink justify-center px-3 active:opacity-70"
+              className={`min-h-11 shrink justify-center active:opacity-70 ${tabPadding}`}
             >
               <Text
                 variant="label"

@@ -21,7 +21,7 @@ export interface ListPageProps<Item extends { id: string }> extends PageProps {
 }
 
 /** One slice of a card of rows, so that a long card can still be virtualised. */
-export function RowSlice({
+function RowSlice({
   isFirst,
   isLast,
   children,

@@ -1,3 +1,4 @@
+import { useIsLargeText } from '../use-is-large-text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BackButton } from '../BackButton';
@@ -16,8 +17,9 @@ export interface PageHeaderProps {
 }
 
 export function PageHeader({ title, overline, subtitle, actions, isRoot, onBack }: PageHeaderProps): ReactNode {
+  const rootWidth = useIsLargeText() ? 'basis-52' : 'basis-36';
   const words = (
-    <View className={isRoot ? 'shrink grow basis-36 justify-center' : 'gap-0.5'}>
+    <View className={isRoot ? `shrink grow justify-center ${rootWidth}` : 'gap-0.5'}>
       {overline ? (
         <Text variant="label" color="accent">
           {overline}
