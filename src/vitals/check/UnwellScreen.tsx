@@ -1,6 +1,7 @@
 import type { CheckAnswers } from '@halewise/core/vitals/combined-check';
 import type { VitalType } from '@halewise/core/vitals/measures';
 import { vitalLog } from '@halewise/core/vitals/reading';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { judged, type EnteredReading } from '@/src/alerts/judged';
 import { copy } from '@/src/i18n/copy';
@@ -28,9 +29,10 @@ export function UnwellScreen(): ReactNode {
   const step = STEPS[place];
   const canStepBack = place > 0 && step !== undefined;
 
+  const takesBackKey = useIsFocused() && canStepBack;
   useEffect(
-    () => (canStepBack ? device.interceptBack(() => setPlace(place - 1)) : undefined),
-    [device, canStepBack, place],
+    () => (takesBackKey ? device.interceptBack(() => setPlace(place - 1)) : undefined),
+    [device, takesBackKey, place],
   );
 
   function moveOn({ isEmergency }: { isEmergency: boolean }): void {
