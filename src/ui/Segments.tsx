@@ -21,9 +21,14 @@ export function Segments<Value>({ options, value, onChange }: SegmentsProps<Valu
             role="tab"
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 flex-1 justify-center rounded-sheet px-2 active:opacity-70 ${isSelected ? 'bg-card' : 'bg-line'}`}
+            className={`min-h-11 flex-1 justify-center rounded-sheet px-1 active:opacity-70 ${isSelected ? 'bg-card' : 'bg-line'}`}
           >
-            <Text variant="strong" color={isSelected ? 'ink' : 'secondary'} className="text-center">
+            <Text
+              variant="strong"
+              color={isSelected ? 'ink' : 'secondary'}
+              className="text-center"
+              maxFontSizeMultiplier={1.4}
+            >
               {option.label}
             </Text>
           </Pressable>

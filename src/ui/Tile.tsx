@@ -20,7 +20,7 @@ export function Tile({ icon, tone, label, onPress }: TileProps): ReactNode {
       className="grow items-center gap-2 rounded-card border border-line bg-card px-0.5 py-3 active:opacity-70"
     >
       <TintedIcon icon={icon} tone={tone} />
-      <Text variant="label" color="ink" className="text-center" maxFontSizeMultiplier={1.6}>
+      <Text variant="label" color="ink" className="text-center" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
     </Pressable>

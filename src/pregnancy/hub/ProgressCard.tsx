@@ -8,6 +8,7 @@ import { useIsUnsent } from '@/src/store/logs/hooks';
 import { Card } from '@/src/ui/Card';
 import { Ring } from '@/src/ui/Ring';
 import { Text } from '@/src/ui/Text';
+import { useIsLargeText } from '@/src/ui/use-is-large-text';
 import type { PregnancyProps } from '../for-pregnancy';
 
 const words = copy.pregnancy;
@@ -21,6 +22,7 @@ export function ProgressCard({ pregnancy, today }: PregnancyProps & { today: Cal
   const { id, dueDate, scanDueDate } = pregnancy;
   const age = gestationalAge(dueDate, today);
   const isUnsent = useIsUnsent(id);
+  const wordsWidth = useIsLargeText() ? 'basis-full' : 'basis-28';
   return (
     <Card className="flex-row flex-wrap items-center gap-x-4">
       <View accessible role="img" aria-label={words.weekAndDay(age)}>
@@ -36,7 +38,7 @@ export function ProgressCard({ pregnancy, today }: PregnancyProps & { today: Cal
           </Text>
         </Ring>
       </View>
-      <View className="shrink grow basis-28 gap-0.5">
+      <View className={`shrink grow gap-0.5 ${wordsWidth}`}>
         <Text variant="caption">{scanDueDate ? words.dueDateByScan : words.dueDate}</Text>
         <Text variant="heading">{formatDate(dueDate)}</Text>
         <Text>{describeWait(daysBetween(today, dueDate))}</Text>
