@@ -1,5 +1,5 @@
-import type { Finding } from '@halewise/core/vitals/judge';
 import { directionOf } from '@halewise/core/vitals/alerts';
+import type { Finding } from '@halewise/core/vitals/judge';
 import type { Reading } from '@halewise/core/vitals/reading';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';

@@ -1,8 +1,8 @@
-import { useUntilDeleted } from '@/src/ui/use-until-deleted';
 import { useLocalSearchParams } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
 import { useAppSelector } from '@/src/store/hooks';
 import { GonePage } from '@/src/ui/page/GonePage';
+import { useUntilDeleted } from '@/src/ui/use-until-deleted';
 import { selectBabies, type NamedBaby } from './select';
 
 export interface BabyProps {

@@ -1,14 +1,14 @@
-import { MedicineWarningBanner } from '@/src/drugs/review/MedicineWarningBanner';
-import { BleedingAlert } from '@/src/pregnancy/postnatal/BleedingAlert';
-import { TemperatureAlerts } from '@/src/baby/temperature/TemperatureAlert';
 import type { ReactNode } from 'react';
 import { OpenAlertBanner } from '@/src/alerts/OpenAlertBanner';
 import { OpenRequestCard } from '@/src/ambulance/OpenRequestCard';
 import { api } from '@/src/api/api';
 import { BabyCards } from '@/src/baby/BabyCards';
+import { TemperatureAlerts } from '@/src/baby/temperature/TemperatureAlert';
 import { NextAppointmentCard } from '@/src/care/NextAppointmentCard';
+import { MedicineWarningBanner } from '@/src/drugs/review/MedicineWarningBanner';
 import { copy } from '@/src/i18n/copy';
 import { SyncNotice } from '@/src/offline/SyncNotice';
+import { BleedingAlert } from '@/src/pregnancy/postnatal/BleedingAlert';
 import { PregnancyCard } from '@/src/pregnancy/PregnancyCard';
 import { TodaysDoses } from '@/src/reminders/TodaysDoses';
 import { useServices } from '@/src/store/hooks';

@@ -1,10 +1,10 @@
-import { useIsLargeText } from '@/src/ui/use-is-large-text';
 import { ADHERENCE_DAYS, type Adherence } from '@halewise/core/reminders/adherence';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { copy } from '@/src/i18n/copy';
 import { Ring } from '@/src/ui/Ring';
 import { Text } from '@/src/ui/Text';
+import { useIsLargeText } from '@/src/ui/use-is-large-text';
 
 const words = copy.reminders.adherence;
 

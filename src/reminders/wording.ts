@@ -1,9 +1,9 @@
-import { MONDAY_FIRST, weekdayName } from '@/src/i18n/weekdays';
 import type { DoseEvent } from '@halewise/core/reminders/doses';
 import { EVERY_WEEKDAY, type Schedule } from '@halewise/core/reminders/reminder';
 import { localDate } from '@halewise/core/time/calendar';
 import { copy } from '@/src/i18n/copy';
 import { formatClockTime, formatDate, formatTime } from '@/src/i18n/format';
+import { MONDAY_FIRST, weekdayName } from '@/src/i18n/weekdays';
 
 const words = copy.reminders;
 

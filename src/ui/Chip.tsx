@@ -1,6 +1,6 @@
-import { useReducedMotion } from 'react-native-reanimated';
 import { createContext, use, useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Icon, type Glyph } from './Icon';
 import type { Option } from './option';
 import { Text } from './Text';

@@ -1,6 +1,6 @@
-import { useIsLargeText } from './use-is-large-text';
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from './use-is-large-text';
 
 const WIDTHS = ['w-full', 'w-1/2', 'w-1/3', 'w-1/4'];
 

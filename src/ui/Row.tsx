@@ -1,10 +1,10 @@
-import { useIsLargeText } from './use-is-large-text';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, TintedIcon, type Glyph } from './Icon';
 import { Text, type TextColor } from './Text';
 import type { Tone } from './tokens';
+import { useIsLargeText } from './use-is-large-text';
 
 export interface RowProps {
   title: string;

@@ -1,4 +1,3 @@
-import { useUntilDeleted } from '@/src/ui/use-until-deleted';
 import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
@@ -17,6 +16,7 @@ import { GonePage } from '@/src/ui/page/GonePage';
 import { Page } from '@/src/ui/page/Page';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
+import { useUntilDeleted } from '@/src/ui/use-until-deleted';
 import { AlertAdvice } from './AlertAdvice';
 import { FollowUp } from './follow-up/FollowUp';
 import { GlucoseTargets } from './history/GlucoseTargets';

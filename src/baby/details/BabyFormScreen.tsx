@@ -1,4 +1,3 @@
-import { absentIfNull } from '@/src/ui/form/absent-if-null';
 import { babyLog } from '@halewise/core/baby/baby';
 import { calendarDate } from '@halewise/core/contracts/fields';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -11,6 +10,7 @@ import { useAskForNotices } from '@/src/notifications/use-notice-permission';
 import { useServices, useUser } from '@/src/store/hooks';
 import { useNewId } from '@/src/store/logs/hooks';
 import { Rows } from '@/src/ui/Card';
+import { absentIfNull } from '@/src/ui/form/absent-if-null';
 import { DateField } from '@/src/ui/form/DateField';
 import { FormPage } from '@/src/ui/form/FormPage';
 import { ToggleField } from '@/src/ui/form/ToggleField';

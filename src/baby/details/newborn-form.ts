@@ -1,9 +1,9 @@
-import { absentIfNull } from '@/src/ui/form/absent-if-null';
 import { baby, birthWeightKg, type Baby } from '@halewise/core/baby/baby';
 import { calendarDate, clockTime } from '@halewise/core/contracts/fields';
 import type { WeightUnit } from '@halewise/core/numbers/body-units';
 import { sex } from '@halewise/core/users/user';
 import { z } from 'zod';
+import { absentIfNull } from '@/src/ui/form/absent-if-null';
 import { typedWeight, typedWeightFrom } from './typed-weight';
 
 /** What is asked about each baby, at a birth or when one is added later. */

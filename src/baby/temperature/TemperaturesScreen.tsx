@@ -1,9 +1,9 @@
-import { FindingBadge } from '@/src/alerts/LevelBadge';
 import { judgeTemperature, type BabyTemperature } from '@halewise/core/baby/temperature';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import type { ReactNode } from 'react';
+import { FindingBadge } from '@/src/alerts/LevelBadge';
 import { useNow } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
 import { formatMoment, joinDetails } from '@/src/i18n/format';

@@ -1,4 +1,3 @@
-import { goBack } from '@/src/ui/go-back';
 import { InputError } from '@halewise/core/contracts/input-error';
 import { dueDateOf } from '@halewise/core/pregnancy/gestation';
 import { lmpErrors, MAX_LMP_AGE_DAYS, pregnancyLog } from '@halewise/core/pregnancy/pregnancy';
@@ -17,6 +16,7 @@ import { ChoiceField } from '@/src/ui/form/ChoiceField';
 import { DateField } from '@/src/ui/form/DateField';
 import { FormPage } from '@/src/ui/form/FormPage';
 import { TextField } from '@/src/ui/form/TextField';
+import { goBack } from '@/src/ui/go-back';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { selectActivePregnancy } from '../select';
 import { pregnancyForm, typedPregnancy, type CheckedPregnancy } from './pregnancy-form';

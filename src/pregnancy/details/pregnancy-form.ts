@@ -1,9 +1,9 @@
-import { absentIfNull } from '@/src/ui/form/absent-if-null';
 import { calendarDate } from '@halewise/core/contracts/fields';
 import type { Pregnancy } from '@halewise/core/pregnancy/pregnancy';
 import type { CalendarDate } from '@halewise/core/time/calendar';
 import { z } from 'zod';
 import { typedIn, typedMetric, type BodyUnits } from '@/src/baby/units';
+import { absentIfNull } from '@/src/ui/form/absent-if-null';
 
 export interface TypedPregnancy {
   lmpDate: CalendarDate;

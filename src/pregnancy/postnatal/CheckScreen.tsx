@@ -1,4 +1,3 @@
-import { absentIfNull } from '@/src/ui/form/absent-if-null';
 import { calendarDate } from '@halewise/core/contracts/fields';
 import { bleeding, feeding, postnatalLog } from '@halewise/core/pregnancy/postnatal-check';
 import { zodResolver } from '@hookform/resolvers/zod';
@@ -8,6 +7,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useToday } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
 import { useUnits } from '@/src/store/preferences';
+import { absentIfNull } from '@/src/ui/form/absent-if-null';
 import { ChoiceField } from '@/src/ui/form/ChoiceField';
 import { DateField } from '@/src/ui/form/DateField';
 import { FormPage } from '@/src/ui/form/FormPage';

@@ -1,10 +1,10 @@
-import { absentIfNull } from '@/src/ui/form/absent-if-null';
 import { calendarDate } from '@halewise/core/contracts/fields';
 import type { WeightUnit } from '@halewise/core/numbers/body-units';
 import { urineProtein, type AntenatalVisit, type UrineProtein } from '@halewise/core/pregnancy/visit';
 import type { CalendarDate } from '@halewise/core/time/calendar';
 import type { z } from 'zod';
 import { typedIn, typedMetric } from '@/src/baby/units';
+import { absentIfNull } from '@/src/ui/form/absent-if-null';
 import { optionalTypedNumber } from '@/src/ui/form/typed-number';
 import { checkUpForm, typedCheckUp, typedOrBlank, type TypedCheckUp } from '../check-ups/check-up-form';
 

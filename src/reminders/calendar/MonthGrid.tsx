@@ -1,9 +1,9 @@
-import { MONDAY_FIRST, weekdayName } from '@/src/i18n/weekdays';
 import { statusByDay } from '@halewise/core/reminders/adherence';
 import { addDays, addMonths, type CalendarDate } from '@halewise/core/time/calendar';
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Calendar, type DateData } from 'react-native-calendars';
+import { MONDAY_FIRST, weekdayName } from '@/src/i18n/weekdays';
 import { Text } from '@/src/ui/Text';
 import { useDoseEvents } from '../use-doses';
 import { DAY_TEXT_SCALE, DayCell } from './DayCell';

@@ -1,6 +1,6 @@
-import { MONDAY_FIRST, weekdayName } from '@/src/i18n/weekdays';
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { MONDAY_FIRST, weekdayName } from '@/src/i18n/weekdays';
 import { Chip, ChipCloud } from '../Chip';
 import { Labelled, type FieldProps } from './field';
 

@@ -1,4 +1,3 @@
-import { useIsLargeText } from '../use-is-large-text';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
@@ -6,6 +5,7 @@ import { Animated, Pressable, StyleSheet, View, type LayoutRectangle } from 'rea
 import { Text } from '../Text';
 import { useColors } from '../theme';
 import { useGlide } from '../use-glide';
+import { useIsLargeText } from '../use-is-large-text';
 
 function Highlight({ x, width, height }: LayoutRectangle): ReactNode {
   return (

@@ -1,8 +1,8 @@
-import { useIsLargeText } from '../use-is-large-text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BackButton } from '../BackButton';
 import { Text } from '../Text';
+import { useIsLargeText } from '../use-is-large-text';
 
 export interface PageHeaderProps {
   title: string;

@@ -1,4 +1,3 @@
-import { useUntilDeleted } from '@/src/ui/use-until-deleted';
 import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
@@ -10,6 +9,7 @@ import { useServices } from '@/src/store/hooks';
 import { useEntry } from '@/src/store/logs/hooks';
 import { FormPage } from '@/src/ui/form/FormPage';
 import { GonePage } from '@/src/ui/page/GonePage';
+import { useUntilDeleted } from '@/src/ui/use-until-deleted';
 import { enteredReading, readingForm, typedFrom, type CheckedReading } from './reading-form';
 import { ReadingFields } from './ReadingFields';
 

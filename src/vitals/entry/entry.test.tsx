@@ -1,5 +1,5 @@
-import { familyOn } from '@/tests/support/family';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { familyOn } from '@/tests/support/family';
 import { goTo, newDevice, openApp, pick, tap, type } from '@/tests/support/phone';
 
 async function savePressure(upper, lower) {

@@ -1,4 +1,3 @@
-import { WhenHistoryKnown } from '@/src/offline/WhenHistoryKnown';
 import { measureReminderLog, type MeasureReminder } from '@halewise/core/vitals/measure-reminder';
 import AlarmClock from 'lucide-react-native/icons/alarm-clock';
 import Plus from 'lucide-react-native/icons/plus';
@@ -6,6 +5,7 @@ import type { ReactNode } from 'react';
 import { copy } from '@/src/i18n/copy';
 import { formatClockTime } from '@/src/i18n/format';
 import { NoticesOffBanner } from '@/src/notifications/NoticesOffBanner';
+import { WhenHistoryKnown } from '@/src/offline/WhenHistoryKnown';
 import { useServices } from '@/src/store/hooks';
 import { useEntries } from '@/src/store/logs/hooks';
 import { Button } from '@/src/ui/Button';
