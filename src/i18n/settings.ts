@@ -1,5 +1,14 @@
+import type { Role } from '@halewise/core/users/user';
 import { count } from './plural';
 import { about } from './settings-about';
+
+const WORK_STAYS = 'Your work stays as it is. You can sign in again with a code by e-mail.';
+const AFTER_SIGNING_OUT: Record<Role, string> = {
+  patient: 'Your data is removed from this phone and its reminders stop. Everything comes back when you sign in.',
+  crew: 'Requests stop reaching you. Finish or hand back any job first, or its patient will go on waiting for you.',
+  staff: WORK_STAYS,
+  moderator: WORK_STAYS,
+};
 
 export const settings = {
   title: 'Settings',
@@ -31,12 +40,12 @@ export const settings = {
     hint: 'Sign out any phone that you have lost or do not recognise. One that goes unused for 90 days must sign in again.',
   },
   signOut: 'Sign out',
-  signOutQuestion: (unsent: number) => ({
+  signOutQuestion: (role: Role, unsent: number) => ({
     title: 'Sign out?',
     message:
       unsent > 0
         ? `${count(unsent, 'entry', 'entries')} on this phone never reached the server and will be lost. Reminders stop too.`
-        : 'Your data is removed from this phone and its reminders stop. Everything comes back when you sign in.',
+        : AFTER_SIGNING_OUT[role],
     yes: unsent > 0 ? 'Sign out and lose them' : 'Sign out of this phone',
   }),
 };
