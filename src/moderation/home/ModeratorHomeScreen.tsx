@@ -6,6 +6,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
+import { SignInAgainNotice } from '@/src/accounts/SignInAgainNotice';
 import { copy } from '@/src/i18n/copy';
 import { Rows } from '@/src/ui/Card';
 import { Hint } from '@/src/ui/Hint';
@@ -45,6 +46,7 @@ export function ModeratorHomeScreen(): ReactNode {
   const latestReport = waiting.data?.latestReport;
   return (
     <Page isRoot overline={overline} title={words.title} actions={<SettingsButton />} onRefresh={waiting.refetch}>
+      <SignInAgainNotice />
       <SectionLabel title={words.waiting} />
       <QueryView query={waiting}>
         {(queues) => (
