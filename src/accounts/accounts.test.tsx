@@ -1,5 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { sessionExpired } from '@/src/store/session/session-slice';
 import { demoAccount, newAddress, signInAs } from '@/tests/support/accounts';
 import { openApp, returnAt, tap, type } from '@/tests/support/phone';
