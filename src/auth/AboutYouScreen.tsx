@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ApplyLinks } from '@/src/accounts/ApplyLinks';
 import { copy } from '@/src/i18n/copy';
@@ -21,6 +22,11 @@ export function AboutYouScreen(): ReactNode {
     >
       {isPatient && <ApplyLinks />}
       <Button variant="quiet" label={words.otherAddress} onPress={signOut.run} />
+      <Button
+        variant="destructive"
+        label={copy.privacy.deletion.title}
+        onPress={() => router.push('/settings/delete-account')}
+      />
     </ProfileForm>
   );
 }

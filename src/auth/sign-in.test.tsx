@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { TEST_CODE } from '@/dev/logins';
 import { demoAccount, newAddress, newPatient } from '@/tests/support/accounts';
 import { goTo, openApp, pick, restartApp, returnAt, setOnline, tap, type } from '@/tests/support/phone';
@@ -46,6 +46,15 @@ test('a pasted code may hold words and spaces', async () => {
   await signIn(newAddress(), 'Your code is 123 456');
 
   expect(await screen.findByText('About you')).toBeOnTheScreen();
+});
+
+test('an account that has no profile yet can reach its deletion', async () => {
+  await openApp({ account: null, path: '/sign-in' });
+  await signIn(newAddress());
+
+  await tap(/^Delete/);
+
+  await waitFor(() => expect(screen).toHavePathname('/settings/delete-account'));
 });
 
 test('a wrong code shows the error', async () => {
