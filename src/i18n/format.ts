@@ -1,4 +1,4 @@
-import { daysBetween, localDate, localMoment, localTime, type CalendarDate } from '@halewise/core/time/calendar';
+import { daysBetween, localDate, localTime, type CalendarDate } from '@halewise/core/time/calendar';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@halewise/core/time/durations';
 import { common } from './common';
 

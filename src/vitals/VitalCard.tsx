@@ -1,6 +1,6 @@
-import type { Drift } from '@halewise/core/vitals/drift';
 import { daysBetween, localDate, type CalendarDate } from '@halewise/core/time/calendar';
 import { directionOf } from '@halewise/core/vitals/alerts';
+import type { Drift } from '@halewise/core/vitals/drift';
 import { toStandardUnit, type VitalType } from '@halewise/core/vitals/measures';
 import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
 import { router } from 'expo-router';
