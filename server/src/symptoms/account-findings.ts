@@ -7,7 +7,7 @@ import { vitalLog } from '@halewise/core/vitals/reading';
 import type { Database } from '../database/connect';
 import { currentDirectory } from '../drugs/directory/current';
 import { actingNamesOf } from '../drugs/directory/directory';
-import { resolveName } from '../drugs/directory/search';
+import { resolveName } from '../drugs/directory/resolve-name';
 import { readEntries } from '../logs/read';
 import { shortLogsReader } from '../logs/short-logs';
 import { readMaternityStatus } from '../pregnancy/status';

@@ -9,8 +9,6 @@ import type { Directory } from './directory';
 import type { Drug } from './drug';
 import { ruleIngredients } from './ingredients';
 
-export { resolveName } from './resolve-name';
-
 function browse({ bundled }: Directory, { category, limit, cursor }: DrugQuery): Page<DrugMatch> {
   const [after = ''] = readCursor(cursor, z.tuple([z.string()])) ?? [];
   const listed = bundled
