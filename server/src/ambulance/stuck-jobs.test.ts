@@ -61,3 +61,19 @@ test('the crew is called off even when the patient has since been erased', async
 
   expect((await crew.board()).calledOff).toMatchObject({ outcome: 'cancelled' });
 });
+
+test('a crew that signs out hands its job back', async () => {
+  const { crew, seen } = await requestThatIs('en_route');
+
+  await crew.post('/auth/sign-out');
+
+  expect(await seen()).toMatchObject({ status: 'requested', wasHandedBack: true });
+});
+
+test('a patient who signs out still gets their ambulance', async () => {
+  const { crew, patient } = await requestThatIs('en_route');
+
+  await patient.post('/auth/sign-out');
+
+  expect((await crew.board()).job).toMatchObject({ status: 'en_route' });
+});

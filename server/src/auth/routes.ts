@@ -1,11 +1,9 @@
 import { noContent } from '@halewise/core/contracts/fields';
 import { codeAnswer, codeRequest, signedIn } from '@halewise/core/users/sign-in';
-import { eq } from 'drizzle-orm';
 import type { App } from '../http/app';
 import type { ServerParts } from '../parts';
-import { revokeSessions } from './sessions';
 import { requestSignInCode, signIn } from './sign-in';
-import { sessions } from './tables';
+import { signOut } from './sign-out';
 
 export function authRoutes(app: App, parts: ServerParts): void {
   app.post(
@@ -27,7 +25,7 @@ export function authRoutes(app: App, parts: ServerParts): void {
     '/auth/sign-out',
     { config: { roles: 'signed-in' }, schema: { response: { 204: noContent } } },
     async (request, reply) => {
-      await revokeSessions(parts.db, eq(sessions.id, request.sessionId), parts.now());
+      await signOut(parts.db, request.user, request.sessionId, parts.now());
       return reply.code(204).send();
     },
   );
