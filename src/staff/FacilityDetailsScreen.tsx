@@ -6,6 +6,7 @@ import { useEditWorkplaceMutation, useWorkplaceQuery } from '@/src/api/workplace
 import { copy } from '@/src/i18n/copy';
 import { FacilityFields } from '@/src/map/FacilityFields';
 import { FormPage } from '@/src/ui/form/FormPage';
+import { useFresh } from '@/src/ui/form/use-fresh';
 import { goBack } from '@/src/ui/go-back';
 import { useToast } from '@/src/ui/overlay/toast';
 import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
@@ -32,7 +33,7 @@ function FacilityForm({ facility }: { facility: FacilityInput }): ReactNode {
 
 export function FacilityDetailsScreen(): ReactNode {
   return (
-    <WhenLoaded title={title} query={useWorkplaceQuery()}>
+    <WhenLoaded title={title} query={useFresh(useWorkplaceQuery())}>
       {(facility) => <FacilityForm facility={facility} />}
     </WhenLoaded>
   );
