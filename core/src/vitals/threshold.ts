@@ -9,7 +9,6 @@ const limit = z.number().positive().max(1500).optional();
 export const threshold = z
   .object({ ...entryFields, type: measure, critLow: limit, warnLow: limit, warnHigh: limit, critHigh: limit })
   .refine(areInOrder, 'Limits must rise from critical low to critical high.');
-export type Threshold = z.infer<typeof threshold>;
 
 /** The natural key is the measure. */
 export const thresholdLog = defineLog({ kind: 'threshold', path: '/thresholds', entry: threshold });

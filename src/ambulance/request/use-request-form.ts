@@ -1,3 +1,4 @@
+import { shorten } from '@halewise/core/text/shorten';
 import { MAX_NOTE_LENGTH } from '@halewise/core/ambulance/request';
 import { text } from '@halewise/core/contracts/fields';
 import { phoneNumber } from '@halewise/core/contracts/phone-number';
@@ -46,7 +47,7 @@ export function useRequestForm(point: Point | null): RequestDraft {
   const form = useForm({
     resolver: zodResolver(requestForm),
     defaultValues: {
-      note: [...(linked.reason ?? '')].slice(0, MAX_NOTE_LENGTH).join(''),
+      note: shorten(linked.reason ?? '', MAX_NOTE_LENGTH),
       callBackNumber: lastNumber,
       sendsCard: linked.card !== 'none',
     },

@@ -1,3 +1,4 @@
+import { shorten } from '@halewise/core/text/shorten';
 import { MAX_TEXT_LENGTH, type ToiletAccess, type ToiletInput } from '@halewise/core/toilets/toilet';
 
 /** An OpenStreetMap element's tags, without the empty ones. */
@@ -41,7 +42,7 @@ function meaningOf<Meaning>(meanings: Meanings<Meaning>, value = ''): Meaning | 
 
 function factsOf(tags: Tags): Facts {
   const needsKey = tags.centralkey !== undefined && !NO.test(tags.centralkey);
-  const shortened = (text = ''): string => text.slice(0, MAX_TEXT_LENGTH);
+  const shortened = (text = ''): string => shorten(text, MAX_TEXT_LENGTH);
   return {
     name: shortened(tags.name ?? (tags.operator ? `${tags.operator} toilets` : 'Toilets')),
     paid: meaningOf(PAID, tags.fee ?? tags.charge),
