@@ -5,6 +5,7 @@ import { babyFeature } from './baby/feature';
 import { careFeature } from './care/feature';
 import { documentsFeature } from './documents/feature';
 import { drugsFeature } from './drugs/feature';
+import type { Feature } from './feature';
 import { filesFeature } from './files/feature';
 import { inboxFeature } from './inbox/feature';
 import { logsFeature } from './logs/feature';
@@ -19,7 +20,6 @@ import { tilesFeature } from './tiles/feature';
 import { toiletsFeature } from './toilets/feature';
 import { usersFeature } from './users/feature';
 import { vitalsFeature } from './vitals/feature';
-import type { Feature } from './feature';
 
 export const features: Feature[] = [
   serviceFeature,

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { startSession } from '@halewise/server/auth/sessions';
-import { seedPeople } from '@/dev/demo/people';
 import { setStage } from '@/dev/browser/stage';
+import { seedPeople } from '@/dev/demo/people';
 import { runScript } from '@/dev/run-script';
 import { startScratchServer } from '@/dev/scratch-server';
 

@@ -1,8 +1,8 @@
-import { shorten } from '@halewise/core/text/shorten';
 import { MAX_NOTE_LENGTH } from '@halewise/core/ambulance/request';
 import { text } from '@halewise/core/contracts/fields';
 import { phoneNumber } from '@halewise/core/contracts/phone-number';
 import type { Point } from '@halewise/core/geo/point';
+import { shorten } from '@halewise/core/text/shorten';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useLocalSearchParams } from 'expo-router';
 import { useForm, type UseFormReturn } from 'react-hook-form';
