@@ -24,11 +24,15 @@ const VISITS: Visit[] = [
   ['mother', 'Joaquín Núñez', 3, '15:20', 'requested', "My baby's four-month check and vaccines."],
 ];
 
+export function visitId(reason: string, day = ''): string {
+  return demoId(`visit/${reason}/${day}`);
+}
+
 async function seedVisit({ parts: { db, now }, people, today }: Demo, visit: Visit): Promise<void> {
   const [who, doctor, inDays, time, planned, reason] = visit;
   const startsAt = localMoment(addDays(today, inDays), time);
   // Today's visits are made anew each day, so that the staff's list is never empty.
-  const id = demoId(`visit/${reason}/${inDays === 0 ? today : ''}`);
+  const id = visitId(reason, inDays === 0 ? today : '');
   if ((await db.$count(appointments, eq(appointments.id, id))) > 0) return;
 
   const status = planned === 'completed' && startsAt > now() ? 'confirmed' : planned;

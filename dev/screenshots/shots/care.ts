@@ -72,7 +72,7 @@ export const shots: Shot[] = [
     path: `${FERREIRA}/book`,
     async act(page) {
       await page.getByRole('radio').nth(1).click();
-      await tap(page, '10:00');
+      await tap(page, /^\d\d:\d\d$/);
       await type(page, 'Reason for the visit', 'Blood pressure has been rising this week.');
     },
   },
