@@ -6,7 +6,7 @@ category: pain
 otherNames: [paracetamol with ibuprofen]
 brands: [Advil Dual Action, Nuromol, Combogesic, Motrin Dual Action]
 setId: f863558f-2a44-41f8-a6b7-271851d4c2ff
-boxedWarning: Too much acetaminophen can cause liver failure. Ibuprofen raises the risk of heart attack, stroke and stomach bleeding.
+boxedWarning: Too much acetaminophen can cause liver failure. Ibuprofen raises the risk of heart attack, stroke and stomach bleeding, and must not be used around heart bypass surgery.
 uses: Gives adults short-term relief from mild to moderate pain.
 dosage: Brands hold different amounts, so follow your own pack and its daily limit. Use the least that helps, for as few days as you can.
 interactions: Add no other acetaminophen (paracetamol) or anti-inflammatory painkiller. Blood thinners and SSRIs make bleeding likelier, and lithium and methotrexate can build up.

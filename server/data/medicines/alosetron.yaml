@@ -13,7 +13,7 @@ doseFacts:
   - { label: Starting dose, value: 0.5 mg }
   - { label: Taken, value: Twice a day }
 interactions: Fluvoxamine must not be taken with it, and ciprofloxacin and cimetidine are best avoided. Opioids, loperamide and other medicines that slow the gut make a blockage likelier.
-warnings: Bloody diarrhoea or worsening belly pain is an emergency. It is ruled out after bowel obstruction, colitis, Crohn's disease or diverticulitis.
+warnings: Bloody diarrhoea or worsening belly pain is an emergency. It is ruled out by constipation or severe liver disease, and by a history of clotting disorders, bowel obstruction, colitis, Crohn's disease or diverticulitis.
 pregnancy: Human experience is too slight to draw conclusions.
 breastfeeding: Passage into human milk is unstudied. Seek care if the baby is constipated or passes blood.
 pregnancyRisk: unknown

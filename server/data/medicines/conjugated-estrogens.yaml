@@ -13,7 +13,7 @@ doseFacts:
   - { label: Starting dose, value: 0.3 mg }
   - { label: Taken, value: Once a day }
 interactions: Rifampin, carbamazepine and St John's wort weaken it. It opposes breast cancer hormone treatment, and thyroid doses may need raising.
-warnings: Chest pain, a swollen calf or signs of a stroke is an emergency. Have unexpected vaginal bleeding or a breast lump checked soon.
+warnings: Chest pain, a swollen calf or signs of a stroke is an emergency. Have unexpected vaginal bleeding or a breast lump checked soon. It is not for women with liver disease or a clotting disorder, or who have had a clot, stroke, heart attack or an oestrogen-fed cancer such as breast cancer.
 pregnancy: It has no use in pregnancy, although accidental early use has not been tied to defects.
 breastfeeding: Oestrogens can reduce your milk, especially in the first weeks.
 pregnancyRisk: avoid

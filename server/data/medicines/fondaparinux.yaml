@@ -13,7 +13,7 @@ doseFacts:
   - { label: After surgery, value: 2.5 mg }
   - { label: Injected, value: Once a day }
 interactions: Bleeding is likelier with aspirin, anti-inflammatory painkillers or another blood thinner.
-warnings: Light people and those with weak kidneys bleed most easily, and severe kidney disease rules it out. Get emergency help for heavy bleeding, black stools or a blow to the head.
+warnings: Severe kidney disease, serious bleeding or an infected heart valve rules it out. People under 50 kg bleed more easily, and are not given it to prevent clots. Get emergency help for heavy bleeding, black stools or a blow to the head.
 pregnancy: Reports are few. It is mostly kept for women who cannot have a heparin.
 breastfeeding: It has not been measured in human milk.
 pregnancyRisk: unknown

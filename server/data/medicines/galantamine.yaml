@@ -7,7 +7,7 @@ otherNames: [galanthamine]
 brands: [Razadyne, Reminyl, Gatalin XL]
 setId: 0f74a146-f6ee-4910-82a3-177153526dd0
 uses: Helps with thinking and memory in mild to moderate Alzheimer's disease.
-dosage: Slow-release capsules start at 8 mg each morning with food. At gaps of 4 weeks or more this rises to 16 mg, and sometimes 24 mg. Drink enough through the day.
+dosage: Slow-release capsules start at 8 mg each morning with food. At gaps of 4 weeks or more this rises to 16 mg, and sometimes to 24 mg if the kidneys and liver work well. Drink enough through the day.
 doseFacts:
   - { label: Starting dose, value: 8 mg }
   - { label: Daily limit, value: 24 mg }

@@ -6,7 +6,7 @@ category: immune_system
 otherNames: []
 brands: [Remicade, Inflectra, Remsima, Renflexis, Avsola, Flixabi]
 setId: 37eaca10-d812-48bc-8b8e-b836bfa9968f
-boxedWarning: It can lead to fatal infections, including reawakened tuberculosis. Lymphomas, some fatal, have occurred in young people, mostly those also on azathioprine or mercaptopurine.
+boxedWarning: It can lead to fatal infections, including reawakened tuberculosis. Young people have developed lymphoma and other cancers, some fatal; one rare kind has mostly struck those also on azathioprine or mercaptopurine.
 uses: Treats Crohn's disease, ulcerative colitis, psoriasis and several kinds of inflammatory arthritis.
 dosage: For Crohn's disease or colitis, a drip of 5 mg/kg is given at weeks 0, 2 and 6, then every 8 weeks.
 doseFacts:

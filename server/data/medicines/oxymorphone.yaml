@@ -10,7 +10,7 @@ boxedWarning: It is addictive and can fatally slow breathing, above all with alc
 uses: Relieves severe pain that other painkillers cannot.
 dosage: Your prescriber sets the lowest dose that works, from your pain and the opioids you have had before. Never take extra.
 interactions: Benzodiazepines, gabapentin and other sedatives can stop your breathing with it. Avoid MAO inhibitors.
-warnings: 'Slow breathing or being hard to wake is an overdose: give naloxone and call an ambulance. It is ruled out by a blocked bowel or marked liver disease.'
+warnings: 'Slow breathing or being hard to wake is an overdose: give naloxone and call an ambulance. It is ruled out by severe asthma, weak breathing, a blocked bowel or moderate to severe liver disease.'
 pregnancy: Regular use makes the baby dependent, so the birth team must know.
 breastfeeding: Watch the baby closely for limpness, sleepiness or slow breathing.
 pregnancyRisk: caution

@@ -12,7 +12,7 @@ dosage: For blood pressure, people not on a water tablet start with 10 or 20 mg 
 doseFacts:
   - { label: Blood pressure start, value: 10–20 mg }
   - { label: Taken, value: Once a day }
-interactions: It is ruled out with sacubitril. It raises lithium and potassium levels, and the magnesium in the tablets blocks tetracycline.
+interactions: It is ruled out with sacubitril, and with aliskiren in diabetes. It raises lithium and potassium levels, and the magnesium in the tablets blocks tetracycline.
 warnings: Call an ambulance for swelling of the face or throat, and never take it if an ACE inhibitor has caused that before. Report faintness, yellow skin or a nagging cough.
 pregnancy: From mid-pregnancy it can shut down the baby's kidneys. Another medicine is needed.
 breastfeeding: The amount in milk is small. Ask first if the baby is newborn or premature.

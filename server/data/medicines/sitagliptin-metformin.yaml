@@ -10,7 +10,7 @@ boxedWarning: Metformin can rarely cause a fatal build-up of lactic acid. Fast b
 uses: Lowers blood sugar in adults with type 2 diabetes.
 dosage: Ordinary tablets are taken whole, twice a day with meals. A day's total must not pass 100 mg of sitagliptin and 2000 mg of metformin.
 interactions: Ask about pausing it before a scan with iodine dye. Topiramate and cimetidine raise the acid risk, and insulin or sulfonylureas can cause lows with it.
-warnings: Severe, lasting belly pain may be pancreatitis. Get advice the same day if you cannot keep fluids down. Severe kidney disease rules it out.
+warnings: Severe, lasting belly pain may be pancreatitis. Get advice the same day if you cannot keep fluids down. Severe kidney disease or acid in the blood, including diabetic ketoacidosis, rules it out.
 pregnancy: Metformin has a reassuring record, but sitagliptin has hardly been studied.
 breastfeeding: A little metformin enters milk; nothing is known of sitagliptin.
 pregnancyRisk: unknown

@@ -14,7 +14,7 @@ doseFacts:
   - { label: Taken, value: Twice a day }
   - { label: Daily limit, value: 300 mg }
 interactions: Do not combine it with potassium, spironolactone or amiloride. ACE inhibitors raise potassium further, and indomethacin has caused kidney failure with it.
-warnings: Weakness, tingling or a slow pulse needs urgent care. It can cause kidney stones and, rarely, blood or liver problems.
+warnings: Weakness, tingling or a slow pulse needs urgent care. It can cause kidney stones and, rarely, blood or liver problems. High potassium, or severe kidney or liver disease, rules it out.
 pregnancy: It crosses the placenta in animals and works against folate, so it is seldom chosen.
 breastfeeding: It has not been measured in human milk.
 pregnancyRisk: caution

@@ -12,7 +12,7 @@ doseFacts:
   - { label: Ordinary tablets, value: 20 mg }
   - { label: Taken, value: Twice a day }
 interactions: Other drying medicines worsen dry mouth and constipation. It competes with procainamide, morphine and tenofovir for removal by the kidneys.
-warnings: A swollen tongue or throat, or being unable to pass urine, is an emergency. It is unsuitable with uncontrolled narrow-angle glaucoma or a stomach that empties poorly.
+warnings: A swollen tongue or throat, or being unable to pass urine, is an emergency. It is unsuitable with uncontrolled narrow-angle glaucoma or a bladder or stomach that empties poorly.
 pregnancy: No adequate human studies have been done.
 breastfeeding: Little entered the milk of rats; human milk is untested.
 pregnancyRisk: unknown

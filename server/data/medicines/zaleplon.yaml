@@ -8,7 +8,7 @@ brands: [Sonata]
 setId: a1277ef5-6072-43ff-a6ce-0a7cea58b7cb
 boxedWarning: People have walked, driven and been killed while not fully awake after taking it. If anything like that happens, speak to your prescriber before another dose.
 uses: Helps you fall asleep, for short spells of insomnia. It does not keep you asleep.
-dosage: Most adults take 10 mg on going to bed, and never more than 20 mg. Older people and those with liver trouble take 5 mg.
+dosage: Most adults take 10 mg on going to bed, and never more than 20 mg. Older people and those with milder liver trouble take 5 mg. The limit in old age is 10 mg, and it is not advised in severe liver disease.
 doseFacts:
   - { label: Most adults, value: 10 mg }
   - { label: Older people, value: 5 mg }
