@@ -104,7 +104,7 @@ symptoms:
     also: frequent infections, recurring infections, always getting ill
   drowsiness:
     name: Very drowsy or hard to wake
-    also: drowsy, difficult to wake, hard to rouse, somnolence, stupor, reduced level of consciousness, obtunded, unusually sleepy, barely responsive, less responsive, not alert, cannot stay awake
+    also: drowsy, difficult to wake, hard to rouse, somnolence, stupor, reduced level of consciousness, obtunded, unusually sleepy, very sleepy, extremely sleepy, too sleepy to feed, barely responsive, less responsive, not alert, cannot stay awake
   unresponsive:
     name: Unconscious and not waking
     also: unresponsive, unconscious, not responding, coma, will not wake up, unrousable, no response, baby will not wake, no pulse

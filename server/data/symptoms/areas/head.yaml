@@ -58,7 +58,7 @@ symptoms:
     also: confusion, confused, disoriented, disorientation, delirium, delirious, altered mental status, not making sense, muddled, acting strangely, altered consciousness, incoherent, altered mental state, mental status change
   memory_loss:
     name: Becoming forgetful
-    also: memory loss, forgetful, memory problems, forgetting things, repeating questions, getting lost in familiar places, cognitive decline, amnesia, misplacing things
+    also: memory loss, forgetful, memory problems, forgetting things, repeating questions, getting lost, getting lost in familiar places, cognitive decline, amnesia, misplacing things
   face_droop:
     name: One side of the face droops
     also: facial droop, facial weakness, drooping mouth, crooked smile, facial paralysis, facial palsy, lopsided face, facial asymmetry, weakness on one side of face, cannot move one side of face

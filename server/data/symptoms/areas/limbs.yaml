@@ -17,7 +17,7 @@ symptoms:
     also: sciatica, back pain spreading to leg, pain spreading down leg, buttock pain, radicular pain, pain down back of thigh, pain down both legs
   saddle_numbness:
     name: Numb between the legs or around the bottom
-    also: saddle anaesthesia, saddle numbness, numb genitals, numb buttocks, perineal numbness, numb groin, numbness around anus, numb inner thighs
+    also: saddle anaesthesia, saddle numbness, numb between the legs, numb bottom, numb down below, numb private parts, numb genitals, numb buttocks, perineal numbness, numb groin, numbness around anus, numb inner thighs
   neck_pain:
     name: Neck pain
     also: cricked neck, wry neck, pain turning head, torticollis, neck spasm, neck and shoulder tension, tight neck muscles, tight shoulders

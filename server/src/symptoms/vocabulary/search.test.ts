@@ -31,6 +31,8 @@ test.each([
   ['history of heart attack', 'heart_disease'],
   ["a rash that doesn't fade", 'non_blanching_rash'],
   ['bumped her head', 'head_injury'],
+  ['numb between the legs', 'saddle_numbness'],
+  ['very sleepy', 'drowsiness'],
   ['barely passing urine', 'little_urine'],
   ['he is not breathing properly', 'stopped_breathing'],
   ['not breathing and turning blue', 'stopped_breathing'],
