@@ -5,6 +5,8 @@ const withDatabase = { globalSetup: 'tests/support/template-database.ts', testTi
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
+    // Each file has a pool of its own and some start two servers, while PostgreSQL allows 100 connections.
+    maxWorkers: 2,
     expect: { poll: { timeout: 15_000 } },
     projects: [
       { extends: true, test: { name: 'rules', include: ['core/**/*.test.ts'], testTimeout: 60_000 } },
