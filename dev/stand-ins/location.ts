@@ -9,20 +9,26 @@ export interface LocationStandIn extends Location {
   access: Signal<Permission>;
   /** Null is a phone that cannot get a fix. */
   position: Signal<Point | null>;
+  marginM: Signal<number>;
 }
 
 /** A phone in the middle of the demo town that has been allowed to say so. */
 export function locationStandIn(): LocationStandIn {
   const access = signal<Permission>('granted');
   const position = signal<Point | null>(TOWN_CENTRE);
+  const marginM = signal(10);
   return {
     access,
     position,
+    marginM,
     permission: async () => access.get(),
     async askPermission() {
       if (access.get() === 'undetermined') access.set('granted');
       return access.get();
     },
-    current: async () => (access.get() === 'granted' ? position.get() : null),
+    async current() {
+      const point = position.get();
+      return point && access.get() === 'granted' ? { point, marginM: marginM.get() } : null;
+    },
   };
 }

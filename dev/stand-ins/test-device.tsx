@@ -19,6 +19,8 @@ import { readPickedText } from './typed-date';
 export interface TestDevice extends Device, DataDeviceStandIn {
   dialled: string[];
   vibrations: string[];
+  /** How many callers are keeping the screen on. */
+  wakeLocks: number;
   shared: { fileName: string; content: string }[];
   tableToPick: Signal<PickedTable | null>;
   notifications: NotificationsStandIn;
@@ -45,11 +47,16 @@ export function testDevice(adapter: AxiosAdapter, disk?: Disk): TestDevice {
     region: 'UY',
     dialled: [],
     vibrations: [],
+    wakeLocks: 0,
     shared: [],
     tableToPick: signal<PickedTable | null>(null),
     dial: async (phoneNumber) => void device.dialled.push(phoneNumber),
     vibrate: (feeling) => void device.vibrations.push(feeling),
     openSystemSettings: () => Promise.resolve(),
+    keepAwake() {
+      device.wakeLocks += 1;
+      return () => void (device.wakeLocks -= 1);
+    },
     interceptBack: () => () => undefined,
     appearance: {
       current: scheme.get,

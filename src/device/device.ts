@@ -36,6 +36,8 @@ export interface Device extends DataDevice {
   dial(phoneNumber: string): Promise<void>;
   openSystemSettings(): Promise<void>;
   vibrate(feeling: 'success' | 'warning' | 'alarm'): void;
+  /** Stops the screen from dimming and locking by itself, until unsubscribed. */
+  keepAwake(): Unsubscribe;
   /** Takes over Android's back button until unsubscribed. */
   interceptBack(handler: () => void): Unsubscribe;
   appearance: Appearance;

@@ -32,6 +32,7 @@ export const previewDevice: Device = {
   vibrate: () => undefined,
   // A browser's dates follow a new zone by themselves.
   timeZone: { hasChanged: () => false, restartInIt: async () => window.location.reload() },
+  keepAwake: () => () => undefined,
   interceptBack: () => () => undefined,
   watchForeground: isInFront.watch,
   watchConnection(listener) {

@@ -5,6 +5,6 @@ import { location } from './location';
 export const tracking = trackingStandIn();
 
 setInterval(async () => {
-  const point = await location.current();
-  if (point) await tracking.report({ ...point, at: new Date().toISOString() });
+  const fix = await location.current();
+  if (fix) await tracking.report({ ...fix.point, at: new Date().toISOString() });
 }, UPDATE_EVERY_MS);

@@ -5,18 +5,19 @@ import {
   getForegroundPermissionsAsync,
   getLastKnownPositionAsync,
   requestForegroundPermissionsAsync,
-  type LocationObject,
 } from 'expo-location';
-import type { Location } from '../location';
+import type { Fix, Location } from '../location';
 
 // expo-location has no time limit of its own, and waits for ever indoors.
 const GIVE_UP_MS = 12 * SECOND_MS;
 const GOOD_ENOUGH = { maxAge: MINUTE_MS / 2, requiredAccuracy: 50 };
 
-async function findFix(): Promise<LocationObject> {
+async function findFix(): Promise<Fix> {
   const recent = await getLastKnownPositionAsync(GOOD_ENOUGH);
   // Android's settings dialog sends the app behind; we look again on each return, so it would never stop asking.
-  return recent ?? getCurrentPositionAsync({ accuracy: Accuracy.High, mayShowUserSettingsDialog: false });
+  const { coords } =
+    recent ?? (await getCurrentPositionAsync({ accuracy: Accuracy.High, mayShowUserSettingsDialog: false }));
+  return { point: { lat: coords.latitude, lng: coords.longitude }, marginM: coords.accuracy ?? 0 };
 }
 
 export const location: Location = {
@@ -26,6 +27,6 @@ export const location: Location = {
     new Promise((resolve) => {
       const giveUp = (): void => resolve(null);
       setTimeout(giveUp, GIVE_UP_MS);
-      findFix().then(({ coords }) => resolve({ lat: coords.latitude, lng: coords.longitude }), giveUp);
+      findFix().then(resolve, giveUp);
     }),
 };

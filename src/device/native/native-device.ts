@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { modelName } from 'expo-device';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { getLocales } from 'expo-localization';
 import { AppState, BackHandler, Linking, Platform } from 'react-native';
 import type { Device } from '../device';
@@ -41,6 +42,11 @@ export const nativeDevice: Device = {
       if (state !== 'inactive') listener(state === 'active');
     });
     return () => subscription.remove();
+  },
+  keepAwake() {
+    const tag = randomUUID();
+    void activateKeepAwakeAsync(tag);
+    return () => void deactivateKeepAwake(tag);
   },
   interceptBack(handler) {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
