@@ -4,7 +4,7 @@ import { SIGNED_OUT_CODE } from '@halewise/core/users/sign-in';
 import type { User } from '@halewise/core/users/user';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import { prepared } from '../database/prepared';
+import { sharedLookup } from '../database/shared-lookup';
 import { Refusal } from '../http/refusal';
 import { users } from '../users/tables';
 import { revokedTokens, sessions } from './tables';
@@ -16,13 +16,13 @@ const NOTE_USE_AFTER_MS = HOUR_MS;
 const hashToken = (token: string): string => hash('sha256', token);
 const signInNeeded = (): Refusal => new Refusal(401, 'sign_in_needed', 'Please sign in again.');
 
-const sessionByToken = prepared((db) =>
+const sessionByToken = sharedLookup((db) =>
   db
-    .select({ sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt, user: users })
+    .select({ key: sessions.tokenHash, sessionId: sessions.id, lastUsedAt: sessions.lastUsedAt, user: users })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('session_by_token'),
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('keys')})`)
+    .prepare('sessions_by_token'),
 );
 
 export async function startSession(db: Database, userId: string, now: Date, phoneName?: string): Promise<string> {
@@ -41,7 +41,7 @@ export async function resumeSession(
 ): Promise<{ sessionId: string; user: User }> {
   if (!token) throw signInNeeded();
   const tokenHash = hashToken(token);
-  const [session] = await sessionByToken(db).execute({ tokenHash });
+  const [session] = await sessionByToken(db, tokenHash);
   if (!session) {
     const wasRevoked = (await db.$count(revokedTokens, eq(revokedTokens.tokenHash, tokenHash))) > 0;
     throw wasRevoked ? new Refusal(401, SIGNED_OUT_CODE, 'This phone was signed out.') : signInNeeded();

@@ -1,7 +1,7 @@
 import type { Log, LogEntry } from '@halewise/core/logs/log';
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../database/connect';
-import { prepared } from '../database/prepared';
+import { sharedLookup } from '../database/shared-lookup';
 import { logEntries } from './tables';
 
 /** The entries of one of the logs that were read, in no particular order. */
@@ -10,17 +10,17 @@ export type EntriesOf = <Entry extends LogEntry>(log: Log<Entry>) => Entry[];
 /** Reads several of an owner's short logs whole, in one prepared statement. */
 export function shortLogsReader(name: string, logs: Log[]): (db: Database, ownerId: string) => Promise<EntriesOf> {
   const kinds = logs.map(({ kind }) => kind);
-  const isOwned = eq(logEntries.ownerId, sql.placeholder('ownerId'));
-  const query = prepared((db) =>
+  const isOwned = sql`${logEntries.ownerId} = any(${sql.placeholder('keys')})`;
+  const rowsOf = sharedLookup((db) =>
     db
-      .select({ kind: logEntries.kind, data: logEntries.data })
+      .select({ key: logEntries.ownerId, kind: logEntries.kind, data: logEntries.data })
       .from(logEntries)
       .where(and(isOwned, inArray(logEntries.kind, kinds), isNotNull(logEntries.data)))
       .prepare(name),
   );
 
   return async (db, ownerId) => {
-    const rows = await query(db).execute({ ownerId });
+    const rows = await rowsOf(db, ownerId);
     // `data` was checked by its log's contract when it was written.
     return <Entry extends LogEntry>(log: Log<Entry>) =>
       rows.filter(({ kind }) => kind === log.kind).map(({ data }) => data as Entry);
