@@ -21,7 +21,7 @@ export async function startServerProcess(
   settings: { DATABASE_URL: string; FILES_DIR: string; SMTP_URL: string } & Record<string, string>,
   onLogLine?: (line: string) => void,
 ): Promise<ServerProcess> {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+  const child = spawn(process.execPath, ['--require', 'tsx/cjs', 'server/src/main.ts'], {
     env: { ...process.env, ...LOCAL_SETTINGS, ...settings },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

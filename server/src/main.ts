@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import closeWithGrace from 'close-with-grace';
+import { prepareInOwnProcess } from './admin/prepare';
 import { randomCode } from './auth/one-time-codes';
 import { buildServer } from './build-server';
 import { connectDatabase } from './database/connect';
@@ -8,7 +9,6 @@ import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
 import { smtpMailer } from './mail/mailer';
 import type { ServerParts } from './parts';
-import { prepareDatabase } from './prepare-database';
 import { readSettings, serverSettings, SettingsError } from './settings';
 import { builtInAnalyser } from './symptoms/built-in-analyser';
 import { openTileArchive } from './tiles/tile-archive';
@@ -33,7 +33,7 @@ async function serve(): Promise<void> {
     emergencyNumber: settings.EMERGENCY_NUMBER,
   };
 
-  await prepareDatabase(parts.db);
+  await prepareInOwnProcess();
   const app = await buildServer(parts, { https, trustProxy: settings.TRUST_PROXY });
   const worker = await startWorker(parts);
 
@@ -49,9 +49,7 @@ async function serve(): Promise<void> {
   await app.listen({ host: settings.HOST, port: settings.PORT });
 }
 
-try {
-  await serve();
-} catch (error) {
+serve().catch((error: unknown) => {
   console.error('Halewise could not start.', error instanceof SettingsError ? error.message : error);
   process.exit(1);
-}
+});

@@ -36,7 +36,7 @@ async function signIn(email) {
 test('the server refuses to start without TLS', async () => {
   const env = { ...settings, MAIL_FROM: 'halewise@example.org', AUTH_SECRET: 'x'.repeat(32) };
 
-  await expect(run(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], { env })).rejects.toThrow(
+  await expect(run(process.execPath, ['--require', 'tsx/cjs', 'server/src/main.ts'], { env })).rejects.toThrow(
     'Health data travels only over TLS',
   );
 });

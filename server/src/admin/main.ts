@@ -6,6 +6,7 @@ import { Refusal } from '../http/refusal';
 import { createLogger } from '../logger';
 import { prepareDatabase } from '../prepare-database';
 import { databaseSettings, readSettings, SettingsError } from '../settings';
+import { prepareCommand } from './prepare';
 
 async function carryOut(command: AdminCommand, args: string[]): Promise<void> {
   const db = connectDatabase(readSettings(databaseSettings, process.env).DATABASE_URL, createLogger('warn'));
@@ -18,14 +19,12 @@ async function carryOut(command: AdminCommand, args: string[]): Promise<void> {
 }
 
 const program = new Command('npm run admin --');
-for (const command of features.flatMap((feature) => feature.commands ?? [])) {
+for (const command of [prepareCommand, ...features.flatMap((feature) => feature.commands ?? [])]) {
   const line = program.command(command.usage).description(command.description);
   line.action(() => carryOut(command, line.args));
 }
 
-try {
-  await program.parseAsync();
-} catch (error) {
+program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof Refusal || error instanceof SettingsError ? error.message : error);
   process.exitCode = 1;
-}
+});

@@ -19,7 +19,7 @@ export function painterPool(workerFile: string, workerData?: unknown): Pick<Tile
     filename: workerFile,
     name: 'paint',
     workerData,
-    execArgv: ['--import', 'tsx'],
+    execArgv: ['--require', 'tsx/cjs'],
     minThreads: 0,
     // Half of the cores are left for everything else.
     maxThreads: Math.min(MAX_THREADS, Math.ceil(availableParallelism() / 2)),

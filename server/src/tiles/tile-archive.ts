@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import { areaAround, type Area } from '@halewise/core/geo/area';
 import type { Logger } from 'pino';
 import { TileType, type Header, type PMTiles } from 'pmtiles';
@@ -7,7 +8,7 @@ import { archiveIn } from './archive-file';
 import { painterPool } from './painter-pool';
 import type { TileSource } from './tile-source';
 
-const WORKER_FILE = new URL('./archive-worker.ts', import.meta.url).href;
+const WORKER_FILE = fileURLToPath(new URL('./archive-worker.ts', import.meta.url));
 const WHOLE_WORLD: Area = { lat: 0, lng: 0, radius: 8_000_000 };
 const PICTURE_TYPES: Partial<Record<TileType, string>> = {
   [TileType.Png]: 'image/png',
