@@ -13,7 +13,7 @@ export interface LogView {
   refresh(refs: EntryRef[]): void;
   showEverything(): void;
   /** Everything that hangs from an entry, whether stored or still unsent. */
-  descendantsOf(ref: EntryRef): EntryRef[];
+  childrenOf(ref: EntryRef): EntryRef[];
   clear(): void;
 }
 
@@ -61,20 +61,16 @@ export function createLogView(store: AppStore, cache: LogCache): LogView {
     return [...stored, ...store.getState().outbox.items.filter(({ kind }) => isWanted(kind))];
   }
 
-  function descendantsOfAll(parents: EntryRef[]): EntryRef[] {
-    const kinds = new Set(parents.map(({ kind }) => kind));
-    const ids = new Set(parents.map(({ id }) => id));
-    const children = known((kind) => kinds.has(logOf({ kind }).parent?.log.kind ?? '')).filter(({ kind, entry }) =>
-      ids.has(parentOf(kind, entry)?.id ?? ''),
-    );
-    return children.length === 0 ? [] : [...children, ...descendantsOfAll(children)];
+  function childrenOf(parent: EntryRef): EntryRef[] {
+    const candidates = known((kind) => logOf({ kind }).parent?.log.kind === parent.kind);
+    return candidates.filter(({ kind, entry }) => parentOf(kind, entry)?.id === parent.id);
   }
 
   return {
     get: (id) => shown.get(id),
     refresh,
     showEverything: () => refresh(known(() => true)),
-    descendantsOf: (ref) => descendantsOfAll([ref]),
+    childrenOf,
     clear() {
       shown = createMonthIndex();
     },

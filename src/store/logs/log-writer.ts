@@ -82,10 +82,10 @@ export function createLogWriter({ device, store, flush, view, sync }: WriterPart
     async remove({ kind }, id) {
       const entry = view.get(id);
       if (!entry) return;
-      const descendants = view.descendantsOf({ kind, id });
-      dropUnsent(descendants);
+      const children = view.childrenOf({ kind, id });
+      dropUnsent(children);
       queue([{ kind, id, action: 'delete', entry }]);
-      await commit([{ kind, id }, ...descendants]);
+      await commit([{ kind, id }, ...children]);
     },
     idFor: (log, naturalKey) => naturalId(ownerId(), log, naturalKey),
     async retry(item) {
@@ -94,11 +94,11 @@ export function createLogWriter({ device, store, flush, view, sync }: WriterPart
       await commit([item]);
     },
     async discard(item) {
-      const descendants = view.descendantsOf(item);
+      const children = view.childrenOf(item);
       dropUnsent([item]);
       view.refresh([item]);
-      if (!view.get(item.id)) dropUnsent(descendants);
-      await commit(descendants);
+      if (!view.get(item.id)) dropUnsent(children);
+      await commit(children);
     },
   };
 }

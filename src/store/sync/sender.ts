@@ -42,7 +42,7 @@ export function createSender({ store, http, cache, view }: SyncParts): Sender {
     const [first] = batch;
     if (first.action === 'delete') {
       await deliverDeletion(http, first, signal);
-      return [...view.descendantsOf(first).reverse(), first].map(({ kind, id }) => ({ kind, id, entry: null }));
+      return [...view.childrenOf(first), first].map(({ kind, id }) => ({ kind, id, entry: null }));
     }
     const prepare = preparations.get(first.kind);
     const entries = prepare ? [await prepare(first.entry, signal)] : batch.map(({ entry }) => entry);
