@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { pregnancyLog } from '@halewise/core/pregnancy/pregnancy';
+import { vitalLog } from '@halewise/core/vitals/reading';
 import { logCounters, logEntries } from '@halewise/server/logs/tables';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
@@ -32,4 +33,34 @@ test('a new pregnancy reaches a server that has lost the end of the last one', a
   await send({ id: randomUUID(), lmpDate: '2026-04-01', dueDate: '2027-01-06', status: 'active' });
 
   expect((await patient.get('/pregnancies')).body.items).toMatchObject([{ status: 'active' }, { status: 'ended' }]);
+});
+
+async function givenReadingDeletedSinceBackup() {
+  const patient = await server.newUser();
+  const phone = await phoneSignedInAs(server, patient.user);
+  const reading = { id: randomUUID(), type: 'hr', value1: 70, unit: 'bpm', takenAt: '2026-06-01T08:00:00Z' };
+  await patient.post('/vitals', reading);
+  await phone.sync.run();
+  const restore = await backUp(patient.user);
+  await phone.logs.remove(vitalLog, reading.id);
+  await phone.sync.run();
+  await restore();
+  return { patient, phone };
+}
+
+test('a reading deleted since the backup does not come back to the phone', async () => {
+  const { phone } = await givenReadingDeletedSinceBackup();
+
+  await phone.sync.run();
+
+  expect(phone.entries(vitalLog)).toEqual([]);
+});
+
+test('a reading deleted since the backup leaves the server again, also after the app has been closed', async () => {
+  const { patient, phone } = await givenReadingDeletedSinceBackup();
+
+  await phone.restart();
+  await phone.sync.run();
+
+  expect((await patient.get('/vitals')).body.items).toEqual([]);
 });

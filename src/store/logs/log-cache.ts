@@ -2,6 +2,7 @@ import { allLogs } from '@halewise/core/logs/all-logs';
 import type { LogEntry } from '@halewise/core/logs/log';
 import type { Vault } from '../disk/vault';
 import type { Change } from './change';
+import { createDeletedIds } from './deleted-ids';
 import { createMonthIndex, type Shelf } from './month-index';
 
 const MONTHS_PREFIX = 'log/';
@@ -26,6 +27,7 @@ interface StoredMonth {
 export interface LogCache {
   load(): Promise<void>;
   get(id: string): LogEntry | undefined;
+  wasDeleted(id: string): boolean;
   shelves(): Shelf[];
   /** Resolves once the changes are on disk. */
   apply(changes: Change[]): Promise<void>;
@@ -38,6 +40,7 @@ export function createLogCache(vault: Vault): LogCache {
   let index = createMonthIndex();
   let cursor = START;
   const unwritten = new Set<Shelf>();
+  const deleted = createDeletedIds(vault);
 
   function put(change: Change): void {
     for (const shelf of index.put(change)) unwritten.add(shelf);
@@ -58,12 +61,14 @@ export function createLogCache(vault: Vault): LogCache {
       for (const stored of await Promise.all(keys.map((key) => vault.read<StoredMonth>(key)))) {
         stored?.entries.forEach((entry) => loadEntry(stored.kind, entry));
       }
+      await deleted.load();
       // A version that knew fewer logs passed over their changes, so they are pulled again from the start.
       const saved = await vault.read<{ cursor: Cursor; kinds: string[] }>(CURSOR_KEY);
       cursor = saved?.cursor ?? START;
       if (saved && KINDS.some((kind) => !saved.kinds.includes(kind))) cursor = { ...cursor, since: 0 };
     },
     get: (id) => index.get(id),
+    wasDeleted: deleted.has,
     shelves: () => index.shelves(),
     async apply(changes) {
       changes.forEach(put);
@@ -72,6 +77,7 @@ export function createLogCache(vault: Vault): LogCache {
         await vault.write(`${MONTHS_PREFIX}${shelf.kind}/${shelf.month}`, stored);
         unwritten.delete(shelf);
       }
+      await deleted.add(changes.filter(({ entry }) => !entry).map(({ id }) => id));
     },
     cursor: () => cursor,
     async moveCursor(next) {
@@ -84,6 +90,7 @@ export function createLogCache(vault: Vault): LogCache {
       unwritten.clear();
       await vault.removeUnder(CURSOR_KEY);
       await vault.removeUnder(MONTHS_PREFIX);
+      await deleted.clear();
     },
   };
 }

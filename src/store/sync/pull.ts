@@ -2,7 +2,7 @@ import { logsByKind } from '@halewise/core/logs/all-logs';
 import { changesPage, type ChangesPage } from '@halewise/core/logs/changes';
 import type { Change } from '../logs/change';
 import { statusChanged } from '../status-slice';
-import { lostItemsQueued, type OutboxItem } from './outbox-slice';
+import { itemsQueued, lostItemsQueued, type OutboxItem } from './outbox-slice';
 import type { SyncParts } from './sync-parts';
 
 /** A newer server may have logs that this version does not know. They are passed over. */
@@ -28,8 +28,19 @@ async function startOver({ store, flush, cache, newTicket }: SyncParts): Promise
   await cache.moveCursor({ ...cache.cursor(), since: 0, epoch: null });
 }
 
+/** A backup also holds entries that have been deleted since. Answers whether any of these was one. */
+async function deleteAgain({ store, flush, cache, newTicket }: SyncParts, changes: Change[]): Promise<boolean> {
+  const deletions = changes.flatMap(({ kind, id, entry }): OutboxItem[] =>
+    entry && cache.wasDeleted(id) ? [{ ticket: newTicket(), action: 'delete', kind, id, entry }] : [],
+  );
+  if (deletions.length === 0) return false;
+  store.dispatch(itemsQueued(deletions));
+  await flush();
+  return true;
+}
+
 /** Brings in what other phones wrote. Each page reaches the disk before the cursor moves past it. */
-export async function pullChanges(parts: SyncParts, signal: AbortSignal): Promise<'pulled' | 'started over'> {
+export async function pullChanges(parts: SyncParts, signal: AbortSignal): Promise<'pulled' | 'more to send'> {
   const { store, http, cache, view } = parts;
   for (let hasMore = true; hasMore;) {
     const { since, epoch, hasReachedEnd } = cache.cursor();
@@ -37,14 +48,16 @@ export async function pullChanges(parts: SyncParts, signal: AbortSignal): Promis
     const wasRestored = page.nextCursor < since || (epoch !== null && page.epoch !== epoch);
     if (wasRestored) {
       await startOver(parts);
-      return 'started over';
+      return 'more to send';
     }
 
     const changes = knownChanges(page);
+    const hasDeletionsToSend = await deleteAgain(parts, changes);
     hasMore = page.hasMore;
     await cache.apply(changes);
     view.refresh(changes);
     await cache.moveCursor({ since: page.nextCursor, epoch: page.epoch, hasReachedEnd: hasReachedEnd || !hasMore });
+    if (hasDeletionsToSend) return 'more to send';
   }
   store.dispatch(statusChanged({ hasHistory: true }));
   return 'pulled';

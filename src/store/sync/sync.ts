@@ -32,7 +32,7 @@ export function createSync(parts: SyncParts): Sync {
   async function sendAndPull(signal: AbortSignal): Promise<boolean> {
     const isAllSent = await sender.sendRound(signal);
     const outcome = await pullChanges(parts, signal);
-    return outcome === 'started over' ? sendAndPull(signal) : isAllSent;
+    return outcome === 'more to send' ? sendAndPull(signal) : isAllSent;
   }
 
   const run = oneAtATime(async () => {
