@@ -4,7 +4,7 @@ import { index, type IndexBuilder } from 'drizzle-orm/pg-core';
 const MAX_WORDS = 6;
 const MIN_LETTERS_TO_FORGIVE = 4;
 /** The share of their trigrams that a typed word and a real one must have in common. */
-const LIKENESS = { exact: 1, oneSlip: 0.5, loose: 0.3 };
+export const LIKENESS = { exact: 1, oneSlip: 0.5, loose: 0.3 };
 
 /** Lower case without accents. PostgreSQL does it, so that a generated column can keep a name in this form. */
 export function folded(text: SQLWrapper | string): SQL {
@@ -16,7 +16,7 @@ export function wordIndex(name: string, foldedText: SQLWrapper): IndexBuilder {
   return index(name).using('gin', sql`${foldedText} gin_trgm_ops`);
 }
 
-function holdsWord(foldedText: SQLWrapper, word: string, likeness: number): SQL | undefined {
+export function holdsWord(foldedText: SQLWrapper, word: string, likeness: number): SQL | undefined {
   const startsAWord = and(
     sql`${foldedText} like ${folded(`%${word}%`)}`,
     sql`strpos(' ' || translate(${foldedText}, '-_.(/''’', '       '), ' ' || ${folded(word)}) > 0`,
@@ -27,26 +27,27 @@ function holdsWord(foldedText: SQLWrapper, word: string, likeness: number): SQL 
   return or(startsAWord, sql`strict_word_similarity(${folded(word)}, ${foldedText}) >= ${likeness}`);
 }
 
-/** Whether every typed word starts a word of the text or nearly is one, in any order. Undefined without words. */
-export function matchesTyped(foldedText: SQLWrapper, typed = '', likeness = LIKENESS.oneSlip): SQL | undefined {
-  const words = typed.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [];
-  return and(...words.slice(0, MAX_WORDS).map((word) => holdsWord(foldedText, word, likeness)));
+export function wordsOf(typed = ''): string[] {
+  return typed.match(/[\p{L}\p{M}\p{N}]+/gu)?.slice(0, MAX_WORDS) ?? [];
 }
 
-export type Matcher = (foldedText: SQLWrapper) => SQL | undefined;
+/** Whether every typed word starts a word of the text or nearly is one, in any order. Undefined without words. */
+export function matchesTyped(foldedText: SQLWrapper, typed?: string, likeness = LIKENESS.oneSlip): SQL | undefined {
+  return and(...wordsOf(typed).map((word) => holdsWord(foldedText, word, likeness)));
+}
 
 /**
- * Searches for the words as they were typed, and allows for typos only when that finds nothing:
- * someone who asks for urology is not shown neurology. A later page says which of the two the first one was.
+ * Searches for the words as they were typed, and allows for typos only when that finds nothing.
+ * A later page says which of the two the first one was.
  */
 export async function searchForgivingly<Row>(
-  typed: string,
-  search: (matches: Matcher) => Promise<Row[]>,
+  typed: string | undefined,
+  search: (isForgiving: boolean) => Promise<Row[]>,
   wasForgiving?: boolean,
 ): Promise<{ rows: Row[]; isForgiving: boolean }> {
   if (!wasForgiving) {
-    const rows = await search((text) => matchesTyped(text, typed, LIKENESS.exact));
-    if (rows.length > 0 || typed === '' || wasForgiving === false) return { rows, isForgiving: false };
+    const rows = await search(false);
+    if (rows.length > 0 || !typed || wasForgiving === false) return { rows, isForgiving: false };
   }
-  return { rows: await search((text) => matchesTyped(text, typed, LIKENESS.loose)), isForgiving: true };
+  return { rows: await search(true), isForgiving: true };
 }

@@ -5,21 +5,22 @@ import { and, desc, eq, sql } from 'drizzle-orm';
 import { facilityIdOf } from '../accounts/workplace';
 import type { Database } from '../database/connect';
 import { foundOr404 } from '../http/refusal';
-import { folded, searchForgivingly } from './name-search';
+import { folded, LIKENESS, matchesTyped, searchForgivingly } from './name-search';
 import { facilities } from './tables';
 
 const MAX_NAMED = 8;
 
 /** The verified facilities whose names come closest to what was typed, wherever they are. */
 export async function facilitiesNamed(db: Database, typed: string): Promise<Page<Facility>> {
-  const { rows } = await searchForgivingly(typed, (matches) =>
-    db
+  const { rows } = await searchForgivingly(typed, (isForgiving) => {
+    const matches = matchesTyped(facilities.searchName, typed, isForgiving ? LIKENESS.loose : LIKENESS.exact);
+    return db
       .select()
       .from(facilities)
-      .where(and(eq(facilities.verified, true), matches(facilities.searchName)))
+      .where(and(eq(facilities.verified, true), matches))
       .orderBy(desc(sql`similarity(${facilities.searchName}, ${folded(typed)})`), facilities.name)
-      .limit(MAX_NAMED),
-  );
+      .limit(MAX_NAMED);
+  });
   return { items: rows, nextCursor: null };
 }
 

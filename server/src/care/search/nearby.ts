@@ -6,11 +6,7 @@ import { facilities } from '../../facilities/tables';
 import { firstFreeStart, nextFreeIn, type Asker } from '../free-slots';
 import { doctors, slots } from '../tables';
 import { nearestFirst } from './nearest-first';
-import { SPECIALTY_WORDS } from './specialty-words';
-
-const facilityText = sql`concat_ws(' ', ${facilities.searchName}, replace(${facilities.kind}, 'lab', 'laboratory'))`;
-const specialtyWords = sql`${JSON.stringify(SPECIALTY_WORDS)}::jsonb ->> ${doctors.specialty}`;
-const doctorText = sql`concat_ws(' ', 'dr doctor', ${doctors.searchName}, ${doctors.specialty}, ${specialtyWords}, ${facilityText})`;
+import { answersTo, DOCTOR, FACILITY } from './typed-words';
 
 function practisesHere({ specialty }: CareSearch): SQL | undefined {
   return and(
@@ -21,12 +17,12 @@ function practisesHere({ specialty }: CareSearch): SQL | undefined {
 }
 
 export function nearbyDoctors(db: Database, search: CareSearch, asker: Asker): Promise<Page<DoctorMatch>> {
-  return nearestFirst(search, async ({ distance, matches, isInReach }) => {
+  return nearestFirst(search, async ({ distance, isForgiving, isInReach }) => {
     const rows = await db
       .select({ doctor: doctors, facility: facilities, metres: distance, start: firstFreeStart(asker) })
       .from(facilities)
       .innerJoin(doctors, practisesHere(search))
-      .where(and(matches(doctorText), isInReach(doctors.id)))
+      .where(and(answersTo(DOCTOR, search.q, isForgiving), isInReach(doctors.id)))
       .orderBy(distance, doctors.id)
       .limit(search.limit + 1);
     return rows.map(({ doctor, facility, metres, start }) => ({
@@ -42,15 +38,15 @@ export function nearbyFacilities(db: Database, search: CareSearch, asker: Asker)
   const hasDoctor = (such?: SQL): SQL => sql`exists (select from ${doctors} where ${and(practisesHere(search), such)})`;
   const soonest = sql`(select min(${firstFreeStart(asker)}) from ${doctors} where ${practisesHere(search)})`;
 
-  return nearestFirst(search, async ({ distance, matches, isInReach }) => {
-    const byName = matches(facilityText);
+  return nearestFirst(search, async ({ distance, isForgiving, isInReach }) => {
+    const byName = answersTo(FACILITY, search.q, isForgiving);
     const rows = await db
       .select({ facility: facilities, metres: distance, start: soonest.mapWith(slots.start) })
       .from(facilities)
       .where(
         and(
           search.specialty && hasDoctor(),
-          byName && or(byName, hasDoctor(matches(doctorText))),
+          byName && or(byName, hasDoctor(answersTo(DOCTOR, search.q, isForgiving))),
           isInReach(facilities.id),
         ),
       )

@@ -3,7 +3,7 @@ import { id } from '@halewise/core/contracts/fields';
 import type { Page } from '@halewise/core/contracts/page';
 import { and, eq, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import { z } from 'zod';
-import { searchForgivingly, type Matcher } from '../../facilities/name-search';
+import { searchForgivingly } from '../../facilities/name-search';
 import { facilities } from '../../facilities/tables';
 import { nearness } from '../../geo/nearness';
 import { readCursor, toPage } from '../../http/paging';
@@ -16,7 +16,7 @@ const cursorKey = z.tuple([z.number().min(0), id, z.boolean()]);
 /** What a query over `facilities` needs in order to read one page. */
 interface QueryParts {
   distance: SQL<number>;
-  matches: Matcher;
+  isForgiving: boolean;
   /** At a verified facility in the circle, and after the cursor. */
   isInReach(rowId: SQLWrapper): SQL | undefined;
 }
@@ -31,20 +31,20 @@ export async function nearestFirst<Row extends { id: string; metres: number }>(
   const isAfterCursor = (rowId: SQLWrapper): SQL | undefined =>
     lastId ? sql`(${near.metres}, ${rowId}) > (${lastMetres}, ${lastId})` : undefined;
 
-  async function readWithin(reach: number, matches: Matcher): Promise<Row[]> {
+  async function readWithin(reach: number, isForgiving: boolean): Promise<Row[]> {
     const isInCircle = and(eq(facilities.verified, true), near.isWithin(Math.min(reach, search.radius)));
     const rows = await read({
       distance: near.metres,
-      matches,
+      isForgiving,
       isInReach: (rowId) => and(isInCircle, isAfterCursor(rowId)),
     });
-    return rows.length > search.limit || reach >= search.radius ? rows : readWithin(reach * WIDENING, matches);
+    return rows.length > search.limit || reach >= search.radius ? rows : readWithin(reach * WIDENING, isForgiving);
   }
 
-  const { rows, isForgiving } = await searchForgivingly(
-    search.q ?? '',
-    (matches) => readWithin(lastMetres + FIRST_REACH_M, matches),
+  const found = await searchForgivingly(
+    search.q,
+    (isForgiving) => readWithin(lastMetres + FIRST_REACH_M, isForgiving),
     wasForgiving,
   );
-  return toPage(rows, search.limit, (last) => [last.metres, last.id, isForgiving]);
+  return toPage(found.rows, search.limit, (last) => [last.metres, last.id, found.isForgiving]);
 }

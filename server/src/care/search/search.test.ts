@@ -47,6 +47,7 @@ test.each([
   ['ferriera', 'Dr Ana Ferreira'],
   ['silav', 'Dr Mateo Silva'],
   ['cardiolgist', 'Dr Mateo Silva'],
+  ['nuerologist', 'Dr Ana Ferreira'],
   ['heart doctor', 'Dr Mateo Silva'],
 ])('"%s" finds only %s', async (q, name) => {
   expect(await namesFound('doctors', { q })).toEqual([name]);
@@ -55,6 +56,13 @@ test.each([
 test.each(['zzzzzz', "x%' or 1=1 --"])('"%s" finds nobody', async (q) => {
   expect(await namesFound('doctors', { q })).toEqual([]);
 });
+
+test.each(['dermatologist', 'dermatolgist', 'nephrologist', 'radiologist', 'oncology'])(
+  'no other specialty stands in for "%s"',
+  async (q) => {
+    expect(await namesFound('doctors', { q })).toEqual([]);
+  },
+);
 
 test.each([
   ['doctors', { specialty: 'cardiology' }, 'Dr Mateo Silva'],
