@@ -2,9 +2,10 @@ import { formatCoordinates } from '@halewise/core/geo/coordinates';
 import type { Point } from '@halewise/core/geo/point';
 import { StatusBar } from 'expo-status-bar';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDevice } from '@/src/device/context';
 import { PhoneEmergencyButton } from '@/src/emergency/PhoneEmergencyButton';
 import { useEmergencyNumber } from '@/src/emergency/use-dial';
 import { copy } from '@/src/i18n/copy';
@@ -26,9 +27,11 @@ interface PhoneNowScreenProps {
 /** The emergency number, over the whole screen. */
 export function PhoneNowScreen({ reason, detail, point, children }: PhoneNowScreenProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
-  const title = words.title(useEmergencyNumber());
-  const { label, why } = words.reasons[reason];
-  useAnnouncement([label, title, why].join('. '));
+  const device = useDevice();
+  const phoneNow = words.title(useEmergencyNumber());
+  const { title, message } = words.reasons[reason];
+  useAnnouncement([title, phoneNow, message].join('. '));
+  useEffect(() => device.vibrate('alarm'), [device, reason]);
 
   return (
     <View className="flex-1 bg-critical" style={{ paddingTop: top, paddingBottom: bottom + 12 }}>
@@ -39,14 +42,14 @@ export function PhoneNowScreen({ reason, detail, point, children }: PhoneNowScre
           <View className="flex-row items-center gap-2">
             <Icon icon={OctagonAlert} color="white" />
             <Text variant="strong" color="white" className="shrink">
-              {label}
+              {title}
             </Text>
           </View>
           <Text role="heading" variant="display" color="white">
-            {title}
+            {phoneNow}
           </Text>
           <Text variant="heading" color="white">
-            {why}
+            {message}
           </Text>
           {detail ? <Text color="white">{detail}</Text> : null}
           {point && (

@@ -1,5 +1,6 @@
 import type { AmbulanceRequest } from '@halewise/core/ambulance/request';
 import { UPDATE_EVERY_MS } from '@halewise/core/ambulance/tracking';
+import { isAwaitingArrival } from '@halewise/core/ambulance/waiting';
 import { id as requestId } from '@halewise/core/contracts/fields';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect } from 'react';
@@ -7,6 +8,7 @@ import { z } from 'zod';
 import { ambulanceApi, useAmbulanceRequestQuery, useOpenAmbulanceRequestQuery } from '@/src/api/ambulance';
 import { useLocalValue, useServices } from '@/src/store/hooks';
 import { defineLocalValue, localValueSet } from '@/src/store/local-values';
+import { useKeepAwake } from './use-keep-awake';
 import type { TimedQuery } from './use-server-now';
 
 /** Kept until the person has learnt how the request ended, so that neither a restart nor a lost signal hides it. */
@@ -35,8 +37,9 @@ export function useStopFollowing(): () => void {
   }, [store]);
 }
 
-/** Asks after a request every 5 s, until it has ended. */
+/** Asks after a request every 5 s until it has ended. A locked phone would stop asking, so the screen is kept on. */
 export function usePolledRequest(id: string | null): TimedQuery<AmbulanceRequest> {
-  const hasEnded = ambulanceApi.endpoints.ambulanceRequest.useQueryState(id ?? skipToken).currentData?.ending;
-  return useAmbulanceRequestQuery(id ?? skipToken, { pollingInterval: hasEnded ? 0 : UPDATE_EVERY_MS });
+  const known = ambulanceApi.endpoints.ambulanceRequest.useQueryState(id ?? skipToken).currentData;
+  useKeepAwake(known !== undefined && isAwaitingArrival(known));
+  return useAmbulanceRequestQuery(id ?? skipToken, { pollingInterval: known?.ending ? 0 : UPDATE_EVERY_MS });
 }

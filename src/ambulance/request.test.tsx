@@ -42,6 +42,17 @@ describe('a request', () => {
     expect((await crew.board()).offers).toMatchObject([town.kmAway(0.2)]);
   });
 
+  test('from an approximate location tells the crew how far off the pin may be', async () => {
+    const { crew, device } = await givenACrewNearby({ path: '/home' });
+    device.location.marginM.set(2000);
+    await tap('Ambulance');
+    await screen.findByText('Roughly where you are');
+
+    await send();
+
+    expect((await crew.board()).offers).toMatchObject([{ note: 'The pin may be 2.0 km off' }]);
+  });
+
   test('takes the emergency card and the call-back number to the crew', async () => {
     const { crew, services } = await givenACrewNearby({ account: await newPatient({ bloodGroup: 'AB-' }) });
     await services.logs.save(healthProfileLog, {

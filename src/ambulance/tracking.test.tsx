@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+import { act, screen } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subSeconds } from 'date-fns/subSeconds';
 import { crewOnDutyAt, interceptCalls, lostOnTheWay, newTown, patientWaitingAt } from '@/tests/support/crews';
@@ -39,6 +40,39 @@ describe('before a crew accepts', () => {
 
     expect(screen.getByText('We cannot tell whether a crew is coming.')).toBeOnTheScreen();
   });
+});
+
+describe('when the app leaves the front with nobody coming', () => {
+  async function leaveTheApp() {
+    const { device } = await track(await givenARequest());
+    await screen.findByText('Request sent');
+    await act(async () => device.isInFront.set(false));
+    return device;
+  }
+
+  test('a notice is set that gives the emergency number', async () => {
+    const { notifications } = await leaveTheApp();
+
+    expect(notifications.pending.get()).toMatchObject([{ body: expect.stringContaining('phone 911') }]);
+  });
+
+  test('coming back withdraws the notice', async () => {
+    const device = await leaveTheApp();
+
+    await returnAt(device, device.now());
+
+    expect(device.notifications.pending.get()).toEqual([]);
+  });
+});
+
+test.each([
+  ['Ambulance on its way', true, ['accept', 'set-off']],
+  ['Ambulance on scene', false, ['accept', 'set-off', 'arrive']],
+])('with "%s" the screen is kept on: %s', async (headline, isKeptOn, crewActions) => {
+  const { device } = await track(await givenARequest(crewActions));
+  await screen.findByText(headline);
+
+  expect(device.wakeLocks > 0).toBe(isKeptOn);
 });
 
 describe('with a crew on its way', () => {
@@ -115,6 +149,24 @@ describe('on Home', () => {
     await tap('Ambulance');
 
     expect(await screen.findByText('Request sent')).toBeOnTheScreen();
+  });
+
+  test('three minutes without a crew are told, with the emergency number', async () => {
+    const { device } = await givenHomeShowsTheRequest();
+
+    await returnAt(device, addMinutes(device.now(), 3));
+
+    expect(await screen.findByText('No crew has accepted in 3 minutes.')).toBeOnTheScreen();
+    expect(screen.getByText('Phone 911')).toBeOnTheScreen();
+  });
+
+  test('a request that the server has lost says that nobody is coming', async () => {
+    const { patient, device, services } = await givenHomeShowsTheRequest();
+    interceptCalls(services, patient.url, () => services.http.request({ url: `/ambulance/${randomUUID()}` }));
+
+    await returnAt(device, device.now());
+
+    expect(await screen.findByText('We no longer have your request.')).toBeOnTheScreen();
   });
 
   test('a request that nobody took says that it has closed', async () => {

@@ -10,7 +10,23 @@ import {
 import type { Point } from '@halewise/core/geo/point';
 import { api } from './api';
 
-export const ambulanceApi = api.enhanceEndpoints({ addTagTypes: ['Ambulance', 'OpenAmbulance'] }).injectEndpoints({
+const untagged = api.injectEndpoints({
+  endpoints: (build) => ({
+    ambulanceRequest: build.query<AmbulanceRequest, string>({
+      query: (id) => ({ url: `/ambulance/${id}`, answer: ambulanceRequest }),
+    }),
+  }),
+});
+
+// Taken before the tags are added, because the store's type does not know them.
+export const selectAmbulanceRequest = untagged.endpoints.ambulanceRequest.select;
+
+const tagged = untagged.enhanceEndpoints({
+  addTagTypes: ['Ambulance', 'OpenAmbulance'],
+  endpoints: { ambulanceRequest: { providesTags: ['Ambulance'] } },
+});
+
+export const ambulanceApi = tagged.injectEndpoints({
   endpoints: (build) => ({
     ambulanceCover: build.query<Cover, Point>({
       query: (params) => ({ url: '/ambulance/cover', params, answer: cover }),
@@ -18,10 +34,6 @@ export const ambulanceApi = api.enhanceEndpoints({ addTagTypes: ['Ambulance', 'O
     openAmbulanceRequest: build.query<OpenRequest, void>({
       query: () => ({ url: '/ambulance/open', answer: openRequest }),
       providesTags: ['OpenAmbulance'],
-    }),
-    ambulanceRequest: build.query<AmbulanceRequest, string>({
-      query: (id) => ({ url: `/ambulance/${id}`, answer: ambulanceRequest }),
-      providesTags: ['Ambulance'],
     }),
     // The tag is invalidated after a failure too, which finds a request whose answer was lost.
     requestAmbulance: build.mutation<AmbulanceRequest, RequestInput>({

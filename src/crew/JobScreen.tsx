@@ -7,6 +7,7 @@ import { useEffect, type ReactNode } from 'react';
 import { Headline } from '@/src/ambulance/Headline';
 import { patientMarker } from '@/src/ambulance/patient-marker';
 import { PositionAge } from '@/src/ambulance/PositionAge';
+import { useKeepAwake } from '@/src/ambulance/use-keep-awake';
 import { useServerNow } from '@/src/ambulance/use-server-now';
 import { useTripArea } from '@/src/ambulance/use-trip-area';
 import { copy } from '@/src/i18n/copy';
@@ -48,6 +49,7 @@ export function JobScreen(): ReactNode {
   const now = useServerNow(query);
   const board = query.data;
   const hasEnded = board?.job === null;
+  useKeepAwake(!hasEnded);
 
   useEffect(() => {
     if (hasEnded) router.dismissTo('/crew');

@@ -3,6 +3,7 @@ import type { AmbulanceRequest } from './request';
 
 export const UNANSWERED_AFTER_MINUTES = 3;
 export const LAPSES_AFTER_MINUTES = 30;
+const UNANSWERED_AFTER_MS = UNANSWERED_AFTER_MINUTES * MINUTE_MS;
 
 export function lapseTime(waitingSince: Date): string {
   return new Date(waitingSince.getTime() + LAPSES_AFTER_MINUTES * MINUTE_MS).toISOString();
@@ -16,6 +17,16 @@ export function reasonToPhone(
   now: Date,
 ): ReasonToPhone | null {
   if (wasHandedBack) return 'handedBack';
-  if (now.getTime() - Date.parse(createdAt) >= UNANSWERED_AFTER_MINUTES * MINUTE_MS) return 'unanswered';
+  if (now.getTime() - Date.parse(createdAt) >= UNANSWERED_AFTER_MS) return 'unanswered';
   return isOnOffer ? null : 'noCrew';
+}
+
+export function isAwaitingArrival({ status }: Pick<AmbulanceRequest, 'status'>): boolean {
+  return status === 'requested' || status === 'accepted' || status === 'en_route';
+}
+
+/** How long after this answer a patient is told to look again, if the app has heard no more by then. */
+export function msUntilNudge({ status, createdAt, asOf }: AmbulanceRequest): number {
+  const untilUnanswered = Date.parse(createdAt) + UNANSWERED_AFTER_MS - Date.parse(asOf);
+  return status === 'requested' && untilUnanswered > 0 ? untilUnanswered : UNANSWERED_AFTER_MS;
 }

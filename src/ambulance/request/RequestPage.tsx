@@ -3,12 +3,14 @@ import { formatCoordinates } from '@halewise/core/geo/coordinates';
 import type { Point } from '@halewise/core/geo/point';
 import { router } from 'expo-router';
 import IdCard from 'lucide-react-native/icons/id-card';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { PhoneEmergencyButton } from '@/src/emergency/PhoneEmergencyButton';
 import { copy } from '@/src/i18n/copy';
 import { MapView } from '@/src/map/MapView';
+import { Banner } from '@/src/ui/Banner';
 import { Button } from '@/src/ui/Button';
 import { Divider } from '@/src/ui/Card';
 import { TextField } from '@/src/ui/form/TextField';
@@ -27,13 +29,16 @@ interface RequestPageProps {
   /** Null while the phone is still finding it. */
   point: Point | null;
   isPinMoved: boolean;
+  /** Says how far off the pin may be, when the phone knows only roughly where it is. */
+  pinWarning: string | null;
   onMovePin(): void;
 }
 
-export function RequestPage({ draft, point, isPinMoved, onMovePin }: RequestPageProps): ReactNode {
+export function RequestPage({ draft, point, isPinMoved, pinWarning, onMovePin }: RequestPageProps): ReactNode {
   const { control } = draft.form;
   const sendsCard = useWatch({ control, name: 'sendsCard' });
-  const placeName = isPinMoved ? words.chosen : words.here;
+  const here = pinWarning ? words.rough.place : words.here;
+  const placeName = isPinMoved ? words.chosen : here;
 
   return (
     <Page
@@ -53,6 +58,9 @@ export function RequestPage({ draft, point, isPinMoved, onMovePin }: RequestPage
         </>
       }
     >
+      {pinWarning !== null && (
+        <Banner tone="caution" icon={MapPinOff} title={pinWarning} message={words.rough.message} />
+      )}
       <View className="overflow-hidden rounded-card border border-line bg-card">
         {point && (
           <MapView isStill focus={areaAround(point)} markers={[patientMarker(point, placeName)]} className="h-32" />

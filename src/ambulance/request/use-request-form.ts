@@ -8,6 +8,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 import { useRequestAmbulanceMutation } from '@/src/api/ambulance';
+import { joinDetails } from '@/src/i18n/format';
 import { useLocalValue } from '@/src/store/hooks';
 import { defineLocalValue } from '@/src/store/local-values';
 import { useNewId } from '@/src/store/logs/hooks';
@@ -35,8 +36,8 @@ export interface RequestDraft {
   sentId: string | undefined;
 }
 
-/** Starts from what `ambulanceLink` put in the screen's address. */
-export function useRequestForm(point: Point | null): RequestDraft {
+/** Starts from what `ambulanceLink` put in the screen's address. A warning about the pin joins the note. */
+export function useRequestForm(point: Point | null, pinWarning: string | null): RequestDraft {
   const linked = useLocalSearchParams<{ reason?: string; card?: string }>();
   const id = useNewId();
   const card = useEmergencyCard();
@@ -53,11 +54,17 @@ export function useRequestForm(point: Point | null): RequestDraft {
     },
   });
 
-  const send = useSubmit(form, async ({ sendsCard, ...typed }) => {
+  const send = useSubmit(form, async ({ note, callBackNumber, sendsCard }) => {
     if (!point) return;
-    rememberNumber(typed.callBackNumber ?? '');
+    rememberNumber(callBackNumber ?? '');
     rememberCardSent(sendsCard);
-    const sent = await requestAmbulance({ id, ...point, ...typed, card: sendsCard ? card : undefined }).unwrap();
+    const sent = await requestAmbulance({
+      id,
+      ...point,
+      note: shorten(joinDetails(note, pinWarning), MAX_NOTE_LENGTH),
+      callBackNumber,
+      card: sendsCard ? card : undefined,
+    }).unwrap();
     follow(sent.id);
   });
   return { form, send, isSending: isLoading, error, sentId: data?.id };

@@ -4,8 +4,9 @@ import { crewPositionOf, isStale, roughDrive, UPDATE_EVERY_MS } from '@halewise/
 import { SECOND_MS } from '@halewise/core/time/durations';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { useDevice } from '@/src/device/context';
 import { PhoneEmergencyButton } from '@/src/emergency/PhoneEmergencyButton';
 import { useDial } from '@/src/emergency/use-dial';
 import { copy } from '@/src/i18n/copy';
@@ -13,6 +14,7 @@ import { joinDetails } from '@/src/i18n/format';
 import { formatDistance } from '@/src/map/distance';
 import { MapScreen } from '@/src/map/MapScreen';
 import { Divider } from '@/src/ui/Card';
+import { Hint } from '@/src/ui/Hint';
 import { RoundButton } from '@/src/ui/RoundButton';
 import { Row } from '@/src/ui/Row';
 import { Headline } from '../Headline';
@@ -41,10 +43,12 @@ interface CrewComingProps {
 
 export function CrewComing({ request, status, now, isCutOff }: CrewComingProps): ReactNode {
   const { id, unitName, crewPhone, hasCard } = request;
+  const device = useDevice();
   const dial = useDial();
   const position = crewPositionOf(request);
   const focus = useTripArea(request, position);
   const isLost = isCutOff || !position || isStale(position, now);
+  useEffect(() => device.vibrate('success'), [device, status]);
 
   function progress(): { title: string; detail: string } {
     if (status === 'on_scene') return { title: words.arrived, detail: words.openTheDoor };
@@ -70,6 +74,7 @@ export function CrewComing({ request, status, now, isCutOff }: CrewComingProps):
     >
       <Headline overline={words.headlines[status]} {...progress()} />
       <StatusSteps status={status} />
+      {status !== 'on_scene' && <Hint>{words.keepOpen}</Hint>}
       <View className="-mb-1">
         <Divider />
         <Row

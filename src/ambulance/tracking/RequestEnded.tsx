@@ -13,24 +13,26 @@ import { Hint } from '@/src/ui/Hint';
 import { Page } from '@/src/ui/page/Page';
 import { useStopFollowing, wasCardSent } from '../followed-request';
 import { PhoneNowScreen } from '../PhoneNowScreen';
-import { failureOf } from './failure';
+import type { Failure } from './failure';
 
 const words = copy.ambulance.ended;
 
 interface RequestEndedProps {
-  request: AmbulanceRequest;
-  status: 'done' | 'cancelled';
+  request: AmbulanceRequest | undefined;
+  outcome: Failure | 'done' | 'cancelled';
 }
 
-export function RequestEnded({ request, status }: RequestEndedProps): ReactNode {
+export function RequestEnded({ request, outcome }: RequestEndedProps): ReactNode {
   useFocusEffect(useStopFollowing());
   const [sendsCard] = useLocalValue(wasCardSent);
-  const failure = failureOf(request);
-  const again = { label: words.again, onPress: () => router.replace(ambulanceLink(request.note, { sendsCard })) };
+  const again = {
+    label: words.again,
+    onPress: () => router.replace(ambulanceLink(request?.note ?? '', { sendsCard })),
+  };
 
-  if (failure) {
+  if (outcome !== 'done' && outcome !== 'cancelled') {
     return (
-      <PhoneNowScreen reason={failure} point={request}>
+      <PhoneNowScreen reason={outcome} point={request}>
         <Button variant="whiteOutline" {...again} />
       </PhoneNowScreen>
     );
@@ -45,7 +47,7 @@ export function RequestEnded({ request, status }: RequestEndedProps): ReactNode 
         </>
       }
     >
-      <Empty icon={CircleCheck} {...words[status]} action={{ ...again, variant: 'secondary' }} />
+      <Empty icon={CircleCheck} {...words[outcome]} action={{ ...again, variant: 'secondary' }} />
       <Hint>{words.cardErased}</Hint>
     </Page>
   );

@@ -12,6 +12,7 @@ import { PhoneNowScreen } from '../PhoneNowScreen';
 import { useServerNow } from '../use-server-now';
 import { CancelButton } from './CancelButton';
 import { CrewComing } from './CrewComing';
+import { failureOf } from './failure';
 import { RequestEnded } from './RequestEnded';
 import { WaitingForCrew } from './WaitingForCrew';
 
@@ -21,7 +22,9 @@ export function TrackingScreen(): ReactNode {
   const now = useServerNow(query);
   const isCutOff = !useIsOnline() || Boolean(query.error);
   const request = query.currentData;
+  const failure = failureOf(query);
 
+  if (failure) return <RequestEnded request={request} outcome={failure} />;
   if (isCutOff && (!request || request.status === 'requested')) {
     return (
       <PhoneNowScreen reason="cutOff" point={request}>
@@ -38,7 +41,7 @@ export function TrackingScreen(): ReactNode {
   }
 
   const { status } = request;
-  if (status === 'done' || status === 'cancelled') return <RequestEnded request={request} status={status} />;
+  if (status === 'done' || status === 'cancelled') return <RequestEnded request={request} outcome={status} />;
   if (status !== 'requested') return <CrewComing request={request} status={status} now={now} isCutOff={isCutOff} />;
 
   const reason = reasonToPhone(request, now);

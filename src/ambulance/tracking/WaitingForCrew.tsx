@@ -6,6 +6,7 @@ import { copy } from '@/src/i18n/copy';
 import { formatCountdown } from '@/src/i18n/format';
 import { MapScreen } from '@/src/map/MapScreen';
 import { Divider } from '@/src/ui/Card';
+import { Hint } from '@/src/ui/Hint';
 import { Text } from '@/src/ui/Text';
 import { Headline } from '../Headline';
 import { CancelButton } from './CancelButton';
@@ -29,6 +30,7 @@ export function WaitingForCrew({ request, now }: { request: AmbulanceRequest; no
       <StatusSteps status="requested" />
       <Divider />
       <Text color="ink">{words.doNotWait}</Text>
+      <Hint>{words.keepOpen}</Hint>
     </MapScreen>
   );
 }
