@@ -120,9 +120,10 @@ test("a review after a completed visit appears on the doctor's page under a firs
 
 describe('staff', () => {
   test('decline a request with a reason', async () => {
-    const { staff, patient, visit } = await givenRequestedVisit();
-    await openApp({ account: staff, path: `/staff/visits/${visit.id}` });
+    const { staff, doctor, patient, visit } = await givenRequestedVisit();
+    await openApp({ account: staff, path: `/staff/doctors/${doctor.id}` });
 
+    await tap(/9:00/);
     await tap('Decline: Ana Test');
     await type('Reason', 'The doctor is away');
     await tap('Decline request');

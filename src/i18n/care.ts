@@ -118,7 +118,7 @@ export const care = {
       yes: 'Yes, cancel it',
       no: 'Keep it',
     },
-    tooLate: (hours: number): string => `The visit is less than ${hours} hours away. To cancel, phone the facility.`,
+    tooLate: (hours: number): string => `From ${hours} hours before a visit, phone the facility to cancel it.`,
     review: { doctor: 'Review the doctor', facility: 'Review the facility' },
     bookAgain: 'Book another visit',
   },

@@ -70,7 +70,7 @@ export const staff = {
   slots: {
     title: 'Slots',
     statuses: { open: 'Open', held: 'Held', booked: 'Booked', blocked: 'Blocked' },
-    hint: 'Tap an open slot to block it, or a blocked one to open it.',
+    hint: 'Tap a slot to block it, to open it again, or to see who has it.',
     empty: { title: 'No slots ahead', message: 'Add weekly hours, and patients can book them.' },
     add: 'Add weekly hours',
     remove: 'Remove unused slots',

@@ -11,7 +11,14 @@ export type FacilityTime = z.infer<typeof facilityTime>;
 export const slotStatus = z.enum(['open', 'held', 'booked', 'blocked']);
 export type SlotStatus = z.infer<typeof slotStatus>;
 
-export const slot = facilityTime.extend({ id, doctorId: id, end: z.string(), status: slotStatus });
+export const slot = facilityTime.extend({
+  id,
+  doctorId: id,
+  end: z.string(),
+  status: slotStatus,
+  /** The request or the visit that has it. */
+  appointmentId: id.nullable(),
+});
 export type Slot = z.infer<typeof slot>;
 
 /** A length and not a moment, so that a phone whose clock is wrong still counts down truly. */

@@ -18,6 +18,7 @@ import { FieldError } from '@/src/ui/form/field';
 import { FormPage } from '@/src/ui/form/FormPage';
 import { TextField } from '@/src/ui/form/TextField';
 import { useToast } from '@/src/ui/overlay/toast';
+import { Page } from '@/src/ui/page/Page';
 import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
 import { useAction } from '@/src/ui/use-action';
 import { formatComingDay } from '../visit-time';
@@ -28,10 +29,11 @@ import { useHold } from './use-hold';
 
 const words = copy.care.booking;
 
-function NoFreeTimes({ phone }: { phone: string }): ReactNode {
+function NoFreeTimes({ doctor: { isRetired, facility } }: { doctor: DoctorDetail }): ReactNode {
   const dial = useDial();
-  const action = { label: copy.common.phone(phone), onPress: () => dial(phone) };
-  return <Empty icon={CalendarX} title={copy.care.noFreeTimes} message={words.noTimes} action={action} />;
+  const action = { label: copy.common.phone(facility.phone), onPress: () => dial(facility.phone) };
+  const why = isRetired ? copy.care.doctor.retired : { title: copy.care.noFreeTimes, message: words.noTimes };
+  return <Empty icon={CalendarX} {...why} action={action} />;
 }
 
 function BookingForm({ doctor }: { doctor: DoctorDetail }): ReactNode {
@@ -57,15 +59,19 @@ function BookingForm({ doctor }: { doctor: DoctorDetail }): ReactNode {
     askForNotices.run();
   }
 
+  const header = { overline: doctor.name, title: words.title };
+  const noFreeTimes = <NoFreeTimes doctor={doctor} />;
+  if (!doctor.nextFree && !held) return <Page {...header}>{noFreeTimes}</Page>;
+
   const submitLabel = held
     ? words.request(formatComingDay(held.slot.date, today), formatClockTime(held.slot.time))
     : words.requestUnchosen;
   return (
-    <FormPage overline={doctor.name} title={words.title} form={form} submitLabel={submitLabel} onSubmit={request}>
+    <FormPage {...header} form={form} submitLabel={submitLabel} onSubmit={request}>
       <SlotCalendar
         query={slots}
         timesTitle={words.freeTimes}
-        empty={<NoFreeTimes phone={doctor.facility.phone} />}
+        empty={noFreeTimes}
         renderSlot={(slot) => (
           <TimeButton
             role="radio"

@@ -1,4 +1,5 @@
 import type { Slot } from '@halewise/core/care/slot';
+import { router } from 'expo-router';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import type { ReactNode } from 'react';
 import { useEditSlotMutation, useRemoveUnusedSlotsMutation } from '@/src/api/workplace';
@@ -14,10 +15,11 @@ import { useAction } from '@/src/ui/use-action';
 
 const words = copy.staff.slots;
 
-function SlotSwitch({ slot: { id, time, status } }: { slot: Slot }): ReactNode {
+function SlotButton({ slot: { id, time, status, appointmentId } }: { slot: Slot }): ReactNode {
   const [editSlot] = useEditSlotMutation();
   const toggle = useAction(() => editSlot({ id, status: status === 'blocked' ? 'open' : 'blocked' }).unwrap());
-  return <TimeButton role="button" time={time} look={status} note={words.statuses[status]} onPress={toggle.run} />;
+  const onPress = appointmentId ? () => router.push(`/staff/visits/${appointmentId}`) : toggle.run;
+  return <TimeButton role="button" time={time} look={status} note={words.statuses[status]} onPress={onPress} />;
 }
 
 export function Schedule({ doctorId, query }: { doctorId: string; query: ListQuery<Slot> }): ReactNode {
@@ -32,7 +34,7 @@ export function Schedule({ doctorId, query }: { doctorId: string; query: ListQue
       <SlotCalendar
         query={query}
         timesTitle={words.title}
-        renderSlot={(slot) => <SlotSwitch slot={slot} />}
+        renderSlot={(slot) => <SlotButton slot={slot} />}
         empty={<Empty icon={CalendarPlus} {...words.empty} />}
       />
       {itemsOf(query).length > 0 && (

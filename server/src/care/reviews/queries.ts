@@ -39,8 +39,9 @@ function changeOwnReview(
   return db.transaction(async (tx) => {
     const { own, mayReview } = await summariseReviews(tx, patientId, target);
     if (own?.hidden) throw conflict('review_hidden', 'A moderator has hidden this review, so it cannot be changed.');
-    if (!mayReview)
+    if (!mayReview) {
       throw new Refusal(403, 'no_visit', `You can review this ${target.targetType} after a completed visit.`);
+    }
 
     await change(tx);
     await recomputeRating(tx, target);

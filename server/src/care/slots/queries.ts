@@ -9,9 +9,10 @@ import { onClockIn } from '../../facilities/facility-clock';
 import { facilities } from '../../facilities/tables';
 import { readCursor, toPage } from '../../http/paging';
 import { conflict, foundOr404 } from '../../http/refusal';
+import { isUpcomingAt } from '../appointments/queries';
 import { lockOwnDoctor, worksWith } from '../doctors/queries';
 import { isFreeFor, UNHELD, type Asker } from '../free-slots';
-import { doctors, slots } from '../tables';
+import { appointments, doctors, slots } from '../tables';
 
 const cursorKey = z.tuple([instant]);
 const hasNoVisit = inArray(slots.status, ['open', 'blocked']);
@@ -20,17 +21,18 @@ export const takesBookings = and(eq(doctors.isRetired, false), eq(facilities.ver
 async function readSlots(db: Database, which: SQL | undefined, page: PageQuery, now: Date): Promise<Page<Slot>> {
   const [after] = readCursor(page.cursor, cursorKey) ?? [];
   const rows = await db
-    .select({ slot: slots, timeZone: facilities.timeZone })
+    .select({ slot: slots, timeZone: facilities.timeZone, appointmentId: appointments.id })
     .from(slots)
     .innerJoin(doctors, eq(doctors.id, slots.doctorId))
     .innerJoin(facilities, eq(facilities.id, doctors.facilityId))
+    .leftJoin(appointments, and(eq(appointments.slotId, slots.id), isUpcomingAt(now)))
     .where(and(which, gt(slots.start, after ?? now.toISOString())))
     .orderBy(slots.start)
     .limit(page.limit + 1);
 
-  const items = rows.map(({ slot, timeZone }): Slot => {
+  const items = rows.map(({ slot, timeZone, appointmentId }): Slot => {
     const isHeld = slot.heldBy !== null && slot.heldUntil !== null && slot.heldUntil > now.toISOString();
-    return { ...slot, ...onClockIn(timeZone, slot.start), status: isHeld ? 'held' : slot.status };
+    return { ...slot, ...onClockIn(timeZone, slot.start), status: isHeld ? 'held' : slot.status, appointmentId };
   });
   return toPage(items, page.limit, (last) => [last.start]);
 }
@@ -57,8 +59,9 @@ export async function editSlot(db: Database, staff: User, slotId: string, edit: 
     .update(slots)
     .set({ ...edit, ...UNHELD })
     .where(and(eq(slots.id, slotId), hasNoVisit));
-  if (rowCount === 0)
+  if (rowCount === 0) {
     throw conflict('has_visit', 'A patient has asked for this time. Decline or cancel the visit first.');
+  }
   return { ...slot, ...edit };
 }
 

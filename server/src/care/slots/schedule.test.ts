@@ -76,6 +76,14 @@ test.each(['blocked', 'open'])('a requested slot cannot be made %s', async (stat
   expect((await staff.patch(`/slots/${slots[0].id}`, { status })).body.code).toBe('has_visit');
 });
 
+test('a requested slot names its appointment to staff', async () => {
+  const { staff, doctor, appointment } = await givenRequest(server);
+
+  const slots = await scheduleOf(staff, doctor);
+
+  expect(slots.map(({ appointmentId }) => appointmentId)).toEqual([appointment.id, null, null]);
+});
+
 test('removing the unused slots keeps a requested one', async () => {
   const given = await givenRequest(server);
 
