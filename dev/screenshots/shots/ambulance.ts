@@ -66,6 +66,7 @@ export const shots: Shot[] = [
     crewLng: TOWN_CENTRE.lng,
   })),
   tracking('done', () => ({ status: 'done', ending: 'done' })),
+  tracking('lapsed', () => ({ status: 'cancelled', ending: 'lapsed' })),
   {
     name: 'home',
     as: 'new patient',

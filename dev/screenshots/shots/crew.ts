@@ -49,5 +49,9 @@ export const shots: Shot[] = [
   onDuty('job', '/crew/job', () => ({ job: JOB })),
   onDuty('on-scene', '/crew/job', () => ({ job: { ...JOB, status: 'on_scene' } })),
   onDuty('with-job', '/crew', () => ({ job: JOB })),
+  onDuty('called-off', '/crew', (now) => {
+    const at = now.toISOString();
+    return { calledOff: { id: JOB.id, outcome: 'cancelled', acceptedAt: at, arrivedAt: null, endedAt: at } };
+  }),
   { name: 'past-jobs', as: 'crew', path: '/crew/past-jobs' },
 ];

@@ -13,6 +13,7 @@ export const shots: Shot[] = [
   { name: 'doctors', as: 'staff', path: '/staff/doctors' },
   { name: 'schedule', as: 'staff', path: FERREIRA },
   { name: 'hours', as: 'staff', path: `${FERREIRA}/hours` },
+  { name: 'new-doctor', as: 'staff', path: '/staff/doctors/new', act: (page) => tap(page, 'Save') },
   { name: 'edit-doctor', as: 'staff', path: `${FERREIRA}/edit` },
   { name: 'facility', as: 'staff', path: '/staff/facility' },
 ];
