@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withEntitlementsPlist, withGradleProperties } from 'expo/config-plugins';
+import { withEntitlementsPlist, withGradleProperties, withInfoPlist } from 'expo/config-plugins';
 
 const IDENTIFIER = 'org.halewise.app';
 const BRAND_GREEN = '#0B4A3F';
@@ -59,6 +59,14 @@ function withoutPush(config: ExpoConfig): ExpoConfig {
   });
 }
 
+/** expo-task-manager always asks iOS for `fetch`. Our two tasks run under `processing` and `location`. */
+function withoutBackgroundFetch(config: ExpoConfig): ExpoConfig {
+  return withInfoPlist(config, (plist) => {
+    plist.modResults.UIBackgroundModes = plist.modResults.UIBackgroundModes?.filter((mode) => mode !== 'fetch');
+    return plist;
+  });
+}
+
 const app: ExpoConfig = {
   name: 'Halewise',
   slug: 'halewise',
@@ -68,11 +76,14 @@ const app: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  primaryColor: BRAND_GREEN,
   ios: {
     bundleIdentifier: IDENTIFIER,
     infoPlist: {
       // Local networking lets a development build reach the dev server. A release build takes only https.
       NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // Without this, iOS ends the app when "Save Image" is chosen in the share sheet.
+      NSPhotoLibraryAddUsageDescription: 'Halewise adds a picture to your photos when you choose Save Image.',
       RCTAsyncStorageExcludeFromBackup: true,
     },
   },
@@ -91,7 +102,8 @@ const app: ExpoConfig = {
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-background-task',
-    'expo-localization',
+    // Android would mirror our English screens on a phone set to Arabic or Hebrew.
+    ['expo-localization', { supportsRTL: false }],
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: FACE_ID_REASON }],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_REASON }],
@@ -112,7 +124,8 @@ const app: ExpoConfig = {
         locationWhenInUsePermission: LOCATION_REASON,
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // Never shown. The library links Core Motion, and the App Store refuses a build that has no text for it.
+        motionUsagePermission: 'Halewise does not read your motion or fitness activity.',
         isIosBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
       },
@@ -121,6 +134,8 @@ const app: ExpoConfig = {
     [
       'expo-build-properties',
       {
+        // Built with Xcode 27, an app without scenes crashes at launch.
+        ios: { enableSceneSupport: true },
         android: {
           usesCleartextTraffic: false,
           // react-native-pdf brings its own copy of the C++ library.
@@ -131,4 +146,4 @@ const app: ExpoConfig = {
   ],
 };
 
-export default withoutPush(withRoomForHistory(app));
+export default withoutBackgroundFetch(withoutPush(withRoomForHistory(app)));
