@@ -24,13 +24,24 @@ function PickerInSheet({ Picker, request, onDone }: PickerInSheetProps): ReactNo
   );
 }
 
+/** iOS shows the nearest allowed date without reporting it, and throws when the limits are the wrong way round. */
+function withinLimits(request: DateRequest): DateRequest {
+  const { value, min, max } = request;
+  if (min && max && min > max) return { ...request, value: max, min: max };
+  if (min && value < min) return { ...request, value: min };
+  if (max && value > max) return { ...request, value: max };
+  return request;
+}
+
 /** Asks for a date or a time with the phone's own picker. */
 export function usePickDate(): (request: DateRequest) => Promise<Date | null> {
   const { datePicker } = useDevice();
   const openSheet = useSheet();
-  if ('openDialog' in datePicker) return datePicker.openDialog;
-  return (request) =>
-    openSheet<Date>(request.label, (close) => (
+  return (wanted) => {
+    const request = withinLimits(wanted);
+    if ('openDialog' in datePicker) return datePicker.openDialog(request);
+    return openSheet<Date>(request.label, (close) => (
       <PickerInSheet Picker={datePicker.Inline} request={request} onDone={close} />
     ));
+  };
 }
