@@ -7,6 +7,7 @@ import {
   requestForegroundPermissionsAsync,
 } from 'expo-location';
 import type { Fix, Location } from '../location';
+import { permissionOf } from './permission';
 
 // expo-location has no time limit of its own, and waits for ever indoors.
 const GIVE_UP_MS = 12 * SECOND_MS;
@@ -21,8 +22,8 @@ async function findFix(): Promise<Fix> {
 }
 
 export const location: Location = {
-  permission: async () => (await getForegroundPermissionsAsync()).status,
-  askPermission: async () => (await requestForegroundPermissionsAsync()).status,
+  permission: async () => permissionOf(await getForegroundPermissionsAsync()),
+  askPermission: async () => permissionOf(await requestForegroundPermissionsAsync()),
   current: () =>
     new Promise((resolve) => {
       const giveUp = (): void => resolve(null);

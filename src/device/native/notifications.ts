@@ -6,6 +6,7 @@ import { AppState, Platform } from 'react-native';
 import { copy } from '@/src/i18n/copy';
 import { NOTICE_BUTTONS } from '../notifications';
 import type { Notice, NoticeResponse, Notifications, Permission, Trigger } from '../notifications';
+import { permissionOf } from './permission';
 
 const channelId = 'reminders';
 const WITH_BUTTONS = 'dose';
@@ -55,9 +56,11 @@ async function request(notice: Notice, trigger: Native.NotificationTriggerInput)
   });
 }
 
-// Android 13 reports "denied" before it has ever asked, so the status alone cannot be trusted.
-function permissionOf({ status, granted, canAskAgain }: Native.NotificationPermissionsStatus): Permission {
-  return !granted && canAskAgain ? 'undetermined' : status;
+async function permission(): Promise<Permission> {
+  // Android lets a person switch off our one channel, and still reports the app as allowed.
+  const channel = Platform.OS === 'android' ? await Native.getNotificationChannelAsync(channelId) : null;
+  if (channel?.importance === Native.AndroidImportance.NONE) return 'denied';
+  return permissionOf(await Native.getPermissionsAsync());
 }
 
 function responseOf({ actionIdentifier, notification }: Native.NotificationResponse): NoticeResponse | null {
@@ -76,12 +79,12 @@ async function openExactAlarmSetting(): Promise<void> {
 const permissionListeners = new Set<() => void>();
 
 export const notifications: Notifications = {
-  permission: async () => permissionOf(await Native.getPermissionsAsync()),
+  permission,
   async askPermission() {
     await ready;
-    const answer = await Native.requestPermissionsAsync();
+    await Native.requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true, allowBadge: false } });
     permissionListeners.forEach((listener) => listener());
-    return permissionOf(answer);
+    return permission();
   },
   openExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= ANDROID_12 ? openExactAlarmSetting : null,
   pendingIds: async () => (await Native.getAllScheduledNotificationsAsync()).map(({ identifier }) => identifier),
