@@ -11,7 +11,7 @@ export interface Pin {
   picture: ReactNode;
   /** Higher pins are drawn over lower ones. */
   level: number;
-  /** How long the pin takes to reach a new point, in whole seconds. Without it, the pin jumps. */
+  /** How long the pin takes to reach a new point. Without it, the pin jumps. */
   glideSeconds?: number;
   onPress?(): void;
 }

@@ -1,36 +1,17 @@
-import { METRES_PER_DEGREE, pointBetween } from '@halewise/core/geo/area';
+import { METRES_PER_DEGREE } from '@halewise/core/geo/area';
 import { areaSeenBy, cameraOn } from '@halewise/core/geo/camera';
-import { toRadians, type Point } from '@halewise/core/geo/point';
-import { SECOND_MS } from '@halewise/core/time/durations';
+import { toRadians } from '@halewise/core/geo/point';
 import { Map as PigeonMap, type PigeonProps, type TileComponent } from 'pigeon-maps';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Maps, MapSurfaceProps, Pin } from '@/src/device/maps';
+import { useGlidingPoint } from '@/src/device/use-gliding-point';
 import { useSize } from '@/src/ui/use-size';
 
 const TILE_POINTS = 256;
 
 const metresPerPointAtZoom0 = (lat: number): number =>
   (360 * METRES_PER_DEGREE * Math.cos(toRadians(lat))) / TILE_POINTS;
-
-function useGlidingPoint({ lat, lng }: Point, seconds = 0): Point {
-  const [shown, setShown] = useState({ lat, lng });
-  const shownNow = useEffectEvent(() => shown);
-
-  useEffect(() => {
-    if (seconds === 0) return;
-    const from = shownNow();
-    const startedAt = performance.now();
-    let frame = requestAnimationFrame(function step() {
-      const share = Math.min(1, (performance.now() - startedAt) / (seconds * SECOND_MS));
-      setShown(pointBetween(from, { lat, lng }, share));
-      if (share < 1) frame = requestAnimationFrame(step);
-    });
-    return () => cancelAnimationFrame(frame);
-  }, [lat, lng, seconds]);
-
-  return seconds === 0 ? { lat, lng } : shown;
-}
 
 /** The map hands `latLngToPixel` to each of its children. */
 function PinOverlay({ pin, latLngToPixel }: PigeonProps & { pin: Pin }): ReactNode {

@@ -1,12 +1,12 @@
 import { METRES_PER_DEGREE, type Area } from '@halewise/core/geo/area';
 import { areaSeenBy, cameraOn, type Frame } from '@halewise/core/geo/camera';
 import { toRadians } from '@halewise/core/geo/point';
-import { SECOND_MS } from '@halewise/core/time/durations';
 import Constants from 'expo-constants';
 import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, View, type LayoutRectangle } from 'react-native';
-import NativeMap, { Marker, UrlTile, type MapMarker, type Region } from 'react-native-maps';
+import NativeMap, { Marker, UrlTile, type Region } from 'react-native-maps';
 import type { Maps, MapSurfaceProps, Pin } from '../maps';
+import { useGlidingPoint } from '../use-gliding-point';
 
 const TILE_PIXELS = 512;
 const MIDDLE = { x: 0.5, y: 0.5 };
@@ -33,24 +33,14 @@ function areaOf({ latitude, longitude, longitudeDelta }: Region, frame: Frame): 
 
 function PinMarker({ pin }: { pin: Pin }): ReactNode {
   const { point, label, picture, level, glideSeconds, onPress } = pin;
-  const { lat: latitude, lng: longitude } = point;
-  const marker = useRef<MapMarker>(null);
-  const [start] = useState({ latitude, longitude });
-
-  useEffect(() => {
-    if (glideSeconds) marker.current?.animateMarkerToCoordinate({ latitude, longitude }, glideSeconds * SECOND_MS);
-  }, [latitude, longitude, glideSeconds]);
+  // The library's own glide drops a point that comes during another on iOS, and Android forgets it off screen.
+  const { lat, lng } = useGlidingPoint(point, glideSeconds);
 
   return (
-    <Marker
-      ref={marker}
-      coordinate={glideSeconds ? start : { latitude, longitude }}
-      anchor={MIDDLE}
-      zIndex={level}
-      accessibilityLabel={label}
-      onPress={() => onPress?.()}
-    >
-      <View collapsable={false}>{picture}</View>
+    <Marker coordinate={{ latitude: lat, longitude: lng }} anchor={MIDDLE} zIndex={level} onPress={() => onPress?.()}>
+      <View accessible aria-label={label} collapsable={false}>
+        {picture}
+      </View>
     </Marker>
   );
 }
