@@ -56,7 +56,6 @@ export function FloatingPill({ state, descriptors, navigation, insets }: BottomT
                 variant="label"
                 color={index === state.index ? 'on-action' : 'secondary'}
                 numberOfLines={1}
-                adjustsFontSizeToFit
                 maxFontSizeMultiplier={1.3}
               >
                 {descriptors[route.key]?.options.title}
