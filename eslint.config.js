@@ -48,6 +48,19 @@ const rawText = {
   message: 'Use the kit in src/ui.',
   allowTypeImports: true,
 };
+// Node and Chromium have these, so no test would notice one.
+const missingFromHermes = [
+  ...['toSorted', 'formatRange'].map((property) => ({ property })),
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+].map((missing) => ({ ...missing, message: "The phone's JavaScript engine lacks it." }));
 const TESTS = ['**/*.test.ts', '**/*.test.tsx', 'tests/**'];
 
 module.exports = defineConfig([
@@ -108,6 +121,11 @@ module.exports = defineConfig([
     files: ['app/**', 'src/**'],
     ignores: ['src/ui/**'],
     rules: { 'no-restricted-imports': ['error', { paths: [...heavyImports, rawText] }] },
+  },
+  {
+    files: ['app/**', 'src/**', 'core/**'],
+    ignores: TESTS,
+    rules: { 'no-restricted-properties': ['error', ...missingFromHermes] },
   },
   {
     files: ['core/**'],
