@@ -12,7 +12,6 @@ export function createServices(device: Device, apiUrl: string): AppServices {
   const services: Services = { device, ...createDataServices(device, apiUrl) };
   const notifier = createNotifier(services, phoneFeatures);
   for (const feature of phoneFeatures) feature.attach?.(services);
-  services.session.onWipe(device.exchange.removeSharedCopies);
 
   async function catchUp(): Promise<void> {
     await services.open();

@@ -69,7 +69,6 @@ export function testDevice(adapter: AxiosAdapter, disk?: Disk): TestDevice {
       sharePdf: async (fileName, content) => void device.shared.push({ fileName, content }),
       shareCsv: async (fileName, content) => void device.shared.push({ fileName, content }),
       pickTable: async () => device.tableToPick.get(),
-      removeSharedCopies: async () => void device.shared.splice(0),
     },
     notifications: notificationsStandIn(),
     files: filesStandIn(),

@@ -13,5 +13,4 @@ export const exchange: Exchange = {
     const [file] = await chooseFiles();
     return file ? { name: file.name, sizeBytes: file.size, readText: () => file.text() } : null;
   },
-  removeSharedCopies: async () => document.querySelectorAll('body > iframe').forEach((frame) => frame.remove()),
 };

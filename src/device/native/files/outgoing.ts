@@ -1,7 +1,7 @@
 import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import type { OutgoingFile } from '../../files';
-import { scratch } from './scratch';
+import { newFileNamed } from './scratch';
 
 const CANCELLED_CODES: unknown[] = ['ERR_FILE_PICKING_CANCELLED', 'ERR_PICKER_CANCELLED'];
 
@@ -19,14 +19,11 @@ export async function formWith({ uri, name, mime }: OutgoingFile): Promise<FormD
 }
 
 async function copyNamed(name: string, uri: string): Promise<File> {
-  const folder = new Directory(scratch.newUri());
-  folder.create();
-  const named = new File(folder, name);
+  const named = newFileNamed(name);
   await new File(uri).copy(named);
   return named;
 }
 
-/** The receiving app may read the copy after the share sheet has closed, so it stays until scratch space is cleared. */
 export async function share({ uri, name, mime }: OutgoingFile): Promise<void> {
   await shareAsync((await copyNamed(name, uri)).uri, { mimeType: mime });
 }
@@ -41,9 +38,10 @@ async function pickFolder(): Promise<Directory | null> {
 }
 
 function unusedName(folder: Directory, wanted: string): string {
-  const taken = new Set(folder.list().map(({ name }) => name));
+  // iOS lists an accented letter as the letter and its accent.
+  const taken = new Set(folder.list().map(({ name }) => name.normalize()));
   let name = wanted;
-  for (let copy = 2; taken.has(name); copy++) name = wanted.replace(/\.\w+$/, ` (${copy})$&`);
+  for (let copy = 2; taken.has(name.normalize()); copy++) name = wanted.replace(/\.\w+$/, ` (${copy})$&`);
   return name;
 }
 

@@ -8,6 +8,14 @@ const LIBRARY_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 // expo-file-system gives the server's status only in the words of its error.
 const STATUS_IN_ERROR = /response has status:? (\d+)/;
 
+/** A place for a file that leaves the app under this name. Another app may read it after the share sheet has closed. */
+export function newFileNamed(name: string): File {
+  const folder = new Directory(scratch.newUri());
+  folder.create();
+  // expo-file-system leaves `[`, `]` and `^` unescaped in a name, and Android then refuses the address.
+  return new File(`${folder.uri}/${encodeURIComponent(name)}`);
+}
+
 export const scratch: Scratch = {
   newUri() {
     const folder = new Directory(Paths.cache, OWN_FOLDER);

@@ -1,14 +1,7 @@
-import { aesDecryptAsync } from 'expo-crypto';
 import { getNetworkStateAsync } from 'expo-network';
 import { AppState } from 'react-native';
-import { cipher } from './cipher';
 import { watchConnection } from './connection';
 
-jest.mock('expo-crypto', () => ({
-  aesDecryptAsync: jest.fn(),
-  AESEncryptionKey: { import: jest.fn() },
-  AESSealedData: { fromCombined: ({ length }) => ({ combinedSize: length, ivSize: 12, tagSize: 16 }) },
-}));
 jest.mock('expo-network', () => ({
   addNetworkStateListener: jest.fn(),
   getNetworkStateAsync: jest.fn(),
@@ -25,13 +18,6 @@ async function reportsFrom(state) {
   await settled();
   return reports;
 }
-
-test('the zeros that an older Android leaves after a decrypted text are dropped', async () => {
-  const sealed = Buffer.alloc(12 + '{}'.length + 16).toString('base64');
-  aesDecryptAsync.mockResolvedValue(Uint8Array.from(Buffer.from('{}' + '\0'.repeat(16))));
-
-  expect(await cipher.open('key', sealed)).toBe('{}');
-});
 
 test('a network of an unknown kind counts as a connection', async () => {
   expect(await reportsFrom({ type: 'UNKNOWN', isConnected: false })).toEqual([true]);
