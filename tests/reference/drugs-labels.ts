@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { gunzipSync } from 'node:zlib';
 import { medicineEntry } from '@halewise/core/drugs/medicine';
-import { readDataFolder } from '@halewise/server/drugs/bundle/files';
+import { readDataFolder } from '@halewise/server/bundled/data-files';
 import { referencePath, referenceRows } from '@/tests/support/reference';
 
 export const medicines = [...readDataFolder('medicines', medicineEntry)].map(([id, entry]) => ({ id, ...entry }));

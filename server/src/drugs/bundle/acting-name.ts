@@ -1,6 +1,7 @@
 import type { Route } from '@halewise/core/drugs/medicine';
 import { z } from 'zod';
-import { onFirstUse, readDataFile } from './files';
+import { readDataFile } from '../../bundled/data-files';
+import { onFirstUse } from '../../bundled/on-first-use';
 
 const LOCAL_ROUTES: Route[] = ['topical', 'ophthalmic', 'otic', 'vaginal'];
 

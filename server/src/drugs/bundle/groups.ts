@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { onFirstUse, readDataFolder } from './files';
+import { readDataFolder } from '../../bundled/data-files';
+import { onFirstUse } from '../../bundled/on-first-use';
 
 const GROUP_NAME = /^[A-Z][A-Z0-9_]+$/;
 

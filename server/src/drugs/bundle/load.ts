@@ -1,8 +1,8 @@
 import { medicineEntry } from '@halewise/core/drugs/medicine';
 import { sql } from 'drizzle-orm';
+import { fingerprintOf, readDataFolder } from '../../bundled/data-files';
 import type { Database } from '../../database/connect';
 import { bundledDrugs, drugDirectoryState, interactionRules, interactions } from '../tables';
-import { fingerprintOf, readDataFolder } from './files';
 import { bundledRules, expandRules } from './rules';
 
 async function replaceMedicines(tx: Database): Promise<void> {

@@ -1,6 +1,7 @@
 import { severity, worstFirst, type Severity } from '@halewise/core/drugs/interaction';
 import { z } from 'zod';
-import { onFirstUse, readDataFolder } from './files';
+import { readDataFolder } from '../../bundled/data-files';
+import { onFirstUse } from '../../bundled/on-first-use';
 import { ingredientsIn, memberList } from './groups';
 
 const ruleKind = z.enum(['same_kind', 'interaction']);

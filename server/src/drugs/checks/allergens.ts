@@ -1,7 +1,8 @@
 import type { Allergen } from '@halewise/core/drugs/allergen';
 import { severity } from '@halewise/core/drugs/interaction';
 import { z } from 'zod';
-import { onFirstUse, readDataFile } from '../bundle/files';
+import { readDataFile } from '../../bundled/data-files';
+import { onFirstUse } from '../../bundled/on-first-use';
 import { classifiedIngredients, ingredientsIn, memberList } from '../bundle/groups';
 import type { Directory } from '../directory/directory';
 import { obscurityOf } from '../directory/drug-names';

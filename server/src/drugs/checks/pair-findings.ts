@@ -1,6 +1,6 @@
 import { worstFirst, type PairFinding } from '@halewise/core/drugs/interaction';
+import { onFirstUse } from '../../bundled/on-first-use';
 import { actingName } from '../bundle/acting-name';
-import { onFirstUse } from '../bundle/files';
 import { ingredientsIn } from '../bundle/groups';
 import { pairId } from '../bundle/rules';
 import type { Drug } from '../directory/drug';

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { onFirstUse, readDataFile } from '../bundle/files';
+import { readDataFile } from '../../bundled/data-files';
+import { onFirstUse } from '../../bundled/on-first-use';
 import type { Named } from '../names/name-index';
 import { FORM_WORDS } from '../names/words';
 import type { Drug } from './drug';

@@ -1,5 +1,5 @@
 import { foldText } from '@halewise/core/text/fold';
-import { onFirstUse } from '../bundle/files';
+import { onFirstUse } from '../../bundled/on-first-use';
 import { bundledRules } from '../bundle/rules';
 import { findAsSpelt, findByName } from '../names/find-by-name';
 import { indexNames, SMALL_INDEX } from '../names/name-index';

@@ -1,4 +1,4 @@
-import { onFirstUse } from '../../drugs/bundle/files';
+import { onFirstUse } from '../../bundled/on-first-use';
 import { vocabulary, type Term } from '../vocabulary/vocabulary';
 import { conditions, type Condition } from './conditions';
 

@@ -1,6 +1,7 @@
 import { specialty } from '@halewise/core/care/specialty';
 import { z } from 'zod';
-import { onFirstUse, readDataFolder } from '../../drugs/bundle/files';
+import { readDataFolder } from '../../bundled/data-files';
+import { onFirstUse } from '../../bundled/on-first-use';
 import { ageRange, termOf, vocabulary } from '../vocabulary/vocabulary';
 
 /** From the least care to the most. */

@@ -1,6 +1,6 @@
 import type { SymptomQuery } from '@halewise/core/symptoms/symptom';
 import SearchableMap from 'minisearch/SearchableMap';
-import { onFirstUse } from '../../drugs/bundle/files';
+import { onFirstUse } from '../../bundled/on-first-use';
 import { withMeasurementsInWords } from './measurements';
 import { vocabulary, type Term } from './vocabulary';
 import { ideasOf, isWeak, listedWords, wordsOf } from './words';

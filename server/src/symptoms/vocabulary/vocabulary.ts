@@ -1,6 +1,7 @@
 import { bodyArea, type Symptom } from '@halewise/core/symptoms/symptom';
 import { z } from 'zod';
-import { onFirstUse, readDataFolder } from '../../drugs/bundle/files';
+import { readDataFolder } from '../../bundled/data-files';
+import { onFirstUse } from '../../bundled/on-first-use';
 import { ingredientsIn, memberList } from '../../drugs/bundle/groups';
 
 export const commaList = z.string().transform((list) => list.split(/,\s+/));

@@ -1,6 +1,7 @@
 import { foldText } from '@halewise/core/text/fold';
 import { z } from 'zod';
-import { onFirstUse, readDataFile } from '../../drugs/bundle/files';
+import { readDataFile } from '../../bundled/data-files';
+import { onFirstUse } from '../../bundled/on-first-use';
 import { commaList } from './vocabulary';
 
 const wordsFile = z.strictObject({ ignored: commaList, weak: commaList, same: z.record(z.string(), commaList) });

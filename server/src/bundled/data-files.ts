@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 import { parse } from 'yaml';
 import type { z } from 'zod';
 
-const DATA_FOLDER = fileURLToPath(new URL('../../../data', import.meta.url));
+const DATA_FOLDER = fileURLToPath(new URL('../../data', import.meta.url));
 
 function yamlFilesIn(folder: string): string[] {
   return readdirSync(join(DATA_FOLDER, folder), { recursive: true, encoding: 'utf8' })
@@ -31,10 +31,4 @@ export function fingerprintOf(folders: string[]): string {
   const hash = createHash('sha256');
   for (const file of folders.flatMap(yamlFilesIn)) hash.update(file).update(readFileSync(join(DATA_FOLDER, file)));
   return hash.digest('hex');
-}
-
-/** Bundled files do not change while a process runs, and some processes never need them. */
-export function onFirstUse<Value>(read: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= read());
 }
