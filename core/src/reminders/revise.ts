@@ -1,6 +1,6 @@
 import type { DoseMark } from './mark';
 import type { Reminder, Schedule, ScheduleVersion } from './reminder';
-import { laterOf, slotAt, slotKey } from './slots';
+import { laterOf, slotAt, slotKey, slotOfKey } from './slots';
 
 export function firstVersion(schedule: Schedule, now: Date): ScheduleVersion {
   return { ...schedule, since: slotKey(slotAt(now)) };
@@ -18,7 +18,7 @@ export function nextVersion(
 ): ScheduleVersion {
   // After a flight west the wall clock can be behind the last edit.
   const since = laterOf(slotKey(slotAt(now)), current.since);
-  const date = since.slice(0, 10);
+  const { date } = slotOfKey(since);
   const takenTimes = marks
     .filter((mark) => mark.reminderId === current.id && mark.date === date && mark.status === 'taken')
     .map(({ time }) => time);

@@ -24,6 +24,11 @@ export function slotKey({ date, time }: Slot): string {
   return `${date}T${time}`;
 }
 
+export function slotOfKey(key: string): Slot {
+  const [date = '', time = ''] = key.split('T');
+  return { date, time };
+}
+
 /** The last time, up to a moment, that the clock showed `time`. */
 export function latestSlotAt(time: string, moment: Date): Slot {
   return { date: addDays(localDate(moment), time <= localTime(moment) ? 0 : -1), time };
@@ -47,7 +52,7 @@ function* dueDates({ startDate, endDate, everyDays, days }: Schedule, from: Cale
 export function* slotsFrom(version: ScheduleVersion, from: CalendarDate): Generator<Slot> {
   const { active, times, since, coveredTimes = [] } = version;
   if (!active || times.length === 0) return;
-  const firstDate = since.slice(0, 10);
+  const firstDate = slotOfKey(since).date;
   const firstTimes = times.filter((time) => slotKey({ date: firstDate, time }) > since && !coveredTimes.includes(time));
   for (const date of dueDates(version, laterOf(from, firstDate))) {
     for (const time of date === firstDate ? firstTimes : times) yield { date, time };

@@ -24,6 +24,16 @@ test.each([13, 14, 40])('after %i doses, stock has been low since the same one',
   expect(stockLevel(count, twiceADay, taken.slice(0, doses)).lowSince).toBe(at('2027-01-10T08:00').toISOString());
 });
 
+test.each([0, 13, 27, 28])('28 tablets for a course of 28 doses need no refill after %i', (doses) => {
+  expect(stockLevel(count, { ...twiceADay, endDate: '2027-01-17' }, taken.slice(0, doses)).lowSince).toBeNull();
+});
+
+test('28 tablets for a course of 30 doses need a refill', () => {
+  const { lowSince } = stockLevel(count, { ...twiceADay, endDate: '2027-01-18' }, taken.slice(0, 13));
+
+  expect(lowSince).toBe(at('2027-01-10T08:00').toISOString());
+});
+
 test('doses taken before the count use none of it', () => {
   const recount = { ...count, countedAt: at('2027-01-10T21:00').toISOString() };
 

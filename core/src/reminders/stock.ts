@@ -5,6 +5,7 @@ import { roundTo } from '../numbers/decimal';
 import { addDays, localDate, localMoment, localTime } from '../time/calendar';
 import type { DoseMark } from './mark';
 import { EVERY_WEEKDAY, underReminder, wholeNumber, type Schedule } from './reminder';
+import { laterOf, slotAt, slotKey, slotOfKey, slotsFrom } from './slots';
 
 const MOST_IN_STOCK = 10_000;
 // A time at which a pharmacy is likely to be open.
@@ -39,21 +40,29 @@ function dosesADay({ dailyLimit, everyDays, times, days }: Schedule): number {
   return everyDays ? times.length / everyDays : (times.length * days.length) / EVERY_WEEKDAY.length;
 }
 
+/** A course needs no refill when the doses left reach its last day. */
+function lastsTheCourse(schedule: Schedule, dosesLeft: number, since: string): boolean {
+  if (!schedule.endDate || schedule.dailyLimit) return false;
+  let needed = 0;
+  for (const _slot of slotsFrom({ ...schedule, since }, slotOfKey(since).date)) {
+    needed += 1;
+    if (needed > dosesLeft) return false;
+  }
+  return true;
+}
+
 /** What is left of one medicine, from its last count and its marks. */
 export function stockLevel(count: StockCount, schedule: Schedule, marks: DoseMark[]): StockLevel {
-  const enteredAt = marks
-    .filter(({ status, actedAt }) => status === 'taken' && actedAt > count.countedAt)
-    .map(({ editedAt }) => editedAt)
-    .sort();
+  const taken = marks.filter(({ status, actedAt }) => status === 'taken' && actedAt > count.countedAt);
   const leftAfter = (doses: number): number => Math.max(0, roundTo(count.amount - doses * count.perDose, 3));
-  const daysAfter = (doses: number): number =>
-    Math.floor(roundTo(leftAfter(doses) / count.perDose / dosesADay(schedule), 3));
+  const dosesAfter = (doses: number): number => roundTo(leftAfter(doses) / count.perDose, 3);
+  const daysAfter = (doses: number): number => Math.floor(roundTo(dosesAfter(doses) / dosesADay(schedule), 3));
 
-  return {
-    left: leftAfter(enteredAt.length),
-    daysLeft: daysAfter(enteredAt.length),
-    lowSince: [count.countedAt, ...enteredAt].find((_, doses) => daysAfter(doses) <= count.warnDays) ?? null,
-  };
+  const enteredAt = [count.countedAt, ...taken.map(({ editedAt }) => editedAt).sort()];
+  const lowSince = enteredAt.find((_, doses) => daysAfter(doses) <= count.warnDays);
+  const usedUntil = taken.map(slotKey).reduce(laterOf, slotKey(slotAt(new Date(count.countedAt))));
+  const needsRefill = lowSince !== undefined && !lastsTheCourse(schedule, dosesAfter(taken.length), usedUntil);
+  return { left: leftAfter(taken.length), daysLeft: daysAfter(taken.length), lowSince: needsRefill ? lowSince : null };
 }
 
 /** The one refill notice comes on the first morning after stock runs low. */

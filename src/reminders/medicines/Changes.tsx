@@ -1,5 +1,6 @@
 import { timelineOf } from '@halewise/core/reminders/doses';
 import { versionLog, type Reminder, type Schedule } from '@halewise/core/reminders/reminder';
+import { slotOfKey } from '@halewise/core/reminders/slots';
 import type { ReactNode } from 'react';
 import { copy } from '@/src/i18n/copy';
 import { formatDate, joinDetails } from '@/src/i18n/format';
@@ -34,7 +35,7 @@ export function Changes({ reminder }: { reminder: Reminder }): ReactNode {
       <SectionLabel title={words.history} />
       <Rows>
         {changes.map(({ since, detail }) => (
-          <Row key={since} title={formatDate(since.slice(0, 10))} detail={detail} />
+          <Row key={since} title={formatDate(slotOfKey(since).date)} detail={detail} />
         ))}
       </Rows>
     </>

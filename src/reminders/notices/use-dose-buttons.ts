@@ -1,4 +1,4 @@
-import { latestSlotAt, slotKey, type Slot } from '@halewise/core/reminders/slots';
+import { latestSlotAt, slotKey, slotOfKey, type Slot } from '@halewise/core/reminders/slots';
 import { isOnTodaysList, SNOOZE_MINUTES } from '@halewise/core/reminders/timing';
 import { MINUTE_MS } from '@halewise/core/time/durations';
 import { router } from 'expo-router';
@@ -17,8 +17,7 @@ const words = copy.reminders.dose;
 
 /** A single notice's subject is its slot. A repeating one knows only its time, so its day is the one it appeared on. */
 function slotOf({ subject, shownAt }: ButtonPress): Slot {
-  const [date, time] = subject.split('T');
-  return date && time ? { date, time } : latestSlotAt(subject, new Date(shownAt));
+  return subject.includes('T') ? slotOfKey(subject) : latestSlotAt(subject, new Date(shownAt));
 }
 
 /** Carries out Taken and Snooze from a notification. */
