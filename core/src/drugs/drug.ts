@@ -65,8 +65,9 @@ export const drugPage = drugSummary.extend({
   otherNames: z.array(z.string()),
   sections: drugSections,
   doseFacts: z.array(z.object({ label: z.string(), value: z.string() })),
-  pregnancyRisk: maternalRisk,
-  breastfeedingRisk: maternalRisk,
+  /** Null where we have no rating. */
+  pregnancyRisk: maternalRisk.nullable(),
+  breastfeedingRisk: maternalRisk.nullable(),
   cautionWith: z.array(longTermCondition),
   /** When a moderator last corrected any section. */
   correctedAt: z.string().nullable(),

@@ -28,7 +28,7 @@ interface PartProps {
 
 interface SectionCardProps extends PartProps {
   section: DrugSection;
-  risk?: MaternalRisk;
+  risk?: MaternalRisk | null;
   figures?: ReactNode;
   hint?: string;
 }
@@ -40,7 +40,7 @@ function SectionCard({ drug, section, risk, figures, hint }: SectionCardProps): 
         <Text role="heading" variant="heading">
           {words.sections[section]}
         </Text>
-        {risk && !drug.isImported && <Badge tone={RISK_TONES[risk]} label={words.risks[risk]} />}
+        {risk && <Badge tone={RISK_TONES[risk]} label={words.risks[risk]} />}
       </View>
       {figures}
       <Text>{drug.sections[section] ?? words.notOnLabel}</Text>

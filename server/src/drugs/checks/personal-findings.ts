@@ -1,14 +1,13 @@
-import type { DrugSections } from '@halewise/core/drugs/drug';
 import type { Severity } from '@halewise/core/drugs/interaction';
 import type { MaternalRisk } from '@halewise/core/drugs/medicine';
 import type { Finding } from '@halewise/core/drugs/review';
 import type { LongTermCondition } from '@halewise/core/users/health-profile';
+import { correctedSections, maternalRiskOf, type MaternalStage, type StoredCorrection } from '../directory/corrected';
+import { plainFormsIn, type Directory } from '../directory/directory';
 import type { Drug } from '../directory/drug';
 
 /** A finding about one medicine and the person who takes it. */
 export type OwnFinding = Omit<Finding, 'keys'>;
-
-type Stage = 'pregnancy' | 'breastfeeding';
 
 const CONDITION_NAMES: Record<LongTermCondition, string> = {
   asthma: 'asthma',
@@ -31,16 +30,17 @@ const CONDITION_NAMES: Record<LongTermCondition, string> = {
   depression_or_anxiety: 'depression or anxiety',
 };
 
-const MATERNAL_CONCERNS: Partial<Record<MaternalRisk, { severity: Severity; advice: string }>> = {
+const ASK_IF_IT_SUITS =
+  'Ask your prescriber or midwife whether it still suits you. Do not stop a prescription without their advice.';
+
+const MATERNAL_CONCERNS: Record<MaternalRisk, { severity: Severity; advice: string } | null> = {
   avoid: {
     severity: 'major',
     advice: 'Speak to your prescriber, midwife or a pharmacist today. Do not stop a prescription without their advice.',
   },
-  caution: {
-    severity: 'moderate',
-    advice:
-      'Ask your prescriber or midwife whether it still suits you. Do not stop a prescription without their advice.',
-  },
+  caution: { severity: 'moderate', advice: ASK_IF_IT_SUITS },
+  unknown: { severity: 'minor', advice: ASK_IF_IT_SUITS },
+  low: null,
 };
 
 function about({ ingredients, name, setId }: Drug): Pick<OwnFinding, 'ingredients' | 'source'> {
@@ -60,9 +60,22 @@ export function conditionFindings(drug: Drug, conditions: LongTermCondition[]): 
     }));
 }
 
-export function maternalFindings(drug: Drug, sections: DrugSections, stage: Stage): OwnFinding[] {
-  // We have not rated an imported medicine, and silence about it would read as reassurance.
-  const concern = MATERNAL_CONCERNS[drug.entry?.[`${stage}Risk`] ?? 'caution'];
-  const note = sections[stage] ?? `We have not rated this medicine for ${stage}. Its label may say more.`;
+function ratedFindings(drug: Drug, stage: MaternalStage, corrections: StoredCorrection[]): OwnFinding[] {
+  // Silence about a medicine that we have not rated would read as reassurance.
+  const concern = MATERNAL_CONCERNS[maternalRiskOf(drug, stage, corrections) ?? 'caution'];
+  const unrated = `We have not rated this medicine for ${stage}. Its label may say more.`;
+  const note = correctedSections(drug, corrections)[stage] ?? unrated;
   return concern ? [{ ...about(drug), ...concern, kind: stage, note }] : [];
+}
+
+/** An imported medicine is to be avoided when one of its ingredients is. */
+export function maternalFindings(
+  directory: Directory,
+  drug: Drug,
+  stage: MaternalStage,
+  corrections: StoredCorrection[],
+): OwnFinding[] {
+  const plainForms = drug.isImported ? plainFormsIn(directory, drug) : [];
+  const avoided = plainForms.find((plain) => maternalRiskOf(plain, stage, corrections) === 'avoid');
+  return ratedFindings(avoided ?? drug, stage, corrections);
 }

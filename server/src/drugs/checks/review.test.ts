@@ -77,6 +77,13 @@ describe('medicines together', () => {
   test('in two strengths under one name are one prescription', async () => {
     expect((await review(['Warfarin 3 mg', 'Warfarin 5 mg'])).findings).toEqual([]);
   });
+
+  test('told apart by a note are one prescription', async () => {
+    const names = ['Warfarin 3 mg (blue)', 'Warfarin 5 mg (pink)'];
+    const medicines = names.map((name) => ({ key: name, name, drugId: 'warfarin' }));
+
+    expect((await review([], { medicines })).findings).toEqual([]);
+  });
 });
 
 describe('an allergy', () => {
@@ -118,6 +125,7 @@ describe('the person', () => {
     ['lisinopril', { isPregnant: true }, [{ kind: 'pregnancy', severity: 'major' }]],
     ['lisinopril', { isPregnant: false }, []],
     ['folic acid', { isPregnant: true }, []],
+    ['ezetimibe', { isPregnant: true }, [{ kind: 'pregnancy', severity: 'minor' }]],
     ['methotrexate', { isBreastfeeding: true }, [{ kind: 'breastfeeding', severity: 'major' }]],
     ['propranolol', { conditions: ['asthma'] }, [{ kind: 'condition', condition: 'asthma' }]],
     ['amoxicillin', { conditions: ['migraine'] }, []],

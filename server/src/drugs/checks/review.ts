@@ -1,10 +1,11 @@
 import { worstFirst } from '@halewise/core/drugs/interaction';
 import type { Finding, OwnMedicine, Review, ReviewedMedicine, ReviewInput } from '@halewise/core/drugs/review';
+import { plainName } from '@halewise/core/my-medicines/plain-name';
 import type { Database } from '../../database/connect';
+import { readCorrections, type StoredCorrection } from '../directory/corrected';
 import { currentDirectory } from '../directory/current';
 import { isCovered, type Directory } from '../directory/directory';
 import type { Drug } from '../directory/drug';
-import { correctedSections, readCorrections, type StoredCorrection } from '../directory/page';
 import { resolveName } from '../directory/resolve-name';
 import { keyWordsOf, wordsOf } from '../names/words';
 import { allergyFindings, allergyRisks } from './allergy-findings';
@@ -18,15 +19,17 @@ function recognise(directory: Directory, { drugId, name }: OwnMedicine): Drug | 
   return directory.byId.get(drugId ?? '') ?? resolveName(directory, name) ?? null;
 }
 
-function statusOf(directory: Directory, drug: Drug | null): ReviewedMedicine['status'] {
+function statusOf(directory: Directory, drug: Drug | null, { conditions }: ReviewInput): ReviewedMedicine['status'] {
   if (!drug) return 'not_recognised';
+  // Only our own entries say which conditions call for care.
+  if (drug.isImported && conditions.length > 0) return 'not_covered';
   return isCovered(directory, drug) ? 'checked' : 'not_covered';
 }
 
 /** "Warfarin 3 mg" on weekdays and "Warfarin 5 mg" at weekends are one prescription, not a doubled ingredient. */
 function isOnePrescription(first: Recognised, second: Recognised): boolean {
-  const plainName = ({ name }: Recognised): string => keyWordsOf(wordsOf(name)).join();
-  return first.drug === second.drug && plainName(first) === plainName(second);
+  const keyWords = ({ name }: Recognised): string => keyWordsOf(wordsOf(plainName(name))).join();
+  return first.drug === second.drug && keyWords(first) === keyWords(second);
 }
 
 function findingsAmong(medicines: Recognised[], known: KnownPairs): Finding[] {
@@ -45,13 +48,13 @@ function findingsForPerson(
 ): Finding[] {
   const risksByAllergy = person.allergies.map((allergy) => allergyRisks(directory, allergy));
   return medicines.flatMap(({ key, drug }) => {
-    const sections = correctedSections(drug, corrections);
-    return [
+    const found = [
       ...risksByAllergy.flatMap((risks) => allergyFindings(drug, risks)),
-      ...(person.isPregnant ? maternalFindings(drug, sections, 'pregnancy') : []),
-      ...(person.isBreastfeeding ? maternalFindings(drug, sections, 'breastfeeding') : []),
+      ...(person.isPregnant ? maternalFindings(directory, drug, 'pregnancy', corrections) : []),
+      ...(person.isBreastfeeding ? maternalFindings(directory, drug, 'breastfeeding', corrections) : []),
       ...conditionFindings(drug, person.conditions),
-    ].map((found) => ({ ...found, keys: [key] }));
+    ];
+    return found.map((finding) => ({ ...finding, keys: [key] }));
   });
 }
 
@@ -65,7 +68,7 @@ export async function reviewMedicines(db: Database, input: ReviewInput): Promise
   const personal = findingsForPerson(directory, recognised, input, corrections);
 
   return {
-    medicines: medicines.map(({ key, drug }) => ({ key, drug, status: statusOf(directory, drug) })),
+    medicines: medicines.map(({ key, drug }) => ({ key, drug, status: statusOf(directory, drug, input) })),
     findings: [...personal, ...findingsAmong(recognised, known)].sort(worstFirst),
   };
 }

@@ -27,13 +27,19 @@ export function isCovered(directory: Directory, drug: Drug): boolean {
   return actingNamesOf(drug).every((name) => directory.coveredIngredients.has(name));
 }
 
+/** Our entries for a medicine's single ingredients, where they act as they do in it. */
+export function plainFormsIn({ plainForms }: Directory, drug: Drug): Drug[] {
+  const actsAlike = (plain: Drug): boolean => actingNamesOf(plain).every((name) => actingNamesOf(drug).includes(name));
+  return drug.ingredients.flatMap((ingredient) => plainForms.get(ingredient) ?? []).filter(actsAlike);
+}
+
 export async function buildDirectory(bundled: Drug[], labels: LabelHeading[]): Promise<Directory> {
   const plainForms = plainFormsOf(bundled);
   // A label's id leads to our entry, so a medicine chosen while it was only imported is still found once we bundle it.
   const byId = new Map(bundled.flatMap((drug) => [drug.labelId, drug.id].map((id) => [id, drug])));
   const labelIndex = indexNames<Drug>([], LARGE_INDEX);
   for (const [count, label] of labels.entries()) {
-    const drug = byId.get(label.id) ?? importedDrug(label);
+    const drug = byId.get(label.id) ?? importedDrug(label, plainForms);
     byId.set(label.id, drug);
     addToIndex(labelIndex, namedAs(drug, label.brands));
     if (count % LABELS_PER_TURN === 0) await letOthersRun();

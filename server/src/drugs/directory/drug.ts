@@ -33,8 +33,10 @@ export function asBundledDrugs(rows: { id: string; entry: MedicineEntry }[]): Dr
   return drugs.map((drug) => (hasTwin(drug) ? { ...drug, labelId: drug.id } : drug));
 }
 
-export function importedDrug(label: LabelHeading): Drug {
+export function importedDrug(label: LabelHeading, plainForms: Map<string, Drug>): Drug {
   const form = label.route === 'oral' || label.route === 'other' ? '' : ` (${label.route})`;
   const name = capitalised(label.ingredients.join(label.ingredients.length === 2 ? ' with ' : ', ')) + form;
-  return { ...label, name, isWeekly: false, isImported: true, entry: null, labelId: label.id };
+  // A label does not say so in a field, and a methotrexate injection is as weekly as the tablet that we bundle.
+  const isWeekly = plainForms.get(label.ingredients.join())?.isWeekly ?? false;
+  return { ...label, name, isWeekly, isImported: true, entry: null, labelId: label.id };
 }

@@ -138,6 +138,21 @@ describe('a correction', () => {
     expect((await pageOf('ibuprofen')).doseFacts).toEqual([]);
   });
 
+  test('of the pregnancy text takes away the rating of low risk', async () => {
+    await moderator.put('/drugs/amoxicillin/corrections/pregnancy', { text: 'Harm was found.' });
+
+    expect((await pageOf('amoxicillin')).pregnancyRisk).toBeNull();
+  });
+
+  test('of the pregnancy text reaches those who take the medicine', async () => {
+    await moderator.put('/drugs/cephalexin/corrections/pregnancy', { text: 'Harm was found.' });
+
+    const medicines = [{ key: 'a', name: 'Cephalexin' }];
+    const { body } = await patient.post('/medicine-reviews', { medicines, isPregnant: true });
+
+    expect(body.findings).toMatchObject([{ kind: 'pregnancy', note: 'Harm was found.' }]);
+  });
+
   test('can be withdrawn', async () => {
     const before = await pageOf('metformin');
     await moderator.put('/drugs/metformin/corrections/uses', { text: 'A slip.' });

@@ -51,6 +51,10 @@ async function checkedWith(bundledId, importedName) {
   return (await patient.post('/interactions/check', { drugIds })).body.pairs[0];
 }
 
+async function review(name, person) {
+  return (await patient.post('/medicine-reviews', { medicines: [{ key: name, name }], ...person })).body;
+}
+
 describe('a file', () => {
   const records = [label('ZORBAMYCIN'), label('QUUXAZOLE')];
 
@@ -111,6 +115,8 @@ describe('a file', () => {
 });
 
 describe('a new medicine', () => {
+  const methotrexatePen = label('METHOTREXATE', { openfda: { brand_name: ['Zorbpen'], route: ['SUBCUTANEOUS'] } });
+
   test('is found at once by its brand, without its salt', async () => {
     await find('Zorbex');
 
@@ -145,10 +151,32 @@ describe('a new medicine', () => {
   test('is not passed as safe in pregnancy', async () => {
     await importRecords(label('MOEXIPRIL HYDROCHLORIDE'));
 
-    const medicines = [{ key: 'a', name: 'moexipril' }];
-    const { body } = await patient.post('/medicine-reviews', { medicines, isPregnant: true });
+    const { findings } = await review('moexipril', { isPregnant: true });
 
-    expect(body.findings).toMatchObject([{ kind: 'pregnancy', note: expect.stringContaining('not rated') }]);
+    expect(findings).toMatchObject([{ kind: 'pregnancy', note: expect.stringContaining('not rated') }]);
+  });
+
+  test('is to be avoided in pregnancy when its ingredient is', async () => {
+    await importRecords(methotrexatePen);
+
+    const { findings } = await review('Zorbpen', { isPregnant: true });
+
+    expect(findings).toMatchObject([{ kind: 'pregnancy', severity: 'major' }]);
+  });
+
+  test('is weekly when our form of it is', async () => {
+    await importRecords(methotrexatePen);
+
+    expect(await find('Zorbpen')).toMatchObject({ isImported: true, isWeekly: true });
+  });
+
+  test.each([
+    [[], 'checked'],
+    [['stomach_ulcer'], 'not_covered'],
+  ])('taken with the conditions %j counts as %s', async (conditions, status) => {
+    await importRecords(label('MECLOFENAMATE SODIUM'));
+
+    expect((await review('meclofenamate', { conditions })).medicines).toMatchObject([{ status }]);
   });
 });
 
