@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { newPatient } from '@/tests/support/accounts';
 import { addToCheck, findDrug, openTaking } from '@/tests/support/drugs';
 import { openApp, restartApp, setOnline, tap, type } from '@/tests/support/phone';
 
@@ -14,6 +15,11 @@ async function importLabel(record) {
   await writeFile(file, JSON.stringify({ results: [record] }));
   const env = { ...process.env, DATABASE_URL: process.env.TEST_DATABASE_URL };
   await promisify(execFile)('npm', ['run', 'admin', '--', 'import-labels', file], { env });
+}
+
+async function waitUntilListed(name) {
+  const { api } = await newPatient();
+  await waitFor(async () => expect((await api.get(`/drugs?q=${name}`)).data.items).toMatchObject([{ name }]));
 }
 
 describe('the search', () => {
@@ -149,7 +155,10 @@ describe('an imported medicine', () => {
     contraindications: ['Not for anyone.'],
     openfda: { substance_name: ['ZORBLATINE'], route: ['ORAL'] },
   };
-  beforeAll(() => importLabel(label), IMPORT_TIMEOUT_MS);
+  beforeAll(async () => {
+    await importLabel(label);
+    await waitUntilListed('Zorblatine');
+  }, IMPORT_TIMEOUT_MS);
 
   test('could not be checked, which is not “none known”', async () => {
     await openApp({ path: '/interactions' });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { startTestServer } from '@/tests/support/test-server';
-import { readBundledDrugs } from '../directory/current';
+import { readBundledDrugs } from '../directory/read-directory';
 import { drugDirectoryState } from '../tables';
 import { ingredientsIn } from './groups';
 import { loadBundledDrugs } from './load';

@@ -1,9 +1,8 @@
 import { worstFirst, type CheckedPair, type CheckResult } from '@halewise/core/drugs/interaction';
 import type { Database } from '../../database/connect';
 import { currentDirectory } from '../directory/current';
-import { isCovered } from '../directory/directory';
+import { drugOr404, isCovered } from '../directory/directory';
 import type { Drug } from '../directory/drug';
-import { drugOr404 } from '../directory/search';
 import { everyPairOf, findingsBetween } from './pair-findings';
 import { readPairsAmong } from './pair-table';
 
@@ -18,7 +17,7 @@ function verdictWithoutFinding(uncovered: Drug | undefined): Verdict {
 const isQuiet = ({ outcome }: CheckedPair): number => Number(outcome === 'none_known');
 
 export async function checkInteractions(db: Database, drugIds: string[]): Promise<CheckResult> {
-  const directory = await currentDirectory(db);
+  const directory = await currentDirectory(db, drugIds);
   const chosen = drugIds.map((id, position) => ({ id, position, drug: drugOr404(directory, id) }));
   const uncovered = chosen.filter(({ drug }) => !isCovered(directory, drug));
   const drugs = chosen.map(({ drug }) => drug);

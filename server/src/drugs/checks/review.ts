@@ -60,7 +60,8 @@ function findingsForPerson(
 
 /** Checks a person's medicines against each other and against the person. Nothing that they send is kept. */
 export async function reviewMedicines(db: Database, input: ReviewInput): Promise<Review> {
-  const directory = await currentDirectory(db);
+  const drugIds = input.medicines.flatMap(({ drugId }) => drugId ?? []);
+  const directory = await currentDirectory(db, drugIds);
   const medicines = input.medicines.map((medicine) => ({ ...medicine, drug: recognise(directory, medicine) }));
   const recognised = medicines.filter((medicine): medicine is Recognised => medicine.drug !== null);
   const drugs = recognised.map(({ drug }) => drug);

@@ -1,53 +1,57 @@
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Database } from '../../database/connect';
 import { onlyRow } from '../../database/errors';
 import { prepared } from '../../database/prepared';
-import { bundledDrugs, drugDirectoryState, drugLabelBrands, drugLabels } from '../tables';
-import { buildDirectory, type Directory } from './directory';
-import { asBundledDrugs, type Drug, type LabelHeading } from './drug';
+import { drugDirectoryState } from '../tables';
+import { drugOr404, type Directory } from './directory';
+import type { Drug } from './drug';
+import { readDirectory } from './read-directory';
 
-/** Shops sell a common medicine under hundreds of long names. The real brands are among the shortest. */
-const MAX_BRANDS = 20;
+interface Held {
+  /** Null once reading it has failed, so that the next call tries again. */
+  revision: string | null;
+  latest: Promise<Directory>;
+  /** The last directory that was read to the end. */
+  ready: Directory | undefined;
+}
+
+const heldByDatabase = new WeakMap<Database, Held>();
 
 const currentRevision = prepared((db) =>
   db.select({ revision: drugDirectoryState.revision }).from(drugDirectoryState).prepare('drug_directory_revision'),
 );
 
-function readLabelHeadings(db: Database): Promise<LabelHeading[]> {
-  const { id, setId, ingredients, route, isOverTheCounter } = drugLabels;
-  const { brand, labelId } = drugLabelBrands;
-  const shortestFirst = sql`array_remove(array_agg(${brand} order by length(${brand}), ${brand}), null)`;
-  const brands = sql<string[]>`(${shortestFirst})[:${MAX_BRANDS}]`;
-  return db
-    .select({ id, setId, ingredients, route, isOverTheCounter, class: drugLabels.class, brands })
-    .from(drugLabels)
-    .leftJoin(drugLabelBrands, eq(labelId, id))
-    .groupBy(id)
-    .orderBy(sql`cardinality(${ingredients})`, id);
-}
-
-export async function readBundledDrugs(db: Database): Promise<Drug[]> {
-  return asBundledDrugs(await db.select().from(bundledDrugs).orderBy(bundledDrugs.id));
-}
-
-async function readDirectory(db: Database): Promise<Directory> {
-  return buildDirectory(await readBundledDrugs(db), await readLabelHeadings(db));
-}
-
-const held = new WeakMap<Database, { revision: string; directory: Promise<Directory> }>();
-
-/** Asks the database for its revision every time, so that all server processes see an import at the same moment. */
-export async function currentDirectory(db: Database): Promise<Directory> {
+/** Asks for the revision every time, which is how each server process learns of an import. */
+async function followRevision(db: Database): Promise<Held> {
   const { revision } = onlyRow(await currentRevision(db).execute());
-  const known = held.get(db);
-  if (known?.revision === revision) return known.directory;
+  const before = heldByDatabase.get(db);
+  if (before?.revision === revision) return before;
 
-  const directory = readDirectory(db).catch((error: unknown) => {
-    held.delete(db);
-    throw error;
-  });
-  held.set(db, { revision, directory });
-  return directory;
+  const held: Held = { revision, latest: readDirectory(db), ready: before?.ready };
+  held.latest.then(
+    (directory) => (held.ready = directory),
+    () => (held.revision = null),
+  );
+  heldByDatabase.set(db, held);
+  return held;
+}
+
+/** Waits until every import is in, which takes seconds after a large one. */
+export async function latestDirectory(db: Database): Promise<Directory> {
+  return (await followRevision(db)).latest;
+}
+
+/**
+ * The directory to answer a request from. While an import is being read, it is the one from before, unless that
+ * lacks one of `drugIds`: another server process may have offered the new medicine already.
+ */
+export async function currentDirectory(db: Database, drugIds: string[] = []): Promise<Directory> {
+  const { ready, latest } = await followRevision(db);
+  return ready && drugIds.every((id) => ready.byId.has(id)) ? ready : latest;
+}
+
+export async function currentDrug(db: Database, id: string): Promise<Drug> {
+  return drugOr404(await currentDirectory(db, [id]), id);
 }
 
 export async function markDirectoryChanged(tx: Database): Promise<void> {

@@ -1,4 +1,5 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
+import { notFound } from '../../http/refusal';
 import { actingName } from '../bundle/acting-name';
 import { classifiedIngredients } from '../bundle/groups';
 import { addToIndex, indexNames, LARGE_INDEX, SMALL_INDEX, type NameIndex } from '../names/name-index';
@@ -17,6 +18,12 @@ export interface Directory {
   importedLabelIds: Set<string>;
   nameIndexes: NameIndex<Drug>[];
   coveredIngredients: Set<string>;
+}
+
+export function drugOr404({ byId }: Directory, id: string): Drug {
+  const drug = byId.get(id);
+  if (!drug) throw notFound('medicine');
+  return drug;
 }
 
 export function actingNamesOf({ ingredients, route }: Drug): string[] {

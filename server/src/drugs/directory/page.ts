@@ -5,16 +5,16 @@ import { foundOr404 } from '../../http/refusal';
 import { asPageSections, withTitles } from '../labels/sections';
 import { drugLabels } from '../tables';
 import { correctedSections, correctedText, maternalRiskOf, readCorrections } from './corrected';
-import { currentDirectory } from './current';
+import { currentDirectory, currentDrug } from './current';
+import { drugOr404 } from './directory';
 import type { Drug } from './drug';
-import { drugOr404 } from './search';
 
 async function readLabel(db: Database, { labelId }: Drug): Promise<typeof drugLabels.$inferSelect> {
   return foundOr404(await db.select().from(drugLabels).where(eq(drugLabels.id, labelId)), 'label');
 }
 
 export async function readDrugPage(db: Database, id: string): Promise<DrugPage> {
-  const directory = await currentDirectory(db);
+  const directory = await currentDirectory(db, [id]);
   const drug = drugOr404(directory, id);
   const { entry } = drug;
   const corrections = await readCorrections(db, [drug]);
@@ -35,6 +35,6 @@ export async function readDrugPage(db: Database, id: string): Promise<DrugPage> 
 }
 
 export async function readFullLabel(db: Database, id: string): Promise<FullLabel> {
-  const label = await readLabel(db, drugOr404(await currentDirectory(db), id));
+  const label = await readLabel(db, await currentDrug(db, id));
   return { ...label, sections: withTitles(label.sections) };
 }

@@ -2,11 +2,9 @@ import type { Page } from '@halewise/core/contracts/page';
 import type { DrugMatch, DrugQuery } from '@halewise/core/drugs/drug';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../http/paging';
-import { notFound } from '../../http/refusal';
 import { findByName } from '../names/find-by-name';
 import { capitalised, keyWordsOf, wordsOf } from '../names/words';
 import type { Directory } from './directory';
-import type { Drug } from './drug';
 import { ruleIngredients } from './ingredients';
 
 function browse({ bundled }: Directory, { category, limit, cursor }: DrugQuery): Page<DrugMatch> {
@@ -38,10 +36,4 @@ function search({ nameIndexes }: Directory, { q, category, limit }: DrugQuery): 
 
 export function listDrugs(directory: Directory, query: DrugQuery): Page<DrugMatch> {
   return query.q ? search(directory, query) : browse(directory, query);
-}
-
-export function drugOr404({ byId }: Directory, id: string): Drug {
-  const drug = byId.get(id);
-  if (!drug) throw notFound('medicine');
-  return drug;
 }

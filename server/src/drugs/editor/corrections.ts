@@ -5,9 +5,8 @@ import { onlyRow } from '../../database/errors';
 import { foundOr404 } from '../../http/refusal';
 import { users } from '../../users/tables';
 import { idsOf } from '../directory/corrected';
-import { currentDirectory } from '../directory/current';
+import { currentDrug } from '../directory/current';
 import type { Drug } from '../directory/drug';
-import { drugOr404 } from '../directory/search';
 import { drugCorrections } from '../tables';
 import { editorName, recordEdit, type Signature } from './signature';
 
@@ -26,7 +25,7 @@ async function readSigned(db: Database, which: SQL | undefined): Promise<Correct
 }
 
 export async function listCorrections(db: Database, id: string): Promise<Correction[]> {
-  return readSigned(db, isFor(drugOr404(await currentDirectory(db), id)));
+  return readSigned(db, isFor(await currentDrug(db, id)));
 }
 
 export async function correctSection(
@@ -34,7 +33,7 @@ export async function correctSection(
   correction: SectionParams & { text: string },
   signature: Signature,
 ): Promise<Correction> {
-  const drug = drugOr404(await currentDirectory(db), correction.id);
+  const drug = await currentDrug(db, correction.id);
   const row = { drugId: drug.id, section: correction.section, text: correction.text, ...signature };
   return db.transaction(async (tx) => {
     await tx
@@ -48,7 +47,7 @@ export async function correctSection(
 
 /** Brings back the bundled or imported text. */
 export async function withdrawCorrection(db: Database, params: SectionParams, signature: Signature): Promise<void> {
-  const drug = drugOr404(await currentDirectory(db), params.id);
+  const drug = await currentDrug(db, params.id);
   await db.transaction(async (tx) => {
     const which = and(isFor(drug), eq(section, params.section));
     foundOr404(await tx.delete(drugCorrections).where(which).returning(), 'correction');

@@ -6,6 +6,8 @@ import { gzipSync } from 'node:zlib';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { ZipFile } from 'yazl';
 import { startTestServer } from '@/tests/support/test-server';
+import { latestDirectory } from '../directory/current';
+import { labelIdOf } from '../directory/drug';
 import { drugLabels } from '../tables';
 import { importLabelsCommand } from './import-labels';
 
@@ -42,7 +44,12 @@ async function importFile(name, content, showProgress = vi.fn()) {
   return importLabelsCommand.run(server.db, [file], showProgress);
 }
 
-const importRecords = (...records) => importFile('labels.json', asDownload(records));
+async function importRecords(...records) {
+  const summary = await importFile('labels.json', asDownload(records));
+  await latestDirectory(server.db);
+  return summary;
+}
+
 const find = async (text) => (await patient.get(`/drugs?q=${text}`)).body.items[0];
 const fullLabelOf = async (id) => (await patient.get(`/drugs/${id}/label`)).body;
 
@@ -117,9 +124,7 @@ describe('a file', () => {
 describe('a new medicine', () => {
   const methotrexatePen = label('METHOTREXATE', { openfda: { brand_name: ['Zorbpen'], route: ['SUBCUTANEOUS'] } });
 
-  test('is found at once by its brand, without its salt', async () => {
-    await find('Zorbex');
-
+  test('is found by its brand, without its salt', async () => {
     await importRecords(label('ZORBAMYCIN HYDROCHLORIDE', { openfda: { brand_name: ['ZORBEX'] } }));
 
     expect(await find('zorbex')).toMatchObject({
@@ -177,6 +182,25 @@ describe('a new medicine', () => {
     await importRecords(label('MECLOFENAMATE SODIUM'));
 
     expect((await review('meclofenamate', { conditions })).medicines).toMatchObject([{ status }]);
+  });
+});
+
+describe('while the server takes in an import', () => {
+  beforeEach(async () => {
+    await importRecords(label('QUUXAZOLE'));
+    await importFile('more.json', asDownload([label('ZORBAMYCIN')]));
+  });
+
+  test('a search does not wait for it', async () => {
+    expect((await find('zorbamycin'))?.name).not.toBe('Zorbamycin');
+  });
+
+  test('a later search finds what is new', async () => {
+    await expect.poll(() => find('zorbamycin'), { timeout: 20_000 }).toMatchObject({ name: 'Zorbamycin' });
+  });
+
+  test('a new medicine that another server process offered has its page', async () => {
+    expect((await patient.get(`/drugs/${labelIdOf(['zorbamycin'], 'oral')}`)).status).toBe(200);
   });
 });
 

@@ -1,6 +1,7 @@
 import type { Database } from '../../database/connect';
 import type { AdminCommand } from '../../feature';
-import { markDirectoryChanged, readBundledDrugs } from '../directory/current';
+import { markDirectoryChanged } from '../directory/current';
+import { readBundledDrugs } from '../directory/read-directory';
 import { drugLabels } from '../tables';
 import { identifierFor, type Identify } from './identify';
 import { readLabel, type Label, type SkipReason } from './read-label';
