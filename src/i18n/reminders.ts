@@ -112,6 +112,10 @@ export const reminders = {
   form: {
     name: 'Medicine',
     namePlaceholder: 'Such as metformin',
+    other: {
+      title: (name: string): string => `You have another reminder for ${name}`,
+      message: (schedule: string): string => `${schedule}. The doses of the two add up.`,
+    },
     dose: 'Dose',
     dosePlaceholder: 'As on your prescription or the pack',
     rhythm: 'How often',

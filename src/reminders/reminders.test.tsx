@@ -75,6 +75,12 @@ describe('a missed dose marked at 11:00', () => {
   });
 });
 
+test('a reminder saved after its time of day shows when the first dose is', async () => {
+  await openWith([aReminder({ since: '2027-01-04T10:00' })], { time: '2027-01-04T10:00' });
+
+  expect(await screen.findByText(/^Tomorrow, 0?8:00/)).toBeOnTheScreen();
+});
+
 test('marking a dose hours before its time asks first', async () => {
   await openWith([aReminder({ times: ['20:00'] })]);
 

@@ -1,11 +1,13 @@
 import { ADHERENCE_DAYS } from '@halewise/core/reminders/adherence';
-import type { DoseEvent } from '@halewise/core/reminders/doses';
-import { addDays, type CalendarDate } from '@halewise/core/time/calendar';
+import { unmarkedDoses } from '@halewise/core/reminders/alarms';
+import { inDoseOrder, roundsOf, type DoseEvent, type Round } from '@halewise/core/reminders/doses';
+import type { Reminder } from '@halewise/core/reminders/reminder';
+import { addDays, localDate, type CalendarDate } from '@halewise/core/time/calendar';
 import { MINUTE_MS } from '@halewise/core/time/durations';
 import { useMemo } from 'react';
 import { useNow, useToday } from '@/src/device/use-now';
 import { useAppSelector } from '@/src/store/hooks';
-import { selectDoseEvents } from './dose-logs';
+import { selectDoseEvents, selectDoseLogs } from './dose-logs';
 
 export function useDoseEvents(from: CalendarDate, to: CalendarDate): DoseEvent[] {
   const logs = useAppSelector((state) => state.logs);
@@ -17,4 +19,12 @@ export function useDoseEvents(from: CalendarDate, to: CalendarDate): DoseEvent[]
 export function useRecentDoses(): DoseEvent[] {
   const today = useToday();
   return useDoseEvents(addDays(today, 1 - ADHERENCE_DAYS), today);
+}
+
+/** The nearest doses of these medicines that are neither marked nor missed. */
+export function useNextRound(reminders: readonly Reminder[]): Round | undefined {
+  const logs = useAppSelector((state) => state.logs);
+  const now = useNow();
+  const sinceYesterday = selectDoseLogs({ logs }, addDays(localDate(now), -1));
+  return roundsOf(inDoseOrder(unmarkedDoses({ ...sinceYesterday, reminders }, now)))[0];
 }

@@ -202,6 +202,14 @@ describe('the reminder form', () => {
     ]);
   });
 
+  test('points out a medicine that has a reminder already', async () => {
+    await openTaking(['Warfarin'], '/reminders/new');
+
+    await pickInForm('Warfarin');
+
+    expect(await screen.findByText('You have another reminder for Warfarin')).toBeOnTheScreen();
+  });
+
   test('asks before saving methotrexate as daily', async () => {
     const app = await openApp({ path: '/reminders/new' });
     await pickInForm('Methotrexate');

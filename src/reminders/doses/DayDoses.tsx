@@ -15,6 +15,7 @@ import { SectionLabel } from '@/src/ui/SectionLabel';
 import { useDoseEvents } from '../use-doses';
 import { AsNeededRow } from './AsNeededRow';
 import { DoseRow } from './DoseRow';
+import { NothingToday } from './NothingToday';
 import { useDoseActions } from './use-dose-actions';
 
 const words = copy.reminders;
@@ -65,12 +66,13 @@ function AsNeededSection({ date, now, taken }: { date: CalendarDate; now: Date; 
 export function DayDoses({ date }: { date: CalendarDate }): ReactNode {
   const now = useNow();
   const events = useDoseEvents(addDays(date, -1), date);
-  const doses = date === localDate(now) ? todaysDoses(events, now) : events.filter((dose) => dose.date === date);
+  const isToday = date === localDate(now);
+  const doses = isToday ? todaysDoses(events, now) : events.filter((dose) => dose.date === date);
   const rounds = roundsOf(doses.filter(({ isAsNeeded }) => !isAsNeeded));
 
   return (
     <>
-      {rounds.length === 0 && <Hint>{words.calendar.nothingDue}</Hint>}
+      {rounds.length === 0 && (isToday ? <NothingToday now={now} /> : <Hint>{words.calendar.nothingDue}</Hint>)}
       {rounds.map((round) => (
         <RoundSection
           key={slotKey(round)}

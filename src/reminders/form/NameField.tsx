@@ -6,6 +6,7 @@ import type { MedicineCheck } from '@/src/drugs/review/use-medicine-check';
 import { DrugSuggestions } from '@/src/drugs/search/DrugSuggestions';
 import { copy } from '@/src/i18n/copy';
 import { TextField } from '@/src/ui/form/TextField';
+import { OtherReminderNote } from './OtherReminderNote';
 import { isStillPicked, type ReminderFormHandle } from './reminder-form';
 
 const words = copy.reminders.form;
@@ -32,6 +33,7 @@ export function NameField({ form, check }: { form: ReminderFormHandle; check: Me
         autoCorrect={false}
       />
       {text !== '' && !isStillPicked(text, picked) && <DrugSuggestions text={text} onPick={pick} />}
+      {check.drug && <OtherReminderNote reminderId={check.key} drugId={check.drug.id} />}
       {check.status !== 'not_recognised' && <ForYou check={{ ...check, findings }} />}
     </>
   );
