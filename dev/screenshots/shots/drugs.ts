@@ -1,6 +1,22 @@
+import type { FullLabel } from '@halewise/core/drugs/drug';
 import type { Page } from '@playwright/test';
 import { control, tap, type } from '../../browser/phone';
 import type { Shot } from '../shot';
+import { openStaged } from '../staged-answers';
+
+/** The demo imports no labels, so this one is made up. */
+const LABEL: FullLabel = {
+  setId: '00000000-0000-4000-8000-000000000000',
+  productName: 'Ibuprofen Tablets',
+  effectiveDate: '2026-03-02',
+  sections: [
+    { title: 'Active ingredients', text: 'Each tablet holds 200 mg of ibuprofen.' },
+    { title: 'Indications and usage', text: 'For a short time, against everyday aches and to bring down a fever.' },
+    { title: 'Dosage and administration', text: 'Take the smallest amount that helps.' },
+    { title: 'Warnings', text: 'It can make the stomach bleed.' },
+    { title: 'Pregnancy or breastfeeding', text: 'Get advice first.' },
+  ],
+};
 
 async function search(page: Page, text: string, found: RegExp): Promise<void> {
   await type(page, 'Medicine or brand name', text);
@@ -15,6 +31,16 @@ async function check(page: Page, names: string[]): Promise<void> {
     await tap(page, match);
   }
   await page.getByText('What to do').first().waitFor();
+}
+
+async function addFromDirectory(page: Page, name: string, dose: string): Promise<void> {
+  const match = new RegExp(`^${name} .*By mouth`);
+  await tap(page, 'Search the drug directory');
+  await search(page, name, match);
+  await tap(page, match);
+  await tap(page, 'Add to my meds');
+  await type(page, 'Dose', dose);
+  await tap(page, 'Save reminder');
 }
 
 async function nameInForm(page: Page, text: string, shown: RegExp): Promise<void> {
@@ -37,6 +63,25 @@ export const shots: Shot[] = [
   { name: 'boxed-warning', as: 'pregnant', path: '/drugs/methotrexate' },
   { name: 'jump', as: 'mother', path: '/drugs/warfarin', act: (page) => tap(page, 'Interactions') },
   { name: 'allergy', as: 'chronic', path: '/drugs/amoxicillin', act: (page) => tap(page, 'What to do') },
+  {
+    name: 'full-label',
+    as: 'chronic',
+    path: '/drugs',
+    async act(page, apiUrl) {
+      await openStaged('/drugs/ibuprofen/label', { '/drugs/ibuprofen/label': () => LABEL })?.(page, apiUrl);
+      await tap(page, 'Indications and usage');
+    },
+  },
+  {
+    name: 'first-warning',
+    as: 'new patient',
+    path: '/medicines',
+    async act(page) {
+      await addFromDirectory(page, 'Warfarin', '5 mg');
+      await addFromDirectory(page, 'Advil', '200 mg');
+      await control(page, 'I have read this').waitFor();
+    },
+  },
   { name: 'checker-empty', as: 'chronic', path: '/interactions' },
   {
     name: 'checker',
@@ -46,7 +91,6 @@ export const shots: Shot[] = [
   },
   { name: 'doubled', as: 'mother', path: '/interactions', act: (page) => check(page, ['Zocor', 'Simvastatin']) },
   { name: 'picker', as: 'chronic', path: '/interactions', act: (page) => tap(page, 'Add a medicine') },
-  { name: 'warning', as: 'chronic', path: '/medicines?view=medicines' },
   { name: 'findings', as: 'chronic', path: '/medicines?view=interactions' },
   { name: 'no-findings', as: 'pregnant', path: '/medicines?view=interactions' },
   {
@@ -78,6 +122,7 @@ export const shots: Shot[] = [
   { name: 'pairs', as: 'moderator', path: '/moderator/interactions', act: findPairs },
   { name: 'pair', as: 'moderator', path: '/moderator/interactions/pair?drugA=ibuprofen&drugB=warfarin' },
   { name: 'new-pair', as: 'moderator', path: '/moderator/interactions/new', act: (page) => tap(page, 'Save pair') },
+  { name: 'find-drug', as: 'moderator', path: '/moderator/drugs' },
   { name: 'drug-text', as: 'moderator', path: '/moderator/drugs/ibuprofen' },
   { name: 'correction', as: 'moderator', path: '/moderator/drugs/ibuprofen/dosage' },
 ];

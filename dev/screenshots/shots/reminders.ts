@@ -22,6 +22,15 @@ export const shots: Shot[] = [
     },
   },
   {
+    name: 'edit',
+    as: 'chronic',
+    path: '/medicines?view=medicines',
+    async act(page) {
+      await tap(page, /^Metformin/);
+      await tap(page, 'Edit medicine');
+    },
+  },
+  {
     name: 'calendar',
     as: 'chronic',
     path: '/reminders/calendar',
