@@ -43,9 +43,8 @@ function dosesADay({ dailyLimit, everyDays, times, days }: Schedule): number {
 /** A course needs no refill when the doses left reach its last day. */
 function lastsTheCourse(schedule: Schedule, dosesLeft: number, since: string): boolean {
   if (!schedule.endDate || schedule.dailyLimit) return false;
-  let needed = 0;
-  for (const _slot of slotsFrom({ ...schedule, since }, slotOfKey(since).date)) {
-    needed += 1;
+  const toCome = slotsFrom({ ...schedule, since }, slotOfKey(since).date);
+  for (let needed = 1; !toCome.next().done; needed++) {
     if (needed > dosesLeft) return false;
   }
   return true;
