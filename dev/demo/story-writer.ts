@@ -32,5 +32,5 @@ export function storyWriter({ parts, people, today }: Demo, login: LoginName): S
     return storyId(login, log);
   }
 
-  return { write, writeCheckUps: (log, told) => write(log, told, checkUpHooks) };
+  return { write, writeCheckUps: (log, told) => write(log, told, checkUpHooks(log)) };
 }

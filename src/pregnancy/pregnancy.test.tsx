@@ -43,7 +43,7 @@ describe('a visit’s pressure', () => {
   });
 
   test('shows on the visit as it was corrected among her vitals', async () => {
-    const { stored, add, services } = await givenLoggedPressure('120', '80');
+    const { stored, add, services } = await givenWeek(32, { visit: { bpSys: 120, bpDia: 80 } });
     const [reading] = await stored('/vitals');
 
     await add('/vitals', { ...reading, value1: 112, editedAt: localMoment(TODAY, '13:00').toISOString() });

@@ -1,4 +1,5 @@
 import { birthOfCheck, birthsOf } from '@halewise/core/pregnancy/births';
+import { withCurrentReadings } from '@halewise/core/pregnancy/check-up';
 import { movementLog, type MovementCount } from '@halewise/core/pregnancy/movements';
 import { postnatalLog, type PostnatalCheck } from '@halewise/core/pregnancy/postnatal-check';
 import { activePregnancy, type Pregnancy } from '@halewise/core/pregnancy/pregnancy';
@@ -10,7 +11,7 @@ import { selectBirthRecords } from '@/src/alerts/maternal';
 import { useAppSelector } from '@/src/store/hooks';
 import { allEntries, selectMonths } from '@/src/store/logs/select';
 import type { AppState } from '@/src/store/store';
-import { withLinkedReadings } from './check-ups/linked-readings';
+import { findReading } from './check-ups/find-reading';
 
 /** Each list is oldest first. */
 export interface PregnancyRecords {
@@ -38,7 +39,7 @@ export const selectPregnancyRecords = createSelector(
     return {
       visits: allEntries(visits)
         .filter(isOwn)
-        .map((visit) => withLinkedReadings(visit, vitals)),
+        .map((visit) => withCurrentReadings(visit, (id) => findReading(vitals, id))),
       questions: allEntries(questions).filter(isOwn),
       weighIns: allEntries(weighIns).filter(isOwn),
       movementCounts: allEntries(movementCounts).filter(isOwn),
@@ -55,7 +56,7 @@ export const selectChecks = createSelector(
   (births, checks, vitals, birthId): PostnatalCheck[] =>
     allEntries(checks)
       .filter((check) => birthOfCheck(births, check)?.id === birthId)
-      .map((check) => withLinkedReadings(check, vitals)),
+      .map((check) => withCurrentReadings(check, (id) => findReading(vitals, id))),
 );
 
 export function usePregnancyRecords(pregnancyId: string): PregnancyRecords {

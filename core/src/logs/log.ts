@@ -21,8 +21,8 @@ export interface Log<Entry extends LogEntry = LogEntry> {
   entry: z.ZodType<Entry> & z.ZodObject;
   /** The date or instant that orders an entry and files it under a month. A short log without dates leaves it out. */
   dateOf?(entry: Entry): string;
-  /** An entry is sent after its parent, and deleted with it. */
-  parent?: { log: Log; idOf(entry: Entry): string };
+  /** An entry that has a parent is sent after it, and deleted with it. */
+  parent?: { log: Log; idOf(entry: Entry): string | undefined };
   /** Rules that depend on the time. `madeAt` is when the entry was made, which may be long before it is sent. */
   errorsAt?(entry: Entry, madeAt: Date): FieldErrors | null;
   /** Writes reach the server in the order made, even for different entries. */

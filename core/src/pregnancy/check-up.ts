@@ -13,6 +13,9 @@ export type CheckUpVital = (typeof CHECK_UP_VITALS)[number];
 export const temperatureUnit = z.enum(['°C', '°F']);
 export type TemperatureUnit = z.infer<typeof temperatureUnit>;
 
+const readingIds = z.object({ bp: id.optional(), temp: id.optional() });
+export type ReadingIds = z.infer<typeof readingIds>;
+
 /** What an antenatal visit and a postnatal check share. */
 export const checkUp = z.object({
   ...entryFields,
@@ -21,7 +24,9 @@ export const checkUp = z.object({
   bpDia: z.number().int('Use a whole number.').nullish(),
   notes: text(MAX_NOTES_LENGTH).optional(),
   /** The readings that a phone made of its pressure and temperature. When this is absent, the server makes them. */
-  readingIds: z.object({ bp: id.optional(), temp: id.optional() }).optional(),
+  readingIds: readingIds.optional(),
+  /** The readings that the server made. */
+  serverReadingIds: readingIds.optional(),
 });
 export type CheckUp = z.infer<typeof checkUp> & { temperature?: number; temperatureUnit?: TemperatureUnit };
 
@@ -50,7 +55,26 @@ export function measuredErrors(measured: Measured): FieldErrors | null {
   return temperature ? { temperature } : null;
 }
 
-/** The natural key of the reading that the server makes for a check-up. */
-export function readingKey(checkUpId: string, vital: CheckUpVital): string {
-  return `${checkUpId}/${vital}`;
+export type Linked = Pick<CheckUp, 'id' | 'readingIds' | 'serverReadingIds'>;
+
+export function linkedReadingIds(entry: Linked): ReadingIds | undefined {
+  return entry.readingIds ?? entry.serverReadingIds;
+}
+
+/** A check-up with its readings as they stand now, since she can correct or delete them among her vitals. */
+export function withCurrentReadings<Entry extends Linked>(
+  entry: Entry,
+  findReading: (id: string) => VitalValues | null | undefined,
+): Entry {
+  const ids = linkedReadingIds(entry);
+  if (!ids) return entry;
+  const pressure = ids.bp ? findReading(ids.bp) : null;
+  const temperature = ids.temp ? findReading(ids.temp) : null;
+  return {
+    ...entry,
+    bpSys: pressure?.value1,
+    bpDia: pressure?.value2,
+    temperature: temperature?.value1,
+    temperatureUnit: temperature?.unit,
+  };
 }

@@ -5,6 +5,7 @@ import { defineLog, entryFields } from '../logs/log';
 import { futureDateErrors } from '../time/anywhere';
 import { daysBetween, type CalendarDate } from '../time/calendar';
 import { checkUp, measuredErrors, temperatureUnit } from './check-up';
+import { pregnancyLog } from './pregnancy';
 
 export const bleeding = z.enum(['none', 'light', 'moderate', 'heavy']);
 export type Bleeding = z.infer<typeof bleeding>;
@@ -14,7 +15,7 @@ export type Feeding = z.infer<typeof feeding>;
 
 const postnatalCheck = checkUp
   .extend({
-    /** Absent when only the birth was entered, which is also why this log has no parent. */
+    /** Absent when only the birth was entered. */
     pregnancyId: id.nullish(),
     temperature: z.number().optional(),
     temperatureUnit: temperatureUnit.optional(),
@@ -24,11 +25,12 @@ const postnatalCheck = checkUp
   .check(fieldRule(measuredErrors));
 export type PostnatalCheck = z.infer<typeof postnatalCheck>;
 
-export const postnatalLog = defineLog({
+export const postnatalLog = defineLog<PostnatalCheck>({
   kind: 'postnatalCheck',
   path: '/postnatal-checks',
   entry: postnatalCheck,
   dateOf: ({ date }) => date,
+  parent: { log: pregnancyLog, idOf: ({ pregnancyId }) => pregnancyId ?? undefined },
   errorsAt: ({ date }, madeAt) => futureDateErrors({ date }, madeAt),
 });
 

@@ -47,10 +47,13 @@ async function withLivingParent<Entry extends LogEntry>(
   entries: Entry[],
 ): Promise<Entry[]> {
   if (!parent) return entries;
-  const parentIds = entries.map((entry) => parent.idOf(entry));
+  const parentIds = entries.flatMap((entry) => parent.idOf(entry) ?? []);
   const parents = await findEntries(db, ownerId, parent.log, parentIds);
   if (parentIds.some((id) => !parents.has(id))) throw notFound(parent.log.kind);
-  return entries.filter((entry) => parents.get(parent.idOf(entry)));
+  return entries.filter((entry) => {
+    const parentId = parent.idOf(entry);
+    return !parentId || parents.get(parentId);
+  });
 }
 
 /** Saves entries, and answers with the version of each that now stands. Those that were deleted are left out. */

@@ -4,17 +4,20 @@ import { MAX_BATCH_SIZE, type Log, type LogEntry } from '@halewise/core/logs/log
 import type { User } from '@halewise/core/users/user';
 import { z } from 'zod';
 import type { Callers } from '../auth/access';
+import type { Database } from '../database/connect';
 import type { App } from '../http/app';
 import { invalid, notFound, Refusal } from '../http/refusal';
 import type { ServerParts } from '../parts';
 import { pageOfEntryTexts, sendPage } from './page';
-import { findEntries } from './read';
+import { findEntries, pageOfEntries } from './read';
 import { deleteEntry, saveEntries, type LogHooks, type Sent } from './save';
 import { sentContract } from './sent-contract';
 
 export interface LogOptions<Entry extends LogEntry, Filled extends keyof Entry> extends LogHooks<Entry> {
   /** Fields that a caller may leave out, and how the server works them out. */
   fills?: { fields: Filled[]; fill(owner: User, sent: Sent<Entry, Filled>[]): Promise<Sent<Entry>[]> | Sent<Entry>[] };
+  /** For entries that repeat what another log holds: brings that up to date before they are given out. */
+  afterRead?(db: Database, ownerId: string, stored: Entry[]): Promise<Entry[]>;
 }
 
 const config: { roles: Callers } = { roles: ['patient'] };
@@ -50,16 +53,18 @@ export function serveLog<Entry extends LogEntry, Filled extends keyof Entry & st
   app.get(
     log.path,
     { config, schema: { querystring: pageQuery, response: { 200: pageOf(entry) } } },
-    async (request, reply) => {
-      const page = await pageOfEntryTexts(db, request.user.id, log, request.query);
-      await sendPage(reply, page);
+    async ({ user, query }, reply) => {
+      if (!options.afterRead) return sendPage(reply, await pageOfEntryTexts(db, user.id, log, query));
+      const { items, nextCursor } = await pageOfEntries(db, user.id, log, query);
+      await reply.send({ items: await options.afterRead(db, user.id, items), nextCursor });
     },
   );
 
   app.get(`${log.path}/:id`, { config, schema: { params: idParams, response: { 200: entry } } }, async (request) => {
     const found = (await findEntries(db, request.user.id, log, [request.params.id])).get(request.params.id);
     if (!found) throw notFound('entry');
-    return found;
+    const [current = found] = (await options.afterRead?.(db, request.user.id, [found])) ?? [];
+    return current;
   });
 
   app.post(log.path, { config, schema: { body: sentEntry, response: { 200: entry } } }, (request) =>

@@ -1,12 +1,24 @@
-import { naturalId } from '@halewise/core/logs/log';
-import { CHECK_UP_VITALS, hasSameValues, readingKey, vitalsOf, type CheckUp } from '@halewise/core/pregnancy/check-up';
+import { naturalId, type Log } from '@halewise/core/logs/log';
+import {
+  CHECK_UP_VITALS,
+  hasSameValues,
+  linkedReadingIds,
+  vitalsOf,
+  withCurrentReadings,
+  type CheckUp,
+  type Linked,
+  type ReadingIds,
+} from '@halewise/core/pregnancy/check-up';
 import { isSomewhereOn } from '@halewise/core/time/anywhere';
+import type { CalendarDate } from '@halewise/core/time/calendar';
 import { isBackdated } from '@halewise/core/vitals/alerts';
 import type { VitalValues } from '@halewise/core/vitals/measures';
 import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
+import { and, eq } from 'drizzle-orm';
 import type { Database } from '../database/connect';
 import { findEntries } from '../logs/read';
 import type { LogHooks } from '../logs/save';
+import { logEntries } from '../logs/tables';
 import { deleteEntryTree, writeEntries } from '../logs/write';
 import { withLevels } from '../vitals/levels';
 
@@ -31,27 +43,53 @@ async function writeReading(
   await writeEntries(tx, ownerId, vitalLog, readings);
 }
 
-async function keepReadingsInStep(tx: Database, ownerId: string, checkUp: CheckUp): Promise<void> {
+function agree(reading: Reading, values: VitalValues, date: CalendarDate): boolean {
+  return hasSameValues(reading, values) && isSomewhereOn(date, new Date(reading.takenAt));
+}
+
+async function keepReadingsInStep(tx: Database, ownerId: string, checkUp: CheckUp): Promise<ReadingIds> {
+  const ids: ReadingIds = {};
   for (const vital of CHECK_UP_VITALS) {
-    const { id, stored } = await findPlace(tx, ownerId, readingKey(checkUp.id, vital));
+    const { id, stored } = await findPlace(tx, ownerId, `${checkUp.id}/${vital}`);
     const values = vitalsOf(checkUp)[vital];
-    if (stored && values && hasSameValues(stored, values) && isSomewhereOn(checkUp.date, new Date(stored.takenAt)))
-      continue;
-    if (values) await writeReading(tx, ownerId, checkUp, { ...values, id });
-    else if (stored) await deleteEntryTree(tx, ownerId, vitalLog, id);
+    if (values) {
+      ids[vital] = id;
+      if (!stored || !agree(stored, values, checkUp.date)) await writeReading(tx, ownerId, checkUp, { ...values, id });
+    } else if (stored) {
+      await deleteEntryTree(tx, ownerId, vitalLog, id);
+    }
   }
+  return ids;
+}
+
+function idsOfReadings(entry: Linked): string[] {
+  return Object.values(linkedReadingIds(entry) ?? {});
 }
 
 /** Makes a check-up's pressure and temperature ordinary vitals, for callers that have not done so as a phone does. */
-export const checkUpHooks: LogHooks<CheckUp> = {
-  async afterSave(tx, ownerId, stored) {
-    const unlinked = stored.filter(({ readingIds }) => !readingIds);
-    for (const checkUp of unlinked) await keepReadingsInStep(tx, ownerId, checkUp);
-  },
-  async afterDelete(tx, ownerId, { id, readingIds }) {
-    for (const vital of CHECK_UP_VITALS) {
-      const readingId = readingIds?.[vital] ?? (await findPlace(tx, ownerId, readingKey(id, vital))).id;
-      await deleteEntryTree(tx, ownerId, vitalLog, readingId);
-    }
-  },
-};
+export function checkUpHooks(log: Log): LogHooks<CheckUp> {
+  return {
+    async afterSave(tx, ownerId, stored) {
+      for (const checkUp of stored.filter(({ readingIds }) => !readingIds)) {
+        const serverReadingIds = await keepReadingsInStep(tx, ownerId, checkUp);
+        await tx
+          .update(logEntries)
+          .set({ data: { ...checkUp, serverReadingIds } })
+          .where(and(eq(logEntries.ownerId, ownerId), eq(logEntries.id, checkUp.id), eq(logEntries.kind, log.kind)));
+      }
+    },
+    async afterDelete(tx, ownerId, deleted) {
+      for (const id of idsOfReadings(deleted)) await deleteEntryTree(tx, ownerId, vitalLog, id);
+    },
+  };
+}
+
+/** Gives check-ups their readings as these stand now. Entries of any other log come back as they are. */
+export async function followReadings<Entry extends Linked>(
+  db: Database,
+  ownerId: string,
+  entries: Entry[],
+): Promise<Entry[]> {
+  const readings = await findEntries(db, ownerId, vitalLog, entries.flatMap(idsOfReadings));
+  return entries.map((entry) => withCurrentReadings(entry, (id) => readings.get(id)));
+}

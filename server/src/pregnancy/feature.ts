@@ -8,7 +8,7 @@ import { weighInLog } from '@halewise/core/pregnancy/weight-gain';
 import type { Feature } from '../feature';
 import { serveLog } from '../logs/serve-log';
 import { ONE_ACTIVE_PREGNANCY } from '../logs/tables';
-import { checkUpHooks } from './check-up-vitals';
+import { checkUpHooks, followReadings } from './check-up-vitals';
 
 export const pregnancyFeature: Feature = {
   routes(app, parts) {
@@ -20,8 +20,8 @@ export const pregnancyFeature: Feature = {
       },
       conflicts: { [ONE_ACTIVE_PREGNANCY]: 'Another pregnancy is already being followed. Close that one first.' },
     });
-    serveLog<AntenatalVisit>(app, parts, visitLog, checkUpHooks);
-    serveLog<PostnatalCheck>(app, parts, postnatalLog, checkUpHooks);
+    serveLog<AntenatalVisit>(app, parts, visitLog, { ...checkUpHooks(visitLog), afterRead: followReadings });
+    serveLog<PostnatalCheck>(app, parts, postnatalLog, { ...checkUpHooks(postnatalLog), afterRead: followReadings });
     serveLog(app, parts, questionLog);
     serveLog(app, parts, weighInLog);
     serveLog(app, parts, movementLog);

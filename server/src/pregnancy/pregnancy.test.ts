@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS } from '@halewise/core/time/durations';
 import { afterEach, describe, expect, test, vi } from 'vitest';
+import { exportOf } from '@/tests/support/privacy';
 import { START, startTestServer } from '@/tests/support/test-server';
 import { readMaternityStatus } from './status';
 
@@ -187,6 +188,68 @@ describe('a pressure sent with a visit', () => {
     const { mother } = await givenVisit({ readingIds: { bp: randomUUID() } });
 
     expect(await vitalsOf(mother)).toEqual([]);
+  });
+});
+
+describe.each([
+  ['the server', undefined],
+  ['a phone', { bp: randomUUID() }],
+])('a visit whose reading %s made', (_, readingIds) => {
+  async function givenVisit() {
+    const { mother, pregnancy } = await givenPregnancy();
+    const sent = { pregnancyId: pregnancy.id, date: '2027-01-07', bpSys: 165, bpDia: 112, readingIds };
+    const { body: visit } = await create(mother, '/antenatal-visits', sent);
+    if (readingIds) await levelOfPressure(mother, { id: readingIds.bp });
+    const [reading] = await vitalsOf(mother);
+    server.passTime(MINUTE_MS);
+    const correct = () => mother.put(`/vitals/${reading.id}`, { ...reading, editedAt: undefined, value1: 156 });
+    return { mother, visit, reading, correct };
+  }
+
+  test('is listed with the reading’s correction', async () => {
+    const { mother, correct } = await givenVisit();
+
+    await correct();
+
+    expect((await mother.get('/antenatal-visits')).body.items).toMatchObject([{ bpSys: 156, bpDia: 112 }]);
+  });
+
+  test('is exported with the reading’s correction', async () => {
+    const { mother, correct } = await givenVisit();
+
+    await correct();
+
+    expect(JSON.parse((await exportOf(mother))['data/antenatal-visits.json'])).toMatchObject([{ bpSys: 156 }]);
+  });
+
+  test('has no pressure once the reading is deleted', async () => {
+    const { mother, visit, reading } = await givenVisit();
+
+    await mother.delete(`/vitals/${reading.id}`);
+
+    const { date, bpSys } = (await mother.get(`/antenatal-visits/${visit.id}`)).body;
+    expect({ date, bpSys }).toEqual({ date: '2027-01-07', bpSys: undefined });
+  });
+});
+
+describe('deleting a pregnancy', () => {
+  async function givenDeleted() {
+    const { mother, pregnancy } = await givenPregnancy({ status: 'delivered', deliveryDate: '2027-01-01' });
+    const pregnancyId = pregnancy.id;
+    await create(mother, '/antenatal-visits', { pregnancyId, date: '2026-12-20', bpSys: 120, bpDia: 80 });
+    await create(mother, '/postnatal-checks', { pregnancyId, date: '2027-01-03', bpSys: 130, bpDia: 85 });
+    await mother.delete(`/pregnancies/${pregnancyId}`);
+    return mother;
+  }
+
+  test('takes its postnatal checks with it', async () => {
+    const mother = await givenDeleted();
+
+    expect((await mother.get('/postnatal-checks')).body.items).toEqual([]);
+  });
+
+  test('keeps the readings of its visits and checks', async () => {
+    expect(await vitalsOf(await givenDeleted())).toMatchObject([{ value1: 130 }, { value1: 120 }]);
   });
 });
 

@@ -2,7 +2,7 @@ import type { Log } from '@halewise/core/logs/log';
 import {
   CHECK_UP_VITALS,
   hasSameValues,
-  readingKey,
+  linkedReadingIds,
   vitalsOf,
   type CheckUp,
   type CheckUpVital,
@@ -17,7 +17,7 @@ import { checkedEntry } from '@/src/store/logs/checked-entry';
 import { useMonths, useNewId } from '@/src/store/logs/hooks';
 import { goBack } from '@/src/ui/go-back';
 import { useToast } from '@/src/ui/overlay/toast';
-import { findReading } from './linked-readings';
+import { findReading } from './find-reading';
 
 /** Both leave the form. Saving goes to the alert, when a new pressure or temperature raises one. */
 interface CheckUpWriter<Entry> {
@@ -35,7 +35,8 @@ export function useCheckUpWriter<Entry extends CheckUp>(log: Log<Entry>, saved?:
   const id = saved?.id ?? newIds.checkUp;
 
   function savedReading(vital: CheckUpVital): Reading | undefined {
-    return saved && findReading(vitals, saved.readingIds?.[vital] ?? logs.idFor(vitalLog, readingKey(id, vital)));
+    const readingId = saved && linkedReadingIds(saved)?.[vital];
+    return readingId ? findReading(vitals, readingId) : undefined;
   }
 
   function readingsOf(checkUp: Entry, now: Date): EnteredReading[] {

@@ -19,7 +19,8 @@ export function logOf({ kind }: Pick<EntryRef, 'kind'>): Log {
 
 export function parentOf(kind: string, entry: LogEntry): EntryRef | null {
   const { parent } = logOf({ kind });
-  return parent ? { kind: parent.log.kind, id: parent.idOf(entry) } : null;
+  const id = parent?.idOf(entry);
+  return parent && id ? { kind: parent.log.kind, id } : null;
 }
 
 /** `YYYY-MM`, or empty in a log without dates. */

@@ -5,6 +5,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import type { Database } from '../../database/connect';
 import { pageOfEntries } from '../../logs/read';
 import { logEntries } from '../../logs/tables';
+import { followReadings } from '../../pregnancy/check-up-vitals';
 
 export async function logsInUse(db: Database, ownerId: string): Promise<Log[]> {
   const used = await db
@@ -23,7 +24,7 @@ export async function* pagesOf<Entry extends LogEntry>(
   let cursor: string | null = '';
   while (cursor !== null) {
     const page: Page<Entry> = await pageOfEntries(db, ownerId, log, { limit: MAX_PAGE_SIZE, cursor });
-    yield page.items;
+    yield await followReadings(db, ownerId, page.items);
     cursor = page.nextCursor;
   }
 }
