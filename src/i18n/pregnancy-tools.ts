@@ -26,6 +26,8 @@ export const weight = {
   atVisit: 'at a visit',
   add: 'Add a weight',
   edit: 'Edit weight',
+  hint: 'The same scale, in the morning, gives the truest trend.',
+  save: 'Save weight',
   delete: 'Delete this weight',
   deleteQuestion: { title: 'Delete this weight?', message: 'This cannot be undone.', yes: 'Delete' },
   described: (date: string): string => `Weight of ${date}`,

@@ -95,6 +95,9 @@ export const questions = {
   edit: 'Edit question',
   editOne: (question: string): string => `Edit: ${question}`,
   label: 'Your question',
+  example: 'Is it safe to keep swimming?',
+  hint: 'It also goes into your maternity summary.',
+  save: 'Save question',
   delete: 'Delete this question',
   deleteQuestion: { title: 'Delete this question?', message: 'This cannot be undone.', yes: 'Delete' },
 };

@@ -63,7 +63,7 @@ test('a weight is judged against the band for twins', async () => {
 
   await tap('Add a weight');
   await type('Weight', '75');
-  await tap('Save');
+  await tap('Save weight');
 
   expect(await screen.findByText('In range')).toBeOnTheScreen();
 });
@@ -72,7 +72,7 @@ test('the maternity summary holds her questions as text', async () => {
   const { device } = await givenWeek(32, { path: '/pregnancy/questions' });
   await tap('Add a question');
   await type('Your question', 'Is <b>this</b> safe?');
-  await tap('Save');
+  await tap('Save question');
   await screen.findByText('For next time');
 
   await goTo('/pregnancy');

@@ -23,7 +23,7 @@ import { VaccineTicks } from './VaccineTicks';
 const { form: words, notices, subjects } = copy.baby.growth;
 
 function MeasurementForm({ baby }: BabyProps): ReactNode {
-  const { id, saved, deletion } = useEntryEditor(growthLog, words);
+  const { id, saved, page } = useEntryEditor(growthLog, words);
   const { logs } = useServices();
   const today = useToday();
   const units = useBabyUnits();
@@ -47,14 +47,7 @@ function MeasurementForm({ baby }: BabyProps): ReactNode {
 
   const lengthField = { control, unit: units.length, inputMode: 'decimal' } as const;
   return (
-    <FormPage
-      overline={baby.shownName}
-      title={saved ? words.edit : words.add}
-      form={form}
-      submitLabel={words.save}
-      onSubmit={save}
-      deletion={deletion}
-    >
+    <FormPage overline={baby.shownName} {...page} form={form} onSubmit={save}>
       <DateField control={control} name="date" label={words.date} min={baby.birthDate} max={today} />
       <WeightField control={control} name="weightKg" label={words.weight} />
       <TextField {...lengthField} name="lengthCm" label={words.length} hint={words.lengthHint} />

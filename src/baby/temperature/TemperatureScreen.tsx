@@ -30,7 +30,7 @@ const UNIT_OPTIONS = temperatureUnit.options.map((value) => ({ value, label: val
 const temperatureForm = z.object({ temperature: typedNumber, temperatureUnit, date: calendarDate, time: clockTime });
 
 function TemperatureForm({ baby }: BabyProps): ReactNode {
-  const { id, saved, deletion } = useEntryEditor(temperatureLog, words);
+  const { id, saved, page } = useEntryEditor(temperatureLog, words);
   const { device, logs } = useServices();
   const [units] = useUnits();
   const today = useToday();
@@ -64,14 +64,7 @@ function TemperatureForm({ baby }: BabyProps): ReactNode {
   }
 
   return (
-    <FormPage
-      overline={baby.shownName}
-      title={saved ? words.edit : words.add}
-      form={form}
-      submitLabel={words.save}
-      onSubmit={save}
-      deletion={deletion}
-    >
+    <FormPage overline={baby.shownName} {...page} form={form} onSubmit={save}>
       <TextField
         control={control}
         name="temperature"

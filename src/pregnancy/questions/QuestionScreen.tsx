@@ -14,7 +14,7 @@ const words = copy.pregnancy.questions;
 const questionForm = visitQuestion.pick({ text: true });
 
 function QuestionForm({ pregnancy }: PregnancyProps): ReactNode {
-  const { id, saved, deletion } = useEntryEditor(questionLog, words);
+  const { id, saved, page } = useEntryEditor(questionLog, words);
   const { device, logs } = useServices();
   const form = useForm({ resolver: zodResolver(questionForm), defaultValues: { text: saved?.text ?? '' } });
 
@@ -25,15 +25,16 @@ function QuestionForm({ pregnancy }: PregnancyProps): ReactNode {
   }
 
   return (
-    <FormPage
-      overline={words.title}
-      title={saved ? words.edit : words.add}
-      form={form}
-      submitLabel={copy.common.save}
-      onSubmit={save}
-      deletion={deletion}
-    >
-      <TextField control={form.control} name="text" label={words.label} multiline autoFocus={!saved} />
+    <FormPage overline={words.title} {...page} form={form} onSubmit={save}>
+      <TextField
+        control={form.control}
+        name="text"
+        label={words.label}
+        placeholder={words.example}
+        hint={words.hint}
+        multiline
+        autoFocus={!saved}
+      />
     </FormPage>
   );
 }

@@ -17,7 +17,7 @@ import { forActivePregnancy, type PregnancyProps } from '../for-pregnancy';
 const { weight: words, checkUp, visits } = copy.pregnancy;
 
 function WeighInForm({ pregnancy }: PregnancyProps): ReactNode {
-  const { id, saved, deletion } = useEntryEditor(weighInLog, words);
+  const { id, saved, page } = useEntryEditor(weighInLog, words);
   const { logs } = useServices();
   const { weight: unit } = useAdultUnits();
   const today = useToday();
@@ -32,15 +32,15 @@ function WeighInForm({ pregnancy }: PregnancyProps): ReactNode {
   }
 
   return (
-    <FormPage
-      overline={words.title}
-      title={saved ? words.edit : words.add}
-      form={form}
-      submitLabel={copy.common.save}
-      onSubmit={save}
-      deletion={deletion}
-    >
-      <TextField control={form.control} name="weightKg" label={visits.form.weight} unit={unit} inputMode="decimal" />
+    <FormPage overline={words.title} {...page} form={form} onSubmit={save}>
+      <TextField
+        control={form.control}
+        name="weightKg"
+        label={visits.form.weight}
+        hint={words.hint}
+        unit={unit}
+        inputMode="decimal"
+      />
       <DateField control={form.control} name="date" label={checkUp.date} min={pregnancy.lmpDate} max={today} />
     </FormPage>
   );
