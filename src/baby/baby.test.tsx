@@ -98,6 +98,15 @@ test('a baby who is already born can be added without a pregnancy', async () => 
   expect(await screen.findByText('4 months old')).toBeOnTheScreen();
 });
 
+test('a saved weight is converted when another unit is chosen', async () => {
+  await givenBaby({ screenName: '/edit', birthWeightKg: 3.402 });
+
+  await tap('lb and oz');
+
+  expect(screen.getByLabelText('Birth weight')).toHaveDisplayValue('7');
+  expect(screen.getByLabelText('Birth weight, ounces')).toHaveDisplayValue('8');
+});
+
 test('correcting a birth date moves the pregnancy’s delivery date', async () => {
   const { add, open, stored } = await familyOn('2027-01-14');
   const pregnancy = await add('/pregnancies', {

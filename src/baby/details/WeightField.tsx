@@ -11,7 +11,7 @@ import { Input, type InputProps } from '@/src/ui/Input';
 import { optionsOf } from '@/src/ui/option';
 import { Text } from '@/src/ui/Text';
 import { babyWeightUnit } from '../units';
-import { suggestedUnit, type TypedWeight } from './typed-weight';
+import { suggestedUnit, typedWeight, typedWeightFrom, type TypedWeight } from './typed-weight';
 
 const words = copy.baby.weight;
 const UNIT_OPTIONS = optionsOf(weightUnit.options, words.units);
@@ -38,12 +38,19 @@ export function WeightField<Values extends FieldValues, Parsed>(props: FieldProp
   const { field, fieldState } = useController({ control, name });
   const [, rememberUnit] = useLocalValue(babyWeightUnit);
   const typed: TypedWeight = field.value;
+  // A saved weight is converted to another unit. Once the person types, choosing a unit says what they meant.
+  const [savedKg, setSavedKg] = useState(() => typedWeight.safeParse(typed).data);
   const { error, invalid } = fieldState;
   const message: string | undefined = error?.message ?? get(error, 'amount.message') ?? get(error, 'ounces.message');
   const suggested = invalid ? suggestedUnit(typed) : null;
 
+  function type(change: Partial<TypedWeight>): void {
+    field.onChange({ ...typed, ...change });
+    setSavedKg(undefined);
+  }
+
   function chooseUnit(unit: WeightUnit): void {
-    field.onChange({ ...typed, unit });
+    field.onChange(savedKg ? typedWeightFrom(unit, savedKg) : { ...typed, unit });
     rememberUnit(unit);
   }
 
@@ -55,7 +62,7 @@ export function WeightField<Values extends FieldValues, Parsed>(props: FieldProp
           unit={typed.unit}
           hasError={invalid}
           value={typed.amount}
-          onChangeText={(amount) => field.onChange({ ...typed, amount })}
+          onChangeText={(amount) => type({ amount })}
         />
         {typed.unit === 'lb' && (
           <AmountBox
@@ -63,7 +70,7 @@ export function WeightField<Values extends FieldValues, Parsed>(props: FieldProp
             unit="oz"
             hasError={invalid}
             value={typed.ounces}
-            onChangeText={(ounces) => field.onChange({ ...typed, ounces })}
+            onChangeText={(ounces) => type({ ounces })}
           />
         )}
       </View>

@@ -1,13 +1,18 @@
 import { babyLog, type Baby } from '@halewise/core/baby/baby';
 import { InputError } from '@halewise/core/contracts/input-error';
 import { activePregnancy, pregnancyLog } from '@halewise/core/pregnancy/pregnancy';
+import type { CalendarDate } from '@halewise/core/time/calendar';
 import { selectBirthRecords } from '@/src/alerts/maternal';
 import { copy } from '@/src/i18n/copy';
 import { useAppSelector, useServices } from '@/src/store/hooks';
 import type { Draft } from '@/src/store/logs/log-writer';
-import { selectBabyRecords } from '../select';
+import { selectBabyRecords, type BabyRecords } from '../select';
 
 const words = copy.baby.form;
+
+function recordedDates({ growthEntries, vaccinations }: BabyRecords): CalendarDate[] {
+  return [...growthEntries.map(({ date }) => date), ...vaccinations.flatMap(({ givenOn }) => givenOn ?? [])];
+}
 
 /** Saves a baby whose birth date agrees with the other records, and moves its pregnancy's delivery date with it. */
 export function useSaveBaby(): (baby: Draft<Baby>) => Promise<void> {
@@ -19,8 +24,8 @@ export function useSaveBaby(): (baby: Draft<Baby>) => Promise<void> {
     if (ownerGaveBirth && active && birthDate > active.lmpDate) {
       throw new InputError({ birthDate: words.bornOfActivePregnancy });
     }
-    const [firstEntry] = selectBabyRecords(store.getState(), id).growthEntries;
-    if (firstEntry && firstEntry.date < birthDate) throw new InputError({ birthDate: words.entryBeforeBirth });
+    const recorded = recordedDates(selectBabyRecords(store.getState(), id));
+    if (recorded.some((date) => date < birthDate)) throw new InputError({ birthDate: words.entryBeforeBirth });
   }
 
   return async (baby) => {
