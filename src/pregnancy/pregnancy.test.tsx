@@ -95,6 +95,15 @@ describe('a visit on 20 January', () => {
     );
   });
 
+  test('is no longer announced once its date is cleared', async () => {
+    const { device } = await givenWeek(11, { firstVisit: '2027-01-20' });
+    await waitFor(() => expect(pendingNotices(device, /visit/)).toHaveLength(2));
+
+    await tap(/^Clear/);
+
+    await waitFor(() => expect(pendingNotices(device, /visit/)).toEqual([]));
+  });
+
   test('gives nothing away when notices are discreet', async () => {
     const { device, services } = await givenWeek(11, { visit: { nextVisit: '2027-01-20' } });
     const discreet = { title: 'Halewise reminder', body: 'You have something planned. Open the app to see it.' };

@@ -41,6 +41,8 @@ const MENU = [
   { value: '/pregnancy/end', icon: Leaf, label: words.end.title },
 ];
 
+const RECORD_BIRTH = { label: words.birth.title, onPress: () => router.push('/pregnancy/birth') };
+
 export function ExpectingHub({ pregnancy }: PregnancyProps): ReactNode {
   const { sync } = useServices();
   const today = useToday();
@@ -56,7 +58,7 @@ export function ExpectingHub({ pregnancy }: PregnancyProps): ReactNode {
     >
       <OpenAlertBanner />
       <VisitFindings pregnancy={pregnancy} />
-      {weeks >= LATE_FROM_WEEK && <Banner tone="caution" {...words.pastDue} />}
+      {weeks >= LATE_FROM_WEEK && <Banner tone="caution" {...words.pastDue} actions={[RECORD_BIRTH]} />}
       <MedicineWarningBanner />
       <SyncNotice />
       <ProgressCard pregnancy={pregnancy} today={today} />

@@ -3,6 +3,7 @@ import { pregnancyLog } from '@halewise/core/pregnancy/pregnancy';
 import { visitLog } from '@halewise/core/pregnancy/visit';
 import { addDays, localDate, localMoment } from '@halewise/core/time/calendar';
 import CalendarHeart from 'lucide-react-native/icons/calendar-heart';
+import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useToday } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
@@ -11,6 +12,7 @@ import { useAskForNotices } from '@/src/notifications/use-notice-permission';
 import { useServices } from '@/src/store/hooks';
 import { useToast } from '@/src/ui/overlay/toast';
 import { usePickDate } from '@/src/ui/overlay/use-pick-date';
+import { RoundButton } from '@/src/ui/RoundButton';
 import { Row } from '@/src/ui/Row';
 import { useAction } from '@/src/ui/use-action';
 import type { PregnancyProps } from '../for-pregnancy';
@@ -39,6 +41,20 @@ export function NextVisitRow({ pregnancy }: PregnancyProps): ReactNode {
     toast(copy.common.saved);
   });
 
-  const detail = booked ? formatDay(booked, today) : words.setNext;
-  return <Row icon={CalendarHeart} tone="rose" title={words.next} detail={detail} onPress={book.run} />;
+  const clear = useAction(async () => {
+    const bookings = visits.filter(({ nextVisit }) => nextVisit && nextVisit >= today);
+    for (const visit of bookings) await logs.save(visitLog, { ...visit, nextVisit: undefined });
+    if (pregnancy.firstVisit) await logs.save(pregnancyLog, { ...pregnancy, firstVisit: undefined });
+  });
+
+  return (
+    <Row
+      icon={CalendarHeart}
+      tone="rose"
+      title={words.next}
+      detail={booked ? formatDay(booked, today) : words.setNext}
+      control={booked && <RoundButton icon={X} label={copy.common.clear(words.next)} onPress={clear.run} />}
+      onPress={book.run}
+    />
+  );
 }
