@@ -174,6 +174,15 @@ describe('a moderator', () => {
     ]);
   });
 
+  test('sees a toilet without its author', async () => {
+    const { visitor, toilet } = await givenToilet(server);
+    await report(visitor, 'toilet', toilet.id);
+
+    const [item] = await queue();
+
+    expect(item.toilet).not.toHaveProperty('addedBy');
+  });
+
   test.each(['/vitals', '/changes', '/pregnancies', '/records', '/symptom-checks', '/appointments'])(
     'cannot read %s',
     async (url) => {

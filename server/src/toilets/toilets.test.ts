@@ -25,6 +25,14 @@ describe('searching', () => {
     expect(await namesNear(caller, HERE)).toEqual(['Near', 'Far']);
   });
 
+  test('does not say who added each', async () => {
+    const caller = await givenToilets(HERE);
+
+    const { body } = await caller.get(`/toilets?lat=${HERE.lat}&lng=${HERE.lng}`);
+
+    expect(body.items[0]).not.toHaveProperty('addedBy');
+  });
+
   test('stops at the radius', async () => {
     const caller = await givenToilets({ name: 'In', ...northOf(HERE, 24) }, { name: 'Out', ...northOf(HERE, 26) });
 

@@ -34,6 +34,7 @@ describe('a feature', () => {
     [{ fee: ' Yes ' }, { paid: true }],
     [{ fee: '0.50 EUR' }, { paid: true }],
     [{ charge: '20p' }, { paid: true }],
+    [{ charge: '0.00 EUR' }, { paid: false }],
     [{ fee: 'Mo-Fr 08:00-18:00' }, { paid: null }],
     [{ fee: null }, { paid: null }],
     [{ wheelchair: 'designated' }, { accessible: true }],
@@ -74,6 +75,14 @@ describe('a feature', () => {
     [7, { osm_type: 'way', osm_id: '12' }],
   ])('with the id %s and %j is known as the same way', (id, tags) => {
     expect(readFeature(aFeature(tags, { id })).importKey).toBe('w12');
+  });
+
+  test.each([
+    { amenity: null, building: 'toilets', 'disused:amenity': 'toilets' },
+    { disused: 'yes' },
+    { opening_hours: 'closed' },
+  ])('tagged %j is left out as closed', (tags) => {
+    expect(readFeature(aFeature(tags))).toBe('closed');
   });
 
   test('may hold its tags under "tags"', () => {

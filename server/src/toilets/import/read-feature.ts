@@ -2,10 +2,10 @@ import { areaAround } from '@halewise/core/geo/area';
 import { point, type Point } from '@halewise/core/geo/point';
 import { toiletInput, type ToiletInput } from '@halewise/core/toilets/toilet';
 import { z } from 'zod';
-import { readTags, type Tags } from './tags';
+import { isClosed, readTags, type Tags } from './tags';
 
 export type ImportedToilet = ToiletInput & { importKey: string };
-export type SkipReason = 'malformed' | 'not tagged as toilets' | 'without a position in degrees';
+export type SkipReason = 'malformed' | 'not tagged as toilets' | 'closed' | 'without a position in degrees';
 
 const ELEMENT = /^([nwra])(?:ode|ay|elation)?\/?(\d+)$/;
 
@@ -47,6 +47,7 @@ export function readFeature(record: unknown): ImportedToilet | SkipReason {
   if (!read) return 'malformed';
 
   const tags = tagsOf(read.properties ?? {});
+  if (isClosed(tags)) return 'closed';
   const facts = readTags(tags);
   if (!facts) return 'not tagged as toilets';
 

@@ -8,12 +8,15 @@ type Facts = Omit<ToiletInput, 'lat' | 'lng'>;
 type Meanings<Meaning> = [values: RegExp, meaning: Meaning][];
 
 const PREFIX = 'toilets:';
+const YES = /^(yes|true)$/i;
 const NO = /^(no|false|0)$/i;
 
 const PAID: Meanings<boolean> = [
   [NO, false],
   [/^(free|none|donation)$/i, false],
-  [/^(yes|true)$/i, true],
+  // An amount of nothing, such as "0.00 EUR".
+  [/^\D*0([.,]0+)?\D*$/, false],
+  [YES, true],
   // An amount, but not the hours at which a fee is asked.
   [/^[^:]*[1-9][^:]*$/, true],
 ];
@@ -52,6 +55,13 @@ function factsOf(tags: Tags): Facts {
     hours: shortened(tags.opening_hours),
     note: shortened(tags.description ?? tags.note),
   };
+}
+
+/** A block that has shut stays on the map as a building, or with a tag that says so. */
+export function isClosed(tags: Tags): boolean {
+  const wasToilets = [tags['disused:amenity'], tags['abandoned:amenity']].includes('toilets');
+  const isOutOfUse = [tags.disused, tags.abandoned].some((value = '') => YES.test(value));
+  return (wasToilets && !tags.amenity) || isOutOfUse || /^(closed|off)$/i.test(tags.opening_hours ?? '');
 }
 
 /** What the tags say of an element's toilets, or null when they do not say that it has any. */
