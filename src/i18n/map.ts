@@ -50,6 +50,8 @@ export const map = {
 
   ratings: {
     none: 'No ratings yet',
+    /** By the number of stars chosen, from none. */
+    verdicts: ['Tap a star', 'Very poor', 'Poor', 'Fair', 'Good', 'Excellent'],
     count: (amount: number): string => count(amount, 'rating'),
     share: (stars: number, amount: number): string => `${count(stars, 'star')}: ${amount}`,
   },

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { copy } from '@/src/i18n/copy';
 import { formatNumber } from '@/src/i18n/format';
+import { Badge } from './Badge';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -31,21 +32,25 @@ export function Stars({ count }: { count: number }): ReactNode {
   );
 }
 
+/** Five stars to choose from, over the word for the choice. */
 export function StarPicker({ value, onChange }: { value: number; onChange(stars: number): void }): ReactNode {
   return (
-    <View className="flex-row justify-center">
-      {ONE_TO_FIVE.map((star) => (
-        <Pressable
-          key={star}
-          role="radio"
-          aria-label={copy.common.stars(star)}
-          aria-checked={star === value}
-          onPress={() => onChange(star)}
-          className="h-12 w-12 items-center justify-center active:opacity-60"
-        >
-          <Icon icon={Star} color="caution" size={32} isFilled={star <= value} />
-        </Pressable>
-      ))}
+    <View className="items-center gap-2">
+      <View className="flex-row">
+        {ONE_TO_FIVE.map((star) => (
+          <Pressable
+            key={star}
+            role="radio"
+            aria-label={copy.common.stars(star)}
+            aria-checked={star === value}
+            onPress={() => onChange(star)}
+            className="h-12 w-12 items-center justify-center active:opacity-60"
+          >
+            <Icon icon={Star} color={star <= value ? 'caution' : 'caption'} size={36} isFilled={star <= value} />
+          </Pressable>
+        ))}
+      </View>
+      <Badge tone={value > 0 ? 'caution' : 'neutral'} label={copy.map.ratings.verdicts[value] ?? ''} />
     </View>
   );
 }

@@ -7,7 +7,7 @@ export const NEARBY_M = 25_000;
 /** A toilet this close to a new pin may be the same one. */
 export const SAME_PLACE_M = 25;
 
-export const toiletFilter = z.enum(['free', 'accessible', 'babyChanging', 'openToAll']);
+export const toiletFilter = z.enum(['free', 'accessible', 'openToAll', 'babyChanging']);
 export type ToiletFilter = z.infer<typeof toiletFilter>;
 
 const isWanted = z.stringbool().optional();

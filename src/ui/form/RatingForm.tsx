@@ -8,11 +8,13 @@ import { goBack } from '../go-back';
 import { useToast } from '../overlay/toast';
 import type { Question } from '../overlay/use-confirm';
 import { StarPicker } from '../Stars';
-import { Labelled } from './field';
+import { Text } from '../Text';
+import { FieldError } from './field';
 import { FormPage } from './FormPage';
 import { TextField } from './TextField';
 
 interface RatingWords extends Record<'write' | 'edit' | 'stars' | 'text' | 'publish' | 'published' | 'delete', string> {
+  textExample?: string;
   textHint(firstName: string): string;
   deleteQuestion: Question;
 }
@@ -53,15 +55,18 @@ export function RatingForm({ words, about, authorName, own, onPublish, onDelete 
       onSubmit={publish}
       deletion={own ? deletion : undefined}
     >
-      <Labelled label={words.stars} error={stars.fieldState.error?.message}>
-        <Card>
-          <StarPicker value={stars.field.value} onChange={stars.field.onChange} />
-        </Card>
-      </Labelled>
+      <Card className="items-center py-6">
+        <Text role="heading" variant="heading" className="text-center">
+          {words.stars}
+        </Text>
+        <StarPicker value={stars.field.value} onChange={stars.field.onChange} />
+        <FieldError message={stars.fieldState.error?.message} />
+      </Card>
       <TextField
         control={control}
         name="text"
         label={words.text}
+        placeholder={words.textExample}
         hint={words.textHint(firstName(authorName))}
         multiline
       />
