@@ -1,9 +1,21 @@
 import { babyLog } from '@halewise/core/baby/baby';
-import { tap, type } from '../../browser/phone';
+import { addDays, localDate } from '@halewise/core/time/calendar';
+import type { Page } from '@playwright/test';
+import { pick, tap, type } from '../../browser/phone';
 import { storyId } from '../../demo/story-writer';
 import type { Shot } from '../shot';
 
 const EMMA = `/babies/${storyId('mother', babyLog)}`;
+
+async function addFeverishNewborn(page: Page): Promise<void> {
+  await tap(page, 'Boy');
+  await tap(page, /^Date of birth/);
+  await pick(page, addDays(localDate(new Date()), -5));
+  await tap(page, 'Save baby');
+  await tap(page, 'Add a temperature');
+  await type(page, 'Temperature', '38.4');
+  await tap(page, 'Save temperature');
+}
 
 export const shots: Shot[] = [
   { name: 'growth', as: 'mother', path: EMMA },
@@ -26,5 +38,6 @@ export const shots: Shot[] = [
   { name: 'vaccine', as: 'mother', path: `${EMMA}/vaccine?dose=rota-3` },
   { name: 'temperatures', as: 'mother', path: `${EMMA}/temperatures` },
   { name: 'temperature', as: 'mother', path: `${EMMA}/temperature` },
+  { name: 'fever', as: 'new patient', path: '/babies/new', act: addFeverishNewborn },
   { name: 'danger-signs', as: 'mother', path: '/danger-signs?group=baby' },
 ];

@@ -10,13 +10,24 @@ function tapping(...names: (string | RegExp)[]): (page: Page) => Promise<void> {
 }
 
 /** For states that would spoil a demo login: a new account that has just started a pregnancy. */
-async function startAsNewcomer(page: Page, daysPregnant: number): Promise<void> {
-  await type(page, 'Full name', 'Ana Silva');
-  await tap(page, /^Birth date/);
-  await pick(page, '1994-03-08');
-  await tapping('Female', 'Continue', 'Pregnancy', 'Start a pregnancy', /^First day of your last period/)(page);
-  await pick(page, addDays(localDate(new Date()), -daysPregnant));
-  await tap(page, 'Start following');
+function inWeek(week: number, then?: (page: Page) => Promise<void>): Omit<Shot, 'name'> {
+  async function act(page: Page): Promise<void> {
+    await tapping('Start a pregnancy', /^First day of your last period/)(page);
+    await pick(page, addDays(localDate(new Date()), -7 * week));
+    await tap(page, 'Start following');
+    await then?.(page);
+  }
+  return { as: 'new patient', path: '/pregnancy', act };
+}
+
+async function logWorryingVisit(page: Page): Promise<void> {
+  await tap(page, 'Log a visit');
+  await type(page, 'Upper pressure', '165');
+  await type(page, 'Lower pressure', '112');
+  await type(page, 'Haemoglobin', '10.2');
+  await tapping('2+', 'Save visit')(page);
+  await page.waitForURL(/readings/);
+  await tap(page, 'Back');
 }
 
 export const shots: Shot[] = [
@@ -39,12 +50,7 @@ export const shots: Shot[] = [
   },
   {
     name: 'movements-call',
-    as: 'newcomer',
-    path: '/about-you',
-    async act(page) {
-      await startAsNewcomer(page, 34 * 7);
-      await tapping('Movements', 'I have noticed a change', 'Start counting', 'I felt a movement', 'Finish')(page);
-    },
+    ...inWeek(34, tapping('Movements', 'I have noticed a change', 'Start counting', 'I felt a movement', 'Finish')),
   },
   { name: 'contractions', as: 'pregnant', path: '/pregnancy/contractions' },
   {
@@ -57,16 +63,9 @@ export const shots: Shot[] = [
   { name: 'danger-sign', as: 'pregnant', path: '/danger-signs', act: tapping(/headache/) },
   { name: 'birth', as: 'pregnant', path: '/pregnancy/birth' },
   { name: 'end', as: 'pregnant', path: '/pregnancy/end' },
-  { name: 'hub-overdue', as: 'newcomer', path: '/about-you', act: (page) => startAsNewcomer(page, 22 * 7) },
-  {
-    name: 'hub-after-loss',
-    as: 'newcomer',
-    path: '/about-you',
-    async act(page) {
-      await startAsNewcomer(page, 11 * 7);
-      await tapping('More', 'This pregnancy has ended', 'Stop following')(page);
-    },
-  },
+  { name: 'hub-overdue', ...inWeek(22) },
+  { name: 'hub-critical', ...inWeek(32, logWorryingVisit) },
+  { name: 'hub-after-loss', ...inWeek(11, tapping('More', 'This pregnancy has ended', 'Stop following')) },
   { name: 'hub-after-birth', as: 'mother', path: '/pregnancy' },
   { name: 'earlier', as: 'mother', path: '/pregnancy', act: tapping(/\d{4} to /) },
   { name: 'postnatal', as: 'mother', path: '/pregnancy', act: tapping(/^Postnatal checks/) },
