@@ -48,7 +48,8 @@ export const growth = {
     `${indicator} chart. Latest: ${latest}. Every entry is listed under Measurements.`,
   measurements: 'Measurements',
   atBirth: 'At birth',
-  headOf: (size: string): string => `head ${size}`,
+  lengthOf: (size: string): string => `Length ${size}`,
+  headOf: (size: string): string => `Head ${size}`,
   notices: {
     newbornLoss: (percent: string): string => `${percent}% below birth weight`,
     newbornLossAdvice: 'Losing more than a tenth needs a check of feeding. Call your midwife or doctor today.',

@@ -1,11 +1,12 @@
 import type { Span } from '@halewise/core/baby/vaccine-schedule';
 import { count } from './plural';
 
+const AGAINST_POLIO = 'Protects against polio, which can paralyse.';
+
 const doseNotes: Record<string, string> = {
   'hepb-1': 'Best given within 24 hours of birth.',
   'hepb-4': 'Some countries give three doses in all.',
   opv0: 'Given where the risk of polio is high.',
-  'dtp-1': 'Protects against diphtheria, tetanus and whooping cough.',
   'dtp-4': 'The booster, at any time from 12 to 23 months.',
   'pcv-2': 'Some countries give it at 14 weeks, at least 8 weeks after the first.',
   'pcv-3': 'Some countries give it as a booster at 9 to 18 months.',
@@ -31,6 +32,19 @@ export const vaccines = {
     ipv: 'Injected polio',
     measles: 'Measles',
     rubella: 'Rubella',
+  },
+  purposes: {
+    bcg: 'Protects against severe tuberculosis.',
+    hepb: 'Protects against a virus that harms the liver.',
+    opv0: AGAINST_POLIO,
+    dtp: 'Protects against diphtheria, tetanus and whooping cough.',
+    hib: 'Protects against one cause of meningitis and pneumonia.',
+    opv: AGAINST_POLIO,
+    pcv: 'Protects against a common cause of pneumonia and meningitis.',
+    rota: 'Protects against a common cause of severe diarrhoea.',
+    ipv: AGAINST_POLIO,
+    measles: 'Protects against measles, which can harm the lungs and brain.',
+    rubella: 'Protects against German measles.',
   },
   doseNotes,
   dose: (name: string, number: number): string => `${name}, dose ${number}`,

@@ -52,7 +52,7 @@ export const mood = {
     lostEnjoyment: 'How often was it hard to enjoy anything?',
     feltLow: 'How often did you feel low, or without hope?',
   },
-  answers: ['Never', 'Some days', 'Most days', 'Almost every day'],
+  answers: ['Never', 'Some days', 'Most days', 'Almost daily'],
   submit: 'See what may help',
   steps: {
     talkToSomeone: {

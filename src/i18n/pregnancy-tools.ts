@@ -14,7 +14,7 @@ export const weight = {
   withTwins: 'with twins',
   credit: 'Institute of Medicine, 2009',
   noRange: 'No range has been published for this pregnancy. Ask your midwife or doctor what to aim for.',
-  weekTick: (week: number): string => `Wk ${week}`,
+  weekTick: (week: number): string => (week === 0 ? 'Week' : String(week)),
   chartSummary: (gain: string): string => `Weight gain chart. ${gain} so far. Every weight is listed below.`,
   needsStart: {
     title: 'Add your starting point',

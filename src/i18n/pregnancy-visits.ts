@@ -42,6 +42,7 @@ export const visits = {
   },
   next: 'Next visit',
   nextOn: (day: string): string => `Next visit: ${day}`,
+  clearQuestion: { title: 'Clear the next visit?', message: 'We will not remind you of it.', yes: 'Clear the date' },
   setNext: 'Set its date to be reminded',
   overdue: (week: number): string => `Your week ${week} visit is overdue`,
   noticesOff: 'We cannot remind you of your next visit.',

@@ -40,7 +40,8 @@ export const pregnancy = {
   thisWeek: 'This week',
   allWeeks: 'All weeks',
   weekByWeek: 'Week by week',
-  yourBaby: 'Your baby',
+  weekFrom: (date: string): string => `From ${date}`,
+  growing: 'Growing',
   forYou: 'For you',
   weeksNote: 'Sizes and timings are averages. Every pregnancy keeps its own pace.',
   keepTrack: 'Keep track',
@@ -81,11 +82,17 @@ export const pregnancy = {
   end: {
     title: 'This pregnancy has ended',
     message: 'You do not need to say why.',
-    effects: [
-      'The week counter and all its reminders will stop.',
-      'What you recorded is kept, out of the way, until you choose to delete it.',
-      'For six weeks we will keep a closer eye on your vitals.',
-    ],
+    effects: {
+      quiet: { title: 'No more reminders', detail: 'The week counter stops too.' },
+      kept: {
+        title: 'Nothing is erased',
+        detail: 'What you recorded is kept, out of the way, until you choose to delete it.',
+      },
+      watched: {
+        title: 'Your health still matters',
+        detail: 'For six weeks we will keep a closer eye on your vitals.',
+      },
+    },
     date: 'When it ended',
     submit: 'Stop following',
     after: {

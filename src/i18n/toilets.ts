@@ -58,6 +58,7 @@ export const toilets = {
 
   rating: {
     title: 'Ratings and comments',
+    average: (stars: string, ratings: number): string => `${stars} out of 5, from ${count(ratings, 'rating')}`,
     write: 'Rate this toilet',
     edit: 'Edit your rating',
     stars: 'How was it?',

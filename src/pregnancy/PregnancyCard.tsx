@@ -1,6 +1,6 @@
 import { recentBirth } from '@halewise/core/pregnancy/births';
 import { antenatalContacts, bookedVisit, pendingContact } from '@halewise/core/pregnancy/contacts';
-import { gestationalAge, shareOfTerm } from '@halewise/core/pregnancy/gestation';
+import { gestationalAge } from '@halewise/core/pregnancy/gestation';
 import type { Pregnancy } from '@halewise/core/pregnancy/pregnancy';
 import type { AntenatalVisit } from '@halewise/core/pregnancy/visit';
 import type { CalendarDate } from '@halewise/core/time/calendar';
@@ -11,12 +11,11 @@ import { copy } from '@/src/i18n/copy';
 import { formatDate, formatDay } from '@/src/i18n/format';
 import { useAppSelector } from '@/src/store/hooks';
 import { Rows } from '@/src/ui/Card';
-import { Ring } from '@/src/ui/Ring';
 import { Row } from '@/src/ui/Row';
-import { Text } from '@/src/ui/Text';
 import type { PregnancyProps } from './for-pregnancy';
 import { PostnatalRow } from './postnatal/PostnatalRow';
 import { selectActivePregnancy, selectBirths, usePregnancyRecords } from './select';
+import { WeekRing } from './weeks/WeekRing';
 
 const words = copy.pregnancy;
 
@@ -30,16 +29,9 @@ function whatIsNext(pregnancy: Pregnancy, visits: AntenatalVisit[], today: Calen
 function WeekRow({ pregnancy, today }: PregnancyProps & { today: CalendarDate }): ReactNode {
   const { visits } = usePregnancyRecords(pregnancy.id);
   const age = gestationalAge(pregnancy.dueDate, today);
-  const ring = (
-    <Ring tone="rose" size={46} progress={shareOfTerm(pregnancy.dueDate, today)}>
-      <Text aria-hidden variant="label" color="ink" maxFontSizeMultiplier={1.3}>
-        {age.weeks}
-      </Text>
-    </Ring>
-  );
   return (
     <Row
-      leading={ring}
+      leading={<WeekRing dueDate={pregnancy.dueDate} on={today} />}
       title={words.weekAndDay(age)}
       detail={whatIsNext(pregnancy, visits, today)}
       onPress={() => router.push('/pregnancy')}

@@ -99,7 +99,8 @@ describe('a visit on 20 January', () => {
     const { device } = await givenWeek(11, { firstVisit: '2027-01-20' });
     await waitFor(() => expect(pendingNotices(device, /visit/)).toHaveLength(2));
 
-    await tap(/^Clear/);
+    await tap('Clear next visit');
+    await tap('Clear the date');
 
     await waitFor(() => expect(pendingNotices(device, /visit/)).toEqual([]));
   });

@@ -33,7 +33,7 @@ function Fact({ icon, label, answer, isWelcome }: FactProps): ReactNode {
   const tone = isWelcome ? 'accent' : 'caution';
   const color = answer ? tone : 'caption';
   return (
-    <View accessible className="grow gap-1 rounded-card border border-line bg-card px-3.5 py-3">
+    <View accessible className="grow justify-between gap-1 rounded-card border border-line bg-card px-3.5 py-3">
       <View className="flex-row items-center gap-1.5">
         <Icon icon={icon} color={color} size={16} />
         <Text variant="caption" className="shrink">

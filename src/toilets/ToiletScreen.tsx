@@ -9,7 +9,7 @@ import { useToiletCommentsInfiniteQuery } from '@/src/api/toilets';
 import { ReportableReview } from '@/src/flags/ReportableReview';
 import { useReport } from '@/src/flags/use-report';
 import { copy } from '@/src/i18n/copy';
-import { joinDetails } from '@/src/i18n/format';
+import { formatNumber, joinDetails } from '@/src/i18n/format';
 import { formatDistance } from '@/src/map/distance';
 import { useMyPlace } from '@/src/map/use-my-place';
 import { Banner } from '@/src/ui/Banner';
@@ -41,7 +41,7 @@ function ToiletActions({ toilet: { id, addedBy } }: { toilet: ToiletDetail }): R
 }
 
 function ToiletPage({ toilet, onRefresh }: { toilet: ToiletDetail; onRefresh(): PromiseLike<unknown> }): ReactNode {
-  const { id, name, isImported, spread, ownRating } = toilet;
+  const { id, name, isImported, spread, ownRating, ratingAvg, ratingCount } = toilet;
   const { place } = useMyPlace();
   const comments = useToiletCommentsInfiniteQuery(id);
   const rateLabel = ownRating ? words.rating.edit : words.rating.write;
@@ -50,6 +50,7 @@ function ToiletPage({ toilet, onRefresh }: { toilet: ToiletDetail; onRefresh(): 
     <QueryListPage
       overline={joinDetails(words.one, place && words.away(formatDistance(metresBetween(place, toilet))))}
       title={name}
+      subtitle={ratingCount > 0 ? words.rating.average(formatNumber(ratingAvg, 1), ratingCount) : undefined}
       actions={<ToiletActions toilet={toilet} />}
       query={{ ...comments, refetch: () => Promise.all([onRefresh(), comments.refetch()]) }}
       renderItem={(comment) => (

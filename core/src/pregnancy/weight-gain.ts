@@ -43,7 +43,8 @@ export function startingBmi({ heightCm, startWeightKg }: StartingPoint): number 
 export function advisedTotalGain({ expectedBabies = 1, ...start }: StartingPoint): GainKg | null {
   const bmi = startingBmi(start);
   const totals = TOTALS.findLast(({ fromBmi }) => bmi !== null && bmi >= fromBmi);
-  return [totals?.single, totals?.twins][expectedBabies - 1] ?? null;
+  if (!totals || expectedBabies > 2) return null;
+  return expectedBabies === 1 ? totals.single : (totals.twins ?? null);
 }
 
 /** Straight lines from nothing, through the first trimester's gain, to the total. */

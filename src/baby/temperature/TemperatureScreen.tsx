@@ -16,9 +16,10 @@ import { useUnits } from '@/src/store/preferences';
 import { ChoiceField } from '@/src/ui/form/ChoiceField';
 import { DateField } from '@/src/ui/form/DateField';
 import { FormPage } from '@/src/ui/form/FormPage';
-import { TextField } from '@/src/ui/form/TextField';
+import { NumberField } from '@/src/ui/form/NumberField';
 import { TimeField } from '@/src/ui/form/TimeField';
 import { typedNumber } from '@/src/ui/form/typed-number';
+import { Hint } from '@/src/ui/Hint';
 import { useToast } from '@/src/ui/overlay/toast';
 import { problemOf } from '@/src/ui/problem';
 import { forBaby, type BabyProps } from '../for-baby';
@@ -65,14 +66,8 @@ function TemperatureForm({ baby }: BabyProps): ReactNode {
 
   return (
     <FormPage overline={baby.shownName} {...page} form={form} onSubmit={save}>
-      <TextField
-        control={control}
-        name="temperature"
-        label={words.title}
-        hint={words.hint}
-        unit={unit}
-        inputMode="decimal"
-      />
+      <NumberField control={control} name="temperature" label={words.title} unit={unit} autoFocus={!saved} />
+      <Hint>{words.hint}</Hint>
       <ChoiceField control={control} name="temperatureUnit" label={words.unit} options={UNIT_OPTIONS} />
       <DateField control={control} name="date" label={words.day} min={baby.birthDate} max={today} />
       <TimeField control={control} name="time" label={words.time} />

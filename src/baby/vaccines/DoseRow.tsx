@@ -18,7 +18,7 @@ import { describeDose, doseName } from './wording';
 
 const { badges } = copy.baby.vaccines;
 
-const LOOKS: Record<DoseStatus, { tone: Tone; trailing?: ReactNode }> = {
+export const DOSE_LOOKS: Record<DoseStatus, { tone: Tone; trailing?: ReactNode }> = {
   given: { tone: 'accent', trailing: <Badge icon={Check} label={badges.given} /> },
   overdue: { tone: 'caution', trailing: <Badge tone="caution" label={badges.overdue} /> },
   due: { tone: 'rose', trailing: <Badge tone="rose" label={badges.due} /> },
@@ -33,7 +33,7 @@ export function DoseRow({ baby, dose, today }: BabyProps & { dose: CardDose; tod
   return (
     <Row
       icon={Syringe}
-      {...LOOKS[dose.status]}
+      {...DOSE_LOOKS[dose.status]}
       title={doseName(dose.key)}
       detail={joinDetails(detail, isUnsent && copy.common.waitingToSync)}
       onPress={() => router.push(doseUrl(baby.id, dose.key))}

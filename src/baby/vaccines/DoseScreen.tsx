@@ -18,9 +18,10 @@ import { forBaby, type BabyProps } from '../for-baby';
 import { useBabyRecords } from '../select';
 import { doseForm, doseState, type TypedDose } from './dose-form';
 import { useDoseWriter, vaccinationOf, type DoseNote } from './dose-records';
+import { ScheduledDoseCard } from './ScheduledDoseCard';
 import { doseName } from './wording';
 
-const { form: words, doseNotes } = copy.baby.vaccines;
+const words = copy.baby.vaccines.form;
 const STATES = optionsOf(doseState.options, words.states);
 
 // A dose that is owed is opened to be ticked, so that takes one tap.
@@ -73,12 +74,12 @@ function DoseForm({ baby }: BabyProps): ReactNode {
     <FormPage
       overline={baby.shownName}
       title={dose ? doseName(dose.key) : words.add}
-      subtitle={dose?.scheduled ? doseNotes[dose.key] : undefined}
       form={form}
       submitLabel={copy.common.save}
       onSubmit={save}
       deletion={deletion}
     >
+      {dose && <ScheduledDoseCard dose={dose} />}
       {!dose?.scheduled && <TextField control={control} name="vaccine" label={words.name} hint={words.nameHint} />}
       <ChoiceField control={control} name="state" label={words.state} options={STATES} />
       {state === 'given' && (

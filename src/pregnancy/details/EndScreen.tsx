@@ -2,16 +2,19 @@ import { calendarDate } from '@halewise/core/contracts/fields';
 import { pregnancyLog } from '@halewise/core/pregnancy/pregnancy';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import Leaf from 'lucide-react-native/icons/leaf';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useToday } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
 import { useServices } from '@/src/store/hooks';
-import { Card } from '@/src/ui/Card';
+import { Rows } from '@/src/ui/Card';
 import { DateField } from '@/src/ui/form/DateField';
 import { FormPage } from '@/src/ui/form/FormPage';
-import { Text } from '@/src/ui/Text';
+import { Row } from '@/src/ui/Row';
 import { forActivePregnancy, type PregnancyProps } from '../for-pregnancy';
 
 const words = copy.pregnancy.end;
@@ -29,11 +32,11 @@ function EndForm({ pregnancy }: PregnancyProps): ReactNode {
 
   return (
     <FormPage title={words.title} subtitle={words.message} form={form} submitLabel={words.submit} onSubmit={save}>
-      <Card>
-        {words.effects.map((effect) => (
-          <Text key={effect}>{effect}</Text>
-        ))}
-      </Card>
+      <Rows>
+        <Row icon={BellOff} {...words.effects.quiet} />
+        <Row icon={Archive} {...words.effects.kept} />
+        <Row icon={Leaf} {...words.effects.watched} />
+      </Rows>
       <DateField control={form.control} name="endedOn" label={words.date} min={pregnancy.lmpDate} max={today} />
     </FormPage>
   );

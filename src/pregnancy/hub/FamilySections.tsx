@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import type { ReactNode } from 'react';
 import { selectBirthRecords } from '@/src/alerts/maternal';
 import { BabyRow } from '@/src/baby/BabyRow';
@@ -37,6 +38,8 @@ export function EarlierPregnancies(): ReactNode {
         {earlier.reverse().map((pregnancy) => (
           <Row
             key={pregnancy.id}
+            icon={Archive}
+            tone="blue"
             title={describeSpan(pregnancy)}
             onPress={() => router.push(`/pregnancy/earlier/${pregnancy.id}`)}
           />

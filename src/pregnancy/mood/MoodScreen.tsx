@@ -9,9 +9,10 @@ import { formatDate, joinDetails } from '@/src/i18n/format';
 import { useServices } from '@/src/store/hooks';
 import { useEntries, useIsUnsent, useNewId } from '@/src/store/logs/hooks';
 import { Card, Rows } from '@/src/ui/Card';
-import { ChipCloud, ChoiceChips } from '@/src/ui/Chip';
+import { Chip } from '@/src/ui/Chip';
 import { FieldError } from '@/src/ui/form/field';
 import { FormPage } from '@/src/ui/form/FormPage';
+import { Grid } from '@/src/ui/Grid';
 import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
@@ -19,7 +20,6 @@ import { DeleteButton } from '../DeleteButton';
 import { SelfHarmBanner } from './SelfHarmBanner';
 
 const words = copy.pregnancy.mood;
-const ANSWERS = words.answers.map((label, value) => ({ value, label }));
 
 function MoodQuestion({ control, name }: { control: Control<MoodAnswers>; name: keyof MoodAnswers }): ReactNode {
   const { field, fieldState } = useController({ control, name });
@@ -28,9 +28,17 @@ function MoodQuestion({ control, name }: { control: Control<MoodAnswers>; name: 
       <Text role="heading" variant="strong">
         {words.questions[name]}
       </Text>
-      <ChipCloud>
-        <ChoiceChips options={ANSWERS} value={field.value} onChange={field.onChange} />
-      </ChipCloud>
+      <Grid columns={2}>
+        {words.answers.map((label, score) => (
+          <Chip
+            key={label}
+            role="radio"
+            label={label}
+            isSelected={field.value === score}
+            onPress={() => field.onChange(score)}
+          />
+        ))}
+      </Grid>
       <FieldError message={fieldState.error?.message} />
     </Card>
   );

@@ -33,8 +33,20 @@ function CounterButtons({ counter }: { counter: MovementCounter }): ReactNode {
         {words.question}
       </Text>
       <ButtonRow>
-        <Button variant="secondary" className="grow" label={words.asUsual} onPress={() => record.run(false)} />
-        <Button variant="secondary" className="grow" label={words.notAsUsual} onPress={() => record.run(true)} />
+        <Button
+          variant="secondary"
+          size="small"
+          className="grow"
+          label={words.asUsual}
+          onPress={() => record.run(false)}
+        />
+        <Button
+          variant="secondary"
+          size="small"
+          className="grow"
+          label={words.notAsUsual}
+          onPress={() => record.run(true)}
+        />
       </ButtonRow>
     </>
   );

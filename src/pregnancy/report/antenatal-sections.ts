@@ -22,10 +22,11 @@ const words = copy.pregnancy;
 /** Its dates and starting point, and what her latest tests call for. */
 export function pregnancyOverview(pregnancy: Pregnancy, visits: AntenatalVisit[], today: CalendarDate): Markup {
   const { expectedBabies = 1 } = pregnancy;
+  const [, twins, more] = words.form.babyCounts;
   const bmi = startingBmi(pregnancy);
   const facts = knownFacts([
     ...pregnancyFacts(pregnancy, today).map(({ label, value }): [string, string] => [label, value]),
-    [words.babies, expectedBabies > 1 && words.form.babyCounts.slice(0, expectedBabies).at(-1)],
+    [words.babies, expectedBabies > 1 && (expectedBabies === 2 ? twins : more)],
     [words.report.startingBmi, bmi !== null && formatNumber(bmi)],
   ]);
   const findings = visitFindings(visits).map((one) => markup`<p>${reportAlert(words.report.findings[one])}</p>`);

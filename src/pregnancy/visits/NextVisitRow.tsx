@@ -11,6 +11,7 @@ import { formatDay } from '@/src/i18n/format';
 import { useAskForNotices } from '@/src/notifications/use-notice-permission';
 import { useServices } from '@/src/store/hooks';
 import { useToast } from '@/src/ui/overlay/toast';
+import { useConfirm } from '@/src/ui/overlay/use-confirm';
 import { usePickDate } from '@/src/ui/overlay/use-pick-date';
 import { RoundButton } from '@/src/ui/RoundButton';
 import { Row } from '@/src/ui/Row';
@@ -26,6 +27,7 @@ export function NextVisitRow({ pregnancy }: PregnancyProps): ReactNode {
   const { visits } = usePregnancyRecords(pregnancy.id);
   const pickDate = usePickDate();
   const askForNotices = useAskForNotices();
+  const confirm = useConfirm();
   const toast = useToast();
   const booked = bookedVisit(pregnancy, visits, today);
 
@@ -42,6 +44,7 @@ export function NextVisitRow({ pregnancy }: PregnancyProps): ReactNode {
   });
 
   const clear = useAction(async () => {
+    if (!(await confirm(words.clearQuestion))) return;
     const bookings = visits.filter(({ nextVisit }) => nextVisit && nextVisit >= today);
     for (const visit of bookings) await logs.save(visitLog, { ...visit, nextVisit: undefined });
     if (pregnancy.firstVisit) await logs.save(pregnancyLog, { ...pregnancy, firstVisit: undefined });

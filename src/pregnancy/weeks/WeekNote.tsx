@@ -12,7 +12,7 @@ export function WeekNote({ week }: { week: number }): ReactNode {
   const [, baby, you] = words.weekNotes.findLast(([fromWeek]) => fromWeek <= week) ?? words.weekNotes[0];
   return (
     <Rows>
-      <Row icon={Sprout} tone="rose" title={words.yourBaby}>
+      <Row icon={Sprout} tone="rose" title={words.growing}>
         <Text>{baby}</Text>
       </Row>
       <Row icon={Heart} title={words.forYou}>

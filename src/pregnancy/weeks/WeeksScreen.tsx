@@ -8,15 +8,17 @@ import { Badge } from '@/src/ui/Badge';
 import { Card } from '@/src/ui/Card';
 import { Hint } from '@/src/ui/Hint';
 import { Page } from '@/src/ui/page/Page';
+import { Row } from '@/src/ui/Row';
 import { Segments } from '@/src/ui/Segments';
 import { Text } from '@/src/ui/Text';
 import { forActivePregnancy, type PregnancyProps } from '../for-pregnancy';
+import { WeekRing } from './WeekRing';
 
 const words = copy.pregnancy;
 const TRIMESTERS = ([1, 2, 3] as const).map((value) => ({ value, label: words.shortTrimesters[value] }));
 
-function Weeks({ pregnancy }: PregnancyProps): ReactNode {
-  const { weeks: thisWeek } = gestationalAge(pregnancy.dueDate, useToday());
+function Weeks({ pregnancy: { dueDate } }: PregnancyProps): ReactNode {
+  const { weeks: thisWeek } = gestationalAge(dueDate, useToday());
   const [trimester, setTrimester] = useState(trimesterOf(thisWeek));
   const notes = words.weekNotes.filter(([week]) => trimesterOf(week) === trimester);
   return (
@@ -24,17 +26,13 @@ function Weeks({ pregnancy }: PregnancyProps): ReactNode {
       <Segments options={TRIMESTERS} value={trimester} onChange={setTrimester} />
       {notes.map(([week, baby, you]) => (
         <Card key={week}>
-          <View className="flex-row flex-wrap items-center justify-between gap-2">
-            <Text role="heading" variant="heading">
-              {words.week(week)}
-            </Text>
-            {week === thisWeek ? (
-              <Badge tone="rose" label={words.thisWeek} />
-            ) : (
-              <Text variant="caption">
-                {words.checkUp.from(formatDate(firstDayOfWeek(pregnancy.dueDate, week), 'dayMonth'))}
-              </Text>
-            )}
+          <View className="-my-3">
+            <Row
+              leading={<WeekRing dueDate={dueDate} on={firstDayOfWeek(dueDate, week)} />}
+              title={words.week(week)}
+              detail={words.weekFrom(formatDate(firstDayOfWeek(dueDate, week), 'dayMonth'))}
+              trailing={week === thisWeek && <Badge tone="rose" label={words.thisWeek} />}
+            />
           </View>
           <View className="gap-1">
             <Text color="ink">{baby}</Text>

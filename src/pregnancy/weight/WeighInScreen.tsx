@@ -10,8 +10,9 @@ import { copy } from '@/src/i18n/copy';
 import { useServices } from '@/src/store/hooks';
 import { DateField } from '@/src/ui/form/DateField';
 import { FormPage } from '@/src/ui/form/FormPage';
-import { TextField } from '@/src/ui/form/TextField';
+import { NumberField } from '@/src/ui/form/NumberField';
 import { goBack } from '@/src/ui/go-back';
+import { Hint } from '@/src/ui/Hint';
 import { forActivePregnancy, type PregnancyProps } from '../for-pregnancy';
 
 const { weight: words, checkUp, visits } = copy.pregnancy;
@@ -33,15 +34,9 @@ function WeighInForm({ pregnancy }: PregnancyProps): ReactNode {
 
   return (
     <FormPage overline={words.title} {...page} form={form} onSubmit={save}>
-      <TextField
-        control={form.control}
-        name="weightKg"
-        label={visits.form.weight}
-        hint={words.hint}
-        unit={unit}
-        inputMode="decimal"
-      />
+      <NumberField control={form.control} name="weightKg" label={visits.form.weight} unit={unit} autoFocus={!saved} />
       <DateField control={form.control} name="date" label={checkUp.date} min={pregnancy.lmpDate} max={today} />
+      <Hint>{words.hint}</Hint>
     </FormPage>
   );
 }

@@ -1,6 +1,7 @@
 import { startingBmi } from '@halewise/core/pregnancy/weight-gain';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import Weight from 'lucide-react-native/icons/weight';
 import type { ReactNode } from 'react';
 import { formatIn, useAdultUnits } from '@/src/baby/units';
@@ -26,6 +27,7 @@ function WeighingRow({ id, source, date, week, weightKg }: Weighing): ReactNode 
   const isUnsent = useIsUnsent(id);
   return (
     <Row
+      icon={source === 'visit' ? Stethoscope : Weight}
       title={formatIn(units.weight, weightKg)}
       detail={joinDetails(
         copy.pregnancy.week(Math.floor(week)),

@@ -7,8 +7,8 @@ import { formatWithUnit } from '@/src/alerts/wording';
 import { copy } from '@/src/i18n/copy';
 import { Banner } from '@/src/ui/Banner';
 import { FieldError } from '@/src/ui/form/field';
+import { NumberCard } from '@/src/ui/form/NumberCard';
 import { Segments } from '@/src/ui/Segments';
-import { NumberCard } from './NumberCard';
 import { suggestionFor, typedNumbers, type ReadingFormState } from './reading-form';
 
 const words = copy.vitals.form;
@@ -45,19 +45,19 @@ export function ValueFields({ form, autoFocus }: { form: ReadingFormState; autoF
         {type === 'bp' ? (
           <>
             <NumberCard
-              form={form}
+              control={form.control}
               name="value1"
               label={words.upper}
               unit={unit}
               autoFocus={autoFocus}
               onTyped={moveOnWhenWhole}
             />
-            <NumberCard form={form} name="value2" label={words.lower} unit={unit} onTyped={recheck} />
+            <NumberCard control={form.control} name="value2" label={words.lower} unit={unit} onTyped={recheck} />
           </>
         ) : (
           <NumberCard
             key={type}
-            form={form}
+            control={form.control}
             name="value1"
             label={copy.vitals.names[type]}
             unit={unit}

@@ -1,23 +1,20 @@
 import { useState, type ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
-import { boxClasses } from '@/src/ui/form/field';
-import { Input } from '@/src/ui/Input';
-import { Text } from '@/src/ui/Text';
-import type { ReadingFormState } from './reading-form';
+import { Input } from '../Input';
+import { Text } from '../Text';
+import { boxClasses, type FieldProps } from './field';
 
-interface NumberCardProps {
-  form: ReadingFormState;
-  name: 'value1' | 'value2';
-  label: string;
+export interface NumberCardProps<Values extends FieldValues, Parsed> extends Omit<FieldProps<Values, Parsed>, 'hint'> {
   unit: string;
   autoFocus?: boolean;
   onTyped?(typed: string): void;
 }
 
-/** A large number to type, with its unit beside it. */
-export function NumberCard({ form, name, label, unit, autoFocus, onTyped }: NumberCardProps): ReactNode {
-  const { field, fieldState } = useController({ control: form.control, name });
+/** A large number to type, with its unit beside it. Cards sit in a row, with their error under it. */
+export function NumberCard<Values extends FieldValues, Parsed>(props: NumberCardProps<Values, Parsed>): ReactNode {
+  const { control, name, label, unit, autoFocus, onTyped } = props;
+  const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange } = field;
   const [isFocused, setIsFocused] = useState(false);
 
