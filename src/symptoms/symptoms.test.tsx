@@ -94,6 +94,17 @@ test("a baby's age is sent as a fraction of a year", async () => {
   expect(await checksOf(api)).toMatchObject([{ age: 0.75, sex: 'male', isForSomeoneElse: true }]);
 });
 
+test('a pregnancy that is not on record can be given, and makes a fever an emergency', async () => {
+  await startCheck();
+  await tap('20 or more weeks pregnant');
+  await tap('Continue');
+  await searchAndChoose('Fever');
+
+  await tap('See what to do');
+
+  expect(await screen.findByText('A danger sign in or after pregnancy')).toBeOnTheScreen();
+});
+
 describe('offline', () => {
   async function chooseOffline(name, account?) {
     const app = await startCheck({ account });

@@ -2,21 +2,14 @@ import { z } from 'zod';
 import { specialty } from '../care/specialty';
 import { id, requiredText, text } from '../contracts/fields';
 import { sex } from '../users/user';
-import { severity, symptom, symptomId } from './symptom';
+import { age, MAX_AGE, severity, symptom, symptomId } from './symptom';
 
 export const MAX_SYMPTOMS = 40;
 const MAX_ANSWERS = 100;
-const MAX_AGE = 120;
 const MAX_DURATION_HOURS = MAX_AGE * 366 * 24;
 
 export const NO_SYMPTOM = 'Add at least one symptom.';
 export const COULD_NOT_ANALYSE = 'Could not analyse, seek care if worried';
-
-/** In years; a fraction for an infant. */
-export const age = z
-  .number('Enter an age.')
-  .min(0, 'An age cannot be below zero.')
-  .max(MAX_AGE, `Enter an age up to ${MAX_AGE} years.`);
 
 export const reportedSymptom = z.object({
   id: symptomId,

@@ -4,7 +4,8 @@ import type { HealthProfile } from '../users/health-profile';
 import { directionOf } from '../vitals/alerts';
 import type { VitalType } from '../vitals/measures';
 import type { Reading } from '../vitals/reading';
-import type { Finding } from './symptom';
+import { MATERNAL } from './flags/mother-and-baby';
+import { idsIn, type Finding } from './symptom';
 
 const LATE_PREGNANCY_WEEKS = 20;
 const DAYS_IN_YEAR = 365;
@@ -42,6 +43,11 @@ function maternalFindings({ weeksPregnant, daysSincePregnancy }: MaternityStatus
   if (daysSincePregnancy === null || daysSincePregnancy > DAYS_IN_YEAR) return [];
   if (daysSincePregnancy > POSTNATAL_DAYS) return [{ id: 'pregnant_in_last_year', implies: [] }];
   return [{ id: 'recent_birth', implies: ['pregnant_in_last_year'] }];
+}
+
+export function isMaternal(findings: readonly Finding[]): boolean {
+  const ids = idsIn(findings);
+  return MATERNAL.some((id) => ids.has(id));
 }
 
 /** Each vital's latest reading, if it is out of range. One in range rules nothing out, as things may have changed since. */

@@ -3,6 +3,7 @@ import { analysis } from './check';
 import { redFlagsIn, resultOf } from './red-flags';
 
 const has = (...ids) => ids.map((id) => ({ id, implies: [] }));
+const hasHad = (durationHours, ids) => ids.map((id) => ({ id, implies: [], durationHours }));
 const namesOf = (flags) => flags.map(({ name }) => name);
 const analysed = (urgency) => analysis.parse({ causes: [{ name: 'A cause' }], urgency, advice: 'Its own advice.' });
 
@@ -22,8 +23,18 @@ test.each([
   [['hives', 'wheeze'], 'Signs of a severe allergic reaction'],
   [['fever', 'stiff_neck'], 'Signs of meningitis'],
   [['fever', 'mottled_skin'], 'Signs of sepsis'],
+  [['unresponsive'], 'Not waking, or not breathing'],
+  [['low_sugar', 'confusion'], 'Signs of dangerously low blood sugar'],
+  [['heat_exposure', 'confusion'], 'Signs of heatstroke'],
+  [['chills', 'weak_immune_system'], 'Signs of sepsis'],
+  [['fumes', 'headache'], 'Poisoning'],
+  [['sore_throat', 'lockjaw'], 'Signs that the throat may close'],
+  [['fever', 'hot_joint'], 'Signs of a deep infection in a joint or limb'],
+  [['little_urine', 'dehydration'], 'Signs of serious dehydration'],
+  [['pregnant', 'bleeding'], MATERNAL],
+  [['pregnant', 'shoulder_tip_pain'], MATERNAL],
   [['self_harm'], 'Thoughts of harm'],
-  [['head_injury', 'takes_blood_thinner'], 'Poisoning or a serious injury'],
+  [['head_injury', 'takes_blood_thinner'], 'A serious injury'],
   [['pregnant', 'vaginal_bleeding'], MATERNAL],
   [['pregnant', 'high_pressure_reading', 'headache'], MATERNAL],
   [['pregnant_in_last_year', 'fever'], MATERNAL],
@@ -32,6 +43,29 @@ test.each([
   [['fever', 'headache', 'widespread_rash', 'tick_bite'], 'Signs of a tick-borne spotted fever'],
 ])('%j in an adult is an emergency: %s', (ids, name) => {
   expect(redFlagsIn(has(...ids), 30)[0]).toMatchObject({ name, urgency: 'emergency' });
+});
+
+describe.each([
+  [['indigestion', 'sweating'], 40, 'Signs of a heart attack'],
+  [['jaw_pain', 'nausea'], 50, 'Signs of a heart attack'],
+  [['unsteady'], 50, 'Signs of a stroke'],
+  [['face_numbness', 'hand_numbness'], 30, 'Signs of a stroke'],
+  [['hives', 'vomiting'], 6, 'Signs of a severe allergic reaction'],
+  [['blood_in_stool', 'dizziness'], 30, 'Severe bleeding'],
+  [['recent_surgery', 'breathless_on_effort'], 30, 'Signs of a blood clot in the lung'],
+  [['back_pain', 'leg_weakness'], 30, 'Signs of pressure on the spinal nerves'],
+  [['high_sugar', 'vomiting'], 30, 'Signs of a diabetic emergency'],
+  [['testicle_pain'], 14, 'Signs of a twisted testicle'],
+  [['eye_pain', 'vision_change'], 30, 'Signs of a threat to sight'],
+  [['groin_lump', 'vomiting'], 60, BELLY],
+])('%j at %d', (ids, age, name) => {
+  test(`raises "${name}" when it began hours ago`, () => {
+    expect(namesOf(redFlagsIn(hasHad(4, ids), age))).toEqual([name]);
+  });
+
+  test('raises no flag when it has lasted months', () => {
+    expect(redFlagsIn(hasHad(2000, ids), age)).toEqual([]);
+  });
 });
 
 test.each(['fever', 'stiff_neck', 'hives', 'wheeze', 'vaginal_bleeding'])(

@@ -1,18 +1,34 @@
 import { urgency, type Analysis, type CheckResult } from './check';
-import { RED_FLAGS, type Pattern, type RedFlag } from './red-flag-rules';
-import { idsIn, idsLasting, severeIdsIn, type Finding } from './symptom';
+import { AMBULANCE_FLAGS } from './flags/ambulance';
+import type { Pattern, RedFlag } from './flags/flag';
+import { HOSPITAL_FLAGS } from './flags/hospital';
+import { DANGER_SIGNS, WARNING_SIGNS } from './flags/mother-and-baby';
+import { beganWithin, idsIn, idsLasting, RECENT_HOURS, severeIdsIn, type Finding } from './symptom';
+
+const SUDDEN_HOURS = 12;
+const LASTING_HOURS = 24;
+
+/** The first flag that is met gives the advice. */
+export const RED_FLAGS: RedFlag[] = [...AMBULANCE_FLAGS, ...DANGER_SIGNS, ...HOSPITAL_FLAGS, ...WARNING_SIGNS];
+
+const isAmong = (found: Set<string>, wanted?: string[]): boolean => wanted?.some((id) => found.has(id)) ?? true;
 
 /** The flags that these findings raise, emergencies first. No analyser has a say in them. */
 export function redFlagsIn(findings: readonly Finding[], age: number): RedFlag[] {
   const present = idsIn(findings);
   const severe = severeIdsIn(findings);
+  const sudden = idsIn(beganWithin(findings, SUDDEN_HOURS));
+  const recent = idsIn(beganWithin(findings, RECENT_HOURS));
+  const lasting = idsLasting(findings, LASTING_HOURS);
 
   const isMet = (pattern: Pattern): boolean =>
     age >= (pattern.fromAge ?? 0) &&
     age < (pattern.underAge ?? Infinity) &&
-    [pattern.any, pattern.with, pattern.and].every((ids) => ids?.some((id) => present.has(id)) ?? true) &&
-    (pattern.severe?.some((id) => severe.has(id)) ?? true) &&
-    (!pattern.lasting || idsLasting(findings, pattern.lasting.hours).has(pattern.lasting.id)) &&
+    [pattern.any, pattern.with, pattern.and].every((ids) => isAmong(present, ids)) &&
+    isAmong(severe, pattern.severe) &&
+    isAmong(sudden, pattern.sudden) &&
+    isAmong(recent, pattern.recent) &&
+    isAmong(lasting, pattern.lasting) &&
     (!pattern.isCriticalReading || findings.some(({ isCriticalReading }) => isCriticalReading));
 
   return RED_FLAGS.filter(({ patterns }) => patterns.some(isMet));

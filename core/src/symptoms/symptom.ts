@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { text } from '../contracts/fields';
+import { sex } from '../users/user';
 
 /** Where a symptom is listed. `background` holds what is not felt but changes the odds, such as travel or diabetes. */
 export const bodyArea = z.enum([
@@ -34,7 +35,20 @@ export const symptom = z.object({
 });
 export type Symptom = z.infer<typeof symptom>;
 
-export const symptomQuery = z.object({ q: text(300).optional(), area: bodyArea.optional() });
+export const MAX_AGE = 120;
+
+/** In years; a fraction for an infant. */
+export const age = z
+  .number('Enter an age.')
+  .min(0, 'An age cannot be below zero.')
+  .max(MAX_AGE, `Enter an age up to ${MAX_AGE} years.`);
+
+export const symptomQuery = z.object({
+  q: text(300).optional(),
+  area: bodyArea.optional(),
+  age: z.coerce.number('Enter an age.').pipe(age).optional(),
+  sex: sex.optional(),
+});
 export type SymptomQuery = z.infer<typeof symptomQuery>;
 
 export const severity = z.enum(['mild', 'moderate', 'severe'], { error: 'Choose how bad it is.' });
@@ -58,4 +72,11 @@ export function severeIdsIn(findings: readonly Finding[]): Set<string> {
 
 export function idsLasting(findings: readonly Finding[], hours: number): Set<string> {
   return idsIn(findings.filter(({ durationHours = 0 }) => durationHours >= hours));
+}
+
+/** Up to here a symptom counts as new. */
+export const RECENT_HOURS = 72;
+
+export function beganWithin(findings: readonly Finding[], hours: number): Finding[] {
+  return findings.filter(({ durationHours = Infinity }) => durationHours <= hours);
 }

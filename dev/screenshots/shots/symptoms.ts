@@ -38,23 +38,40 @@ function withUnreadableAnswer(shot: Shot): Shot {
   };
 }
 
+function offline(shot: Shot): Shot {
+  return {
+    ...shot,
+    async act(page, apiUrl) {
+      await page.getByText('Who is it for?').waitFor();
+      await page.context().setOffline(true);
+      await shot.act?.(page, apiUrl);
+    },
+  };
+}
+
 export const shots: Shot[] = [
   { name: 'history', as: 'chronic', path: '/symptoms' },
   { name: 'history-empty', as: 'empty', path: '/symptoms' },
-  {
-    name: 'who',
-    as: 'empty',
-    path: '/symptoms/new',
-    act: (page) => tap(page, 'Someone else').then(() => tap(page, 'Female')),
-  },
+  { name: 'who', as: 'new patient', path: '/symptoms/new' },
   {
     name: 'search',
     as: 'empty',
     path: '/symptoms/new',
-    act: (page) =>
-      enter(page)
-        .then(() => type(page, SEARCH, 'tummy ache'))
-        .then(() => page.getByText('Belly cramps').waitFor()),
+    async act(page) {
+      await enter(page);
+      await type(page, SEARCH, 'tummy ache');
+      await page.getByText('Belly cramps').waitFor();
+    },
+  },
+  {
+    name: 'no-match',
+    as: 'empty',
+    path: '/symptoms/new',
+    async act(page) {
+      await enter(page);
+      await type(page, SEARCH, 'collywobbles');
+      await page.getByText('Nothing by that name').waitFor();
+    },
   },
   afterEntering('picked', ['Sore throat', 'Fever'], []),
   afterEntering('course', [], ['Eyes', 'Red eye', 'About a day']),
@@ -62,6 +79,14 @@ export const shots: Shot[] = [
   afterEntering('self-care', ['Runny nose', 'Cough'], ['Continue', 'Skip to the result']),
   afterEntering('emergency', ['Chest pain'], ['See what to do']),
   withUnreadableAnswer(afterEntering('failed', ['Cough'], ['Continue', 'Skip to the result'])),
+  offline(afterEntering('offline', [], [])),
+  offline(afterEntering('offline-emergency', [], ['Fainting', 'Under an hour', 'Severe', 'Done', 'See what to do'])),
+  {
+    name: 'cause',
+    as: 'mother',
+    path: `/symptoms/${demoCheckId('throat')}`,
+    act: (page) => page.getByText('Strep throat').click(),
+  },
   { name: 'see-doctor', as: 'mother', path: `/symptoms/${demoCheckId('throat')}` },
   { name: 'personal', as: 'chronic', path: `/symptoms/${demoCheckId('dizzy')}` },
 ];

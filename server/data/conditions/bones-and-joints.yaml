@@ -1,13 +1,14 @@
-- name: Low back strain (mechanical back pain)
+- name: Back strain (mechanical back pain)
   howCommon: very_common
   ages: [14, 120]
   course: [1h, 6w]
   always: [back_pain]
   usually: [low_back_pain]
-  sometimes: [muscle_cramps, joint_stiffness, injury, sciatic_pain, body_aches, limping]
+  sometimes: [muscle_cramps, joint_stiffness, injury, sciatic_pain, body_aches, limping, upper_back_pain, spine_injury]
   risks: { overuse: 4 }
   care: self_care
-  raisedBy: [fever, cancer, takes_steroids]
+  raisedBy: [fever, cancer, takes_steroids, belly_pain, dizziness, sweating, vomiting, weight_loss]
+  raisedFromAge: 75
   specialty: orthopaedics
   advice: Keep gently moving, use heat, and take ibuprofen if it suits you. Most back pain eases within a few weeks.
   emergencyIf: there is numbness between the legs, weak legs, or loss of bladder or bowel control.
@@ -30,10 +31,9 @@
   howCommon: rare
   ages: [20, 120]
   course: [2h, 2w]
-  always: [back_pain]
-  usually: [saddle_numbness, leg_weakness, low_back_pain]
-  often: [lost_control, cannot_urinate, sciatic_pain, leg_numbness, urine_leaks]
-  sometimes: [weak_stream, unsteady, erection_trouble]
+  usually: [saddle_numbness, back_pain]
+  often: [lost_control, cannot_urinate, sciatic_pain, leg_numbness, urine_leaks, leg_weakness, low_back_pain]
+  sometimes: [unsteady, erection_trouble, foot_numbness, weak_stream]
   risks: { cancer: 5 }
   care: emergency
   specialty: orthopaedics
@@ -82,13 +82,13 @@
 
 - name: Neck strain (wry neck, whiplash)
   howCommon: common
-  ages: [8, 120]
+  ages: [3, 120]
   course: [1h, 4w]
-  always: [neck_pain]
-  usually: [stiff_neck]
-  sometimes: [headache, shoulder_pain, injury, muscle_cramps, back_pain]
+  usually: [stiff_neck, neck_pain]
+  sometimes: [headache, shoulder_pain, injury, muscle_cramps, back_pain, upper_back_pain, spine_injury]
   risks: { overuse: 2, screen_use: 2 }
   care: self_care
+  raisedBy: [spine_injury]
   specialty: orthopaedics
   advice: Keep the neck gently moving, use heat, and take paracetamol or ibuprofen. It usually eases within a week or two.
   emergencyIf: there is fever, weak or numb limbs, or it followed a serious accident.
@@ -111,8 +111,7 @@
   ages: [48, 120]
   femaleShare: 0.6
   course: [2m, 20y]
-  always: [joint_pain]
-  usually: [joint_stiffness]
+  usually: [joint_stiffness, joint_pain]
   often: [knee_pain, joint_pain_with_use, hip_pain, joint_grating, hand_joint_pain]
   sometimes: [joint_swelling, limping, morning_stiffness, groin_pain]
   risks: { overweight: 2 }
@@ -126,8 +125,7 @@
   ages: [22, 80]
   femaleShare: 0.72
   course: [3w, 5y]
-  always: [joint_pain]
-  usually: [morning_stiffness, hand_joint_pain, joint_swelling]
+  usually: [morning_stiffness, hand_joint_pain, joint_swelling, joint_pain]
   often: [tiredness, wrist_pain]
   sometimes: [slight_fever, weight_loss, hot_joint, weak_grip, knee_pain, scaly_plaques, face_swelling, heel_pain]
   care: doctor_soon
@@ -140,8 +138,7 @@
   ages: [32, 120]
   femaleShare: 0.22
   course: [3h, 10d]
-  always: [joint_pain]
-  usually: [big_toe_pain, hot_joint]
+  usually: [big_toe_pain, hot_joint, joint_pain]
   often: [red_skin, local_swelling]
   sometimes:
     [ankle_pain, knee_pain, limping, slight_fever, hot_red_skin, cannot_bear_weight, leg_swelling, heel_pain, skin_pain]
@@ -154,10 +151,22 @@
 - name: Infected joint or bone (septic arthritis, osteomyelitis)
   howCommon: rare
   course: [6h, 7d]
-  always: [joint_pain]
-  usually: [hot_joint, fever, cannot_bear_weight]
-  often: [knee_pain, chills, joint_stiffness, hip_pain]
-  sometimes: [limping, bone_pain, high_fever, feeling_unwell, hot_red_skin]
+  usually: [fever, cannot_bear_weight, joint_pain, joint_swelling]
+  often: [knee_pain, chills, joint_stiffness, hip_pain, hot_joint]
+  sometimes:
+    [
+      limping,
+      bone_pain,
+      high_fever,
+      feeling_unwell,
+      hot_red_skin,
+      leg_pain,
+      fussy,
+      shoulder_pain,
+      ankle_pain,
+      elbow_pain,
+      wrist_pain,
+    ]
   risks: { recent_surgery: 4, diabetes: 2, weak_immune_system: 3 }
   care: emergency
   specialty: orthopaedics
@@ -205,13 +214,12 @@
 
 - name: Muscle strain or soreness
   howCommon: common
-  ages: [6, 120]
+  ages: [3, 120]
   course: [0h, 2w]
-  often: [body_aches, leg_pain]
+  often: [body_aches, leg_pain, calf_pain]
   sometimes:
     [
       arm_pain,
-      calf_pain,
       shoulder_pain,
       muscle_cramps,
       injury,
@@ -256,8 +264,7 @@
   howCommon: very_common
   ages: [5, 120]
   course: [0h, 2w]
-  always: [injury]
-  usually: [twisted_joint, joint_pain]
+  usually: [twisted_joint, joint_pain, injury]
   often: [ankle_pain, joint_swelling, leg_swelling, bruise, limping, local_swelling]
   sometimes: [wrist_pain, knee_pain, joint_stiffness, heel_pain, hand_joint_pain]
   care: self_care
@@ -270,10 +277,23 @@
 - name: Broken bone (fracture) or dislocation
   howCommon: uncommon
   course: [0h, 4d]
-  always: [injury]
-  usually: [cannot_bear_weight]
-  often: [deformity, bone_pain, local_swelling, bruise, joint_swelling, joint_pain]
-  sometimes: [wrist_pain, ankle_pain, arm_pain, leg_pain, twisted_joint, shoulder_pain, leg_swelling, numbness]
+  usually: [injury]
+  often: [deformity, bone_pain, local_swelling, bruise, joint_swelling, joint_pain, cannot_bear_weight]
+  sometimes:
+    [
+      wrist_pain,
+      ankle_pain,
+      arm_pain,
+      leg_pain,
+      twisted_joint,
+      shoulder_pain,
+      leg_swelling,
+      numbness,
+      elbow_pain,
+      hand_joint_pain,
+      heel_pain,
+      limping,
+    ]
   care: doctor_today
   raisedBy: [deformity, numbness]
   raisedIfSevere: [injury, joint_pain, arm_pain, leg_pain, bone_pain]
@@ -286,8 +306,7 @@
   ages: [66, 120]
   femaleShare: 0.72
   course: [0h, 3d]
-  always: [hip_pain]
-  usually: [injury, cannot_bear_weight]
+  usually: [injury, cannot_bear_weight, hip_pain]
   often: [deformity, groin_pain]
   sometimes: [bruise, leg_pain]
   care: emergency
@@ -371,3 +390,67 @@
   specialty: orthopaedics
   advice: Wear cushioned shoes, stretch the calf and sole every day, and roll the foot over a cold bottle.
   emergencyIf: the foot turns cold and pale, or hot and swollen with a fever.
+
+- name: Inflamed cushion over a joint (bursitis)
+  howCommon: uncommon
+  ages: [25, 120]
+  course: [1d, 3w]
+  usually: [joint_swelling, joint_pain]
+  often: [elbow_pain, knee_pain]
+  sometimes: [hip_pain, local_swelling]
+  risks: { overuse: 3 }
+  care: self_care
+  raisedBy: [fever, hot_joint, hot_red_skin]
+  specialty: orthopaedics
+  advice: Rest it, use ice, and avoid kneeling or leaning on it. See a doctor if it is no better in two weeks.
+  emergencyIf: the joint turns hot and red, with a fever.
+
+- name: Ganglion or bunion
+  howCommon: uncommon
+  ages: [12, 120]
+  course: [3d, 20y]
+  always: [joint_lump]
+  sometimes: [wrist_pain, big_toe_pain, hand_joint_pain]
+  care: self_care
+  specialty: orthopaedics
+  advice: Both are harmless. Wide shoes ease a bunion, and a ganglion often goes by itself. See a doctor if it hurts or grows.
+  emergencyIf: it turns hot and red, with a fever.
+
+- name: Trigger finger or Dupuytren's contracture
+  howCommon: uncommon
+  ages: [35, 120]
+  course: [1w, 10y]
+  always: [finger_locking]
+  sometimes: [hand_joint_pain, joint_stiffness, joint_lump]
+  risks: { diabetes: 3 }
+  care: doctor_soon
+  raisedBy: [injury, cut]
+  specialty: orthopaedics
+  advice: A splint, an injection or a small operation can free it. Book a visit.
+  emergencyIf: the whole finger is swollen, red and too painful to straighten.
+
+- name: Torn Achilles tendon or calf muscle
+  howCommon: rare
+  ages: [25, 75]
+  course: [0h, 1w]
+  usually: [injury, limping]
+  often: [calf_pain, heel_pain, cannot_bear_weight]
+  sometimes: [leg_swelling, bruise, ankle_pain]
+  risks: { overuse: 3, takes_antibiotics: 2 }
+  care: doctor_today
+  specialty: orthopaedics
+  advice: Keep your weight off it and have it examined today. It heals best if it is supported early.
+  emergencyIf: the calf swells and there is chest pain or breathlessness.
+
+- name: Abscess beside the spinal cord (spinal epidural abscess)
+  howCommon: very_rare
+  ages: [18, 120]
+  course: [1d, 3w]
+  always: [back_pain]
+  usually: [fever]
+  often: [leg_weakness, night_back_pain]
+  sometimes: [leg_numbness, chills, neck_pain, sciatic_pain, low_back_pain, upper_back_pain]
+  risks: { street_drugs: 12, recent_surgery: 5, diabetes: 3, weak_immune_system: 3 }
+  care: emergency
+  specialty: neurology
+  advice: Back pain with a fever can be an infection by the spine. It needs a scan in hospital now.

@@ -97,21 +97,21 @@
 - name: Severe dehydration
   howCommon: rare
   course: [12h, 7d]
-  usually: [dehydration, little_urine]
-  often:
+  usually: [little_urine]
+  often: [dry_mouth, thirst, persistent_vomiting, watery_diarrhoea, drowsiness, weakness, tiredness, dehydration]
+  sometimes:
     [
-      dry_mouth,
-      thirst,
-      persistent_vomiting,
-      watery_diarrhoea,
-      drowsiness,
+      confusion,
+      poor_feeding,
+      fever,
+      low_pressure_reading,
+      muscle_cramps,
+      fussy,
+      daytime_sleepiness,
       dizzy_on_standing,
       dark_urine,
       fast_heartbeat,
-      weakness,
-      tiredness,
     ]
-  sometimes: [confusion, poor_feeding, fever, low_pressure_reading, muscle_cramps, fussy]
   risks: { heat_exposure: 2 }
   care: emergency
   specialty: general_practice
@@ -136,9 +136,9 @@
   ages: [5, 50]
   course: [3h, 3d]
   always: [belly_pain]
-  usually: [lower_right_belly_pain, poor_appetite, nausea]
-  often: [vomiting, fever, slight_fever, navel_pain, rigid_belly]
-  sometimes: [constipation, diarrhoea, fast_heartbeat, high_fever]
+  usually: [lower_right_belly_pain, nausea]
+  often: [vomiting, fever, slight_fever, navel_pain, rigid_belly, poor_appetite]
+  sometimes: [constipation, diarrhoea, fast_heartbeat, high_fever, limping]
   care: emergency
   specialty: general_surgery
   advice: Pain that settles in the lower right belly may need an operation. Go to hospital now, and eat and drink nothing.
@@ -147,9 +147,8 @@
   howCommon: rare
   ages: [40, 120]
   course: [4h, 5d]
-  always: [belly_pain]
-  usually: [vomiting, swollen_belly, no_wind]
-  often: [belly_cramps, green_vomit, bloating, persistent_vomiting]
+  usually: [vomiting, belly_pain, constipation]
+  often: [belly_cramps, green_vomit, bloating, persistent_vomiting, no_wind, swollen_belly]
   sometimes: [poor_appetite, dehydration]
   risks: { belly_surgery: 6, cancer: 2, recent_surgery: 2 }
   care: emergency
@@ -162,7 +161,7 @@
   course: [1h, 2d]
   always: [belly_pain]
   often: [vomiting, navel_pain, bloody_diarrhoea, irregular_heartbeat]
-  sometimes: [swollen_belly, pain_after_meals, cold_sweat]
+  sometimes: [swollen_belly, pain_after_meals, cold_sweat, blood_in_stool]
   risks: { heart_disease: 6, smoker: 2 }
   care: emergency
   specialty: general_surgery
@@ -247,7 +246,7 @@
   sometimes: [belly_cramps, anal_pain, lower_belly_pain, poor_appetite, blood_on_paper, fussy]
   risks: { takes_opioid: 4, pregnant: 2 }
   care: self_care
-  raisedBy: [vomiting]
+  raisedBy: [vomiting, swollen_belly]
   specialty: general_practice
   advice: Drink more, eat more fruit, vegetables and whole grains, and keep active. A pharmacist can suggest a gentle laxative.
   emergencyIf: the belly swells, with vomiting or no wind at all.
@@ -297,7 +296,7 @@
   course: [2d, 2m]
   always: [anal_itch]
   often: [worms_in_stool, night_itch, poor_sleep]
-  sometimes: [irritability, vaginal_itch]
+  sometimes: [irritability, vaginal_itch, genital_itch]
   care: self_care
   specialty: general_practice
   advice: A pharmacy medicine treats it. Treat the whole household, wash bedding, and scrub hands and nails.
@@ -329,13 +328,13 @@
   emergencyIf: the bulge turns hard or painful, will not go back, or you vomit.
 
 - name: Trapped (strangulated) hernia
-  howCommon: very_rare
+  howCommon: rare
   femaleShare: 0.3
   course: [1h, 2d]
   always: [groin_lump]
-  usually: [stuck_hernia, vomiting, belly_pain]
-  often: [swollen_belly, no_wind, hip_pain, groin_pain]
-  sometimes: [fever, red_skin]
+  usually: [stuck_hernia]
+  often: [swollen_belly, no_wind, groin_pain, vomiting, belly_pain]
+  sometimes: [fever, red_skin, hip_pain]
   care: emergency
   specialty: general_surgery
   advice: A hernia that is stuck and painful needs an operation within hours. Eat and drink nothing.

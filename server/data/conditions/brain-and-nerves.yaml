@@ -20,7 +20,7 @@
   always: [headache]
   usually: [throbbing_headache, one_sided_headache, nausea, light_sensitivity]
   often: [sound_sensitivity, aura, vomiting]
-  sometimes: [dizziness, vision_change, pain_behind_eye, tiredness, floaters, numbness]
+  sometimes: [dizziness, vision_change, pain_behind_eye, tiredness, floaters, numbness, face_numbness]
   risks: { migraine: 2, stress: 1.5 }
   care: doctor_soon
   specialty: neurology
@@ -77,8 +77,8 @@
   howCommon: uncommon
   ages: [48, 120]
   course: [0h, 2d]
-  usually: [one_sided_weakness, speech_trouble, face_droop]
-  often: [unsteady, confusion, numbness]
+  usually: [one_sided_weakness]
+  often: [unsteady, confusion, numbness, speech_trouble, face_droop]
   sometimes:
     [
       vision_loss,
@@ -92,6 +92,13 @@
       weak_grip,
       weakness,
       drowsiness,
+      face_numbness,
+      leg_numbness,
+      vision_change,
+      drooling,
+      memory_loss,
+      cannot_bear_weight,
+      unequal_pupils,
     ]
   risks: { high_blood_pressure: 2, heart_disease: 3, stroke: 4, diabetes: 1.5, smoker: 1.5 }
   care: emergency
@@ -99,12 +106,12 @@
   advice: 'Call an ambulance and note when it began: treatment works only in the first hours. Give nothing to eat or drink, not even aspirin.'
 
 - name: Stroke at the back of the brain (cerebellar or brainstem stroke)
-  howCommon: very_rare
+  howCommon: rare
   ages: [50, 120]
   course: [0h, 2d]
   usually: [vertigo, unsteady]
   often: [double_vision, vomiting, speech_trouble, headache, cannot_bear_weight, swallowing_trouble]
-  sometimes: [numbness, neck_pain]
+  sometimes: [numbness, neck_pain, face_numbness, vision_change, hiccups, weak_grip, droopy_eyelid]
   risks: { high_blood_pressure: 3, heart_disease: 3, stroke: 4, diabetes: 2 }
   care: emergency
   specialty: neurology
@@ -113,10 +120,20 @@
 - name: Mini-stroke (transient ischaemic attack, TIA)
   howCommon: rare
   ages: [50, 120]
-  course: [0h, 2h]
-  usually: [one_sided_weakness]
-  often: [speech_trouble, face_droop, vision_loss, numbness]
-  sometimes: [unsteady, double_vision, dizziness]
+  course: [0h, 1d]
+  often: [speech_trouble, face_droop, vision_loss, numbness, one_sided_weakness]
+  sometimes:
+    [
+      unsteady,
+      double_vision,
+      dizziness,
+      face_numbness,
+      hand_numbness,
+      leg_numbness,
+      weak_grip,
+      leg_weakness,
+      memory_loss,
+    ]
   risks: { high_blood_pressure: 2, heart_disease: 3, stroke: 4 }
   care: emergency
   specialty: neurology
@@ -126,9 +143,10 @@
   howCommon: rare
   ages: [28, 85]
   course: [0h, 2d]
-  always: [thunderclap_headache]
-  often: [vomiting, stiff_neck, light_sensitivity]
-  sometimes: [fainting, confusion, seizure, drowsiness, double_vision, neck_pain]
+  always: [headache]
+  usually: [thunderclap_headache]
+  often: [vomiting, stiff_neck, light_sensitivity, neck_pain]
+  sometimes: [fainting, confusion, seizure, drowsiness, double_vision, unequal_pupils, droopy_eyelid]
   risks: { high_blood_pressure: 2, smoker: 2, takes_blood_thinner: 3 }
   care: emergency
   specialty: neurology
@@ -137,8 +155,7 @@
 - name: Meningitis
   howCommon: rare
   course: [2h, 4d]
-  always: [fever]
-  usually: [headache, stiff_neck]
+  usually: [headache, stiff_neck, fever]
   often: [light_sensitivity, vomiting, high_fever, drowsiness, confusion, non_blanching_rash]
   sometimes:
     [
@@ -154,6 +171,11 @@
       tiredness,
       cold_fingers,
       mottled_skin,
+      daytime_sleepiness,
+      leg_pain,
+      crying_bouts,
+      pale_skin,
+      rigors,
     ]
   risks: { unvaccinated: 2, weak_immune_system: 2 }
   care: emergency
@@ -165,7 +187,7 @@
   course: [12h, 10d]
   usually: [fever, confusion, headache]
   often: [seizure, drowsiness, personality_change]
-  sometimes: [hallucinations, vomiting, speech_trouble, stiff_neck]
+  sometimes: [hallucinations, vomiting, speech_trouble, stiff_neck, daytime_sleepiness, memory_loss, unsteady]
   care: emergency
   specialty: neurology
   advice: Fever with confusion or changed behaviour can be an infection of the brain. Call an ambulance.
@@ -199,8 +221,7 @@
   ages: [55, 120]
   femaleShare: 0.7
   course: [1d, 2m]
-  always: [headache]
-  usually: [temple_pain, chewing_pain]
+  usually: [temple_pain, chewing_pain, headache]
   often: [vision_change, tiredness, shoulder_hip_stiffness, one_sided_headache]
   sometimes: [vision_loss, fever, weight_loss, double_vision, slight_fever, body_aches]
   care: doctor_today
@@ -216,7 +237,7 @@
   always: [face_droop]
   usually: [cannot_close_eye]
   often: [drooling, smell_loss, ear_pain, gritty_eyes, watery_eyes, sound_sensitivity]
-  sometimes: [swelling_behind_ear, numbness]
+  sometimes: [swelling_behind_ear, numbness, face_numbness]
   risks: { pregnant: 3, diabetes: 2, recent_cold: 2 }
   care: doctor_today
   specialty: neurology
@@ -244,7 +265,8 @@
   course: [3d, 3y]
   usually: [numbness, tiredness]
   often: [vision_change, leg_weakness, unsteady, leg_numbness]
-  sometimes: [eye_movement_pain, double_vision, urgent_urination, hand_numbness, vertigo, heat_intolerance]
+  sometimes:
+    [eye_movement_pain, double_vision, urgent_urination, hand_numbness, vertigo, heat_intolerance, face_numbness]
   care: doctor_soon
   specialty: neurology
   advice: Numbness, weakness or blurred sight that lasts days needs a nerve examination.
@@ -288,10 +310,9 @@
 - name: Guillain-Barré syndrome
   howCommon: very_rare
   course: [1d, 3w]
-  always: [leg_weakness]
-  usually: [rising_weakness, foot_numbness]
-  often: [unsteady, weakness, hand_numbness, limping, leg_numbness]
-  sometimes: [back_pain, breathing_difficulty, swallowing_trouble, cannot_bear_weight]
+  usually: [foot_numbness, leg_weakness]
+  often: [unsteady, weakness, hand_numbness, limping, leg_numbness, rising_weakness]
+  sometimes: [back_pain, breathing_difficulty, swallowing_trouble, cannot_bear_weight, weak_grip, leg_pain]
   risks: { recent_cold: 5 }
   care: emergency
   specialty: neurology
@@ -335,3 +356,39 @@
   specialty: orthopaedics
   advice: Wear a wrist splint at night and have the hand examined, above all if the grip is weakening.
   emergencyIf: the whole arm or the face suddenly turns weak or numb.
+
+- name: Pins and needles from pressure on a nerve
+  howCommon: uncommon
+  ages: [3, 55]
+  course: [0h, 2d]
+  always: [numbness]
+  often: [hand_numbness]
+  sometimes: [foot_numbness, leg_numbness]
+  care: self_care
+  specialty: general_practice
+  advice: Change position and move the limb. See a doctor if it lasts more than a day or keeps returning.
+  emergencyIf: there is weakness, a drooping face or slurred speech, or it affects one whole side.
+
+- name: Restless legs syndrome
+  howCommon: uncommon
+  ages: [14, 120]
+  course: [3d, 3m]
+  always: [restless_legs]
+  often: [poor_sleep]
+  sometimes: [tiredness, muscle_cramps]
+  risks: { pregnant: 3, kidney_disease: 3 }
+  care: self_care
+  specialty: general_practice
+  advice: Walk and stretch in the evening, and cut down on caffeine and alcohol. If it goes on, ask for an iron test.
+  emergencyIf: a leg becomes weak, or swollen and painful.
+
+- name: Absence or focal seizures (epilepsy)
+  howCommon: rare
+  course: [1d, 2y]
+  always: [staring_spells]
+  sometimes: [poor_concentration, memory_loss]
+  risks: { epilepsy: 5 }
+  care: doctor_soon
+  specialty: neurology
+  advice: Film a spell if you can, and see a doctor this week. Until then, no driving or swimming alone.
+  emergencyIf: a spell lasts five minutes, the body jerks or they do not come round.

@@ -8,7 +8,7 @@
   sometimes: [chest_indrawing, fussy, sore_throat, blocked_nose]
   risks: { recent_cold: 2 }
   care: doctor_today
-  raisedBy: [low_oxygen, drooling]
+  raisedBy: [low_oxygen, drooling, fast_breathing]
   raisedIfSevere: [stridor]
   specialty: paediatrics
   advice: Keep the child calm and upright, and offer drinks. One dose of steroid from a doctor eases it. Do not use steam.
@@ -25,6 +25,7 @@
   risks: { recent_cold: 2 }
   care: doctor_today
   raisedBy: [little_urine, low_oxygen, dehydration]
+  raisedIfSevere: [poor_feeding]
   specialty: paediatrics
   advice: Have the baby's breathing checked. Give small, frequent feeds and clear the nose with salt-water drops.
   emergencyIf: the ribs suck in, breathing pauses, the lips turn blue, or nappies stay dry for 12 hours.
@@ -165,7 +166,7 @@
   course: [2d, 1y]
   always: [spitting_up]
   often: [fussy]
-  sometimes: [vomiting, indigestion, cough, acid_taste]
+  sometimes: [vomiting, indigestion, cough, acid_taste, hiccups]
   care: self_care
   specialty: paediatrics
   advice: Bringing up milk is normal in a baby who is growing well. Give smaller feeds and hold the baby upright afterwards.
@@ -199,9 +200,19 @@
   ages: [0.25, 3]
   femaleShare: 0.37
   course: [2h, 3d]
-  usually: [crying_bouts, vomiting, belly_pain]
-  often: [drawing_up_legs, jelly_stool, belly_cramps, pale_skin, tiredness]
-  sometimes: [green_vomit, drowsiness, belly_lump, poor_feeding, bloody_diarrhoea, swollen_belly]
+  usually: [crying_bouts, vomiting]
+  often: [drawing_up_legs, jelly_stool, belly_cramps, pale_skin, tiredness, belly_pain]
+  sometimes:
+    [
+      green_vomit,
+      drowsiness,
+      belly_lump,
+      poor_feeding,
+      bloody_diarrhoea,
+      swollen_belly,
+      floppy_baby,
+      daytime_sleepiness,
+    ]
   care: emergency
   specialty: paediatrics
   advice: Bouts of screaming with vomiting or red poo can be a blocked bowel. Go to hospital now.
@@ -249,7 +260,20 @@
   usually: [poor_feeding, fever]
   often: [floppy_baby, fast_breathing, fussy, tiredness]
   sometimes:
-    [low_temperature, chest_indrawing, mottled_skin, odd_cry, jaundice, vomiting, little_urine, seizure, pale_skin]
+    [
+      low_temperature,
+      chest_indrawing,
+      mottled_skin,
+      odd_cry,
+      jaundice,
+      vomiting,
+      little_urine,
+      seizure,
+      pale_skin,
+      daytime_sleepiness,
+      infected_wound,
+      feeling_unwell,
+    ]
   care: emergency
   specialty: paediatrics
   advice: Young babies become very ill very fast. Keep the baby warm and go to hospital now.
@@ -281,3 +305,88 @@
   specialty: paediatrics
   advice: Aches in both legs that come at night and are gone by morning are harmless. Massage and warmth help. See a doctor if only one leg hurts, or it hurts by day.
   emergencyIf: the child will not stand, or a joint is hot and swollen.
+
+- name: Passing tummy ache (wind, worry or swollen glands in the belly)
+  howCommon: common
+  ages: [3, 14]
+  course: [1h, 3d]
+  always: [belly_pain]
+  sometimes: [navel_pain, belly_cramps, nausea, headache, bloating, sore_throat]
+  risks: { recent_cold: 2 }
+  care: self_care
+  raisedBy:
+    [lower_right_belly_pain, fever, vomiting, poor_appetite, upper_right_belly_pain, blood_in_stool, swollen_belly]
+  specialty: paediatrics
+  advice: Offer drinks, a rest and a visit to the toilet. See a doctor today if it is constant or getting worse.
+  emergencyIf: the pain is severe, moves to the lower right or involves a testicle, or vomit is green.
+
+- name: Inflamed small blood vessels (Henoch-Schönlein purpura, IgA vasculitis)
+  howCommon: very_rare
+  ages: [2, 14]
+  course: [1d, 3w]
+  always: [rash]
+  usually: [non_blanching_rash, joint_pain]
+  often: [belly_pain]
+  sometimes: [blood_in_urine, joint_swelling, leg_swelling, easy_bruising]
+  risks: { recent_cold: 3 }
+  care: emergency
+  specialty: paediatrics
+  advice: A rash that does not fade must be seen in hospital now, to rule out a serious infection.
+
+- name: Harmless spots of a newborn (baby acne, milia)
+  howCommon: common
+  ages: [0, 0.25]
+  course: [6h, 2m]
+  often: [pimples, rash]
+  sometimes: [red_cheeks, dry_skin, peeling_skin]
+  care: self_care
+  specialty: paediatrics
+  advice: In a baby who feeds well and has no fever, these clear by themselves. Wash with plain water.
+  emergencyIf: the spots blister or do not fade under a glass, or the baby is hot, floppy or feeding poorly.
+
+- name: Blocked tear duct
+  howCommon: common
+  ages: [0.08, 1]
+  course: [1d, 1y]
+  usually: [watery_eyes]
+  often: [sticky_eyes]
+  care: self_care
+  raisedBy: [red_eye, swollen_eyelid]
+  specialty: paediatrics
+  advice: Wipe the eye with cooled boiled water. It usually clears by the first birthday.
+  emergencyIf: the lids are red and swollen, or there is a fever.
+
+- name: Bedwetting (nocturnal enuresis)
+  howCommon: common
+  ages: [3, 9]
+  course: [1w, 10y]
+  always: [urine_leaks]
+  sometimes: [constipation]
+  care: self_care
+  raisedBy: [thirst, painful_urination, weight_loss]
+  specialty: paediatrics
+  advice: It is common and nobody's fault. Give drinks by day and a toilet visit at bedtime. See a doctor if it starts after six dry months.
+  emergencyIf: there is great thirst with vomiting, or the legs are weak.
+
+- name: Pulled elbow
+  howCommon: uncommon
+  ages: [0.8, 5]
+  course: [0h, 2d]
+  usually: [cannot_bear_weight]
+  often: [arm_pain, elbow_pain]
+  sometimes: [injury, fussy, wrist_pain]
+  care: doctor_today
+  specialty: paediatrics
+  advice: A doctor can put it back in moments. Do not try it yourself.
+  emergencyIf: the arm is bent, swollen, cold or numb.
+
+- name: A delay in development
+  howCommon: uncommon
+  ages: [0.3, 6]
+  course: [2w, 6y]
+  always: [late_development]
+  sometimes: [hearing_loss, poor_growth]
+  care: doctor_soon
+  specialty: paediatrics
+  advice: Children vary widely, but early help works best. Ask for a check of development and hearing.
+  emergencyIf: the child has a seizure, or suddenly cannot do what they could before.

@@ -60,7 +60,7 @@
   emergencyIf: clear fluid or blood leaks from the ear after a blow to the head.
 
 - name: Mastoiditis
-  howCommon: very_rare
+  howCommon: rare
   ages: [0.5, 15]
   course: [2d, 3w]
   always: [swelling_behind_ear]

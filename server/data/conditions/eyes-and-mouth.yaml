@@ -1,8 +1,7 @@
 - name: Conjunctivitis (pink eye)
   howCommon: common
   course: [6h, 10d]
-  always: [red_eye]
-  usually: [sticky_eyes]
+  usually: [sticky_eyes, red_eye]
   often: [gritty_eyes, watery_eyes]
   sometimes: [itchy_eyes, swollen_eyelid, runny_nose, crusty_eyelids, sore_throat, slight_fever]
   risks: { sick_contact: 2, recent_cold: 2 }
@@ -93,9 +92,8 @@
   ages: [48, 120]
   femaleShare: 0.68
   course: [0h, 2d]
-  always: [eye_pain]
-  usually: [red_eye, vision_change, headache, nausea]
-  often: [halos, vomiting, painful_red_eye]
+  usually: [vision_change, eye_pain]
+  often: [halos, vomiting, painful_red_eye, red_eye, headache, nausea]
   sometimes: [vision_loss, pain_behind_eye, light_sensitivity, watery_eyes]
   care: emergency
   specialty: ophthalmology
@@ -105,8 +103,8 @@
   howCommon: rare
   ages: [40, 120]
   course: [0h, 7d]
-  usually: [floaters, vision_change]
-  often: [vision_curtain]
+  usually: [floaters]
+  often: [vision_curtain, vision_change]
   sometimes: [eye_injury]
   care: emergency
   specialty: ophthalmology
@@ -139,8 +137,8 @@
   howCommon: very_rare
   course: [12h, 5d]
   always: [swollen_eyelid]
-  usually: [fever, eye_pain]
-  often: [eye_movement_pain, red_eye, bulging_eyes, double_vision, hot_red_skin]
+  usually: [fever]
+  often: [eye_movement_pain, red_eye, bulging_eyes, double_vision, hot_red_skin, eye_pain]
   sometimes: [headache, face_pain]
   risks: { recent_cold: 2 }
   care: emergency
@@ -258,3 +256,47 @@
   specialty: dentistry
   advice: Eat soft food, avoid gum and wide yawns, and use warmth and ibuprofen.
   emergencyIf: jaw pain comes with chest pressure, sweating or breathlessness.
+
+- name: A pierced eye (open globe injury)
+  howCommon: very_rare
+  course: [0h, 2d]
+  always: [pierced_eye]
+  often: [eye_pain, vision_change, red_eye, watery_eyes]
+  care: emergency
+  specialty: ophthalmology
+  advice: Do not press, rinse or pull anything out. Shield the eye with a cup and go to an emergency department.
+
+- name: A growth in the mouth (mouth cancer)
+  howCommon: rare
+  ages: [40, 120]
+  femaleShare: 0.35
+  course: [3w, 1y]
+  always: [mouth_ulcers]
+  usually: [lasting_mouth_sore]
+  sometimes: [neck_lump, white_mouth_patches, weight_loss, ear_pain, red_tongue]
+  risks: { smoker: 5, heavy_drinking: 3 }
+  care: doctor_soon
+  specialty: dentistry
+  advice: Any ulcer or lump in the mouth that lasts three weeks should be seen by a dentist or doctor this week.
+  emergencyIf: it bleeds heavily, or it is hard to swallow or breathe.
+
+- name: Harmless eyelid twitch (myokymia)
+  howCommon: uncommon
+  course: [0h, 3w]
+  always: [eyelid_twitch]
+  sometimes: [tiredness, poor_sleep, gritty_eyes]
+  risks: { stress: 2, screen_use: 2 }
+  care: self_care
+  specialty: general_practice
+  advice: It passes with sleep, and with less caffeine and screen time.
+  emergencyIf: the face droops or the sight changes.
+
+- name: Chapped lips
+  howCommon: uncommon
+  course: [12h, 4w]
+  always: [cracked_lips]
+  sometimes: [dry_skin, dry_mouth]
+  care: self_care
+  specialty: general_practice
+  advice: Use a plain lip balm often, drink enough and try not to lick them.
+  emergencyIf: the lips or tongue swell.

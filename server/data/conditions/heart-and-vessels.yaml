@@ -21,6 +21,10 @@
       exertional_chest_pain,
       back_pain,
       low_pressure_reading,
+      upper_back_pain,
+      hand_numbness,
+      shoulder_pain,
+      neck_pain,
     ]
   risks: { heart_disease: 4, diabetes: 2, smoker: 2, high_blood_pressure: 2 }
   care: emergency
@@ -29,10 +33,10 @@
 
 - name: Heart attack without chest pain (atypical myocardial infarction)
   howCommon: rare
-  ages: [55, 120]
+  ages: [45, 120]
   femaleShare: 0.55
   course: [0h, 2d]
-  usually: [sweating, nausea]
+  usually: [sweating]
   often:
     [
       cold_sweat,
@@ -44,9 +48,24 @@
       tiredness,
       dizziness,
       weakness,
+      nausea,
     ]
   sometimes:
-    [vomiting, back_pain, neck_pain, shoulder_pain, pale_skin, fainting, heartburn, breathless_on_effort, anxiety]
+    [
+      vomiting,
+      back_pain,
+      neck_pain,
+      shoulder_pain,
+      pale_skin,
+      fainting,
+      heartburn,
+      breathless_on_effort,
+      anxiety,
+      upper_back_pain,
+      feeling_unwell,
+      hand_numbness,
+      panic,
+    ]
   risks: { heart_disease: 4, diabetes: 4, smoker: 2, high_blood_pressure: 2, chest_pain: 0.05 }
   care: emergency
   specialty: cardiology
@@ -72,23 +91,46 @@
   ages: [45, 120]
   femaleShare: 0.33
   course: [0h, 1d]
-  always: [chest_pain]
-  usually: [tearing_pain]
-  often: [back_pain, sweating, high_pressure_reading]
-  sometimes: [fainting, breathing_difficulty, one_sided_weakness, belly_pain_to_back, cold_limb, dizziness, nausea]
+  usually: [tearing_pain, chest_pain]
+  often: [back_pain, sweating, high_pressure_reading, upper_back_pain]
+  sometimes:
+    [
+      fainting,
+      breathing_difficulty,
+      one_sided_weakness,
+      belly_pain_to_back,
+      cold_limb,
+      dizziness,
+      nausea,
+      cold_sweat,
+      leg_numbness,
+      leg_weakness,
+      neck_pain,
+    ]
   risks: { high_blood_pressure: 4, smoker: 2 }
   care: emergency
   specialty: cardiology
   advice: Sudden tearing pain in the chest or back needs an ambulance now. Keep still and do not take aspirin.
 
 - name: Leaking abdominal aortic aneurysm
-  howCommon: very_rare
+  howCommon: rare
   ages: [60, 120]
   femaleShare: 0.2
   course: [0h, 2d]
-  usually: [belly_pain_to_back, back_pain]
-  often: [pulsing_belly, dizziness, fainting, cold_sweat, flank_pain, low_pressure_reading, pale_skin, low_back_pain]
-  sometimes: [fast_heartbeat, vomiting]
+  usually: [back_pain, belly_pain]
+  often:
+    [
+      pulsing_belly,
+      dizziness,
+      fainting,
+      cold_sweat,
+      flank_pain,
+      low_pressure_reading,
+      pale_skin,
+      low_back_pain,
+      belly_pain_to_back,
+    ]
+  sometimes: [fast_heartbeat, vomiting, groin_pain, weakness, lower_belly_pain]
   risks: { smoker: 3, high_blood_pressure: 2 }
   care: emergency
   specialty: general_surgery
@@ -143,7 +185,7 @@
   sometimes: [breathing_difficulty, chest_pain, weakness]
   risks: { high_blood_pressure: 2, heart_disease: 3, thyroid_disease: 2, heavy_drinking: 2 }
   care: doctor_today
-  raisedBy: [low_pressure_reading]
+  raisedBy: [low_pressure_reading, cold_sweat]
   raisedIfSevere: [palpitations]
   specialty: cardiology
   advice: An irregular pulse needs a heart tracing. Treatment steadies it and lowers the risk of stroke.
@@ -167,9 +209,9 @@
   howCommon: rare
   ages: [55, 120]
   course: [0h, 2w]
-  usually: [fainting, dizziness]
-  often: [slow_heartbeat, irregular_heartbeat, tiredness]
-  sometimes: [breathless_on_effort, chest_pain, confusion, low_pressure_reading]
+  usually: [dizziness]
+  often: [slow_heartbeat, irregular_heartbeat, tiredness, fainting, palpitations]
+  sometimes: [breathless_on_effort, chest_pain, confusion, low_pressure_reading, fast_heartbeat, cold_sweat, weakness]
   risks: { heart_disease: 4 }
   care: emergency
   specialty: cardiology
@@ -181,7 +223,7 @@
   course: [0h, 2w]
   always: [palpitations]
   often: [irregular_heartbeat, anxiety]
-  sometimes: [poor_sleep]
+  sometimes: [poor_sleep, fast_heartbeat]
   risks: { stress: 3, heavy_drinking: 2 }
   care: self_care
   raisedBy: [heart_disease, dizziness]
@@ -243,10 +285,9 @@
   howCommon: uncommon
   ages: [18, 120]
   course: [6h, 2w]
-  always: [leg_swelling]
-  usually: [one_leg_swelling, calf_pain]
+  usually: [one_leg_swelling, calf_pain, leg_swelling]
   often: [red_leg]
-  sometimes: [varicose_veins, slight_fever, limping]
+  sometimes: [varicose_veins, slight_fever, limping, hot_red_skin]
   risks:
     {
       recent_surgery: 8,
@@ -269,7 +310,7 @@
   always: [cold_limb]
   usually: [leg_pain]
   often: [leg_numbness, foot_numbness, leg_weakness, pale_skin, mottled_skin]
-  sometimes: [arm_pain, heel_pain]
+  sometimes: [arm_pain, heel_pain, black_skin, calf_pain, cold_fingers, hand_numbness]
   risks: { heart_disease: 4, smoker: 3, diabetes: 2 }
   care: emergency
   specialty: general_surgery
@@ -330,3 +371,41 @@
   specialty: general_practice
   advice: Once the heart and lungs have been cleared, rest and ibuprofen or paracetamol settle it over a few weeks.
   emergencyIf: the pain is heavy, spreads, or comes with sweating or breathlessness.
+
+- name: Fluid on the lungs (acute heart failure, pulmonary oedema)
+  howCommon: rare
+  ages: [55, 120]
+  course: [0h, 4d]
+  always: [breathing_difficulty]
+  usually: [breathless_lying]
+  often: [both_legs_swelling, cough, cold_sweat, chest_crackles, fast_breathing]
+  sometimes: [coughing_blood, wheeze, fast_heartbeat, weight_gain, blue_lips, low_oxygen, anxiety]
+  risks: { heart_failure: 8, heart_disease: 4, kidney_disease: 3 }
+  care: emergency
+  specialty: cardiology
+  advice: Call an ambulance. Sit upright with the legs down, and do not lie flat.
+
+- name: Inflamed surface vein (superficial thrombophlebitis)
+  howCommon: rare
+  ages: [25, 120]
+  course: [1d, 3w]
+  always: [varicose_veins]
+  usually: [leg_pain, red_skin]
+  sometimes: [red_leg, skin_lump, calf_pain]
+  care: doctor_today
+  raisedBy: [one_leg_swelling]
+  specialty: general_practice
+  advice: A tender, hard vein should be examined today, to make sure that there is no deeper clot.
+  emergencyIf: the whole leg swells, or there is chest pain or breathlessness.
+
+- name: Puffy ankles from heat or long sitting (dependent oedema)
+  howCommon: uncommon
+  ages: [18, 75]
+  course: [2h, 5d]
+  always: [both_legs_swelling]
+  risks: { heat_exposure: 4, immobility: 3, overweight: 2 }
+  care: self_care
+  raisedBy: [heart_disease, kidney_disease, liver_disease]
+  specialty: general_practice
+  advice: Walk about, and raise the feet when you sit. See a doctor if it has not gone in a few days.
+  emergencyIf: only one leg is swollen or painful, or there is chest pain or breathlessness.

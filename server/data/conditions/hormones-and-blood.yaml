@@ -29,10 +29,21 @@
 - name: Diabetic ketoacidosis
   howCommon: rare
   course: [4h, 7d]
-  usually: [thirst, vomiting, frequent_urination]
+  usually: [thirst, vomiting]
   often:
-    [belly_pain, fast_breathing, fruity_breath, high_sugar, drowsiness, tiredness, weight_loss, dehydration, weakness]
-  sometimes: [confusion, dry_mouth, fast_heartbeat, vision_change, breathing_difficulty]
+    [
+      belly_pain,
+      fast_breathing,
+      fruity_breath,
+      high_sugar,
+      drowsiness,
+      tiredness,
+      weight_loss,
+      dehydration,
+      weakness,
+      frequent_urination,
+    ]
+  sometimes: [confusion, dry_mouth, fast_heartbeat, vision_change, breathing_difficulty, daytime_sleepiness]
   risks: { diabetes: 10, takes_insulin: 3 }
   care: emergency
   specialty: endocrinology
@@ -59,6 +70,7 @@
     ]
   risks: { diabetes: 8, takes_insulin: 8, missed_meal: 4 }
   care: doctor_today
+  raisedIfSevere: [tremor, sweating, dizziness, weakness]
   specialty: endocrinology
   advice: If swallowing is safe, take 15 g of sugar, such as a small glass of juice, and test again in 15 minutes. Ask a doctor to review your doses.
   emergencyIf: there is confusion, drowsiness or a fit, or sugar stays low after two tries.
@@ -68,8 +80,7 @@
   ages: [22, 120]
   femaleShare: 0.83
   course: [6w, 5y]
-  always: [tiredness]
-  usually: [weight_gain, feeling_cold]
+  usually: [weight_gain, feeling_cold, tiredness]
   often: [constipation, dry_skin, hair_loss, low_mood]
   sometimes:
     [
@@ -109,9 +120,9 @@
 - name: Adrenal crisis
   howCommon: very_rare
   course: [4h, 7d]
-  usually: [weakness, vomiting, low_pressure_reading]
-  often: [belly_pain, dizzy_on_standing, confusion, tiredness, weight_loss]
-  sometimes: [fever, low_sugar, fainting]
+  usually: [weakness, vomiting]
+  often: [belly_pain, dizzy_on_standing, confusion, tiredness, weight_loss, low_pressure_reading]
+  sometimes: [fever, low_sugar, fainting, diarrhoea]
   risks: { takes_steroids: 15 }
   care: emergency
   specialty: endocrinology
@@ -121,8 +132,7 @@
   howCommon: common
   femaleShare: 0.75
   course: [3w, 2y]
-  always: [tiredness]
-  usually: [pale_skin]
+  usually: [pale_skin, tiredness]
   often: [breathless_on_effort, dizziness, weakness, heavy_periods]
   sometimes:
     [
@@ -170,9 +180,9 @@
 - name: A bleeding tendency (low platelets, or too much blood thinner)
   howCommon: rare
   course: [1d, 3m]
-  always: [easy_bruising]
+  usually: [easy_bruising]
   often: [nosebleed, sore_gums]
-  sometimes: [heavy_periods, blood_in_urine, non_blanching_rash, bruise]
+  sometimes: [heavy_periods, blood_in_urine, non_blanching_rash, bruise, bleeding]
   risks: { takes_blood_thinner: 12, liver_disease: 3 }
   care: doctor_today
   specialty: general_practice
@@ -232,10 +242,10 @@
   course: [0h, 2d]
   usually: [dizziness]
   often: [thirst, headache, dry_mouth, dizzy_on_standing, tiredness, dark_urine]
-  sometimes: [weakness, hunger, muscle_cramps]
+  sometimes: [weakness, hunger, muscle_cramps, pale_skin]
   risks: { missed_meal: 6, heat_exposure: 3 }
   care: self_care
-  raisedBy: [diabetes, heart_disease]
+  raisedBy: [diabetes, heart_disease, belly_pain, vomiting]
   raisedFromAge: 70
   specialty: general_practice
   advice: Sit down, drink water and eat something. It should ease within an hour or two.
@@ -269,3 +279,38 @@
   specialty: respiratory
   advice: Ask about a sleep study. Do not drive while sleepy.
   emergencyIf: there is chest pain, or breathlessness while awake.
+
+- name: Dangerously high blood sugar (hyperosmolar state)
+  howCommon: rare
+  ages: [50, 120]
+  course: [1d, 2w]
+  usually: [high_sugar, thirst]
+  often: [frequent_urination, weakness, confusion, drowsiness, dehydration, daytime_sleepiness]
+  sometimes: [vision_change, dry_mouth, nausea]
+  risks: { diabetes: 6 }
+  care: emergency
+  specialty: endocrinology
+  advice: This needs fluids and insulin in hospital. Get emergency care now.
+
+- name: Thyroid crisis (thyroid storm)
+  howCommon: rare
+  ages: [14, 120]
+  course: [2h, 5d]
+  onlyIf: [thyroid_disease]
+  usually: [fever, fast_heartbeat]
+  often: [restlessness, sweating, tremor, confusion, diarrhoea]
+  sometimes: [vomiting, high_fever, irregular_heartbeat]
+  care: emergency
+  specialty: endocrinology
+  advice: Get emergency care now, and tell them of the thyroid disease.
+
+- name: Difficulty conceiving (subfertility)
+  howCommon: uncommon
+  ages: [18, 55]
+  course: [2m, 20y]
+  always: [infertility]
+  sometimes: [irregular_periods, erection_trouble]
+  care: doctor_soon
+  specialty: general_practice
+  advice: See a doctor together after a year of trying, or after six months if the woman is over 35.
+  emergencyIf: a late period comes with pain low in the belly, or with faintness.

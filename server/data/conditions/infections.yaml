@@ -3,7 +3,8 @@
   course: [2h, 4d]
   usually: [fever]
   often: [tiredness, feeling_unwell, headache, body_aches, poor_appetite, slight_fever]
-  sometimes: [chills, fussy, swollen_glands, neck_glands, nausea, high_fever, weakness, widespread_rash]
+  sometimes:
+    [chills, fussy, swollen_glands, neck_glands, nausea, high_fever, weakness, widespread_rash, sweating, pale_skin]
   risks: { sick_contact: 2 }
   care: self_care
   raisedBy: [high_fever, tropical_travel, recent_surgery]
@@ -15,7 +16,7 @@
 - name: Sepsis
   howCommon: rare
   course: [2h, 5d]
-  usually: [fever, fast_breathing, fast_heartbeat]
+  usually: [fever]
   often:
     [
       confusion,
@@ -27,6 +28,9 @@
       little_urine,
       weakness,
       feeling_unwell,
+      fast_breathing,
+      fast_heartbeat,
+      chills,
     ]
   sometimes:
     [
@@ -41,6 +45,13 @@
       cough,
       cold_fingers,
       tiredness,
+      daytime_sleepiness,
+      body_aches,
+      pale_skin,
+      cloudy_urine,
+      hot_red_skin,
+      flank_pain,
+      diarrhoea,
     ]
   risks: { weak_immune_system: 6, recent_surgery: 4, diabetes: 2, cancer: 3, recent_birth: 3 }
   care: emergency
@@ -51,9 +62,23 @@
   howCommon: common
   course: [0h, 5d]
   onlyIf: [weak_immune_system]
-  always: [fever]
+  usually: [fever]
   often: [chills, feeling_unwell, tiredness]
-  sometimes: [rigors, high_fever, sore_throat, mouth_ulcers, cough, diarrhoea, fast_heartbeat]
+  sometimes:
+    [
+      rigors,
+      high_fever,
+      sore_throat,
+      mouth_ulcers,
+      cough,
+      diarrhoea,
+      fast_heartbeat,
+      slight_fever,
+      sweating,
+      body_aches,
+      weakness,
+      painful_urination,
+    ]
   care: emergency
   specialty: general_practice
   advice: With a weak immune system, a fever needs antibiotics within the hour. Go to hospital now, and tell them about any chemotherapy.
@@ -61,9 +86,8 @@
 - name: Malaria
   howCommon: very_rare
   course: [12h, 2w]
-  always: [fever]
-  usually: [chills, headache, sweating]
-  often: [rigors, recurring_fever, high_fever, body_aches, vomiting, tiredness]
+  usually: [chills, headache, fever]
+  often: [rigors, recurring_fever, high_fever, body_aches, vomiting, tiredness, sweating]
   sometimes:
     [
       diarrhoea,
@@ -148,8 +172,7 @@
   howCommon: common
   ages: [40, 120]
   course: [1d, 2w]
-  always: [rash]
-  usually: [band_rash, skin_pain]
+  usually: [band_rash, skin_pain, rash]
   often: [itching]
   sometimes:
     [

@@ -1,8 +1,8 @@
 - name: Severe allergic reaction (anaphylaxis)
   howCommon: rare
   course: [0h, 6h]
-  usually: [hives, breathing_difficulty, throat_swelling]
-  often: [lip_swelling, wheeze, dizziness, face_swelling]
+  usually: [hives]
+  often: [lip_swelling, wheeze, dizziness, face_swelling, breathing_difficulty, throat_swelling]
   sometimes:
     [
       vomiting,
@@ -19,6 +19,9 @@
       tight_chest,
       sudden_breathlessness,
       hot_flushes,
+      cough,
+      tingling_lips,
+      panic,
     ]
   risks: { allergen_exposure: 12, new_medicine: 4, allergies: 2 }
   care: emergency
@@ -56,9 +59,8 @@
   howCommon: very_rare
   ages: [5, 120]
   course: [12h, 10d]
-  always: [rash]
-  usually: [peeling_skin, mouth_ulcers, fever, blisters]
-  often: [red_eye, skin_pain, widespread_rash]
+  usually: [peeling_skin, mouth_ulcers, fever, rash]
+  often: [red_eye, skin_pain, widespread_rash, blisters]
   sometimes: [sore_throat, cracked_lips, band_rash, lip_blisters]
   risks: { new_medicine: 15, takes_antibiotics: 4 }
   care: emergency
@@ -128,8 +130,7 @@
 - name: Carbon monoxide poisoning
   howCommon: very_rare
   course: [1h, 3w]
-  always: [headache]
-  usually: [dizziness, nausea]
+  usually: [dizziness, nausea, headache]
   often: [confusion, tiredness, drowsiness, weakness]
   sometimes: [vomiting, breathing_difficulty, fainting]
   risks: { fumes: 200 }
@@ -154,6 +155,7 @@
       sound_sensitivity,
       vomiting,
       irritability,
+      daytime_sleepiness,
     ]
   care: doctor_today
   raisedBy: [takes_blood_thinner, vomiting, memory_loss, vision_change]
@@ -179,10 +181,20 @@
 - name: Bleeding inside the skull (subdural or extradural haematoma)
   howCommon: rare
   course: [0h, 4w]
-  always: [head_injury]
-  usually: [headache]
+  usually: [headache, head_injury]
   often: [vomiting, drowsiness, confusion, knocked_out]
-  sometimes: [one_sided_weakness, seizure, unsteady, personality_change, ear_discharge, injury]
+  sometimes:
+    [
+      one_sided_weakness,
+      seizure,
+      unsteady,
+      personality_change,
+      ear_discharge,
+      injury,
+      daytime_sleepiness,
+      unequal_pupils,
+      memory_loss,
+    ]
   risks: { takes_blood_thinner: 8, heavy_drinking: 2 }
   care: emergency
   specialty: neurology
@@ -202,7 +214,7 @@
   howCommon: very_common
   course: [0h, 10d]
   often: [cut, bruise, injury]
-  sometimes: [local_swelling, skin_pain, red_skin]
+  sometimes: [local_swelling, skin_pain, red_skin, trunk_injury]
   care: self_care
   specialty: general_practice
   advice: Rinse a cut, press until it stops bleeding and cover it. Cool a bruise. Check that your tetanus vaccine is up to date.
@@ -303,7 +315,7 @@
   course: [0h, 12h]
   usually: [high_fever, confusion]
   often: [headache, fast_heartbeat, dizziness, vomiting, dry_skin, hot_red_skin]
-  sometimes: [seizure, fainting, drowsiness, fast_breathing]
+  sometimes: [seizure, fainting, drowsiness, fast_breathing, not_sweating, unsteady]
   risks: { heat_exposure: 100 }
   care: emergency
   specialty: general_practice
@@ -319,3 +331,118 @@
   care: emergency
   specialty: general_practice
   advice: Move the person somewhere warm, replace wet clothes with blankets and call an ambulance. Do not rub the skin.
+
+- name: A swallowed object
+  howCommon: uncommon
+  course: [0h, 4d]
+  always: [swallowed_object]
+  sometimes: [drooling, vomiting, belly_pain, cough, swallowing_trouble]
+  care: doctor_today
+  raisedBy: [drooling, vomiting, belly_pain, cough, swallowing_trouble, wheeze, stridor, poor_appetite]
+  specialty: general_practice
+  advice: Ask a doctor today whether it needs an X-ray. Do not cause vomiting.
+  emergencyIf: it may be a battery, a magnet or something sharp, or there is drooling, pain, vomiting or coughing.
+
+- name: Smoke or gas inhalation
+  howCommon: rare
+  course: [0h, 2d]
+  always: [smoke_inhalation]
+  often: [cough, headache, breathing_difficulty]
+  sometimes: [hoarse_voice, dizziness, nausea, wheeze, confusion]
+  care: emergency
+  specialty: respiratory
+  advice: Get into fresh air and call an ambulance. The airway can swell hours later.
+
+- name: Injury to the spine
+  howCommon: rare
+  course: [0h, 3d]
+  always: [injury]
+  usually: [spine_injury]
+  often: [neck_pain, back_pain, numbness, major_trauma, leg_weakness]
+  sometimes: [hand_numbness, leg_numbness, weak_grip, head_injury, lost_control, stiff_neck]
+  care: emergency
+  specialty: orthopaedics
+  advice: Keep the head and back still, and call an ambulance.
+
+- name: Internal bleeding after a blow (ruptured spleen, liver or kidney)
+  howCommon: rare
+  course: [0h, 4d]
+  always: [injury]
+  usually: [trunk_injury, belly_pain]
+  often: [upper_belly_pain, dizziness, pale_skin]
+  sometimes:
+    [shoulder_tip_pain, shoulder_pain, vomiting, blood_in_urine, flank_pain, fast_heartbeat, bruise, major_trauma]
+  risks: { takes_blood_thinner: 5 }
+  care: emergency
+  specialty: general_surgery
+  advice: Lie still, have nothing to eat or drink, and call an ambulance.
+
+- name: Pressure building in an injured limb (compartment syndrome)
+  howCommon: very_rare
+  course: [2h, 3d]
+  usually: [injury, numbness]
+  often: [leg_pain, arm_pain, leg_swelling, local_swelling]
+  sometimes: [calf_pain, foot_numbness, hand_numbness, leg_numbness, cold_limb, cannot_bear_weight]
+  risks: { immobility: 4 }
+  care: emergency
+  specialty: orthopaedics
+  advice: Loosen any bandage and go to an emergency department now. The muscle can be lost within hours.
+
+- name: Altitude sickness
+  howCommon: common
+  course: [2h, 5d]
+  onlyIf: [high_altitude]
+  usually: [headache]
+  often: [nausea, dizziness, tiredness, poor_sleep, breathless_on_effort]
+  sometimes: [vomiting, unsteady, cough, confusion, breathing_difficulty]
+  risks: { high_altitude: 6 }
+  care: doctor_today
+  raisedBy: [unsteady, cough, vomiting]
+  raisedIfSevere: [headache]
+  specialty: general_practice
+  advice: Go no higher, and go down if it has not eased in a day. Get medical advice today.
+  emergencyIf: there is breathlessness at rest, unsteady walking or confusion. Go down at once.
+
+- name: Poisoning by alcohol or street drugs
+  howCommon: uncommon
+  ages: [12, 80]
+  course: [0h, 12h]
+  onlyIf: [street_drugs, heavy_drinking]
+  often: [drowsiness, confusion, vomiting]
+  sometimes:
+    [
+      fast_heartbeat,
+      restlessness,
+      sweating,
+      fever,
+      tremor,
+      hallucinations,
+      slow_breathing,
+      seizure,
+      muscle_spasms,
+      unresponsive,
+      low_temperature,
+    ]
+  risks: { street_drugs: 8 }
+  care: emergency
+  specialty: general_practice
+  advice: Call an ambulance and stay with them. Lay a drowsy person on their side, and tell the crew what was taken.
+
+- name: Care after a sexual assault
+  howCommon: uncommon
+  course: [0h, 1w]
+  always: [sexual_assault]
+  sometimes: [injury, bruise, anxiety]
+  care: emergency
+  specialty: general_practice
+  advice: It was not your fault. Get to a safe place, then go to an emergency department or a sexual assault centre. Medicines against pregnancy and HIV work best within hours.
+
+- name: Dying tissue (gangrene, frostbite)
+  howCommon: rare
+  course: [1h, 3w]
+  always: [black_skin]
+  sometimes: [foot_numbness, infected_wound, slow_healing, fever, blisters, heel_pain, leg_pain, hand_numbness]
+  risks: { diabetes: 5, cold_exposure: 8 }
+  care: emergency
+  specialty: general_surgery
+  advice: Go to an emergency department now. Do not rub the skin or heat it directly.

@@ -16,8 +16,7 @@
   howCommon: uncommon
   femaleShare: 0.82
   course: [12h, 7d]
-  always: [fever]
-  usually: [flank_pain, painful_urination]
+  usually: [flank_pain, painful_urination, fever]
   often: [chills, vomiting, frequent_urination, back_pain, cloudy_urine, high_fever, urgent_urination]
   sometimes:
     [rigors, blood_in_urine, lower_belly_pain, feeling_unwell, low_back_pain, tiredness, fast_heartbeat, confusion]
@@ -68,7 +67,7 @@
   specialty: urology
   advice: A bladder that will not empty needs draining with a catheter now.
 
-- name: Enlarged prostate (benign prostatic hyperplasia)
+- name: Enlarged prostate (benign prostatic hyperplasia, or rarely cancer)
   howCommon: common
   ages: [50, 120]
   femaleShare: 0
@@ -138,9 +137,8 @@
   ages: [8, 28]
   femaleShare: 0
   course: [0h, 1d]
-  always: [testicle_pain]
-  usually: [sudden_testicle_pain, nausea]
-  often: [testicle_swelling, vomiting, lower_belly_pain]
+  usually: [testicle_pain]
+  often: [testicle_swelling, vomiting, lower_belly_pain, sudden_testicle_pain, nausea]
   sometimes: [groin_pain]
   care: emergency
   specialty: urology
@@ -207,7 +205,7 @@
   femaleShare: 0
   course: [1d, 2w]
   always: [sore_penis]
-  sometimes: [painful_urination, penis_discharge]
+  sometimes: [painful_urination, penis_discharge, genital_itch]
   risks: { diabetes: 3 }
   care: doctor_soon
   specialty: general_practice
@@ -237,3 +235,24 @@
   care: emergency
   specialty: urology
   advice: An erection that lasts over two hours can do lasting damage. Go to an emergency department now.
+
+- name: Sudden kidney failure (acute kidney injury)
+  howCommon: very_rare
+  course: [12h, 10d]
+  always: [little_urine]
+  often: [nausea, tiredness, both_legs_swelling, dark_urine]
+  sometimes: [vomiting, confusion, drowsiness, diarrhoea, weakness, breathing_difficulty]
+  risks: { kidney_disease: 6, takes_ace_inhibitor: 2, takes_nsaid: 2, diabetes: 2 }
+  care: emergency
+  specialty: urology
+  advice: This needs blood tests in hospital now. Take your medicines with you.
+
+- name: A trapped foreskin (paraphimosis)
+  howCommon: rare
+  femaleShare: 0
+  course: [0h, 2d]
+  always: [stuck_foreskin]
+  often: [sore_penis]
+  care: emergency
+  specialty: urology
+  advice: It cuts off the blood supply. Go to an emergency department now.

@@ -43,8 +43,7 @@
 - name: Pneumonia
   howCommon: uncommon
   course: [1d, 2w]
-  always: [cough]
-  usually: [fever, wet_cough]
+  usually: [fever, wet_cough, cough]
   often:
     [
       coloured_phlegm,
@@ -115,8 +114,7 @@
   howCommon: uncommon
   ages: [2, 70]
   course: [0h, 5d]
-  always: [wheeze]
-  usually: [breathing_difficulty, cough, tight_chest]
+  usually: [breathing_difficulty, cough, tight_chest, wheeze]
   often: [cannot_speak_sentences, fast_breathing, night_cough, dry_cough]
   sometimes:
     [
@@ -169,11 +167,20 @@
   howCommon: rare
   ages: [18, 120]
   course: [0h, 7d]
-  always: [breathing_difficulty]
-  usually: [pleuritic_pain, fast_heartbeat]
-  often: [sudden_breathlessness, fast_breathing, one_leg_swelling, calf_pain, low_oxygen]
+  usually: [breathing_difficulty]
+  often:
+    [
+      sudden_breathlessness,
+      fast_breathing,
+      one_leg_swelling,
+      calf_pain,
+      low_oxygen,
+      pleuritic_pain,
+      fast_heartbeat,
+      breathless_on_effort,
+    ]
   sometimes:
-    [coughing_blood, fainting, dizziness, anxiety, sweating, slight_fever, breathless_on_effort, low_pressure_reading]
+    [coughing_blood, fainting, dizziness, anxiety, sweating, slight_fever, low_pressure_reading, upper_back_pain]
   risks:
     { recent_surgery: 8, immobility: 8, blood_clots: 6, cancer: 3, takes_oestrogen: 3, pregnant: 3, recent_birth: 6 }
   care: emergency
@@ -185,8 +192,7 @@
   ages: [15, 45]
   femaleShare: 0.2
   course: [0h, 2d]
-  always: [chest_pain]
-  usually: [pleuritic_pain, sudden_breathlessness]
+  usually: [pleuritic_pain, sudden_breathlessness, chest_pain]
   often: [fast_heartbeat, fast_breathing]
   sometimes: [dry_cough, low_oxygen, shoulder_tip_pain, injury, chest_crackles]
   risks: { smoker: 3, copd: 6, asthma: 2 }
@@ -226,7 +232,7 @@
   always: [coughing_fits]
   usually: [whoop]
   often: [night_cough, runny_nose, dry_cough]
-  sometimes: [slight_fever, vomiting, blue_lips, tiredness, red_cheeks]
+  sometimes: [slight_fever, vomiting, blue_lips, tiredness, red_cheeks, stopped_breathing]
   risks: { unvaccinated: 5, sick_contact: 2, recent_cold: 2 }
   care: doctor_today
   specialty: general_practice

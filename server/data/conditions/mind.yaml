@@ -3,8 +3,7 @@
   ages: [12, 120]
   femaleShare: 0.62
   course: [2w, 5y]
-  always: [low_mood]
-  usually: [lost_interest, tiredness, poor_sleep]
+  usually: [lost_interest, tiredness, poor_sleep, low_mood]
   often: [hopelessness, poor_concentration, poor_appetite]
   sometimes: [self_harm, anxiety, irritability, weight_loss, weight_gain, low_libido, daytime_sleepiness]
   risks: { depression_or_anxiety: 4, stress: 2 }
@@ -147,3 +146,27 @@
   care: emergency
   specialty: general_practice
   advice: Sudden confusion has a physical cause that must be found now. Take the person's medicines along.
+
+- name: Post-traumatic stress
+  howCommon: uncommon
+  ages: [6, 120]
+  course: [2w, 20y]
+  always: [flashbacks]
+  often: [anxiety, poor_sleep, irritability]
+  sometimes: [low_mood, panic, poor_concentration]
+  care: doctor_soon
+  specialty: psychiatry
+  advice: Talking treatments work well, even years later. A doctor can refer you.
+  emergencyIf: you think of harming yourself or cannot keep yourself safe.
+
+- name: Obsessive-compulsive disorder
+  howCommon: uncommon
+  ages: [7, 70]
+  course: [4w, 20y]
+  always: [obsessions]
+  often: [anxiety]
+  sometimes: [low_mood, poor_sleep]
+  care: doctor_soon
+  specialty: psychiatry
+  advice: It is common and can be treated. A doctor can refer you for therapy.
+  emergencyIf: you think of harming yourself or cannot keep yourself safe.

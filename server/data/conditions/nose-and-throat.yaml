@@ -1,8 +1,7 @@
 - name: Common cold (viral upper respiratory infection)
   howCommon: very_common
   course: [6h, 12d]
-  always: [nose_trouble]
-  usually: [cough]
+  usually: [cough, nose_trouble]
   often:
     [
       runny_nose,
@@ -41,8 +40,7 @@
 - name: Flu (influenza)
   howCommon: common
   course: [6h, 8d]
-  always: [fever]
-  usually: [body_aches, cough, tiredness, headache, chills]
+  usually: [body_aches, cough, tiredness, headache, chills, fever]
   often:
     [high_fever, dry_cough, sore_throat, runny_nose, blocked_nose, feeling_unwell, weakness, poor_appetite, sweating]
   sometimes: [vomiting, diarrhoea, rigors, joint_pain, pain_behind_eye, wet_cough, fast_heartbeat]
@@ -81,7 +79,7 @@
 - name: Viral sore throat (pharyngitis)
   howCommon: very_common
   course: [6h, 8d]
-  always: [sore_throat]
+  usually: [sore_throat]
   often: [painful_swallowing, cough, slight_fever, runny_nose, headache]
   sometimes:
     [
@@ -100,7 +98,7 @@
     ]
   risks: { sick_contact: 2 }
   care: self_care
-  raisedBy: [high_fever]
+  raisedBy: [high_fever, swallowing_trouble, drooling]
   specialty: general_practice
   advice: Most sore throats settle within a week. Cool drinks, lozenges for adults, and paracetamol or ibuprofen ease the pain.
   emergencyIf: you struggle to breathe, drool or cannot swallow.
@@ -147,9 +145,20 @@
   ages: [10, 55]
   course: [2d, 10d]
   always: [sore_throat]
-  usually: [one_sided_throat, fever, muffled_voice, lockjaw, swallowing_trouble, painful_swallowing]
-  often: [drooling, ear_pain, neck_glands, bad_breath, swollen_tonsils]
-  sometimes: [neck_lump, tonsil_pus, high_fever]
+  usually: [one_sided_throat, fever]
+  often:
+    [
+      drooling,
+      ear_pain,
+      neck_glands,
+      bad_breath,
+      swollen_tonsils,
+      muffled_voice,
+      lockjaw,
+      swallowing_trouble,
+      painful_swallowing,
+    ]
+  sometimes: [neck_lump, tonsil_pus, high_fever, cannot_swallow]
   care: emergency
   specialty: ear_nose_throat
   advice: An abscess in the throat can block the airway and needs draining in hospital. Sit upright and go now.
@@ -157,9 +166,10 @@
 - name: Epiglottitis
   howCommon: very_rare
   course: [2h, 3d]
-  usually: [sore_throat, fever, drooling, swallowing_trouble, stridor, breathing_difficulty]
-  often: [muffled_voice, high_fever, painful_swallowing, restlessness]
-  sometimes: [hoarse_voice, blue_lips, irritability]
+  usually: [sore_throat, fever, drooling]
+  often:
+    [muffled_voice, high_fever, painful_swallowing, restlessness, stridor, breathing_difficulty, swallowing_trouble]
+  sometimes: [hoarse_voice, blue_lips, irritability, cannot_swallow]
   risks: { unvaccinated: 4 }
   care: emergency
   specialty: ear_nose_throat
@@ -260,3 +270,38 @@
   specialty: ear_nose_throat
   advice: Hoarseness or a neck lump that lasts three weeks needs a specialist's look. Most causes are harmless, but do not put it off.
   emergencyIf: breathing becomes noisy or hard.
+
+- name: Deep infection of the neck or mouth (Ludwig's angina, retropharyngeal abscess)
+  howCommon: very_rare
+  course: [12h, 7d]
+  usually: [fever, swallowing_trouble]
+  often: [neck_lump, cheek_swelling, toothache, drooling, neck_pain, lockjaw, sore_throat, muffled_voice]
+  sometimes: [stiff_neck, throat_swelling, stridor, cannot_swallow, breathing_difficulty]
+  risks: { diabetes: 2, weak_immune_system: 3 }
+  care: emergency
+  specialty: ear_nose_throat
+  advice: Swelling here can block the airway. Sit upright and go to an emergency department now.
+
+- name: An object in the nose or ear
+  howCommon: uncommon
+  course: [0h, 2w]
+  always: [object_in_nose_or_ear]
+  sometimes: [ear_pain, blocked_nose, thick_nasal_discharge, nosebleed, ear_discharge]
+  care: doctor_today
+  specialty: ear_nose_throat
+  advice: Do not poke at it, which pushes it deeper. Have it taken out today.
+  emergencyIf: it may be a battery or a magnet, or there is choking or trouble breathing.
+
+- name: Glands swollen by a minor infection (reactive lymph nodes)
+  howCommon: uncommon
+  ages: [1, 45]
+  course: [1d, 2w]
+  always: [swollen_glands]
+  usually: [neck_glands]
+  sometimes: [sore_throat, slight_fever, nose_trouble, tiredness]
+  risks: { recent_cold: 4 }
+  care: self_care
+  raisedBy: [high_fever, hot_red_skin]
+  specialty: general_practice
+  advice: Tender glands go down within two weeks of an infection. See a doctor if one is hard, grows or stays longer.
+  emergencyIf: it is hard to swallow or breathe.

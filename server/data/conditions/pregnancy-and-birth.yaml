@@ -2,7 +2,7 @@
   howCommon: common
   ages: [15, 46]
   femaleShare: 1
-  course: [3d, 3m]
+  course: [0h, 3m]
   always: [missed_period]
   often: [nausea, breast_pain, tiredness, frequent_urination]
   sometimes: [vomiting, bloating]
@@ -63,10 +63,9 @@
   ages: [15, 46]
   femaleShare: 1
   course: [0h, 7d]
-  always: [lower_belly_pain]
-  usually: [vaginal_bleeding, missed_period]
-  often: [dizziness, lower_right_belly_pain, lower_left_belly_pain, shoulder_tip_pain]
-  sometimes: [fainting, nausea, pale_skin, fast_heartbeat]
+  usually: [missed_period, lower_belly_pain]
+  often: [dizziness, lower_right_belly_pain, lower_left_belly_pain, shoulder_tip_pain, vaginal_bleeding]
+  sometimes: [fainting, nausea, pale_skin, fast_heartbeat, bleeding, belly_cramps, shoulder_pain, diarrhoea]
   risks: { pregnant: 12, late_pregnancy: 0.01 }
   care: emergency
   specialty: obstetrics
@@ -78,9 +77,9 @@
   femaleShare: 1
   course: [0h, 7d]
   onlyIf: [pregnant, missed_period]
-  always: [vaginal_bleeding]
-  usually: [lower_belly_pain]
+  usually: [lower_belly_pain, vaginal_bleeding]
   often: [belly_cramps, heavy_vaginal_bleeding, low_back_pain, missed_period]
+  sometimes: [bleeding, heavy_periods]
   risks: { late_pregnancy: 0.02 }
   care: emergency
   specialty: obstetrics
@@ -93,8 +92,28 @@
   course: [1h, 10d]
   onlyIf: [pregnant, recent_birth]
   usually: [headache]
-  often: [vision_change, face_swelling, high_pressure_reading, upper_right_belly_pain, both_legs_swelling, floaters]
-  sometimes: [vomiting, weight_gain, frothy_urine, seizure, breathing_difficulty, aura, little_urine]
+  often:
+    [
+      vision_change,
+      face_swelling,
+      high_pressure_reading,
+      upper_right_belly_pain,
+      both_legs_swelling,
+      floaters,
+      upper_belly_pain,
+    ]
+  sometimes:
+    [
+      vomiting,
+      weight_gain,
+      frothy_urine,
+      seizure,
+      breathing_difficulty,
+      aura,
+      little_urine,
+      dizziness,
+      throbbing_headache,
+    ]
   risks: { early_pregnancy: 0.02, high_blood_pressure: 5, diabetes: 2, kidney_disease: 2 }
   care: emergency
   specialty: obstetrics
@@ -106,10 +125,9 @@
   femaleShare: 1
   course: [0h, 1d]
   onlyIf: [pregnant]
-  always: [vaginal_bleeding]
-  usually: [belly_pain]
+  usually: [belly_pain, vaginal_bleeding]
   often: [hard_womb, contractions, back_pain, fewer_movements, heavy_vaginal_bleeding]
-  sometimes: [dizziness, injury]
+  sometimes: [dizziness, injury, bleeding, rigid_belly, lower_belly_pain]
   risks: { early_pregnancy: 0.02, late_pregnancy: 3, high_blood_pressure: 2 }
   care: emergency
   specialty: obstetrics
@@ -123,7 +141,7 @@
   onlyIf: [pregnant]
   usually: [contractions]
   often: [leaking_fluid, low_back_pain, lower_belly_pain, belly_cramps]
-  sometimes: [vaginal_bleeding, vaginal_discharge]
+  sometimes: [vaginal_bleeding, vaginal_discharge, painful_periods]
   risks: { early_pregnancy: 0.02 }
   care: doctor_today
   raisedBy: [contractions, leaking_fluid]
@@ -165,7 +183,7 @@
   onlyIf: [pregnant_in_last_year]
   usually: [heavy_vaginal_bleeding]
   often: [dizziness, severe_bleeding, fast_heartbeat, pale_skin, weakness]
-  sometimes: [fainting, lower_belly_pain]
+  sometimes: [fainting, lower_belly_pain, bleeding, heavy_periods]
   care: emergency
   specialty: obstetrics
   advice: Lie down, keep warm and call an ambulance. Keep the pads, to show how much was lost.
@@ -176,9 +194,9 @@
   femaleShare: 1
   course: [4h, 10d]
   onlyIf: [recent_birth]
-  usually: [fever, lower_belly_pain, smelly_discharge]
-  often: [chills, feeling_unwell, fast_heartbeat]
-  sometimes: [vaginal_bleeding, infected_wound, high_fever]
+  usually: [belly_pain]
+  often: [chills, feeling_unwell, fast_heartbeat, fever, lower_belly_pain, smelly_discharge]
+  sometimes: [vaginal_bleeding, infected_wound, high_fever, rigors, slight_fever, body_aches]
   care: emergency
   specialty: obstetrics
   advice: An infection after birth can turn to sepsis quickly. Go to hospital now.
@@ -233,8 +251,85 @@
   femaleShare: 1
   course: [4h, 3w]
   onlyIf: [pregnant_in_last_year]
-  usually: [hallucinations]
-  often: [elation, confusion, poor_sleep, restlessness, personality_change, harm_others]
+  often: [elation, confusion, poor_sleep, restlessness, personality_change, harm_others, hallucinations]
   care: emergency
   specialty: psychiatry
   advice: This needs specialist care now, and people recover fully. Stay with the mother and baby until help comes.
+
+- name: Pre-eclampsia affecting the liver (HELLP syndrome)
+  howCommon: uncommon
+  ages: [13, 55]
+  femaleShare: 1
+  course: [1h, 4d]
+  onlyIf: [pregnant, recent_birth]
+  usually: [upper_belly_pain, nausea]
+  often: [upper_right_belly_pain, vomiting, feeling_unwell, headache]
+  sometimes:
+    [shoulder_tip_pain, heartburn, both_legs_swelling, high_pressure_reading, jaundice, easy_bruising, tiredness]
+  risks: { early_pregnancy: 0.02, high_blood_pressure: 3 }
+  care: emergency
+  specialty: obstetrics
+  advice: Go to your maternity unit now for a blood pressure check and blood tests.
+
+- name: A weakened heart around birth (peripartum cardiomyopathy)
+  howCommon: rare
+  ages: [13, 55]
+  femaleShare: 1
+  course: [1d, 2m]
+  onlyIf: [late_pregnancy, pregnant_in_last_year]
+  usually: [breathless_on_effort]
+  often: [breathless_lying, both_legs_swelling, tiredness, palpitations, night_cough]
+  sometimes: [chest_pain, dizziness, weight_gain]
+  care: emergency
+  specialty: cardiology
+  advice: Go to an emergency department now, and tell them that you are, or lately were, pregnant.
+
+- name: The birth has begun, or the cord has slipped down (cord prolapse)
+  howCommon: rare
+  ages: [13, 55]
+  femaleShare: 1
+  course: [0h, 6h]
+  always: [baby_coming]
+  often: [contractions, leaking_fluid]
+  care: emergency
+  specialty: obstetrics
+  advice: Call an ambulance. If the cord is showing, do not push it back. Kneel with your chest on the floor and your hips high.
+
+- name: Practice contractions (Braxton Hicks)
+  howCommon: common
+  ages: [13, 55]
+  femaleShare: 1
+  course: [0h, 3m]
+  always: [practice_contractions]
+  care: self_care
+  raisedBy: [back_pain, vaginal_discharge, early_pregnancy]
+  specialty: obstetrics
+  advice: Tightenings that are painless, irregular and ease with rest are normal. Call your midwife if you are unsure.
+  emergencyIf: they become regular or painful, there is any bleeding or fluid, or the baby moves less.
+
+- name: Diabetes of pregnancy (gestational diabetes)
+  howCommon: common
+  ages: [13, 55]
+  femaleShare: 1
+  course: [1w, 4m]
+  onlyIf: [pregnant]
+  always: [thirst]
+  often: [frequent_urination, tiredness, dry_mouth, high_sugar]
+  risks: { early_pregnancy: 0.2, overweight: 2 }
+  care: doctor_soon
+  raisedBy: [high_sugar]
+  specialty: obstetrics
+  advice: Ask your midwife for a blood sugar test this week.
+  emergencyIf: there is vomiting, fast breathing or drowsiness, or the baby moves less.
+
+- name: Hair shedding after birth (telogen effluvium)
+  howCommon: common
+  ages: [13, 55]
+  femaleShare: 1
+  course: [3d, 9m]
+  onlyIf: [pregnant_in_last_year]
+  always: [hair_loss]
+  care: self_care
+  specialty: general_practice
+  advice: Shedding a few months after a birth is normal, and the hair grows back within a year. See a doctor about bald patches.
+  emergencyIf: there is a fever, a racing heart or breathlessness.

@@ -2,8 +2,7 @@
   howCommon: common
   ages: [0.15, 45]
   course: [3d, 20y]
-  always: [itching]
-  usually: [itchy_rash, dry_skin]
+  usually: [itchy_rash, dry_skin, itching]
   often: [crease_rash, dry_itchy_skin, red_skin]
   sometimes: [night_itch, poor_sleep, red_cheeks]
   risks: { allergies: 4, asthma: 3 }
@@ -117,10 +116,9 @@
   howCommon: very_rare
   ages: [18, 120]
   course: [4h, 3d]
-  always: [hot_red_skin]
-  usually: [fever, skin_pain]
+  usually: [fever, skin_pain, hot_red_skin]
   often: [blisters, high_fever, fast_heartbeat, leg_pain, infected_wound, mottled_skin, local_swelling, red_leg]
-  sometimes: [confusion, vomiting, cut, dizziness]
+  sometimes: [confusion, vomiting, cut, dizziness, black_skin, leg_swelling, arm_pain]
   risks: { diabetes: 3, weak_immune_system: 3, recent_surgery: 3 }
   care: emergency
   specialty: general_surgery
@@ -230,7 +228,7 @@
   course: [5d, 3m]
   always: [itching]
   usually: [night_itch, itchy_rash, finger_web_rash]
-  sometimes: [poor_sleep]
+  sometimes: [poor_sleep, genital_itch]
   risks: { sick_contact: 4 }
   care: doctor_soon
   specialty: dermatology
@@ -343,3 +341,73 @@
   specialty: dermatology
   advice: Cool the skin and wear loose cotton. It clears in a few days.
   emergencyIf: there is confusion or a high temperature.
+
+- name: Blister, corn or callus from rubbing
+  howCommon: common
+  course: [0h, 6m]
+  always: [rubbed_blister]
+  sometimes: [heel_pain, red_skin, skin_pain]
+  care: self_care
+  raisedBy: [diabetes, infected_wound, hot_red_skin]
+  specialty: general_practice
+  advice: Cover it with a padded plaster and change the shoe that rubs. Do not burst a blister or cut hard skin.
+  emergencyIf: redness spreads quickly, with a fever.
+
+- name: Chilblains
+  howCommon: uncommon
+  course: [2h, 3w]
+  always: [chilblains]
+  sometimes: [cold_fingers, skin_pain, itching]
+  risks: { cold_exposure: 4 }
+  care: self_care
+  raisedBy: [diabetes]
+  specialty: general_practice
+  advice: Keep hands and feet warm and dry, and warm them slowly. They clear in two or three weeks.
+  emergencyIf: the skin turns black, or stays hard and numb.
+
+- name: Fungal rash or irritation in the groin (jock itch, intertrigo)
+  howCommon: common
+  femaleShare: 0.3
+  course: [1d, 2m]
+  always: [genital_itch]
+  sometimes: [ring_rash, itchy_rash, red_skin, itchy_feet, dry_skin]
+  risks: { overweight: 2, diabetes: 2 }
+  care: self_care
+  specialty: general_practice
+  advice: Keep the skin clean and dry, wear loose cotton and avoid soap there. A pharmacy has antifungal creams.
+  emergencyIf: the skin becomes very painful, swollen or dark, with a fever.
+
+- name: Loss of skin colour (pityriasis versicolor, vitiligo)
+  howCommon: uncommon
+  course: [1w, 10y]
+  always: [pale_patches]
+  sometimes: [dry_skin, itching]
+  care: doctor_soon
+  specialty: dermatology
+  advice: It is harmless, but a doctor can tell which kind it is and treat it. Protect the patches from the sun.
+  emergencyIf: the skin blisters or peels widely, with a fever.
+
+- name: Infected diabetic foot
+  howCommon: uncommon
+  ages: [25, 120]
+  course: [1d, 3w]
+  onlyIf: [diabetes, takes_insulin]
+  often: [slow_healing, infected_wound, hot_red_skin, leg_swelling]
+  sometimes: [fever, heel_pain, big_toe_pain, foot_numbness, rubbed_blister, black_skin, high_sugar, chills]
+  risks: { diabetes: 3 }
+  care: doctor_today
+  raisedBy: [fever, chills, black_skin, high_sugar]
+  specialty: endocrinology
+  advice: With diabetes, any sore, redness or swelling of a foot must be seen today. Keep your weight off it.
+  emergencyIf: there is a fever, the redness spreads or any skin turns black.
+
+- name: Heavy sweating (hyperhidrosis)
+  howCommon: rare
+  ages: [10, 45]
+  course: [2m, 20y]
+  always: [sweating]
+  risks: { night_sweats: 0.1 }
+  care: self_care
+  specialty: dermatology
+  advice: Try a strong antiperspirant from a pharmacy at night. See a doctor if it is new, or comes during sleep.
+  emergencyIf: it comes with chest pain, faintness or breathlessness.

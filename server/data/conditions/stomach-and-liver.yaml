@@ -45,7 +45,8 @@
   course: [0h, 3w]
   usually: [indigestion, bloating]
   often: [upper_belly_pain, early_fullness, nausea, pain_after_meals]
-  sometimes: [heartburn, burning_belly_pain, belly_cramps]
+  sometimes:
+    [heartburn, burning_belly_pain, belly_cramps, swollen_belly, navel_pain, lower_belly_pain, lower_left_belly_pain]
   risks: { stress: 2, takes_nsaid: 2 }
   care: self_care
   specialty: general_practice
@@ -72,15 +73,25 @@
   course: [0h, 7d]
   usually: [black_stool]
   often:
-    [vomiting_blood, dizziness, upper_belly_pain, pale_skin, weakness, tiredness, dizzy_on_standing, fast_heartbeat]
-  sometimes: [fainting, blood_in_stool, cold_sweat, low_pressure_reading, breathless_on_effort]
+    [
+      vomiting_blood,
+      dizziness,
+      upper_belly_pain,
+      pale_skin,
+      weakness,
+      tiredness,
+      dizzy_on_standing,
+      fast_heartbeat,
+      blood_in_stool,
+    ]
+  sometimes: [fainting, cold_sweat, low_pressure_reading, breathless_on_effort, bleeding]
   risks: { takes_nsaid: 4, takes_blood_thinner: 6, stomach_ulcer: 5, liver_disease: 5, heavy_drinking: 3 }
   care: emergency
   specialty: gastroenterology
   advice: Bleeding inside the gut needs hospital care now. Eat and drink nothing, and take your medicine list with you.
 
 - name: A hole in the stomach or bowel (perforated ulcer, peritonitis)
-  howCommon: very_rare
+  howCommon: rare
   ages: [20, 120]
   course: [0h, 2d]
   always: [belly_pain]
@@ -126,8 +137,7 @@
   howCommon: very_rare
   ages: [45, 120]
   course: [5h, 5d]
-  always: [jaundice]
-  usually: [fever, upper_right_belly_pain]
+  usually: [fever, upper_right_belly_pain, jaundice]
   often: [rigors, dark_urine, vomiting, pale_stool, high_fever]
   sometimes: [confusion, itching, low_pressure_reading]
   risks: { gallstones: 6 }
@@ -223,9 +233,29 @@
   onlyIf: [heavy_drinking]
   usually: [headache, nausea]
   often: [tiredness, thirst, dry_mouth, dizziness]
-  sometimes: [vomiting, light_sensitivity, tremor, throbbing_headache]
+  sometimes: [vomiting, light_sensitivity, tremor, throbbing_headache, sweating]
   risks: { heavy_drinking: 10 }
   care: self_care
   specialty: general_practice
   advice: Drink water, eat something plain and rest. Do not drive until it has passed.
   emergencyIf: there is confusion, a fit, blood in vomit, or someone cannot be woken.
+
+- name: Food stuck in the gullet (food bolus obstruction)
+  howCommon: rare
+  course: [0h, 1d]
+  usually: [cannot_swallow]
+  often: [food_sticking, drooling]
+  sometimes: [chest_pain, vomiting, sore_throat]
+  care: emergency
+  specialty: gastroenterology
+  advice: Do not try to push it down with food or drink. Go to an emergency department now.
+
+- name: Ordinary hiccups
+  howCommon: uncommon
+  course: [0h, 2d]
+  always: [hiccups]
+  sometimes: [indigestion, bloating]
+  care: self_care
+  specialty: general_practice
+  advice: Sip cold water or hold your breath for a moment. See a doctor if they last more than two days.
+  emergencyIf: there is chest pain, weakness on one side or slurred speech.

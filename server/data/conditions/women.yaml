@@ -17,8 +17,7 @@
   ages: [13, 50]
   femaleShare: 1
   course: [1d, 10y]
-  always: [premenstrual]
-  usually: [irritability]
+  usually: [irritability, premenstrual]
   often: [bloating, breast_pain, low_mood, tiredness]
   sometimes: [headache, anxiety, poor_sleep, hunger]
   risks: { pregnant: 0.01 }
@@ -35,7 +34,7 @@
   always: [lower_belly_pain]
   usually: [painful_periods, painful_sex]
   often: [heavy_periods, tiredness, anal_pain, low_back_pain]
-  sometimes: [bloating, bleeding_between_periods, painful_urination]
+  sometimes: [bloating, bleeding_between_periods, painful_urination, infertility]
   care: doctor_soon
   specialty: gynaecology
   advice: Period pain that disrupts your life is not something to put up with. Take a diary of it to a doctor.
@@ -61,7 +60,7 @@
   course: [3m, 20y]
   usually: [irregular_periods, excess_hair]
   often: [pimples, weight_gain, missed_period]
-  sometimes: [hair_loss]
+  sometimes: [hair_loss, infertility]
   risks: { overweight: 2 }
   care: doctor_soon
   specialty: gynaecology
@@ -133,8 +132,8 @@
   femaleShare: 1
   course: [0h, 1d]
   always: [lower_belly_pain]
-  usually: [vomiting]
-  often: [lower_right_belly_pain, lower_left_belly_pain]
+  usually: [nausea]
+  often: [lower_right_belly_pain, lower_left_belly_pain, vomiting]
   sometimes: [flank_pain, dizziness, vaginal_bleeding, belly_lump]
   care: emergency
   specialty: gynaecology
@@ -223,10 +222,35 @@
   ages: [10, 50]
   femaleShare: 0.8
   course: [4h, 3d]
-  always: [fever]
-  usually: [widespread_rash, dizziness, high_fever]
+  usually: [widespread_rash, dizziness, high_fever, fever]
   often: [vomiting, diarrhoea, low_pressure_reading, body_aches, confusion]
-  sometimes: [peeling_skin, red_eye, infected_wound, fainting]
+  sometimes: [peeling_skin, red_eye, infected_wound, fainting, sunburn, red_skin]
   care: emergency
   specialty: general_practice
   advice: Sudden fever with a sunburn-like rash and faintness needs an ambulance. Take out any tampon or cup.
+
+- name: Prolapse, or a blocked gland at the vagina (Bartholin's cyst)
+  howCommon: uncommon
+  ages: [16, 120]
+  femaleShare: 1
+  course: [1d, 5y]
+  always: [vaginal_lump]
+  sometimes: [urine_leaks, painful_sex, lower_belly_pain, low_back_pain, vaginal_itch]
+  care: doctor_soon
+  raisedBy: [fever, pregnant]
+  specialty: gynaecology
+  advice: Both are common and can be treated. Book an examination.
+  emergencyIf: you cannot pass urine, or the pain is severe with a fever.
+
+- name: Vaginal dryness after the menopause (atrophy)
+  howCommon: uncommon
+  ages: [48, 120]
+  femaleShare: 1
+  course: [3w, 20y]
+  usually: [vaginal_dryness]
+  often: [vaginal_itch, painful_sex]
+  sometimes: [painful_urination, frequent_urination]
+  care: doctor_soon
+  specialty: gynaecology
+  advice: Moisturisers help, and a doctor can prescribe a local oestrogen.
+  emergencyIf: there is heavy bleeding.

@@ -2,9 +2,10 @@ import { currentMedicines, type CurrentMedicine } from '@halewise/core/reminders
 import { reminderLog } from '@halewise/core/reminders/reminder';
 import { personalFindings, readingsCountFrom, type PersonalFinding } from '@halewise/core/symptoms/personal-findings';
 import { earliestDateAt } from '@halewise/core/time/anywhere';
-import { healthProfileLog } from '@halewise/core/users/health-profile';
+import { healthProfileLog, type Allergy } from '@halewise/core/users/health-profile';
 import { vitalLog } from '@halewise/core/vitals/reading';
 import type { Database } from '../database/connect';
+import { allergyRisks } from '../drugs/checks/allergy-findings';
 import { currentDirectory } from '../drugs/directory/current';
 import { actingNamesOf } from '../drugs/directory/directory';
 import { resolveName } from '../drugs/directory/resolve-name';
@@ -29,15 +30,29 @@ async function medicineFindings(db: Database, medicines: CurrentMedicine[]): Pro
   });
 }
 
-/** The owner's pregnancy or recent birth, last day's readings, long-term conditions and current medicines. */
+async function allergyFindings(db: Database, allergies: Allergy[]): Promise<PersonalFinding[]> {
+  if (allergies.length === 0) return [];
+  const directory = await currentDirectory(db);
+  const risks = allergies.flatMap((allergy) => allergyRisks(directory, allergy));
+
+  return [...vocabulary().values()].flatMap(({ id, implies, allergen }) => {
+    const risk = allergen && risks.find(({ members }) => members.has(allergen));
+    return risk ? { id, implies, detail: risk.allergy } : [];
+  });
+}
+
+/** The owner's pregnancy or recent birth, last day's readings, long-term conditions, medicines and allergies. */
 export async function readAccountFindings(db: Database, ownerId: string, now: Date): Promise<PersonalFinding[]> {
   const [maternity, readings, entriesOf] = await Promise.all([
     readMaternityStatus(db, ownerId, now.toISOString().slice(0, 10)),
     readEntries(db, ownerId, vitalLog, readingsCountFrom(now)),
     readHealthLogs(db, ownerId),
   ]);
+  const profiles = entriesOf(healthProfileLog);
+  const allergies = profiles.flatMap((profile) => profile.allergies);
   return [
-    ...personalFindings({ maternity, readings, profiles: entriesOf(healthProfileLog) }, now),
+    ...personalFindings({ maternity, readings, profiles }, now),
     ...(await medicineFindings(db, currentMedicines(entriesOf(reminderLog), earliestDateAt(now)))),
+    ...(await allergyFindings(db, allergies)),
   ];
 }

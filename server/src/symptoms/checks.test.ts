@@ -33,6 +33,14 @@ test('a symptom given twice counts once', async () => {
   expect((await check(patient, ['cough', 'cough'])).body.result).toEqual(once.body.result);
 });
 
+test('the search takes account of the age and sex', async () => {
+  const patient = await server.newUser();
+
+  const { body } = await patient.get('/symptoms?q=discharge&age=25&sex=male');
+
+  expect(body.items[0].id).toBe('penis_discharge');
+});
+
 describe('the history', () => {
   test('is paged from the newest check', async () => {
     const patient = await server.newUser();
@@ -97,6 +105,13 @@ describe("the owner's record", () => {
     const patient = await patientWith('/health-profiles', { allergies: [], conditions: ['diabetes'] });
 
     expect((await check(patient, ['sore_nail'])).body.result.urgency).toBe('see_doctor');
+  });
+
+  test('rules out ibuprofen when it holds an allergy to aspirin', async () => {
+    const allergies = [{ kind: 'ingredient', key: 'aspirin', name: 'Aspirin' }];
+    const patient = await patientWith('/health-profiles', { allergies, conditions: [] });
+
+    expect((await check(patient, ['band_headache'])).body.result.advice).toContain('do not use ibuprofen');
   });
 
   test('makes a blow to the head an emergency when it holds a blood thinner', async () => {

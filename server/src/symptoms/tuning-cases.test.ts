@@ -10,10 +10,10 @@ const cases = Papa.parse(file, { header: true, dynamicTyping: true, skipEmptyLin
 const server = await startTestServer();
 const patient = await server.newUser();
 
-const firstHit = async (words) => (await patient.get(`/symptoms?q=${encodeURIComponent(words)}`)).body.items[0];
+const firstHit = async (query) => (await patient.get(`/symptoms?${new URLSearchParams(query)}`)).body.items[0];
 
 async function run({ age, sex, durationHours, severity, complaints, urgency, cause }) {
-  const hits = await Promise.all(complaints.split('; ').map(firstHit));
+  const hits = await Promise.all(complaints.split('; ').map((q) => firstHit({ q, age, sex })));
   const symptoms = hits.map(({ id }) => ({ id, durationHours, severity }));
   const { result } = (await patient.post('/symptom-checks', { age, sex, symptoms })).body;
   const firstThree = result.causes

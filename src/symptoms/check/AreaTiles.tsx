@@ -1,3 +1,4 @@
+import { AREA_AUDIENCES, suits } from '@halewise/core/symptoms/audience';
 import { bodyArea, type BodyArea } from '@halewise/core/symptoms/symptom';
 import Baby from 'lucide-react-native/icons/baby';
 import Bandage from 'lucide-react-native/icons/bandage';
@@ -23,10 +24,9 @@ import { Grid } from '@/src/ui/Grid';
 import type { Glyph } from '@/src/ui/Icon';
 import { Tile } from '@/src/ui/Tile';
 import type { Tone } from '@/src/ui/tokens';
+import type { Person } from '../wording';
 
 export type Area = BodyArea | 'emergency';
-
-const AREAS: Area[] = ['emergency', ...bodyArea.options];
 
 const LOOKS: Record<Area, { icon: Glyph; tone: Tone }> = {
   emergency: { icon: Siren, tone: 'danger' },
@@ -49,10 +49,11 @@ const LOOKS: Record<Area, { icon: Glyph; tone: Tone }> = {
   background: { icon: ClipboardList, tone: 'blue' },
 };
 
-export function AreaTiles({ onChoose }: { onChoose(area: Area): void }): ReactNode {
+export function AreaTiles({ person, onChoose }: { person: Person; onChoose(area: Area): void }): ReactNode {
+  const areas: Area[] = ['emergency', ...bodyArea.options.filter((area) => suits(AREA_AUDIENCES[area] ?? {}, person))];
   return (
     <Grid columns={3}>
-      {AREAS.map((area) => (
+      {areas.map((area) => (
         <Tile key={area} {...LOOKS[area]} label={copy.symptoms.areas[area]} onPress={() => onChoose(area)} />
       ))}
     </Grid>

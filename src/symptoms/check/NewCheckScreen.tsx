@@ -20,7 +20,7 @@ export function NewCheckScreen(): ReactNode {
   const isOnline = useIsOnline();
   const id = useNewId();
   const ownFindings = useOwnFindings();
-  const whoForm = useWhoForm();
+  const whoForm = useWhoForm(ownFindings);
   const [step, setStep] = useState<Step | 'result'>('who');
   const [subject, setSubject] = useState<Subject | null>(null);
   const [draft, setDraft] = useState<Draft>({ complaints: [], background: [], answers: [] });
@@ -41,7 +41,7 @@ export function NewCheckScreen(): ReactNode {
     return <WhoStep form={whoForm} onDone={start} />;
   }
 
-  const known = subject.isForSomeoneElse ? subject.maternity : ownFindings;
+  const known = subject.isForSomeoneElse ? subject.maternity : [...subject.maternity, ...ownFindings];
   const flags = redFlagsIn([...known, ...confirmedIn(draft)], subject.age);
   const input = { id, ...inputOf(subject, draft) };
 
@@ -49,6 +49,7 @@ export function NewCheckScreen(): ReactNode {
     case 'symptoms':
       return (
         <SymptomsStep
+          person={subject}
           draft={draft}
           emergencySigns={emergencySignsFor(subject.age, known)}
           isEmergency={hasEmergency(flags)}

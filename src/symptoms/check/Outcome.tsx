@@ -1,5 +1,5 @@
 import { COULD_NOT_ANALYSE, type CheckInput } from '@halewise/core/symptoms/check';
-import type { RedFlag } from '@halewise/core/symptoms/red-flag-rules';
+import type { RedFlag } from '@halewise/core/symptoms/flags/flag';
 import { resultOf } from '@halewise/core/symptoms/red-flags';
 import { router } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';

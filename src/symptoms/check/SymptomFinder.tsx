@@ -14,6 +14,7 @@ import { QueryView } from '@/src/ui/QueryView';
 import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { useDebounced } from '@/src/ui/use-debounced';
+import type { Person } from '../wording';
 import { AreaTiles, type Area } from './AreaTiles';
 import type { Choice } from './draft';
 
@@ -24,7 +25,6 @@ interface PickProps {
 }
 
 function ChoiceRows({ choices, onPick }: PickProps & { choices: Choice[] }): ReactNode {
-  if (choices.length === 0) return <Empty icon={SearchX} {...words.noMatch} />;
   return (
     <Rows>
       {choices.map((choice) => (
@@ -39,29 +39,33 @@ function ChoiceRows({ choices, onPick }: PickProps & { choices: Choice[] }): Rea
   );
 }
 
-function Matches({
-  wanted,
-  whenFailed,
-  onPick,
-}: PickProps & { wanted: SymptomQuery; whenFailed: ReactNode }): ReactNode {
+function Matches({ wanted, fallback, onPick }: PickProps & { wanted: SymptomQuery; fallback: ReactNode }): ReactNode {
   const query = useSymptomsQuery(wanted);
+  const hasNoMatch = query.data?.items.length === 0;
   return (
     <>
-      <QueryView query={query}>{({ items }) => <ChoiceRows choices={items} onPick={onPick} />}</QueryView>
-      {query.isError && whenFailed}
+      <QueryView query={query}>
+        {({ items }) =>
+          hasNoMatch ? <Empty icon={SearchX} {...words.noMatch} /> : <ChoiceRows choices={items} onPick={onPick} />
+        }
+      </QueryView>
+      {(query.isError || hasNoMatch) && fallback}
     </>
   );
 }
 
 interface SymptomFinderProps extends PickProps {
+  person: Person;
   search: string;
   area: Area | null;
   emergencySigns: Choice[];
   onChooseArea(area: Area | null): void;
 }
 
-/** Matches for the search, or the areas to browse. Without the server it offers the emergency signs. */
-export function SymptomFinder({ search, area, emergencySigns, onChooseArea, onPick }: SymptomFinderProps): ReactNode {
+/** Matches for the search, or the areas to browse. Without the server or a match, it offers the emergency signs. */
+export function SymptomFinder(props: SymptomFinderProps): ReactNode {
+  const { person, search, area, emergencySigns, onChooseArea, onPick } = props;
+  const { age, sex } = person;
   const isOnline = useIsOnline();
   const q = useDebounced(search.trim());
   const signRows = <ChoiceRows choices={emergencySigns} onPick={onPick} />;
@@ -72,7 +76,7 @@ export function SymptomFinder({ search, area, emergencySigns, onChooseArea, onPi
     </>
   );
 
-  if (q) return <Matches wanted={{ q }} whenFailed={signSection} onPick={onPick} />;
+  if (q) return <Matches wanted={{ q, age, sex }} fallback={signSection} onPick={onPick} />;
   if (!isOnline) {
     return (
       <>
@@ -85,14 +89,14 @@ export function SymptomFinder({ search, area, emergencySigns, onChooseArea, onPi
     return (
       <>
         <SectionLabel title={words.browse} />
-        <AreaTiles onChoose={onChooseArea} />
+        <AreaTiles person={person} onChoose={onChooseArea} />
       </>
     );
   }
   return (
     <>
       <SectionLabel title={areas[area]} action={{ label: words.allAreas, onPress: () => onChooseArea(null) }} />
-      {area === 'emergency' ? signRows : <Matches wanted={{ area }} whenFailed={signSection} onPick={onPick} />}
+      {area === 'emergency' ? signRows : <Matches wanted={{ area, age, sex }} fallback={signSection} onPick={onPick} />}
     </>
   );
 }

@@ -9,7 +9,7 @@ import { useSheet } from '@/src/ui/overlay/sheets';
 import { RoundButton } from '@/src/ui/RoundButton';
 import { Row } from '@/src/ui/Row';
 import { SearchBox } from '@/src/ui/SearchBox';
-import { describeCourse } from '../wording';
+import { describeCourse, type Person } from '../wording';
 import type { Area } from './AreaTiles';
 import { CourseForm } from './CourseForm';
 import type { Choice, Complaint, Draft } from './draft';
@@ -21,6 +21,7 @@ const words = copy.symptoms.pick;
 type Picked = Pick<Draft, 'complaints' | 'background'>;
 
 interface SymptomsStepProps {
+  person: Person;
   draft: Picked;
   emergencySigns: Choice[];
   isEmergency: boolean;
@@ -34,6 +35,7 @@ function without<Item extends Choice>(items: Item[], { id }: Choice): Item[] {
 }
 
 export function SymptomsStep({
+  person,
   draft,
   emergencySigns,
   isEmergency,
@@ -109,7 +111,14 @@ export function SymptomsStep({
           ))}
         </Rows>
       )}
-      <SymptomFinder search={search} area={area} emergencySigns={emergencySigns} onChooseArea={setArea} onPick={pick} />
+      <SymptomFinder
+        person={person}
+        search={search}
+        area={area}
+        emergencySigns={emergencySigns}
+        onChooseArea={setArea}
+        onPick={pick}
+      />
     </StepPage>
   );
 }

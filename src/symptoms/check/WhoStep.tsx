@@ -11,7 +11,7 @@ import { Segments } from '@/src/ui/Segments';
 import { ageUnit } from '../age';
 import type { Subject } from './draft';
 import { StepPage } from './StepPage';
-import { asksAboutPregnancy, pregnancyChoice, type WhoForm } from './use-who-form';
+import { pregnancyChoice, type WhoForm } from './use-who-form';
 
 const words = copy.symptoms.who;
 const PEOPLE = [
@@ -20,16 +20,16 @@ const PEOPLE = [
 ];
 
 export function WhoStep({ form, onDone }: { form: WhoForm; onDone(subject: Subject): void }): ReactNode {
-  const { control, handleSubmit, setIsForSomeoneElse } = form;
-  const values = useWatch({ control });
+  const { control, handleSubmit, asksAboutPregnancy, setIsForSomeoneElse } = form;
+  const isForSomeoneElse = useWatch({ control, name: 'isForSomeoneElse' });
   return (
     <StepPage
       step="who"
       title={words.title}
       footer={<Button label={copy.common.continue} onPress={handleSubmit(onDone)} />}
     >
-      <Segments options={PEOPLE} value={Boolean(values.isForSomeoneElse)} onChange={setIsForSomeoneElse} />
-      <Hint>{values.isForSomeoneElse ? words.usesNothing : words.usesAccount}</Hint>
+      <Segments options={PEOPLE} value={isForSomeoneElse} onChange={setIsForSomeoneElse} />
+      <Hint>{isForSomeoneElse ? words.usesNothing : words.usesAccount}</Hint>
       <TextField control={control} name="amount" label={words.age} inputMode="decimal" maxLength={5} />
       <ChoiceField
         control={control}
@@ -38,7 +38,7 @@ export function WhoStep({ form, onDone }: { form: WhoForm; onDone(subject: Subje
         options={optionsOf(ageUnit.options, words.ageUnits)}
       />
       <ChoiceField control={control} name="sex" label={words.sex} options={optionsOf(sex.options, words.sexes)} />
-      {asksAboutPregnancy(values) && (
+      {asksAboutPregnancy && (
         <ChoiceField
           control={control}
           name="pregnancy"

@@ -10,7 +10,7 @@ export interface Subject {
   isForSomeoneElse: boolean;
   age: number;
   sex: Sex;
-  /** Someone else's pregnancy or recent birth. The owner's comes from their record. */
+  /** A pregnancy or recent birth that no record told us of. */
   maternity: Finding[];
 }
 

@@ -1,5 +1,5 @@
-import { MATERNAL } from '@halewise/core/symptoms/red-flag-rules';
-import { idsIn, type Finding } from '@halewise/core/symptoms/symptom';
+import { isMaternal } from '@halewise/core/symptoms/personal-findings';
+import type { Finding } from '@halewise/core/symptoms/symptom';
 import { copy } from '@/src/i18n/copy';
 import type { Choice } from './draft';
 
@@ -8,8 +8,6 @@ const BABY_UNDER_YEARS = 1;
 /** The signs behind the red flags that apply to this person. They need no connection. */
 export function emergencySignsFor(age: number, known: Finding[]): Choice[] {
   const { signs, maternalSigns, babySigns } = copy.symptoms;
-  const knownIds = idsIn(known);
-  const isMaternal = MATERNAL.some((id) => knownIds.has(id));
-  const names = { ...(age < BABY_UNDER_YEARS && babySigns), ...signs, ...(isMaternal && maternalSigns) };
+  const names = { ...(age < BABY_UNDER_YEARS && babySigns), ...signs, ...(isMaternal(known) && maternalSigns) };
   return Object.entries(names).map(([id, name]) => ({ id, name, implies: [] }));
 }

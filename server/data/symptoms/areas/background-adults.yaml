@@ -6,14 +6,17 @@ symptoms:
     also: smoker, smoking, smoking history, cigarettes, tobacco, ex smoker, heavy smoker, pack years
   heavy_drinking:
     name: Drinks a lot of alcohol
-    also: alcohol, heavy drinking, alcoholic, binge drinking, alcohol abuse, drank last night, hangover, heavy alcohol use, heavy drinker, drinks alcohol
+    also: alcohol, heavy drinking, alcoholic, binge drinking, alcohol abuse, drank last night, hangover, heavy alcohol use, heavy drinker, drinks alcohol, hungover, drunk
   stopped_drinking:
     name: Just stopped drinking heavily
     also: alcohol withdrawal, stopped alcohol, quit drinking
     kindOf: [heavy_drinking]
+  street_drugs:
+    name: Took street drugs
+    also: cocaine, ecstasy, mdma, amphetamines, meth, cannabis, injects drugs, recreational drugs
   stress:
     name: Under a lot of stress
-    also: stress, work stress, bereavement, burnout
+    also: stress, work stress, bereavement, burnout, stressed
   unprotected_sex:
     name: Unprotected sex or a new partner
     also: unprotected sex, new sexual partner, sexually active, multiple partners
@@ -31,7 +34,7 @@ symptoms:
     also: high blood pressure, hypertension, history of hypertension
   heart_disease:
     name: Heart disease
-    also: previous heart attack, coronary artery disease, history of angina, stent, atrial fibrillation, high cholesterol, heart valve disease, heart murmur, heart attack years ago
+    also: previous heart attack, coronary artery disease, history of angina, stent, atrial fibrillation, high cholesterol, heart valve disease, heart murmur, heart attack years ago, afib, pacemaker, heart bypass, heart problems
   heart_failure:
     name: Heart failure
     also: congestive heart failure, weak heart
@@ -62,7 +65,7 @@ symptoms:
     also: history of depression, history of anxiety, mental illness
   takes_blood_thinner:
     name: Takes a blood thinner
-    also: blood thinners, anticoagulant, warfarin, apixaban
+    also: blood thinners, anticoagulant, warfarin, apixaban, rivaroxaban, eliquis, xarelto, clopidogrel
     medicines: [ANTICOAGULANTS, P2Y12_INHIBITORS]
   takes_nsaid:
     name: Often takes ibuprofen, aspirin or the like

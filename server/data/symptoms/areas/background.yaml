@@ -19,7 +19,7 @@ symptoms:
     kindOf: [recent_cold]
   tropical_travel:
     name: Recent travel to a tropical country
-    also: recent travel, travel abroad, foreign travel, travel to africa, travel to asia, malaria area, returned from tropics, travel to south america, travel to india, travel to central america, trip overseas, came back from abroad, holiday abroad, visited africa, safari
+    also: recent travel, travel abroad, foreign travel, travel to africa, travel to asia, malaria area, returned from tropics, travel to south america, travel to india, travel to central america, trip overseas, came back from abroad, holiday abroad, visited africa, safari, back from africa, back from india, back from thailand, back from nigeria
   suspect_food:
     name: Ate or drank something doubtful
     also: undercooked food, undercooked chicken, bad food, food poisoning, contaminated water, raw seafood, undercooked meat, takeaway, picnic, leftovers, stream water, unpasteurised milk, undercooked beef burger, ate at restaurant
@@ -40,22 +40,33 @@ symptoms:
     also: heavy lifting, overuse, after exercise, repetitive movements, after the gym, lifted boxes, strenuous activity, overexertion, pulled muscle, typing, after running, shovelling
   heat_exposure:
     name: A long time in the heat
-    also: heat exposure, hot weather, heatwave, overheated, exercising in heat, working in the sun, heatstroke, heat stroke, sunstroke
+    also: heat exposure, hot weather, heatwave, overheated, exercising in heat, working in the sun, heatstroke, heat stroke, sunstroke, left in hot car, out in the sun all day
   cold_exposure:
     name: A long time in the cold
     also: cold exposure, fell in cold water, freezing weather
+  high_altitude:
+    name: High in the mountains
+    also: high altitude, altitude sickness, mountain climbing, trekking
   fumes:
     name: Near a faulty heater, smoke or fumes
-    also: carbon monoxide, gas heater, smoke inhalation, faulty boiler, fumes, generator indoors
+    also: carbon monoxide, gas heater, faulty boiler, fumes, generator indoors, gas leak, carbon monoxide alarm, car exhaust, charcoal indoors, gas fire, gas smell
   allergen_exposure:
     name: Just had a food or thing that may cause allergy
-    also: ate peanuts, ate nuts, ate shellfish, food allergy, allergen exposure, allergic reaction, nut allergy, peanut allergy, latex
+    also: ate peanuts, ate shellfish, food allergy, allergen exposure, allergic reaction, nut allergy, peanut allergy, latex, ate cashews, ate egg, ate prawns, ate sesame, reaction after eating
   pollen:
     name: Worse with pollen, dust or pets
     also: pollen, seasonal symptoms, worse in spring, around cats, dust, worse outdoors, seasonal allergies
   allergies:
     name: Hay fever, eczema or allergies in the past
     also: hay fever, allergies, atopy, history of eczema, family history of allergies, history of hay fever
+  ibuprofen_allergy:
+    name: An allergy that rules out ibuprofen
+    also: allergic to ibuprofen, allergic to aspirin, nsaid allergy
+    allergen: ibuprofen
+  paracetamol_allergy:
+    name: An allergy that rules out paracetamol
+    also: allergic to paracetamol, allergic to acetaminophen
+    allergen: acetaminophen
   unvaccinated:
     name: Behind with vaccines
     also: unvaccinated, not vaccinated, not immunised, missed vaccines, no tetanus shot, unimmunised, no vaccinations
@@ -82,7 +93,7 @@ symptoms:
     also: cancer, history of cancer, malignancy, tumour
   weak_immune_system:
     name: A weak immune system
-    also: immunocompromised, immunosuppressed, hiv, chemotherapy, transplant, no spleen
+    also: immunocompromised, immunosuppressed, hiv, chemotherapy, transplant, no spleen, chemo, low white cells
     medicines: [STRONG_IMMUNOSUPPRESSANTS, TNF_BLOCKERS, JAK_INHIBITORS, methotrexate]
   sickle_cell_disease:
     name: Sickle cell disease

@@ -2,10 +2,10 @@ area: chest
 symptoms:
   chest_pain:
     name: Chest pain
-    also: heart pain, central chest pain, substernal pain, retrosternal pain, left sided chest pain, pain behind breastbone, chest pain at rest, sudden severe chest pain, burning chest pain
+    also: heart pain, central chest pain, substernal pain, retrosternal pain, left sided chest pain, pain behind breastbone, chest pain at rest, sudden severe chest pain, burning chest pain, chest ache, funny feeling in chest, pain in heart, pain under left breast, sternum pain
   crushing_chest_pain:
     name: Crushing or heavy chest pain
-    also: chest pressure, crushing chest pain, heavy chest, squeezing chest pain, weight on chest, elephant on chest, substernal pressure, having a heart attack
+    also: chest pressure, crushing chest pain, heavy chest, squeezing chest pain, weight on chest, elephant on chest, substernal pressure, having a heart attack, someone sitting on chest, vice around chest, gripping chest pain, heart attack
     kindOf: [chest_pain]
   tight_chest:
     name: Tight chest
@@ -17,7 +17,7 @@ symptoms:
     kindOf: [chest_pain]
   pleuritic_pain:
     name: Sharp chest pain on breathing in
-    also: pleuritic chest pain, pleuritic pain, pain when breathing, pain on deep breath, pleurisy, sharp chest pain, chest pain when coughing, pain on inspiration, stabbing chest pain, pain relieved by sitting forward, chest pain worse lying down, chest pain better leaning forward
+    also: pleuritic chest pain, pleuritic pain, pain when breathing, pain on deep breath, pleurisy, sharp chest pain, chest pain when coughing, pain on inspiration, stabbing chest pain, pain relieved by sitting forward, chest pain worse lying down, chest pain better leaning forward, hurts to breathe, lung pain, stitch when breathing, back pain when breathing, side hurts when breathing
     kindOf: [chest_pain]
   exertional_chest_pain:
     name: Chest pain on effort
@@ -29,11 +29,11 @@ symptoms:
     kindOf: [chest_pain]
   chest_wall_pain:
     name: Chest or ribs tender to press
-    also: chest wall tenderness, rib pain, chest sore to touch, chest pain on movement, tender breastbone, chest pain when pressing
+    also: chest wall tenderness, rib pain, chest sore to touch, chest pain on movement, tender breastbone, chest pain when pressing, bruised ribs, broken rib
     kindOf: [chest_pain]
   breathing_difficulty:
     name: Difficulty breathing
-    also: shortness of breath, breathless, dyspnoea, cannot catch breath, hard to breathe, gasping, laboured breathing, respiratory distress, out of breath, breathless at rest, air hunger, sob, cannot get enough air, short of breath at rest, tripod position, fighting for breath, suffocating, asthma attack, drowning, nearly drowned
+    also: shortness of breath, breathless, dyspnoea, cannot catch breath, hard to breathe, gasping, laboured breathing, respiratory distress, out of breath, breathless at rest, air hunger, sob, cannot get enough air, short of breath at rest, tripod position, fighting for breath, suffocating, asthma attack, drowning, nearly drowned, cannot breathe, struggling for air, cannot get breath, gasping for air, breathing funny, breathing problems, cannot take a deep breath
   sudden_breathlessness:
     name: Breathlessness that came on suddenly
     also: sudden shortness of breath, sudden breathlessness, sudden dyspnoea
@@ -48,19 +48,21 @@ symptoms:
     kindOf: [breathing_difficulty]
   chest_indrawing:
     name: Ribs sucking in, or grunting with each breath
-    also: chest indrawing, retractions, intercostal recession, grunting, nasal flaring, using accessory muscles, chest sucking in, working hard to breathe
+    also: chest indrawing, retractions, intercostal recession, grunting, nasal flaring, using accessory muscles, chest sucking in, working hard to breathe, belly breathing, sucking in under ribs, tugging at neck when breathing, head bobbing, skin pulling in between ribs, tummy sucking in
     kindOf: [breathing_difficulty]
   breathless_on_effort:
     name: Getting puffed more easily on effort
-    also: breathless on exertion, short of breath on exertion, exertional dyspnoea, out of breath on stairs, short of breath when walking, reduced exercise tolerance, winded easily, breathless climbing stairs, short of breath climbing stairs, breathless walking, winded
+    also: breathless on exertion, short of breath on exertion, exertional dyspnoea, out of breath on stairs, short of breath when walking, reduced exercise tolerance, winded easily, breathless climbing stairs, short of breath climbing stairs, breathless walking, winded, puffed, easily puffed
+    leastCare: doctor_soon
   fast_breathing:
     name: Fast breathing
     also: tachypnoea, hyperventilating, hyperventilation, panting, deep rapid breathing, kussmaul breathing, high respiratory rate, heavy breathing, breathing heavily, deep breathing
-    needsDoctor: true
+    leastCare: doctor_today
   slow_breathing:
     name: Slow breathing
     also: shallow breathing, low respiratory rate, respiratory depression, bradypnoea
-    needsDoctor: true
+    emergencyIfSevere: true
+    leastCare: doctor_today
   stopped_breathing:
     name: Breathing stops or pauses
     also: not breathing, stopped breathing, apnoea, pauses in breathing
@@ -68,17 +70,18 @@ symptoms:
   wheeze:
     name: Wheezing
     also: whistling breath, wheezy chest, whistling in chest, expiratory wheeze
+    leastCare: doctor_soon
   stridor:
     name: A harsh, high noise on breathing in
-    also: stridor, noisy breathing, high pitched breathing, inspiratory stridor
-    needsDoctor: true
+    also: stridor, noisy breathing, high pitched breathing, inspiratory stridor, squeaky breathing, crowing noise, rasping breath
+    leastCare: doctor_today
   blue_lips:
     name: Blue or grey lips
-    also: blue lips, cyanosis, turning blue, blue skin, blue tongue, cyanotic, blue face, baby is blue
+    also: blue lips, cyanosis, turning blue, blue skin, blue tongue, cyanotic, blue face, baby is blue, purple lips, blue around mouth, going blue, grey lips
   low_oxygen:
     name: Low oxygen reading
     also: low oxygen, hypoxia, low oxygen saturation, low sats, hypoxaemia
-    needsDoctor: true
+    leastCare: doctor_today
   cough:
     name: Cough
     also: coughing, persistent cough, chronic cough, lingering cough, worsening cough
@@ -112,24 +115,28 @@ symptoms:
     kindOf: [coughing_fits]
   coughing_blood:
     name: Coughing up blood
-    also: haemoptysis, blood in phlegm, blood streaked sputum, pink frothy sputum, frothy sputum
+    also: haemoptysis, blood in phlegm, blood streaked sputum, pink frothy sputum, frothy sputum, coughing up red, red phlegm, spitting blood
     kindOf: [cough]
-    needsDoctor: true
+    leastCare: doctor_today
   chest_crackles:
     name: Crackling or rattling in the chest
-    also: crackles, rales, crepitations, rhonchi, rattly chest, lung crackles, reduced breath sounds
-    needsDoctor: true
+    also: crackles, rales, crepitations, rhonchi, rattly chest, lung crackles, reduced breath sounds, noisy chest
+    leastCare: doctor_today
   palpitations:
     name: Racing or pounding heart
-    also: palpitations, pounding heart, heart thumping, aware of heartbeat, heart fluttering
+    also: palpitations, pounding heart, heart thumping, aware of heartbeat, heart fluttering, heart flip flopping, heart beating hard, heart beating out of chest, fluttering in chest
+    emergencyIfSevere: true
   fast_heartbeat:
     name: Fast heartbeat
     also: tachycardia, racing heart, rapid pulse, high heart rate, heart beating fast, fast heart rate, tachycardic, racing pulse
     kindOf: [palpitations]
+    emergencyIfSevere: true
   irregular_heartbeat:
     name: Irregular heartbeat
     also: irregular pulse, skipped beats, arrhythmia, missed beats, uneven heartbeat, heart skipping, irregular heart rhythm
     kindOf: [palpitations]
+    emergencyIfSevere: true
   slow_heartbeat:
     name: Slow heartbeat
     also: bradycardia, slow pulse, low heart rate, slow heart rate
+    emergencyIfSevere: true

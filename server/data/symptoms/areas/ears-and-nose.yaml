@@ -9,7 +9,8 @@ symptoms:
     kindOf: [ear_pain]
   ear_discharge:
     name: Fluid coming from the ear
-    also: ear discharge, otorrhoea, pus from ear, runny ear, leaking ear
+    also: ear discharge, otorrhoea, pus from ear, runny ear, leaking ear, ear leaking, blood from ear, clear fluid from ear
+    leastCare: doctor_soon
   itchy_ear:
     name: Itchy ear
     also: itchy ear canal
@@ -21,18 +22,19 @@ symptoms:
     also: hearing loss, deafness, muffled hearing, trouble hearing, hard of hearing
   sudden_hearing_loss:
     name: Hearing lost suddenly in one ear
-    also: sudden deafness, sudden hearing loss
+    also: sudden deafness, sudden hearing loss, went deaf, woke up deaf, cannot hear in one ear
     kindOf: [hearing_loss]
+    leastCare: emergency
   tinnitus:
     name: Ringing in the ears
     also: tinnitus, buzzing in ear, humming in ear, roaring in ear, noise in ear
   swelling_behind_ear:
     name: Red, tender swelling behind the ear
     also: swelling behind ear, mastoid tenderness, ear sticking out, pain behind ear, redness behind ear
-    needsDoctor: true
+    leastCare: doctor_today
   nose_trouble:
     name: Runny or blocked nose
-    also: cold symptoms, a cold, head cold, common cold, coryza, catarrh, sniffles
+    also: cold symptoms, a cold, head cold, common cold, coryza, catarrh, sniffles, snuffly
     canWaitIfSevere: true
   runny_nose:
     name: Runny nose
@@ -63,12 +65,18 @@ symptoms:
   smell_loss:
     name: Loss of smell or taste
     also: anosmia, cannot smell, cannot taste, loss of smell, loss of taste, ageusia, altered taste, no sense of smell, no taste
+    canWaitIfSevere: true
   nosebleed:
     name: Nosebleed
-    also: bleeding nose, epistaxis
+    also: bleeding nose, epistaxis, nose will not stop bleeding
+  object_in_nose_or_ear:
+    name: Something stuck in the nose or ear
+    also: bead in nose, object in ear, object up nose, insect in ear, something stuck in ear, something stuck up nose
+    leastCare: doctor_today
   snoring:
     name: Loud snoring
     also: snoring
+    canWaitIfSevere: true
   sleep_pauses:
     name: Breathing pauses during sleep
     also: sleep apnoea, stops breathing in sleep, gasping in sleep, choking in sleep, witnessed apnoeas, waking up gasping

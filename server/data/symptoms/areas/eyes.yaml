@@ -10,10 +10,13 @@ symptoms:
   eye_pain:
     name: Eye pain
     also: aching eye, ocular pain, severe eye pain, painful eyeball
+    emergencyIfSevere: true
   painful_red_eye:
     name: A painful, red eye
     also: hard red eye
     kindOf: [eye_pain, red_eye]
+    emergencyIfSevere: true
+    leastCare: doctor_today
   eye_movement_pain:
     name: Pain on moving the eye
     also: painful eye movements
@@ -24,7 +27,7 @@ symptoms:
     canWaitIfSevere: true
   watery_eyes:
     name: Watery eyes
-    also: tearing, streaming eyes, lacrimation, runny eyes, teary eye, watery eye discharge, clear eye discharge
+    also: tearing, streaming eyes, lacrimation, runny eyes, teary eye, watery eye discharge, clear eye discharge, weeping eye
     canWaitIfSevere: true
   sticky_eyes:
     name: Sticky discharge from the eye
@@ -41,17 +44,22 @@ symptoms:
   crusty_eyelids:
     name: Flaky, red eyelid edges
     also: crusty eyelashes, flaky eyelids, itchy eyelids, red eyelids, crusty eyelids
+  eyelid_twitch:
+    name: Twitching eyelid
+    also: eye twitch, flickering eyelid, jumping eyelid
+    canWaitIfSevere: true
   vision_change:
     name: Changed or blurred vision
-    also: blurred vision, vision problems, visual disturbance, fuzzy vision, cannot see clearly, vision changes, trouble seeing, trouble focusing eyes
-    needsDoctor: true
+    also: blurred vision, vision problems, visual disturbance, fuzzy vision, cannot see clearly, vision changes, trouble seeing, trouble focusing eyes, blurry, blurry eyes, hazy vision
+    leastCare: doctor_soon
+    emergencyIfSevere: true
   vision_loss:
     name: Sudden loss of sight
-    also: vision loss, blindness, blind in one eye, cannot see out of one eye, visual field loss, vision went black, amaurosis, loss of vision
+    also: vision loss, blindness, blind in one eye, cannot see out of one eye, visual field loss, vision went black, amaurosis, loss of vision, cannot see, lost half my vision, went blind, vision went dark, part of vision missing, lost side vision, tunnel vision, lost sight in one eye, eye went black
     kindOf: [vision_change]
   vision_curtain:
     name: A shadow or curtain over the sight
-    also: curtain over vision, shadow in vision, dark veil over eye, curtain coming down over eye
+    also: curtain over vision, shadow in vision, dark veil over eye, curtain coming down over eye, curtain over eye, dark patch in vision, black spot blocking vision, shadow over eye
     kindOf: [vision_loss]
   gradual_blur:
     name: Sight slowly getting worse
@@ -61,25 +69,32 @@ symptoms:
     name: Double vision
     also: diplopia, seeing double
     kindOf: [vision_change]
+    emergencyIfSevere: true
+    leastCare: doctor_today
   halos:
     name: Haloes around lights
     also: halos, rings around lights, rainbow circles, seeing halos
     kindOf: [vision_change]
   floaters:
     name: New floaters or flashes
-    also: floaters, flashes of light, flashing lights, spots in vision, cobwebs in vision, photopsia, seeing spots, floaters in eye
-    needsDoctor: true
+    also: floaters, flashes of light, flashing lights, spots in vision, cobwebs in vision, photopsia, seeing spots, floaters in eye, specks in vision, black dots in vision, seeing stars, sparkles in vision, flashes in eye
+    emergencyIfSevere: true
+    leastCare: doctor_today
   aura:
     name: Zigzags or shimmering before a headache
     also: aura, visual aura, zigzag lines, shimmering lights, scintillating scotoma, zigzag vision, flashing lights before headache
   droopy_eyelid:
     name: Drooping eyelid
     also: ptosis, droopy eye
-    needsDoctor: true
+    leastCare: doctor_soon
   bulging_eyes:
     name: Bulging eyes
     also: proptosis, exophthalmos, staring eyes, protruding eyes
-    needsDoctor: true
+    leastCare: doctor_soon
   tiny_pupils:
     name: Pinpoint pupils
     also: small pupils, constricted pupils, miosis
+  unequal_pupils:
+    name: One pupil is bigger than the other
+    also: unequal pupils, uneven pupils, one dilated pupil, pupils different sizes, blown pupil
+    leastCare: doctor_today

@@ -2,25 +2,30 @@ area: limbs
 symptoms:
   back_pain:
     name: Back pain
-    also: stiff back, back spasm, upper back pain, spine pain, pain between shoulder blades, mid back pain, back muscle spasm
+    also: stiff back, back spasm, spine pain, back muscle spasm, bad back, tailbone pain
     alwaysAsk: [saddle_numbness]
   low_back_pain:
     name: Lower back pain
-    also: lumbago, lumbar pain, pulled back, stiff lower back, back pain when bending, back pain worse with movement, back pain after lifting, sore lower back muscles
+    also: lumbago, lumbar pain, pulled back, stiff lower back, back pain when bending, back pain worse with movement, back pain after lifting, sore lower back muscles, put my back out, threw my back out, strained back, slipped disc, back went out
+    kindOf: [back_pain]
+  upper_back_pain:
+    name: Pain between the shoulder blades
+    also: upper back pain, mid back pain, pain between shoulders, thoracic back pain
     kindOf: [back_pain]
   night_back_pain:
     name: Back pain that is worse at rest or at night
     also: back pain at night, back pain better with exercise, back pain wakes me
     kindOf: [back_pain]
+    leastCare: doctor_soon
   sciatic_pain:
     name: Pain shooting down the leg
     also: sciatica, back pain spreading to leg, pain spreading down leg, buttock pain, radicular pain, pain down back of thigh, pain down both legs
   saddle_numbness:
     name: Numb between the legs or around the bottom
-    also: saddle anaesthesia, saddle numbness, numb between the legs, numb bottom, numb down below, numb private parts, numb genitals, numb buttocks, perineal numbness, numb groin, numbness around anus, numb inner thighs
+    also: saddle anaesthesia, saddle numbness, numb between the legs, numb bottom, numb down below, numb private parts, numb genitals, numb buttocks, perineal numbness, numb groin, numbness around anus, numb inner thighs, cannot feel when wiping, tingling between legs, numb penis, numb vagina
   neck_pain:
     name: Neck pain
-    also: cricked neck, wry neck, pain turning head, torticollis, neck spasm, neck and shoulder tension, tight neck muscles, tight shoulders
+    also: cricked neck, wry neck, pain turning head, torticollis, neck spasm, neck and shoulder tension, tight neck muscles, tight shoulders, tight neck, crick in neck, slept on neck wrong
   arm_nerve_pain:
     name: Pain shooting from the neck down the arm
     also: neck pain spreading to arm, shooting arm pain, trapped nerve in neck
@@ -70,10 +75,14 @@ symptoms:
   joint_swelling:
     name: Swollen joint
     also: swollen knee, joint effusion, swollen knuckles, swollen wrist, swollen elbow, fluid on knee, swollen finger joints
+  joint_lump:
+    name: A lump on a wrist, finger or foot
+    also: ganglion, lump on wrist, bunion, lump on big toe, lump on finger, bony lump
   hot_joint:
     name: A hot, red, swollen joint
     also: red joint, hot joint, hot swollen knee, inflamed joint, red knee, red swollen joint, hot knee
     kindOf: [joint_swelling, joint_pain]
+    leastCare: doctor_today
   joint_stiffness:
     name: Stiff joints
     also: stiffness, stiff knee, reduced range of movement, stiff fingers, cannot bend joint, limited range of motion, stiff hands, cannot move joint
@@ -87,6 +96,9 @@ symptoms:
   knee_locking:
     name: Knee locks or gives way
     also: knee locking, knee giving way, unstable knee, pop in knee, knee buckling
+  finger_locking:
+    name: A finger that catches or stays bent
+    also: trigger finger, finger locks, clicking finger, cannot straighten finger
   shoulder_hip_stiffness:
     name: Both shoulders and hips ache and are stiff
     also: shoulder and hip stiffness, shoulder and hip pain, girdle pain, trouble getting out of a chair, pain in both shoulders, both shoulders stiff
@@ -95,10 +107,10 @@ symptoms:
     also: heel pain, foot pain, arch pain, heel pain with first steps in morning, achilles pain, pain in bottom of foot
   arm_pain:
     name: Arm pain
-    also: forearm pain, upper arm pain, left arm pain
+    also: forearm pain, upper arm pain, left arm pain, heavy arm, pain down arm, pain in both arms
   leg_pain:
     name: Leg pain
-    also: thigh pain, shin pain, heavy legs, hamstring pain, limb pain, lower leg pain
+    also: thigh pain, shin pain, heavy legs, hamstring pain, limb pain, lower leg pain, shin splints, growing pains
   calf_pain:
     name: Calf pain
     also: pain in back of lower leg, tight calf, pain behind knee
@@ -113,31 +125,39 @@ symptoms:
     also: leg swelling, swollen ankle, swollen foot, lower leg swelling
   one_leg_swelling:
     name: One leg is swollen
-    also: swollen calf, unilateral leg swelling, one calf bigger, painful swollen leg, swollen left leg, swollen right leg, painful swollen calf
+    also: swollen calf, unilateral leg swelling, one calf bigger, painful swollen leg, swollen left leg, swollen right leg, painful swollen calf, tight swollen calf, blood clot in leg
     kindOf: [leg_swelling]
-    needsDoctor: true
     alwaysAsk: [recent_surgery, immobility]
+    leastCare: doctor_today
   both_legs_swelling:
     name: Both ankles or legs are swollen
     also: both legs swollen, both ankles swollen, pitting oedema, peripheral oedema, fluid retention, swollen feet and ankles, swollen ankles, swollen legs, swollen feet
     kindOf: [leg_swelling]
   red_leg:
     name: A red, warm leg
-    also: red leg, warm leg, red calf, warm calf, red swollen leg, red shin
+    also: red leg, warm leg, red calf, warm calf, red swollen leg, red shin, hot swollen leg, hot leg, hot calf
     kindOf: [hot_red_skin]
   cold_limb:
     name: A limb suddenly cold, pale and painful
-    also: cold pale leg, cold leg, no pulse in foot, blue foot, pulseless limb, one cold foot, pale leg, cold foot
-    needsDoctor: true
+    also: cold pale leg, cold leg, no pulse in foot, blue foot, pulseless limb, one cold foot, pale leg, cold foot, white foot, pale foot, blue leg, cold numb leg, cold white hand, one cold arm, foot gone purple, icy foot
+    emergencyIfSevere: true
+    leastCare: emergency
   cold_fingers:
     name: Fingers turn white or blue in the cold
     also: raynauds, cold hands and feet, white fingers, cold hands, blue fingers, cold extremities, fingers change colour, cold feet
+  chilblains:
+    name: Itchy, red toes or fingers after cold
+    also: chilblains, itchy red toes, itchy red fingers, burning itchy toes, itchy swollen toes
   varicose_veins:
     name: Bulging veins in the legs
     also: varicose veins, twisted veins, swollen veins, dilated veins
   muscle_cramps:
     name: Muscle cramps
     also: leg cramps, night cramps, muscle spasm, twitching, charley horse, calf cramp, muscle twitching
+  restless_legs:
+    name: An urge to move the legs at night
+    also: restless legs, jumpy legs, crawling feeling in legs, cannot keep legs still
+    canWaitIfSevere: true
   hand_numbness:
     name: Numb or tingling hand
     also: numb fingers, tingling fingers, numb hand, tingling hands, hand numbness at night, tingling thumb and index finger, tingling arm, numb arm
@@ -152,19 +172,22 @@ symptoms:
     kindOf: [numbness]
   weak_grip:
     name: Weak grip
-    also: dropping things, hand weakness, clumsy hand
+    also: dropping things, hand weakness, clumsy hand, cannot grip, cannot hold things, hand not working, cannot hold a cup, hand will not grip
   leg_weakness:
     name: Weak legs
-    also: muscle weakness in legs, foot drop, legs giving way, weakness in both legs, weak foot, cannot lift foot, cannot move legs
-    needsDoctor: true
+    also: muscle weakness in legs, foot drop, legs giving way, weakness in both legs, weak foot, cannot lift foot, cannot move legs, legs getting weaker, legs buckling, jelly legs, legs will not work, legs collapsed
+    emergencyIfSevere: true
+    leastCare: doctor_today
   rising_weakness:
     name: Weakness spreading up from the feet
-    also: ascending weakness, ascending paralysis, progressive weakness of legs and arms
+    also: ascending weakness, ascending paralysis, progressive weakness of legs and arms, numbness spreading up legs, tingling moving up legs, weakness moving up
     kindOf: [leg_weakness]
+    leastCare: emergency
   cannot_bear_weight:
     name: Cannot stand on or use a limb
-    also: cannot bear weight, cannot walk, cannot put weight on foot, refusing to walk, cannot use arm, cannot stand, non weight bearing
-    needsDoctor: true
+    also: cannot bear weight, cannot walk, cannot put weight on foot, refusing to walk, cannot use arm, cannot stand, non weight bearing, will not walk, cannot get up, will not move arm, not using arm, will not stand, cannot walk on it
+    emergencyIfSevere: true
+    leastCare: doctor_today
   limping:
     name: Limping
     also: limp, trouble walking, hobbling, pain on walking

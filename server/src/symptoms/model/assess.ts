@@ -3,10 +3,12 @@ import type { Analysis, Cause, Urgency } from '@halewise/core/symptoms/check';
 import { hasEmergency, redFlagsIn } from '@halewise/core/symptoms/red-flags';
 import { idsIn } from '@halewise/core/symptoms/symptom';
 import type { Case } from '../analyser';
+import { isAtLeast, type Care } from '../care-level';
 import { termOf } from '../vocabulary/vocabulary';
-import type { Care, Condition } from './conditions';
+import { adviceFor, GENERAL_ADVICE, GENERAL_EMERGENCY_IF } from './advice';
+import type { Condition } from './conditions';
 import { rankConditions } from './rank';
-import { careNeeded, isAtLeast, withCare, type TriagedCandidate } from './triage';
+import { careNeeded, withCare, type TriagedCandidate } from './triage';
 
 const FIT_FROM = { good: 0.45, possible: 0.08 };
 /** The chance that a cause needs to be listed at each place. */
@@ -21,33 +23,6 @@ const URGENCIES: Record<Care, Urgency> = {
   doctor_today: 'see_doctor',
   emergency: 'emergency',
 };
-
-/** For when the advice of the likeliest cause would play down what this person needs. */
-const GENERAL_ADVICE: Record<Care, string> = {
-  self_care: 'Rest and look after yourself at home. See a doctor if it gets worse or does not settle.',
-  doctor_soon:
-    'This should be examined, even though the cause may well be harmless. Book a visit in the next few days.',
-  doctor_today: 'From what you have told us, this should not wait. Speak to a doctor or an urgent care service today.',
-  emergency: 'These symptoms could have a dangerous cause that only a hospital can rule out. Get emergency care now.',
-};
-const GENERAL_EMERGENCY_IF = 'it gets much worse, or there is chest pain, trouble breathing, fainting or confusion.';
-
-const UNSAFE_WITH_IBUPROFEN = [
-  'pregnant',
-  'takes_blood_thinner',
-  'kidney_disease',
-  'liver_disease',
-  'stomach_ulcer',
-  'heart_failure',
-];
-const NO_IBUPROFEN = 'Given the history, do not use ibuprofen or other anti-inflammatories unless a doctor says so.';
-
-function adviceFor({ advice }: Condition, { findings }: Case): string {
-  const present = idsIn(findings);
-  const isUnsafe =
-    /ibuprofen|anti-inflammatory|painkiller/i.test(advice) && UNSAFE_WITH_IBUPROFEN.some((id) => present.has(id));
-  return isUnsafe ? `${advice} ${NO_IBUPROFEN}` : advice;
-}
 
 /** In an emergency, a harmless cause is never more than possible. */
 function fitOf({ probability, care }: TriagedCandidate, needed: Care): Cause['fit'] {
@@ -64,16 +39,18 @@ function causeOf(candidate: TriagedCandidate, person: Case, needed: Care): Cause
   return { name, advice, matches, fit: fitOf(candidate, needed), isDangerous: candidate.care === 'emergency' };
 }
 
+/** In an emergency the likeliest danger comes first, so that a harmless cause does not read as the answer. */
 function listed(candidates: TriagedCandidate[], needed: Care): TriagedCandidate[] {
   const worthNaming = candidates.filter(
     ({ care, probability }) => needed === 'emergency' || care !== 'emergency' || probability >= DANGER_LISTED_FROM,
   );
   const likeliestDanger = worthNaming.find(({ care }) => care === 'emergency');
-  return worthNaming.filter(
+  const causes = worthNaming.filter(
     (candidate, place) =>
       candidate.probability >= (LISTED_FROM[place] ?? Infinity) ||
       (candidate === likeliestDanger && isAtLeast(needed, 'doctor_today')),
   );
+  return needed === 'emergency' && likeliestDanger ? [...new Set([likeliestDanger, ...causes])] : causes;
 }
 
 function specialtyFor(condition: Condition | undefined, { age, findings }: Case): Specialty {
@@ -92,7 +69,7 @@ export function assess(person: Case): Analysis {
     ({ care, probability }) => URGENCIES[care] === urgency && probability >= FIT_FROM.possible,
   )?.condition;
   // A cause's advice is written for its usual level of care, and must not say "book a visit" to someone who cannot wait.
-  const speaksForResult = leading?.care === needed && (leading === causes[0]?.condition || urgency === 'self_care');
+  const speaksForResult = leading?.care === needed && (leading === candidates[0]?.condition || urgency === 'self_care');
 
   return {
     urgency,

@@ -27,8 +27,12 @@ const strayChances = onFirstUse(() => {
   );
 });
 
+export function strayChanceOf({ id }: Term): number {
+  return strayChances().get(id) ?? 0;
+}
+
 /** The chance that someone with the condition has the symptom, given that they have what it is a kind of. */
 export function chanceOf(term: Term, condition: Condition): number {
   const own = condition.weights.has(term.id) ? weightGivenKinds(condition.weights, term) : 0;
-  return own + (1 - own) * (strayChances().get(term.id) ?? 0);
+  return own + (1 - own) * strayChanceOf(term);
 }

@@ -2,18 +2,17 @@ import { specialty } from '@halewise/core/care/specialty';
 import { z } from 'zod';
 import { readDataFolder } from '../../bundled/data-files';
 import { onFirstUse } from '../../bundled/on-first-use';
+import { CARE_LEVELS } from '../care-level';
 import { ageRange, termOf, vocabulary } from '../vocabulary/vocabulary';
-
-/** From the least care to the most. */
-export const CARE_LEVELS = ['self_care', 'doctor_soon', 'doctor_today', 'emergency'] as const;
-export type Care = (typeof CARE_LEVELS)[number];
 
 /** Relative odds among people worried enough to check, which are far flatter than in the population. */
 const ODDS = { very_common: 25, common: 10, uncommon: 3.5, rare: 1.2, very_rare: 0.4 };
 
+export const ALWAYS = 0.95;
+
 /** The share of people with a condition who have a symptom listed under each heading. */
 const WEIGHTS = [
-  ['always', 0.95],
+  ['always', ALWAYS],
   ['usually', 0.7],
   ['often', 0.4],
   ['sometimes', 0.15],
@@ -36,7 +35,7 @@ const entry = z
   .strictObject({
     name: z.string(),
     howCommon: z.enum(['very_common', 'common', 'uncommon', 'rare', 'very_rare']),
-    ages: ageRange,
+    ages: ageRange.default([0, Infinity]),
     femaleShare: z.number().min(0).max(1).default(0.5),
     course: z.tuple([span, span]),
     onlyIf: ids,

@@ -1,8 +1,9 @@
+import { suits } from '@halewise/core/symptoms/audience';
 import { idsIn } from '@halewise/core/symptoms/symptom';
 import type { Case } from '../analyser';
+import type { Care } from '../care-level';
 import { termOf, type Term } from '../vocabulary/vocabulary';
 import { chanceOf } from './chance';
-import type { Care } from './conditions';
 import { rankConditions, type Candidate } from './rank';
 
 const CANDIDATES_WEIGHED = 15;
@@ -36,10 +37,6 @@ function informationIn(term: Term, candidates: Candidate[]): number {
   const before = odds.map(({ yes, no }) => yes + no);
   const after = uncertaintyIn(odds.map(({ yes }) => yes)) + uncertaintyIn(odds.map(({ no }) => no));
   return (uncertaintyIn(before) - after) / sum(before);
-}
-
-function suits({ sex, ages: [from, to] }: Term, person: Case): boolean {
-  return person.age >= from && person.age <= to && (!sex || person.sex === sex || person.sex === 'other');
 }
 
 /** The id of the symptom or risk that is most worth asking about, or null when none is. */

@@ -1,7 +1,5 @@
 /** A figure that is not a length of time: "fever for 40 hours" holds no temperature. */
-const FIGURE = String.raw`\D{0,10}(\d{2,3}(?:[.,]\d+)?)(?![.,]?\d| ?(?:h\b|hr|hour|min|day|week))`;
-const TEMPERATURE = new RegExp(`(?:fever|temperature|temp)${FIGURE}`, 'i');
-const PULSE = new RegExp(`(?:pulse|heart ?rate|heart ?beat)${FIGURE}`, 'i');
+const FIGURE = String.raw`\D{0,10}(\d{1,3}(?:[.,]\d+)?)(?![.,]?\d| ?(?:h\b|hr|hour|min|day|week))`;
 
 type Bands = [from: number, words: string][];
 
@@ -25,11 +23,42 @@ const PULSES: Bands = [
   [20, 'slow heartbeat'],
 ];
 
+/** Milligrams a decilitre, then millimoles a litre. */
+const SUGARS: Bands = [
+  [200, 'high sugar'],
+  [70, ''],
+  [34, 'low sugar'],
+  [11.1, 'high sugar'],
+  [3.9, ''],
+  [1, 'low sugar'],
+];
+
+const UPPER_PRESSURES: Bands = [
+  [140, 'high blood pressure reading'],
+  [90, ''],
+  [40, 'low blood pressure'],
+];
+
+const SATURATIONS: Bands = [
+  [94, ''],
+  [40, 'low oxygen'],
+];
+
+const figureAfter = (names: string): RegExp => new RegExp(String.raw`\b(?:${names})${FIGURE}`, 'i');
+
+const MEASUREMENTS: [RegExp, Bands][] = [
+  [figureAfter('fever|temperature|temp'), TEMPERATURES],
+  [figureAfter('pulse|heart ?rate|heart ?beat'), PULSES],
+  [figureAfter('(?:blood )?(?:sugar|glucose)'), SUGARS],
+  [figureAfter('blood pressure|bp'), UPPER_PRESSURES],
+  [figureAfter('oxygen(?: saturation)?|sats|spo2|o2'), SATURATIONS],
+];
+
 function inWords(bands: Bands): (written: string, figure: string) => string {
   return (written, figure) => bands.find(([from]) => Number(figure.replace(',', '.')) >= from)?.[1] ?? written;
 }
 
 /** Turns "temperature of 39.5" into "high fever", and "pulse 130" into "fast heartbeat". */
 export function withMeasurementsInWords(text: string): string {
-  return text.replace(TEMPERATURE, inWords(TEMPERATURES)).replace(PULSE, inWords(PULSES));
+  return MEASUREMENTS.reduce((worded, [pattern, bands]) => worded.replace(pattern, inWords(bands)), text);
 }

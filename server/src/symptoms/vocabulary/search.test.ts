@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { findSymptoms } from './search';
 import { vocabulary } from './vocabulary';
 
-const firstFor = (q) => findSymptoms({ q })[0]?.id;
+const firstFor = (q, person = {}) => findSymptoms({ q, ...person })[0]?.id;
 
 test.each([
   ['tummy ache', 'belly_pain'],
@@ -43,6 +43,14 @@ test.each([
   ['temp 35', 'low_temperature'],
   ['heart rate 130', 'fast_heartbeat'],
   ['pulse of 42', 'slow_heartbeat'],
+  ['blood sugar 400', 'high_sugar'],
+  ['glucose is 18 mmol', 'high_sugar'],
+  ['sugar 2,8', 'low_sugar'],
+  ['blood pressure 80/50', 'low_pressure_reading'],
+  ['BP 190/110', 'high_pressure_reading'],
+  ['SpO2 88%', 'low_oxygen'],
+  ['tired and short of breath', 'breathing_difficulty'],
+  ['nausea, headache, slurred speech', 'speech_trouble'],
 ])('"%s" finds %s first', (q, id) => {
   expect(firstFor(q)).toBe(id);
 });
@@ -61,13 +69,30 @@ test.each([
   'no shortness of breath',
   'no blood in the urine',
   'temperature of 36.8',
+  'oxygen 98',
 ])('"%s" finds nothing', (q) => {
   expect(findSymptoms({ q })).toEqual([]);
 });
 
-test('every name of a symptom finds that symptom first', () => {
-  const lost = [...vocabulary().values()].flatMap(({ id, name, also }) =>
-    [name, ...also].filter((q) => firstFor(q) !== id),
+test.each([
+  ['genital itching', 30, 'male', 'genital_itch'],
+  ['breast lump', 60, 'male', 'breast_lump'],
+  ['vaginal bleeding', 30, 'male', 'vaginal_bleeding'],
+  ['baby not moving', 30, 'female', 'fewer_movements'],
+  ['baby not moving', 0.2, 'female', 'floppy_baby'],
+  ['crying all the time', 30, 'female', 'low_mood'],
+  ['crying all the time', 0.2, 'female', 'crying_bouts'],
+])('"%s" at %d, %s, finds %s first', (q, age, sex, id) => {
+  expect(firstFor(q, { age, sex })).toBe(id);
+});
+
+test('a man is offered no symptom of women that he did not name', () => {
+  expect(findSymptoms({ q: 'genital itching', sex: 'male' }).map(({ area }) => area)).not.toContain('women');
+});
+
+test('every name of a symptom finds that symptom first, for someone who can have it', () => {
+  const lost = [...vocabulary().values()].flatMap(({ id, name, also, sex, ages: [, oldest] = [0, Infinity] }) =>
+    [name, ...also].filter((q) => firstFor(q, { sex, age: Math.min(oldest, 50) }) !== id),
   );
 
   expect(lost).toEqual([]);
