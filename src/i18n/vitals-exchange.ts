@@ -53,6 +53,7 @@ export const vitalsExchange = {
       no_header: 'It has no header row that names its columns, such as Date, Systolic and Pulse.',
       no_vitals: 'None of its columns is a pressure, pulse, oxygen, temperature, glucose or breathing rate.',
       no_date: 'It has no date column, so we cannot tell when the readings were taken.',
+      repeated_vital: 'Two of its columns hold the same vital. Put each reading on a row of its own, with its time.',
     },
     noReadings: 'No row holds a whole reading.',
     dateQuestion: (example: string): string => `Which date is ${example}?`,

@@ -21,6 +21,8 @@ test.each([
   '4 de marzo de 2026 14:20',
   '04.03.2026 - 14:20',
   '4/3/26 14:20',
+  '4.3.2026 14.20',
+  '04/03/2026 14h20',
   '1772644800000',
   '1772644800',
   '46085.597222',
@@ -31,9 +33,14 @@ test.each([
 test.each([
   ['12:05 AM', 0],
   ['12:05 PM', 12],
+  ['8pm', 20],
   ['', 12],
 ])('a time of %j is in hour %i', (time, hour) => {
   expect(readWrittenMoment(`2026-03-04 ${time}`, 'day-first').getHours()).toBe(hour);
+});
+
+test.each(['martes, 5 de mayo de 2026', 'mardi 5 mai 2026', 'mar 5 mag 2026'])('%s is in May', (written) => {
+  expect(readWrittenMoment(written, 'day-first')).toEqual(new Date('2026-05-05T15:00:00Z'));
 });
 
 test.each(['', 'yesterday', '2026-02-30', '2026-03-04 25:00', '14:20'])('%j is not a date', (written) => {

@@ -18,7 +18,9 @@ const MONTHS = [
   /^nov/,
   /^d[ei][cz]/,
 ];
-const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
+// "14.20" and "14h20", then "2 pm".
+const CLOCK_WITHOUT_COLON = / (\d\d?)[.h](\d\d)(?= |$)/;
+const CLOCK_WITHOUT_MINUTES = / \d\d?(?= ?[ap]\.? ?m\.?$)/;
 const CLOCK =
   /t?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(?:([ap])\.? ?m\.?)? ?(z|utc|gmt)?(?:([+-]\d\d):?(\d\d)?)?$/;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
@@ -28,10 +30,15 @@ type YearMonthDay = [number, number, number];
 const padded = (value: number | string, digits = 2): string => String(value).padStart(digits, '0');
 const fullYear = (year: number): number => (year < 100 ? 2000 + year : year);
 
+/** From 1, or 0 for none. The last word that fits counts, because "martes" and "mardi" begin as March does. */
+function monthNamedIn(text: string): number {
+  const words = text.match(/[a-z]{3,}/g) ?? [];
+  return words.map((word) => MONTHS.findIndex((month) => month.test(word)) + 1).findLast(Boolean) ?? 0;
+}
+
 function dayIn(text: string, order: DateOrder): YearMonthDay | null {
   const digits = (/^(\d{4})(\d\d)(\d\d)$/.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? []).map(Number);
-  const words = text.match(/[a-z]{3,}/g) ?? [];
-  const named = MONTHS.findIndex((month) => words.some((word) => month.test(word))) + 1;
+  const named = monthNamedIn(text);
   const [a = NaN, b = NaN, c = NaN] = digits;
 
   if (named > 0 && digits.length === 2) return a > 31 ? [a, named, b] : [fullYear(b), named, a];
@@ -62,7 +69,8 @@ function spelledOut(serial: string): string {
 /** Reads a date and time as apps and spreadsheets write them. Without a zone it is the phone's wall clock. */
 export function readWrittenMoment(written: string, order: DateOrder, isUtc = false): Date | null {
   const text = foldText(written)
-    .replace(WEEKDAY, '')
+    .replace(CLOCK_WITHOUT_COLON, ' $1:$2')
+    .replace(CLOCK_WITHOUT_MINUTES, '$&:00')
     .replace(/^\d{5}([.,]\d+)?(?= |$)/, spelledOut);
   if (/^\d{12,13}$/.test(text)) return new Date(Number(text));
   if (/^\d{9,10}$/.test(text)) return new Date(Number(text) * SECOND_MS);

@@ -25,6 +25,8 @@ export interface Column {
   kind: ColumnKind;
   place: number;
   unit?: VitalUnit;
+  /** The heading says that its times are UTC. */
+  isUtc: boolean;
 }
 
 const FILLER_WORDS = new Set(
@@ -64,11 +66,6 @@ function kindOf(heading: string): ColumnKind | undefined {
 export function recogniseColumns(headings: string[]): Column[] {
   return headings.flatMap((heading, place) => {
     const kind = kindOf(heading);
-    return kind ? { kind, place, unit: unitNamedIn(heading) } : [];
+    return kind ? { kind, place, unit: unitNamedIn(heading), isUtc: /utc|gmt/i.test(heading) } : [];
   });
 }
-
-export const tellsTime = ({ kind }: Column): boolean => kind === 'date' || kind === 'time';
-
-export const holdsVital = (column: Column): boolean =>
-  !tellsTime(column) && !['note', 'posture', 'arm', 'meal'].includes(column.kind);

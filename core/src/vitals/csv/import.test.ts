@@ -24,6 +24,7 @@ test.each([
   ['with empty rows', CLEAN.replaceAll('\n', '\n\n,,,,\n')],
   ['under a title', `Blood pressure\nExported for Ana, 2026\n\n${CLEAN}`],
   ['with the pressure in one cell', 'Measurement Date,Blood pressure,Heart rate\n2026-03-04 14:20,138/79,59'],
+  ['with a UTC time beside the local one', 'Date,Time,Timestamp (UTC),Sys,Dia,Pul\n2026-03-04,14:20,x,138,79,59'],
   ['with units in its cells', 'Date;Systolic;Diastolic;Pulse\n"04.03.2026 - 14:20";"138 mmHg";"79 mmHg";"59 bpm'],
 ])('a file %s gives its pressure and pulse', async (_form, text) => {
   expect(await planOf(text)).toEqual({ fresh: [pressure, pulse], alreadyHere: 0, unreadable: [] });
@@ -61,6 +62,8 @@ test.each([
   ['2026-03-04,138,79', 'no_header'],
   ['Date,Weight\n2026-03-04,70', 'no_vitals'],
   ['Sys,Dia\n138,79', 'no_date'],
+  ['Date,Pulse,Note\n2026-03-04,59,caf\ufffd', 'not_text'],
+  ['Date,Time,Sys,Dia,Time,Sys,Dia\n2026-03-04,08:00,138,79,20:00,150,95', 'repeated_vital'],
 ])('the file %j is refused as %s', async (text, problem) => {
   expect(await tableOf(text)).toBe(problem);
 });

@@ -37,9 +37,12 @@ export async function planImport(
   function add(reading: ImportedReading): void {
     const print = fingerprint(reading);
     const twins = unmatched.get(print) ?? 0;
-    if (twins === 0) return void plan.fresh.push(reading);
-    unmatched.set(print, twins - 1);
-    plan.alreadyHere += 1;
+    if (twins === 0) {
+      plan.fresh.push(reading);
+    } else {
+      unmatched.set(print, twins - 1);
+      plan.alreadyHere += 1;
+    }
   }
 
   for (const [place, row] of table.rows.entries()) {

@@ -4,6 +4,8 @@ import { measuredCell, numberIn, writtenMoment } from './cells';
 import { unitNamedIn } from './columns';
 import type { Table } from './table';
 
+const DATE_WITH_YEAR_LAST = /(?:^|\s)(\d\d?[^\da-z:]+\d\d?[^\da-z:]+\d+)/i;
+
 export type GlucoseUnit = 'mg/dL' | 'mmol/L';
 
 export interface ImportAnswers {
@@ -31,17 +33,15 @@ function settle<Answer>(
   return example !== undefined && proven.size !== 1 ? { example } : { answer };
 }
 
-export function settleDateOrder({ rows, columns }: Table): Settled<DateOrder> {
-  const numericDates = rows.flatMap(
-    (row) => /(?:^|\s)(\d\d?[^\da-z:]+\d\d?[^\da-z:]+\d+)/i.exec(writtenMoment(row, columns))?.[1] ?? [],
-  );
+export function settleDateOrder({ rows, layout }: Table): Settled<DateOrder> {
+  const numericDates = rows.flatMap((row) => DATE_WITH_YEAR_LAST.exec(writtenMoment(row, layout))?.[1] ?? []);
   return settle<DateOrder>(['day-first', 'month-first'], numericDates, (date, order) =>
     readWrittenMoment(date, order)?.getTime(),
   );
 }
 
-export function settleGlucoseUnit({ rows, columns }: Table): Settled<GlucoseUnit> {
-  const unnamed = columns.filter(({ kind, unit }) => kind === 'glucose' && !unit);
+export function settleGlucoseUnit({ rows, layout }: Table): Settled<GlucoseUnit> {
+  const unnamed = layout.vitals.filter(({ kind, unit }) => kind === 'glucose' && !unit);
   const cells = unnamed
     .flatMap((column) => rows.map((row) => measuredCell(row, column)))
     .filter((cell) => !unitNamedIn(cell));

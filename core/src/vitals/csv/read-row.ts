@@ -1,10 +1,11 @@
 import { withoutFormulaGuard } from '../../text/csv';
 import { readWrittenMoment } from '../../time/written-date';
-import { UNITS, vitalType, type VitalType, type VitalUnit, type VitalValues } from '../measures';
+import { UNITS, type VitalUnit, type VitalValues } from '../measures';
 import { valueErrors } from '../plausible';
 import { arm, MAX_NOTE_LENGTH, mealTiming, posture, type Reading } from '../reading';
 import { cellOf, measuredCell, numberIn, writtenMoment } from './cells';
-import { unitNamedIn, type Column, type ColumnKind } from './columns';
+import { unitNamedIn } from './columns';
+import type { VitalColumn } from './layout';
 import type { ImportAnswers } from './questions';
 import type { Table } from './table';
 
@@ -33,7 +34,7 @@ function possible(values: VitalValues): VitalValues | RowProblem {
   return broken ? { reason: 'impossible', detail: broken } : values;
 }
 
-function readPressure([upper = '', lower = '']: string[]): VitalValues | RowProblem | null {
+function readPressure(upper = '', lower = ''): VitalValues | RowProblem | null {
   if (!upper && !lower) return null;
   if (!upper || !lower) return { reason: 'half_pressure', detail: upper || lower };
   const [value1, value2] = [numberIn(upper), numberIn(lower)];
@@ -41,57 +42,59 @@ function readPressure([upper = '', lower = '']: string[]): VitalValues | RowProb
   return possible({ type: 'bp', unit: 'mmHg', value1, value2 });
 }
 
-function assumedUnit(type: VitalType, value: number, answers: ImportAnswers): VitalUnit {
-  if (type === 'glucose') return answers.glucoseUnit;
-  return type === 'temp' && value > LOWEST_FAHRENHEIT ? '°F' : UNITS[type][0];
+function unitOf(cell: string, value: number, column: VitalColumn, answers: ImportAnswers): VitalUnit {
+  const units = UNITS[column.kind];
+  if (units.length === 1) return units[0];
+  const named = [unitNamedIn(cell), column.unit].find((unit) => unit && units.includes(unit));
+  if (named) return named;
+  if (column.kind === 'glucose') return answers.glucoseUnit;
+  return value > LOWEST_FAHRENHEIT ? '°F' : '°C';
 }
 
-function readSingle(row: string[], column: Column, answers: ImportAnswers): VitalValues | RowProblem | null {
-  const type = vitalType.options.find((option) => option === column.kind);
-  const cell = type && measuredCell(row, column);
-  if (!type || !cell) return null;
-  if (type === 'bp') return readPressure(cell.split('/'));
+function readVital(row: string[], column: VitalColumn, answers: ImportAnswers): VitalValues | RowProblem | null {
+  const cell = measuredCell(row, column);
+  if (!cell) return null;
+  if (column.kind === 'bp') return readPressure(...cell.split('/'));
 
   const value1 = numberIn(cell);
   if (value1 === null) return { reason: 'not_a_number', detail: cell };
-  const named = [unitNamedIn(cell), column.unit].find((unit) => unit && UNITS[type].includes(unit));
-  return possible({ type, value1, unit: named ?? assumedUnit(type, value1, answers) });
+  return possible({ type: column.kind, value1, unit: unitOf(cell, value1, column, answers) });
+}
+
+function oneOf<Value>(options: Value[], cell: string): Value | undefined {
+  return cell ? options.find((option) => option === cell.toLowerCase()) : undefined;
 }
 
 /** A row's readings, and what in it could not be read. A good pulse beside a bad pressure is kept. */
 export function readRow(
   row: string[],
-  table: Table,
+  { layout, width }: Table,
   answers: ImportAnswers,
   now: Date,
 ): (ImportedReading | RowProblem)[] {
-  const { columns } = table;
-  const column = (wanted: ColumnKind): Column | undefined => columns.find(({ kind }) => kind === wanted);
-  const oneOf = <Value>(options: Value[], kind: ColumnKind): Value | undefined =>
-    column(kind) && options.find((option) => option === cellOf(row, column(kind)).toLowerCase());
-
   // A stray separator has shifted the cells, so any number could be under the wrong heading.
-  const extra = row.slice(table.width).find((cell) => cell.trim() !== '');
+  const extra = row.slice(width).find((cell) => cell.trim() !== '');
   if (extra) return [{ reason: 'extra_cells', detail: extra }];
 
-  const pressure = readPressure([measuredCell(row, column('systolic')), measuredCell(row, column('diastolic'))]);
-  const found = [pressure, ...columns.map((one) => readSingle(row, one, answers))].filter((one) => one !== null);
+  const pressure = readPressure(measuredCell(row, layout.systolic), measuredCell(row, layout.diastolic));
+  const others = layout.vitals.map((column) => readVital(row, column, answers));
+  const found = [pressure, ...others].filter((one) => one !== null);
   if (found.length === 0) return [{ reason: 'no_measurement', detail: '' }];
 
-  const written = writtenMoment(row, columns);
-  const moment = readWrittenMoment(written, answers.dateOrder, table.isUtc);
-  if (!moment || moment.getFullYear() <= EARLIEST_YEAR) return [{ reason: 'bad_date', detail: written }];
+  const written = writtenMoment(row, layout);
+  const moment = readWrittenMoment(written, answers.dateOrder, layout.date.isUtc || layout.time?.isUtc);
+  if (!moment || moment.getUTCFullYear() <= EARLIEST_YEAR) return [{ reason: 'bad_date', detail: written }];
   if (moment > now) return [{ reason: 'future_date', detail: written }];
 
-  const note = withoutFormulaGuard(cellOf(row, column('note'))) || undefined;
+  const note = withoutFormulaGuard(cellOf(row, layout.note)) || undefined;
   if (note && note.length > MAX_NOTE_LENGTH) return [{ reason: 'long_note', detail: '' }];
 
   const context = {
     takenAt: moment.toISOString(),
     note,
-    posture: oneOf(posture.options, 'posture'),
-    arm: oneOf(arm.options, 'arm'),
-    meal: oneOf(mealTiming.options, 'meal'),
+    posture: oneOf(posture.options, cellOf(row, layout.posture)),
+    arm: oneOf(arm.options, cellOf(row, layout.arm)),
+    meal: oneOf(mealTiming.options, cellOf(row, layout.meal)),
   };
   return found.map((one) => ('reason' in one ? one : { ...one, ...context }));
 }
