@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View, type GestureResponderEvent } from 'react-native';
-import Svg, { Text as SvgText } from 'react-native-svg';
-import { VictoryArea, VictoryLine, VictoryScatter } from 'victory-native';
+import Svg, { G, Path, Text as SvgText, type PathProps } from 'react-native-svg';
+import { Area, Curve, Point, VictoryArea, VictoryLine, VictoryScatter } from 'victory-native';
 import { useColors } from '../theme';
 import { FONTS } from '../tokens';
 import { useSize } from '../use-size';
@@ -28,13 +28,25 @@ function strokeOf(pointCount: number, isDashed?: boolean): Record<string, string
   };
 }
 
+/** Victory's own path passes on accessibility props that react-native-svg's does not take. */
+function Shape({ d, style }: { d?: string; style?: PathProps }): ReactNode {
+  return <Path d={d} {...style} pointerEvents="none" />;
+}
+
 export function Chart({ picture, summary, height = 190, onTouch }: ChartProps): ReactNode {
   const { xDomain, yDomain, xTicks, yTicks, lines, bands = [], limits = [], marks = [], notes = [] } = picture;
   const colors = useColors();
   const [{ width }, onLayout] = useSize();
 
   const padding = { left: 32, right: notes.some(({ side }) => side === 'right') ? 24 : 8, top: 10, bottom: 26 };
-  const frame = { standalone: false, width, height, padding, domain: { x: xDomain, y: yDomain } };
+  const frame = {
+    standalone: false,
+    groupComponent: <G />,
+    width,
+    height,
+    padding,
+    domain: { x: xDomain, y: yDomain },
+  };
   const pointsPerX = (width - padding.left - padding.right) / (xDomain[1] - xDomain[0]);
   const pointsPerY = (height - padding.top - padding.bottom) / (yDomain[1] - yDomain[0]);
   const across = (x: number): number => padding.left + (x - xDomain[0]) * pointsPerX;
@@ -71,6 +83,7 @@ export function Chart({ picture, summary, height = 190, onTouch }: ChartProps): 
                 key={key}
                 {...frame}
                 data={points}
+                dataComponent={<Area pathComponent={<Shape />} />}
                 y="high"
                 y0="low"
                 style={{ data: { fill: colors[color], opacity } }}
@@ -81,6 +94,7 @@ export function Chart({ picture, summary, height = 190, onTouch }: ChartProps): 
                 key={key}
                 {...frame}
                 data={points}
+                dataComponent={<Curve pathComponent={<Shape />} />}
                 style={{ data: { stroke: colors[color], ...strokeOf(points.length, isDashed) } }}
               />
             ))}
@@ -88,6 +102,7 @@ export function Chart({ picture, summary, height = 190, onTouch }: ChartProps): 
               <VictoryScatter
                 {...frame}
                 size={4.5}
+                dataComponent={<Point pathComponent={<Shape />} />}
                 data={marks.map(({ x, y, color }) => ({ x, y, fill: colors[color] }))}
                 style={{ data: { fill: ({ datum }) => datum.fill, stroke: colors.card, strokeWidth: 1.5 } }}
               />

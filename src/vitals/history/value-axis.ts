@@ -1,8 +1,7 @@
 import { formatNumber } from '@/src/i18n/format';
 import type { Tick } from '@/src/ui/chart/picture';
+import { roundScale } from '@/src/ui/chart/round-scale';
 
-const ROUND_STEPS = [0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500];
-const MAX_STEPS = 5;
 const HEADROOM = 0.08;
 const LABEL_CLEARANCE = 0.09;
 
@@ -11,16 +10,10 @@ export function valueAxis(values: number[], limits: number[]): { yDomain: [numbe
   const [lowest, highest] = [Math.min(...values, ...limits), Math.max(...values, ...limits)];
   const margin = Math.max((highest - lowest) * HEADROOM, 0.3);
   const [bottom, top] = [lowest - margin, highest + margin];
-  const step = ROUND_STEPS.find((size) => (top - bottom) / size <= MAX_STEPS) ?? top;
+  const isClearOfLimits = ({ value }: Tick): boolean =>
+    limits.every((limit) => Math.abs(limit - value) > (top - bottom) * LABEL_CLEARANCE);
 
-  const round = Array.from({ length: MAX_STEPS + 1 }, (_, place) => (Math.ceil(bottom / step) + place) * step).filter(
-    (value) => value <= top && limits.every((limit) => Math.abs(limit - value) > (top - bottom) * LABEL_CLEARANCE),
-  );
-  return {
-    yDomain: [bottom, top],
-    yTicks: [
-      ...round.map((value): Tick => ({ value, label: formatNumber(value) })),
-      ...limits.map((value): Tick => ({ value, label: formatNumber(value), color: 'danger' })),
-    ],
-  };
+  const round = roundScale([lowest, highest]).ticks.filter(({ value }) => value >= bottom && value <= top);
+  const named = limits.map((value): Tick => ({ value, label: formatNumber(value), color: 'danger' }));
+  return { yDomain: [bottom, top], yTicks: [...round.filter(isClearOfLimits), ...named] };
 }
