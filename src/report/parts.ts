@@ -19,12 +19,12 @@ export function reportFacts(facts: { label: string; value: string }[]): Markup {
   return markup`<dl>${facts.map(({ label, value }) => markup`<div><dt>${label}</dt><dd>${value}</dd></div>`)}</dl>`;
 }
 
-/** Figures side by side, two to a row. */
-export function reportFigures(figures: { title: string; picture: Markup }[]): Markup {
+/** Figures side by side. */
+export function reportFigures(figures: { title: string; picture: Markup }[], perRow = 2): Markup {
   const each = figures.map(
     ({ title, picture }) => markup`<figure><figcaption>${title}</figcaption>${picture}</figure>`,
   );
-  return markup`<div class="figures">${each}</div>`;
+  return markup`<div class="figures" style="--per-row: ${perRow}">${each}</div>`;
 }
 
 export function reportNote(text: string): Markup {

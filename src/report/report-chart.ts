@@ -3,13 +3,12 @@ import { PALETTES } from '@/src/ui/tokens';
 import { markup, type Markup } from './markup';
 
 const colors = PALETTES.light;
-const WIDTH = 340;
 const MARGIN = { left: 30, right: 22, top: 8, bottom: 18 };
 
 /** The picture that `Chart` shows on screen, as SVG for paper. */
-export function reportChart(picture: ChartPicture, height = 130): Markup {
+export function reportChart(picture: ChartPicture, height = 130, width = 340): Markup {
   const { xDomain, yDomain, xTicks, yTicks, lines, bands = [], limits = [], marks = [], notes = [] } = picture;
-  const [left, right, top, bottom] = [MARGIN.left, WIDTH - MARGIN.right, MARGIN.top, height - MARGIN.bottom];
+  const [left, right, top, bottom] = [MARGIN.left, width - MARGIN.right, MARGIN.top, height - MARGIN.bottom];
   const share = (value: number, [min, max]: [number, number]): number => (value - min) / (max - min);
   const across = (x: number): string => (left + share(x, xDomain) * (right - left)).toFixed(1);
   const down = (y: number): string => (bottom - share(y, yDomain) * (bottom - top)).toFixed(1);
@@ -46,5 +45,5 @@ export function reportChart(picture: ChartPicture, height = 130): Markup {
         markup`<text x="${across(x)}" y="${down(y)}" dx="${side === 'left' ? -4 : 4}" dy="3" text-anchor="${side === 'left' ? 'end' : 'start'}">${text}</text>`,
     ),
   ];
-  return markup`<svg viewBox="0 0 ${WIDTH} ${height}" font-size="8" fill="${colors.caption}">${shapes}</svg>`;
+  return markup`<svg viewBox="0 0 ${width} ${height}" font-size="8" fill="${colors.caption}">${shapes}</svg>`;
 }

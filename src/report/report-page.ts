@@ -23,15 +23,15 @@ const STYLE = markup`<style>
   p { margin: 4px 0; color: ${secondary}; }
   table { width: 100%; border-collapse: collapse; }
   th { text-align: left; color: ${secondary}; background: ${page}; font-weight: 600; }
-  th, td { padding: 3px 8px; border-bottom: 1px solid ${line}; vertical-align: top; overflow-wrap: break-word; }
+  th, td { padding: 2px 6px; border-bottom: 1px solid ${line}; vertical-align: top; overflow-wrap: break-word; }
   td:first-child { font-weight: 600; }
-  table, tr, figure, dl { break-inside: avoid; }
+  tr, figure, dl { break-inside: avoid; }
   dl { display: flex; flex-wrap: wrap; gap: 6px; margin: 0; }
   dl div { flex: auto; padding: 6px 10px; border-radius: 8px; background: ${page}; }
   dt, .note, footer { color: ${caption}; }
   dd { margin: 0; font-size: 14px; font-weight: 700; }
-  .figures { display: flex; flex-wrap: wrap; justify-content: space-between; margin-bottom: 6px; }
-  figure { box-sizing: border-box; width: 49.5%; margin: 6px 0 0; padding: 6px 8px 2px; border: 1px solid ${line}; border-radius: 8px; }
+  .figures { display: flex; flex-wrap: wrap; margin: 0 -3px 6px; }
+  figure { box-sizing: border-box; width: calc(99.9% / var(--per-row) - 6px); margin: 6px 3px 0; padding: 6px 8px 2px; border: 1px solid ${line}; border-radius: 8px; }
   figcaption { font-weight: 600; }
   svg { display: block; }
   .alert { color: ${danger}; }

@@ -5,6 +5,7 @@ import { useMemo, useState, type ReactNode } from 'react';
 import { formatValues } from '@/src/alerts/wording';
 import { useToday } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
+import { WhenHistoryKnown } from '@/src/offline/WhenHistoryKnown';
 import { shareReport } from '@/src/report/share-report';
 import { useServices } from '@/src/store/hooks';
 import { useMonths } from '@/src/store/logs/hooks';
@@ -63,7 +64,9 @@ export function ReportScreen(): ReactNode {
       </ChipStrip>
       <SectionLabel title={words.contents} />
       {histories.length === 0 ? (
-        <Empty icon={FileText} {...words.nothing} />
+        <WhenHistoryKnown>
+          <Empty icon={FileText} {...words.nothing} />
+        </WhenHistoryKnown>
       ) : (
         <Rows>
           {histories.map((history) => (

@@ -12,15 +12,27 @@ import { reportChart } from '@/src/report/report-chart';
 import { homePressureStats, homePressureVerdict } from '../history/home-pressure-wording';
 import type { VitalHistory } from '../history/vital-history';
 
-// These two keep the report within two pages.
+// These leave room within two pages for a long list of medicines.
 const MAX_ALERTS_LISTED = 12;
 const MAX_NOTE_SHOWN = 60;
+const MAX_WIDE_CHARTS = 4;
+const NARROW_CHART = { height: 115, width: 220 };
 
 const words = copy.vitals.exchange.report;
 const titleOf = ({ type, unit }: VitalHistory): string => `${copy.vitals.names[type]} (${unit})`;
 
 export const alertsIn = ({ readings }: VitalHistory): Reading[] =>
   readings.filter(({ alertLevel }) => alertLevel !== 'none');
+
+function charts(histories: VitalHistory[]): Markup {
+  const isCrowded = histories.length > MAX_WIDE_CHARTS;
+  const size = isCrowded ? NARROW_CHART : undefined;
+  const figures = histories.map((history) => ({
+    title: titleOf(history),
+    picture: reportChart(history.picture, size?.height, size?.width),
+  }));
+  return reportFigures(figures, isCrowded ? 3 : 2);
+}
 
 export function readingsSection(histories: VitalHistory[], drifts: Drift[]): Markup {
   const rows = histories.map((history) => {
@@ -37,7 +49,7 @@ export function readingsSection(histories: VitalHistory[], drifts: Drift[]): Mar
     words.readings,
     reportTable(words.summaryHeadings, rows),
     ...drifts.map(({ type, direction, days }) => reportNote(words.noticed(`${titles[type]}. ${why(direction, days)}`))),
-    reportFigures(histories.map((history) => ({ title: titleOf(history), picture: reportChart(history.picture) }))),
+    charts(histories),
     reportNote(words.chartKey),
   );
 }
