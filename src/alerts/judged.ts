@@ -9,13 +9,8 @@ import { selectPersonOn } from './person';
 /** A reading as the person gives it, before it is judged. */
 export type EnteredReading = Omit<Draft<Reading>, 'alertLevel' | 'crossed' | 'isBackdated' | 'acknowledgedAt'>;
 
-const JUDGED_FIELDS = ['value1', 'value2', 'unit', 'takenAt', 'hasPreEclampsiaSigns'] as const;
-
-/** Gives a reading its level. An edit that leaves its numbers and time alone keeps the level it had. */
-export function judged(state: AppState, now: Date, entered: EnteredReading, before?: Reading): Draft<Reading> {
-  if (before && JUDGED_FIELDS.every((field) => (before[field] ?? null) === (entered[field] ?? null))) {
-    return { ...before, ...entered };
-  }
+/** Gives a reading its level, by the limits that applied to the person on the day it was taken. */
+export function judged(state: AppState, now: Date, entered: EnteredReading): Draft<Reading> {
   const person = selectPersonOn(state, localDate(new Date(entered.takenAt)));
   return {
     ...entered,

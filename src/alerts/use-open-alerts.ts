@@ -8,6 +8,10 @@ export function useOpenAlerts(): Reading[] {
   return standingAlerts(useMonths(vitalLog), useNow());
 }
 
+export function useIsOpen(alert: Reading): boolean {
+  return useOpenAlerts().some(({ id }) => id === alert.id);
+}
+
 /** Closes an alert, and with it the earlier warnings about the same vital. */
 export function useAcknowledge(): (alert: Reading) => Promise<void> {
   const { device, logs } = useServices();

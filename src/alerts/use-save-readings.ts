@@ -8,19 +8,14 @@ import { useToast } from '@/src/ui/overlay/toast';
 import { problemOf } from '@/src/ui/problem';
 import { judged, type EnteredReading } from './judged';
 
-/**
- * Judges and saves the readings of a form, then leaves the form: for the worst alert if there is one, or else back.
- * `before` is the earlier version of a reading that is being edited.
- */
-export function useSaveReadings(): (entered: EnteredReading[], before?: Reading) => Promise<void> {
+/** Judges and saves the readings of a form, then leaves the form: for the worst alert if there is one, or else back. */
+export function useSaveReadings(): (entered: EnteredReading[]) => Promise<void> {
   const { device, store, logs } = useServices();
   const toast = useToast();
 
-  return async (entered, before) => {
+  return async (entered) => {
     const now = device.now();
-    const readings = entered
-      .map((one) => judged(store.getState(), now, one, one.id === before?.id ? before : undefined))
-      .map((draft) => checkedEntry(vitalLog, draft, now));
+    const readings = entered.map((one) => checkedEntry(vitalLog, judged(store.getState(), now, one), now));
     const alert =
       readings.find(({ alertLevel }) => alertLevel === 'critical') ??
       readings.find(({ alertLevel }) => alertLevel === 'warn');
@@ -28,7 +23,7 @@ export function useSaveReadings(): (entered: EnteredReading[], before?: Reading)
 
     if (!alert) {
       await stored;
-      toast(copy.vitals.savedInRange);
+      toast(copy.vitals.savedInRange(readings.length));
       return goBack();
     }
     // A warning never waits for the disk.

@@ -4,6 +4,7 @@ import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { copy } from '@/src/i18n/copy';
+import { joinDetails } from '@/src/i18n/format';
 import { Button } from '@/src/ui/Button';
 import { Icon } from '@/src/ui/Icon';
 import { Text } from '@/src/ui/Text';
@@ -15,6 +16,8 @@ import { PhoneEmergencyButton } from './PhoneEmergencyButton';
 interface CriticalCardProps {
   /** One word for the kind of alarm, such as "Critical". */
   label: string;
+  /** Shown but not announced, or a screen reader would repeat the alarm each minute. */
+  age?: string;
   figure?: string;
   headline: string;
   detail?: string;
@@ -27,14 +30,14 @@ interface CriticalCardProps {
 
 /** The solid red card, with both ways to get help. */
 export function CriticalCard(props: CriticalCardProps): ReactNode {
-  const { label, figure, headline, detail, reason, isForSomeoneElse, actions } = props;
+  const { label, age, figure, headline, detail, reason, isForSomeoneElse, actions } = props;
   useAnnouncement([label, figure, headline].filter(Boolean).join('. '));
   return (
     <View role="alert" className="gap-3 rounded-card bg-critical p-5">
       <View className="flex-row items-center gap-2">
         <Icon icon={OctagonAlert} color="white" />
         <Text variant="strong" color="white">
-          {label}
+          {joinDetails(label, age)}
         </Text>
       </View>
       {figure ? (

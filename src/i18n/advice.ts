@@ -1,12 +1,16 @@
 import type { VitalType } from '@halewise/core/vitals/measures';
 
+type Step = [title: string, detail: string];
+
 export interface Advice {
   /** Under a warning's title. */
   warn: string;
   /** The critical card's headline, and the line beneath it. */
   critical: string;
   why: string;
-  steps: [title: string, detail: string][];
+  steps: Step[];
+  /** Take the place of `steps` under a critical reading, where those would delay help. */
+  criticalSteps?: Step[];
 }
 
 type AdviceKey = `${VitalType}-${'low' | 'high'}`;
@@ -126,8 +130,12 @@ export const maternalAdvice: Partial<Record<AdviceKey, Partial<Advice>>> = {
     critical: 'This pressure is dangerous for you. Get help now.',
     why: 'In and after pregnancy it can be pre-eclampsia, which needs treatment within the hour.',
     steps: [
-      ['Rest for 15 minutes, measure again', 'Don’t let this delay getting help'],
+      ['Rest for 15 minutes, measure again', 'Sit quietly with your back supported'],
       ['Still high? Be seen today', 'Call your midwife or maternity unit'],
+    ],
+    criticalSteps: [
+      ['Do not wait for a second reading', 'Say that you are or were just pregnant'],
+      ['Sit, or lie on your left side', 'Keep someone with you, and do not drive'],
     ],
   },
   'bp-low': {

@@ -21,7 +21,8 @@ export const vitals = {
   },
   addReading: 'Add a reading',
   noReading: 'No readings yet',
-  savedInRange: 'Reading saved. It is in range.',
+  savedInRange: (amount: number): string =>
+    amount === 1 ? 'Reading saved. It is in range.' : 'Readings saved. They are in range.',
 
   form: {
     editTitle: 'Edit reading',
@@ -35,6 +36,14 @@ export const vitals = {
     note: 'Note',
     notePlaceholder: 'Anything worth remembering',
     save: 'Save reading',
+    saveAll: (amount: number): string => `Save ${amount} readings`,
+    leaveOut: (vital: string) => ({
+      title: `Leave out ${vital.toLowerCase()}?`,
+      message: 'What you typed there cannot be saved as it stands.',
+      yes: 'Save without it',
+      no: 'Keep editing',
+      isHarmless: true,
+    }),
     didYouMean: (values: string): string => `Did you mean ${values}?`,
     use: (values: string): string => `Use ${values}`,
     delete: 'Delete reading',

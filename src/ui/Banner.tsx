@@ -12,13 +12,15 @@ interface BannerProps {
   tone: Tone;
   title: string;
   message?: string;
+  /** Leads the message. It is not announced, or a screen reader would repeat the banner each minute. */
+  age?: string;
   icon?: Glyph;
   actions?: TextButtonProps[];
   onPress?(): void;
 }
 
 /** A tinted notice. A red one is announced to screen readers. */
-export function Banner({ tone, title, message, icon, actions = [], onPress }: BannerProps): ReactNode {
+export function Banner({ tone, title, message, age, icon, actions = [], onPress }: BannerProps): ReactNode {
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? [title, message].join('. ') : undefined);
 
@@ -31,7 +33,7 @@ export function Banner({ tone, title, message, icon, actions = [], onPress }: Ba
         </Text>
         {message ? (
           <Text variant="caption" color="ink">
-            {message}
+            {age ? `${age} ${message}` : message}
           </Text>
         ) : null}
       </View>

@@ -1,6 +1,8 @@
+import { isRecent } from '@halewise/core/vitals/alerts';
 import type { Reading } from '@halewise/core/vitals/reading';
 import type { ReactNode } from 'react';
 import { useWasMaternalAt } from '@/src/alerts/use-is-maternal';
+import { useIsOpen } from '@/src/alerts/use-open-alerts';
 import {
   adviceFor,
   alertMessage,
@@ -9,6 +11,7 @@ import {
   formatValues,
   formatWithUnit,
 } from '@/src/alerts/wording';
+import { useNow } from '@/src/device/use-now';
 import { CriticalCard } from '@/src/emergency/CriticalCard';
 import { copy } from '@/src/i18n/copy';
 import { Monogram } from '@/src/ui/Avatar';
@@ -21,6 +24,12 @@ import { PreEclampsiaQuestion } from './follow-up/PreEclampsiaQuestion';
 /** The red banner or critical card for a reading outside its limits, and the steps to take. */
 export function AlertAdvice({ alert }: { alert: Reading }): ReactNode {
   const isMaternal = useWasMaternalAt(alert);
+  const isOpen = useIsOpen(alert);
+  const now = useNow();
+  if (!isOpen && !isRecent(alert, now)) {
+    return <Banner tone="danger" title={alertTitle(alert, 'past')} message={copy.alerts.past} />;
+  }
+
   const advice = adviceFor(alert, isMaternal);
   const banner = (
     <>
@@ -31,6 +40,7 @@ export function AlertAdvice({ alert }: { alert: Reading }): ReactNode {
   if (alert.isBackdated) return banner;
 
   const isCritical = alert.alertLevel === 'critical';
+  const steps = (isCritical && advice.criticalSteps) || advice.steps;
   const hasShortUnit = alert.type === 'spo2' || alert.type === 'temp';
   return (
     <>
@@ -47,7 +57,7 @@ export function AlertAdvice({ alert }: { alert: Reading }): ReactNode {
       )}
       <SectionLabel title={isCritical ? copy.alerts.whileYouWait : copy.alerts.whatToDo} />
       <Rows>
-        {advice.steps.map(([title, detail], place) => (
+        {steps.map(([title, detail], place) => (
           <Row key={title} leading={<Monogram text={String(place + 1)} />} title={title} detail={detail} />
         ))}
       </Rows>

@@ -27,6 +27,10 @@ export function lastReadings(months: Months<Reading>, type: VitalType, count: nu
   return last;
 }
 
+export function latestReading(months: Months<Reading>, type: VitalType): Reading | undefined {
+  return lastReadings(months, type, 1)[0];
+}
+
 export function firstReading(months: Months<Reading>, type: VitalType): Reading | undefined {
   return sortedByType(months).find((month) => month[type].length > 0)?.[type][0];
 }

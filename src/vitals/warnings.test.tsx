@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { addDays, localDate } from '@halewise/core/time/calendar';
 import { DAY_MS } from '@halewise/core/time/durations';
 import { screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { newPatient } from '@/tests/support/accounts';
-import { goTo, openApp, tap, type } from '@/tests/support/phone';
+import { goTo, openApp, returnAt, tap, type } from '@/tests/support/phone';
 
 function pressure(value1, daysAgo = 0) {
   return {
@@ -33,6 +34,17 @@ describe('an alert', () => {
     expect(await screen.findByText(/Measured 2 days ago/)).toBeOnTheScreen();
   });
 
+  test('is not announced again as it ages', async () => {
+    const { device } = await openApp({ account: await patientWith([pressure(150)]) });
+    await screen.findByText(/Measured just now/);
+    const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+    await returnAt(device, new Date(Date.now() + DAY_MS));
+
+    await screen.findByText(/Measured 1 day ago/);
+    expect(announce).not.toHaveBeenCalled();
+  });
+
   test('leaves Home once it is acknowledged', async () => {
     await openApp({ account: await patientWith([pressure(190)]) });
 
@@ -45,6 +57,31 @@ describe('an alert', () => {
     await openApp({ account: await patientWith([pressure(150, 2), pressure(120)]), path: '/vitals/alerts' });
 
     expect(await screen.findByText('Blood pressure 150/78 mmHg')).toBeOnTheScreen();
+  });
+
+  test('is not hidden on Home by a newer one about another vital', async () => {
+    const fever = { id: randomUUID(), type: 'temp', unit: '°C', value1: 38.5, takenAt: new Date() };
+
+    await openApp({ account: await patientWith([pressure(150, 1), fever]) });
+
+    expect(await screen.findByText('Blood pressure is high: 150/78')).toBeOnTheScreen();
+  });
+
+  test('is told in the past tense once it is old and closed', async () => {
+    const closed = { ...pressure(190, 30), acknowledgedAt: new Date() };
+
+    await openApp({ account: await patientWith([closed]), path: `/readings/${closed.id}` });
+
+    expect(await screen.findByText('Blood pressure was critically high: 190/78')).toBeOnTheScreen();
+  });
+
+  test('offers no timer once the vital has been measured again', async () => {
+    await openApp({ account: await patientWith([pressure(190, 1), pressure(120)]) });
+
+    await tap('What to do');
+
+    await screen.findByText('Takes the alert off Home');
+    expect(screen.queryByText(/Remind me in/)).toBeNull();
   });
 
   test('offers a timed reminder to measure again', async () => {
@@ -63,6 +100,14 @@ describe('an alert', () => {
     await tap('Yes, I do');
 
     expect(await screen.findByText('This pressure is dangerous for you. Get help now.')).toBeOnTheScreen();
+  });
+
+  test('that is critical in pregnancy tells her not to wait', async () => {
+    await openApp({ account: await patientWith([pressure(165)], { isPregnant: true }) });
+
+    await tap('What to do');
+
+    expect(await screen.findByText('Do not wait for a second reading')).toBeOnTheScreen();
   });
 });
 
@@ -133,6 +178,17 @@ describe('a personal threshold', () => {
 
     expect(await screen.findByText('Loosen a critical limit?')).toBeOnTheScreen();
   });
+
+  test('asks too when a reset would loosen one', async () => {
+    await openApp();
+    await setUpperLimit('Critical from', '160');
+    await screen.findByText('Your care');
+    await goTo('/thresholds/systolic');
+
+    await tap('Reset to standard');
+
+    expect(await screen.findByText('Loosen a critical limit?')).toBeOnTheScreen();
+  });
 });
 
 describe('the combined check', () => {
@@ -152,6 +208,16 @@ describe('the combined check', () => {
     await tap('I can’t measure this');
 
     expect(await screen.findByText('At least 2')).toBeOnTheScreen();
+  });
+
+  test('stops once the score is 7, though no reading is critical', async () => {
+    await beginWithBreathing('24');
+
+    await tap('I am on oxygen');
+    await type('Oxygen', '91');
+    await tap('Next');
+
+    expect(await screen.findByRole('button', { name: 'Call ambulance' })).toBeOnTheScreen();
   });
 
   test('stops at the first critical reading', async () => {

@@ -15,6 +15,11 @@ export function isBackdated(takenAt: string, enteredAt: Date): boolean {
   return enteredAt.getTime() - Date.parse(takenAt) > BACKDATED_AFTER_MS;
 }
 
+/** Whether a reading still says how the person is now. */
+export function isRecent({ takenAt }: Reading, now: Date): boolean {
+  return !isBackdated(takenAt, now);
+}
+
 /** Which way an alert points. A reading sent with only its level is read against the strictest built-in limits. */
 export function directionOf(reading: Reading): 'low' | 'high' {
   const crossed = reading.crossed ?? judgeReading(reading, { ageMonths: null, isMaternal: true, thresholds: [] });

@@ -1,5 +1,7 @@
+import { roundTo } from '../numbers/decimal';
 import { mean } from '../numbers/statistics';
 import {
+  decimalsOf,
   fromStandardUnit,
   measuresOf,
   standardValue,
@@ -49,7 +51,7 @@ export function summarise(readings: readonly Reading[], unit: VitalUnit): Summar
   return {
     lowest: valuesFrom((measure) => valueIn(lowest, measure, unit)),
     average: valuesFrom((measure) =>
-      fromStandardUnit(mean(readings.map((reading) => standardValue(reading, measure))), unit),
+      roundTo(mean(readings.map((reading) => valueIn(reading, measure, unit))), decimalsOf(unit)),
     ),
     highest: valuesFrom((measure) => valueIn(highest, measure, unit)),
   };

@@ -101,8 +101,10 @@ describe('a long history', () => {
 
     expect(thin(years.with(5000, critical), 50)).toContain(critical);
   });
+});
 
-  test('is summarised across units', () => {
+describe('a summary', () => {
+  test('is made across units', () => {
     const mixed = [...daily('temp', [36]), ...daily('temp', [100.4], { unit: '°F' })];
 
     expect(summarise(mixed, '°C')).toMatchObject({
@@ -110,5 +112,9 @@ describe('a long history', () => {
       average: { value1: 37 },
       highest: { value1: 38 },
     });
+  });
+
+  test('gives a lone 101 °F as its own average', () => {
+    expect(summarise(daily('temp', [101], { unit: '°F' }), '°F').average.value1).toBe(101);
   });
 });

@@ -13,5 +13,15 @@ export const shots: Shot[] = [
       await type(page, 'Six-digit code', '4829');
     },
   },
+  {
+    name: 'wrong-code',
+    as: 'stranger',
+    path: '/welcome',
+    async act(page) {
+      await askForCode(page, 'maria.de.los.angeles.fernandez.etcheverry@example.org');
+      await type(page, 'Six-digit code', '482900');
+      await page.getByRole('alert').waitFor();
+    },
+  },
   { name: 'about-you', as: 'newcomer', path: '/about-you' },
 ];

@@ -5,4 +5,5 @@ export const shots: Shot[] = [
   { name: 'medicines', as: 'chronic', path: '/home' },
   { name: 'baby', as: 'mother', path: '/home' },
   { name: 'empty', as: 'empty', path: '/home' },
+  { name: 'not-found', as: 'empty', path: '/nowhere' },
 ];

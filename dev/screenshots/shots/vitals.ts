@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { pickFiles } from '../../browser/files';
 import { tap, type } from '../../browser/phone';
 import type { Shot } from '../shot';
 
@@ -15,6 +16,20 @@ async function saveOxygenOf88(page: Page): Promise<void> {
   await tap(page, 'Oxygen');
   await type(page, 'Oxygen', '88');
   await tap(page, 'Save reading');
+}
+
+function chooseCsv(page: Page, text: string): Promise<void> {
+  return pickFiles(page, 'Choose a file', { 'export.csv': Buffer.from(text) });
+}
+
+async function typeThreeVitals(page: Page): Promise<void> {
+  await tap(page, 'Add a reading');
+  await typePressure(page, '152', '94');
+  for (const [vital, value] of Object.entries({ Oxygen: '97', Temperature: '101.2' })) {
+    await tap(page, vital);
+    await type(page, vital, value);
+  }
+  await tap(page, '°F');
 }
 
 async function takeFullSet(page: Page): Promise<void> {
@@ -39,6 +54,15 @@ export const shots: Shot[] = [
   { name: 'glucose', as: 'pregnant', path: '/vitals/history/glucose' },
   { name: 'history-empty', as: 'empty', path: '/vitals/history/temp' },
   { name: 'past-alerts', as: 'chronic', path: '/vitals/alerts' },
+  { name: 'past-alerts-empty', as: 'empty', path: '/vitals/alerts' },
+  { name: 'past-alert', as: 'chronic', path: '/vitals/alerts', act: (page) => tap(page, /^Blood pressure \d.*mmHg/) },
+  { name: 'reading', as: 'pregnant', path: '/vitals/history/glucose', act: (page) => tap(page, /fasting/) },
+  {
+    name: 'edit',
+    as: 'pregnant',
+    path: '/vitals/history/glucose',
+    act: (page) => tap(page, /fasting/).then(() => tap(page, 'Edit')),
+  },
   { name: 'thresholds', as: 'pregnant', path: '/thresholds' },
   { name: 'threshold', as: 'pregnant', path: '/thresholds/glucose', act: (page) => type(page, 'Warn above', '10') },
   { name: 'reminders', as: 'empty', path: '/vitals/reminders', act: (page) => tap(page, 'Add a reminder') },
@@ -94,14 +118,30 @@ export const shots: Shot[] = [
     path: '/vitals/add',
     act: (page) => typePressure(page, '80', '120').then(() => tap(page, 'Save reading')),
   },
+  { name: 'add-several', as: 'empty', path: '/home', act: typeThreeVitals },
   {
-    name: 'import-preview',
+    name: 'two-alerts-on-home',
+    as: 'new patient',
+    path: '/home',
+    async act(page) {
+      await typeThreeVitals(page);
+      await tap(page, 'Save 3 readings');
+      await page.getByText('This reading').waitFor();
+      await tap(page, 'Back');
+    },
+  },
+  { name: 'import-preview', as: 'empty', path: '/vitals/import', act: (page) => chooseCsv(page, OTHER_APPS_FILE) },
+  {
+    name: 'import-question',
     as: 'empty',
     path: '/vitals/import',
-    async act(page) {
-      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(page, 'Choose a file')]);
-      await chooser.setFiles({ name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(OTHER_APPS_FILE) });
-    },
+    act: (page) => chooseCsv(page, 'Date,Pulse\n03/04/2026,59'),
+  },
+  {
+    name: 'import-refused',
+    as: 'empty',
+    path: '/vitals/import',
+    act: (page) => chooseCsv(page, 'Date,Weight\n2026-03-04,70'),
   },
   {
     name: 'raised-in-pregnancy',

@@ -32,9 +32,9 @@ export function MeasureStep({ type, given, onMeasured, onSkip, children, ...head
   const [units] = useUnits();
   const form = useForm({
     resolver: zodResolver(readingForm),
-    defaultValues: given ? typedFrom(given) : blankReading(type, unitFor(type, units)),
+    defaultValues: given ? typedFrom(given) : blankReading(newId, type, unitFor(type, units)),
   });
-  const next = useSubmit(form, async (values) => onMeasured(enteredReading(values, given?.id ?? newId, device.now())));
+  const next = useSubmit(form, async (values) => onMeasured(enteredReading(values, device.now())));
 
   const footer = (
     <ButtonRow>

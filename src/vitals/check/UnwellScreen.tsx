@@ -1,5 +1,5 @@
-import type { CheckAnswers } from '@halewise/core/vitals/combined-check';
-import type { VitalType } from '@halewise/core/vitals/measures';
+import { combinedCheck, type CheckAnswers } from '@halewise/core/vitals/combined-check';
+import type { VitalType, VitalValues } from '@halewise/core/vitals/measures';
 import { vitalLog } from '@halewise/core/vitals/reading';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -10,6 +10,7 @@ import { useMonths } from '@/src/store/logs/hooks';
 import { findNewest } from '@/src/store/logs/select';
 import { useToast } from '@/src/ui/overlay/toast';
 import { problemOf } from '@/src/ui/problem';
+import { usePersonToday } from '../use-person';
 import { AlertnessStep } from './AlertnessStep';
 import { CheckResultPage } from './CheckResultPage';
 import { MeasureStep } from './MeasureStep';
@@ -21,6 +22,7 @@ const STEPS: ('alertness' | VitalType)[] = ['alertness', 'resp', 'spo2', 'bp', '
 export function UnwellScreen(): ReactNode {
   const { device, store, logs } = useServices();
   const toast = useToast();
+  const person = usePersonToday();
   const [place, setPlace] = useState(0);
   const [answers, setAnswers] = useState<CheckAnswers>({ onOxygen: false, spo2Scale: 1 });
   const [readingIds, setReadingIds] = useState<string[]>([]);
@@ -35,21 +37,22 @@ export function UnwellScreen(): ReactNode {
     [device, takesBackKey, place],
   );
 
-  function moveOn({ isEmergency }: { isEmergency: boolean }): void {
+  function moveOn(readingsSoFar: VitalValues[], answersSoFar: CheckAnswers): void {
+    const isEmergency = combinedCheck(readingsSoFar, answersSoFar, person).nextStep === 'emergency';
     if (isEmergency) device.vibrate('alarm');
     setPlace(isEmergency ? STEPS.length : place + 1);
   }
 
   function takeAlertness(alert: boolean): void {
     setAnswers({ ...answers, alert });
-    moveOn({ isEmergency: !alert });
+    moveOn(readings, { ...answers, alert });
   }
 
   function takeReading(entered: EnteredReading): void {
     const reading = judged(store.getState(), device.now(), entered);
     logs.save(vitalLog, reading).catch((error: unknown) => toast(problemOf(error).message));
     setReadingIds([...new Set([...readingIds, reading.id])]);
-    moveOn({ isEmergency: reading.alertLevel === 'critical' });
+    moveOn([...readings.filter(({ id }) => id !== reading.id), reading], answers);
   }
 
   if (!step) return <CheckResultPage readings={readings} answers={answers} />;
@@ -65,7 +68,7 @@ export function UnwellScreen(): ReactNode {
       type={step}
       given={readings.find(({ type }) => type === step)}
       onMeasured={takeReading}
-      onSkip={() => moveOn({ isEmergency: false })}
+      onSkip={() => moveOn(readings, answers)}
     >
       {step === 'spo2' && <OxygenQuestions answers={answers} onChange={setAnswers} />}
     </MeasureStep>

@@ -39,6 +39,16 @@ test.each(['38,5', '38.5'])('a temperature of %s warns as 38.5 °C', async (type
   expect(await screen.findByText('Temperature is high: 38.5 °C')).toBeOnTheScreen();
 });
 
+test('14.0 mmol/L reads back as typed', async () => {
+  await openApp({ path: '/vitals/add?type=glucose' });
+
+  await tap('mmol/L');
+  await type('Glucose', '14.0');
+  await tap('Save reading');
+
+  expect(await screen.findByText('Glucose is high: 14.0 mmol/L')).toBeOnTheScreen();
+});
+
 test('in the United States, 103.1 is read as °F and is critical', async () => {
   await openApp({ path: '/vitals/add?type=temp', device: Object.assign(newDevice(), { region: 'US' }) });
 
@@ -84,7 +94,7 @@ test('a critical reading from long ago is marked, and offers no ambulance', asyn
 
   await savePressure('190', '100');
 
-  await screen.findByText('Blood pressure is critically high: 190/100');
+  await screen.findByText('Blood pressure was critically high: 190/100');
   expect(screen.queryByRole('button', { name: 'Call ambulance' })).toBeNull();
 });
 
@@ -96,6 +106,18 @@ test('fixing a typo judges the reading again', async () => {
   await savePressure('120', '80');
 
   expect(await screen.findByText('In range')).toBeOnTheScreen();
+});
+
+test('adding a note to an alert raises no second alarm', async () => {
+  const { device } = await openApp({ path: '/vitals/add' });
+  await savePressure('210', '80');
+
+  await tap('Fix a typo');
+  await type('Note', 'After the stairs');
+  await tap('Save reading');
+
+  await screen.findByText('Saved');
+  expect(device.vibrations).toEqual(['alarm']);
 });
 
 test('a deleted reading leaves the server', async () => {
@@ -127,6 +149,28 @@ test('going back asks too when what was typed is under another vital', async () 
   await tap('Back');
 
   expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('a reading typed under another vital is saved too', async () => {
+  await openApp({ path: '/vitals/add?type=spo2' });
+  await type('Oxygen', '88');
+  await tap('Heart rate');
+  await type('Heart rate', '72');
+
+  await tap('Save 2 readings');
+
+  expect(await screen.findByText('Your oxygen is dangerously low. Get help now.')).toBeOnTheScreen();
+});
+
+test('half a pressure under another vital is left out only after a question', async () => {
+  await openApp({ path: '/vitals/add' });
+  await type('Upper (systolic)', '124');
+  await tap('Oxygen');
+  await type('Oxygen', '97');
+
+  await tap('Save reading');
+
+  expect(await screen.findByText('Leave out blood pressure?')).toBeOnTheScreen();
 });
 
 describe('with a pulse of 64 in November and of 71 in December, in mid-January', () => {

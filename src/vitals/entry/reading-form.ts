@@ -13,6 +13,7 @@ export const asPulse = (value1: number): VitalValues => ({ type: 'hr', unit: 'bp
 
 export const readingForm = typedValues
   .extend({
+    id: z.string(),
     pulse: optionalTypedNumber,
     /** Null stands for the moment of saving. */
     takenAt: z.string().nullable(),
@@ -36,8 +37,9 @@ export function typedNumbers({ value1, value2 }: VitalValues): Pick<TypedReading
   return { value1: formatNumber(value1), value2: value2 ? formatNumber(value2) : '' };
 }
 
-export function blankReading(type: VitalType, unit: VitalUnit): TypedReading {
+export function blankReading(id: string, type: VitalType, unit: VitalUnit): TypedReading {
   return {
+    id,
     type,
     unit,
     value1: '',
@@ -52,8 +54,8 @@ export function blankReading(type: VitalType, unit: VitalUnit): TypedReading {
 }
 
 export function typedFrom(saved: Reading): TypedReading {
-  const { type, unit, takenAt, posture = null, arm = null, meal = null, note = '' } = saved;
-  return { type, unit, ...typedNumbers(saved), pulse: '', takenAt, posture, arm, meal, note };
+  const { id, type, unit, takenAt, posture = null, arm = null, meal = null, note = '' } = saved;
+  return { id, type, unit, ...typedNumbers(saved), pulse: '', takenAt, posture, arm, meal, note };
 }
 
 /** What the typed numbers were probably meant to be, when as they stand they are impossible. */
@@ -62,8 +64,8 @@ export function suggestionFor(typed: Partial<TypedReading>): VitalValues | null 
   return values && valueErrors(values) ? likelyMeant(values) : null;
 }
 
-export function enteredReading(form: CheckedReading, id: string, now: Date): EnteredReading {
-  const { type, unit, value1, value2 } = form;
+export function enteredReading(form: CheckedReading, now: Date): EnteredReading {
+  const { id, type, unit, value1, value2 } = form;
   const context = { posture: form.posture ?? undefined, arm: form.arm ?? undefined, meal: form.meal ?? undefined };
   return {
     id,

@@ -3,7 +3,7 @@ import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
 import type { ReactNode } from 'react';
 import { judged } from '@/src/alerts/judged';
 import { useWasMaternalAt } from '@/src/alerts/use-is-maternal';
-import { useOpenAlerts } from '@/src/alerts/use-open-alerts';
+import { useIsOpen } from '@/src/alerts/use-open-alerts';
 import { copy } from '@/src/i18n/copy';
 import { useServices } from '@/src/store/hooks';
 import { Button, ButtonRow } from '@/src/ui/Button';
@@ -17,7 +17,7 @@ const words = copy.vitals.followUp;
 export function PreEclampsiaQuestion({ alert }: { alert: Reading }): ReactNode {
   const { device, store, logs } = useServices();
   const isMaternal = useWasMaternalAt(alert);
-  const isOpen = useOpenAlerts().some(({ id }) => id === alert.id);
+  const isOpen = useIsOpen(alert);
 
   const answer = useAction((hasPreEclampsiaSigns: boolean) => {
     if (hasPreEclampsiaSigns) device.vibrate('alarm');

@@ -4,10 +4,10 @@ import { z } from 'zod';
 import { defineLocalValue, selectLocalValue } from '@/src/store/local-values';
 import { selectMonths } from '@/src/store/logs/select';
 import type { AppState } from '@/src/store/store';
-import { lastReadings } from '../readings-by-type';
+import { latestReading } from '../readings-by-type';
 
 const recheck = z.object({ type: vitalType, readingId: z.string(), dueAt: z.string() });
-export type Recheck = z.infer<typeof recheck>;
+type Recheck = z.infer<typeof recheck>;
 
 /** The "measure again" timers that the person has started, one for each vital at most. */
 export const rechecks = defineLocalValue('rechecks', z.array(recheck), []);
@@ -16,6 +16,6 @@ export const rechecks = defineLocalValue('rechecks', z.array(recheck), []);
 export function selectRunningRechecks(state: AppState): Recheck[] {
   const months = selectMonths(state, vitalLog);
   return selectLocalValue(state, rechecks).filter(
-    ({ type, readingId }) => lastReadings(months, type, 1)[0]?.id === readingId,
+    ({ type, readingId }) => latestReading(months, type)?.id === readingId,
   );
 }

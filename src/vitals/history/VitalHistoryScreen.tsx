@@ -23,7 +23,7 @@ import { RoundButton } from '@/src/ui/RoundButton';
 import { DriftNotices } from '../DriftNotices';
 import { VITAL_ICONS } from '../icons';
 import { dayOfReading, ReadingRow } from '../ReadingRow';
-import { firstReading, lastReadings } from '../readings-by-type';
+import { firstReading, latestReading } from '../readings-by-type';
 import { usePersonToday } from '../use-person';
 import { ChartCard } from './ChartCard';
 import { GlucoseTargets } from './GlucoseTargets';
@@ -44,7 +44,7 @@ function periodOf(range: Range, months: Months<Reading>, type: VitalType, today:
 
 /** Two weeks, or as much longer as it takes to reach the latest reading. */
 function openingRange(months: Months<Reading>, type: VitalType, today: CalendarDate): Range {
-  const [latest] = lastReadings(months, type, 1);
+  const latest = latestReading(months, type);
   const daysAgo = latest ? daysBetween(localDate(new Date(latest.takenAt)), today) : 0;
   return (['fortnight', 'quarter', 'year'] as const).find((range) => daysAgo < DAYS_IN[range]) ?? 'all';
 }

@@ -45,20 +45,22 @@ export function EditThresholdScreen(): ReactNode {
   const contract = thresholdForm(measure, unit, defaults);
   const form = useForm({ resolver: zodResolver(contract), defaultValues: typedLimits(saved, unit) });
   const asTyped = contract.safeParse(useWatch({ control: form.control })).data ?? saved;
-  const store = (own: Limits): Promise<void> =>
-    logs.save(thresholdLog, { id: logs.idFor(thresholdLog, measure), type: measure, ...own });
 
-  async function save(own: Limits): Promise<boolean> {
+  async function storeIfConfirmed(own: Limits): Promise<boolean> {
     const loosens = loosensCritical(ownLimits(measure, person), withOverrides(defaults, own));
     if (loosens && !(await confirm(words.loosenQuestion))) return false;
-    await store(own);
-    goBack();
+    await logs.save(thresholdLog, { id: logs.idFor(thresholdLog, measure), type: measure, ...own });
     return true;
   }
 
+  async function save(own: Limits): Promise<boolean> {
+    const isStored = await storeIfConfirmed(own);
+    if (isStored) goBack();
+    return isStored;
+  }
+
   const reset = useAction(async () => {
-    await store({});
-    form.reset(typedLimits({}, unit));
+    if (await storeIfConfirmed({})) form.reset(typedLimits({}, unit));
   });
 
   return (
