@@ -23,8 +23,11 @@ export const vitalsExchange = {
     readings: 'Home readings',
     summaryHeadings: ['Vital', 'Readings', 'Lowest', 'Average', 'Highest', 'Alerts'],
     chartKey: 'Dashed lines are warning limits, the shaded band is the patient’s usual range, and red dots are alerts.',
-    noticed: (notice: string): string => `Shown to the patient: “${notice}”`,
+    adrift: (vital: string, direction: 'up' | 'down', days: number): string =>
+      `${vital} has been ${direction === 'up' ? 'above' : 'below'} the usual range for ${count(days, 'day')}.`,
     homePressure: 'Home pressure, last seven days',
+    homeVerdict: (isRaised: boolean, limit: string): string =>
+      `${isRaised ? 'At or above' : 'Below'} the home limit of ${limit}. The first day is left out.`,
     alerts: 'Alerts',
     alertHeadings: ['When', 'Reading', 'Level', 'Note'],
     noAlerts: 'No reading was outside its limits.',

@@ -33,11 +33,11 @@ export function doctorReport(state: AppState, histories: VitalHistory[], { from,
   const hasReadings = histories.length > 0;
   const sections = [
     pregnancySection(state, now),
+    prescribingSection(state, to),
     hasReadings ? readingsSection(histories, selectDrifts(state, to)) : null,
     home && homePressureSection(home),
     hasReadings ? alertsSection(histories) : null,
     medicinesSection(state, from, to, now),
-    prescribingSection(state, to),
   ];
 
   return {

@@ -1,7 +1,7 @@
 import { localDate } from '@halewise/core/time/calendar';
 import { directionOf } from '@halewise/core/vitals/alerts';
 import type { Drift } from '@halewise/core/vitals/drift';
-import type { HomePressure } from '@halewise/core/vitals/home-pressure';
+import { RAISED_AT_HOME, type HomePressure } from '@halewise/core/vitals/home-pressure';
 import type { Reading } from '@halewise/core/vitals/reading';
 import { describeReading, formatValues } from '@/src/alerts/wording';
 import { copy } from '@/src/i18n/copy';
@@ -9,11 +9,11 @@ import { formatDate, formatNumber, formatTime } from '@/src/i18n/format';
 import type { Markup } from '@/src/report/markup';
 import { reportAlert, reportFacts, reportFigures, reportNote, reportSection, reportTable } from '@/src/report/parts';
 import { reportChart } from '@/src/report/report-chart';
-import { homePressureStats, homePressureVerdict } from '../history/home-pressure-wording';
+import { homePressureStats } from '../history/home-pressure-stats';
 import type { VitalHistory } from '../history/vital-history';
 
 // These leave room within two pages for a long list of medicines.
-const MAX_ALERTS_LISTED = 12;
+const MAX_ALERTS_LISTED = 10;
 const MAX_NOTE_SHOWN = 60;
 const MAX_WIDE_CHARTS = 4;
 const NARROW_CHART = { height: 115, width: 220 };
@@ -44,18 +44,19 @@ export function readingsSection(histories: VitalHistory[], drifts: Drift[]): Mar
       formatNumber(alertsIn(history).length),
     ];
   });
-  const { titles, why } = copy.vitals.drift;
+  const adrift = drifts.map(({ type, direction, days }) => words.adrift(copy.vitals.names[type], direction, days));
   return reportSection(
     words.readings,
     reportTable(words.summaryHeadings, rows),
-    ...drifts.map(({ type, direction, days }) => reportNote(words.noticed(`${titles[type]}. ${why(direction, days)}`))),
+    adrift.length > 0 && reportNote(adrift.join(' ')),
     charts(histories),
     reportNote(words.chartKey),
   );
 }
 
 export function homePressureSection(home: HomePressure): Markup {
-  return reportSection(words.homePressure, reportFacts(homePressureStats(home)), reportNote(homePressureVerdict(home)));
+  const verdict = words.homeVerdict(home.isRaised, formatValues(RAISED_AT_HOME));
+  return reportSection(words.homePressure, reportFacts(homePressureStats(home)), reportNote(verdict));
 }
 
 function alertRow(alert: Reading): (string | Markup)[] {

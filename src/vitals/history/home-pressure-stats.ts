@@ -1,4 +1,4 @@
-import { RAISED_AT_HOME, type HomePressure } from '@halewise/core/vitals/home-pressure';
+import type { HomePressure } from '@halewise/core/vitals/home-pressure';
 import { formatValues } from '@/src/alerts/wording';
 import { copy } from '@/src/i18n/copy';
 import type { Stat } from '@/src/ui/Figure';
@@ -11,9 +11,4 @@ export function homePressureStats({ overall, mornings, evenings }: HomePressure)
     { label: words.mornings, value: mornings ? formatValues(mornings) : '–' },
     { label: words.evenings, value: evenings ? formatValues(evenings) : '–' },
   ];
-}
-
-export function homePressureVerdict({ isRaised }: HomePressure): string {
-  const limit = formatValues(RAISED_AT_HOME);
-  return isRaised ? words.raised(limit) : words.notRaised(limit);
 }
