@@ -1,4 +1,4 @@
-import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
+import { vitalLog } from '@halewise/core/vitals/reading';
 import { router } from 'expo-router';
 import { copy } from '@/src/i18n/copy';
 import { useServices } from '@/src/store/hooks';
