@@ -1,4 +1,4 @@
-import { doctor, type Doctor, type DoctorInput } from '@halewise/core/care/doctor';
+import { doctor, type Doctor, type DoctorInput, type NewDoctor } from '@halewise/core/care/doctor';
 import { slot, type Slot, type SlotEdit } from '@halewise/core/care/slot';
 import { patternResult, type PatternResult, type WeeklyPattern } from '@halewise/core/care/weekly-pattern';
 import { noContent } from '@halewise/core/contracts/fields';
@@ -28,7 +28,7 @@ const workplaceApi = careTagged.injectEndpoints({
       query: (id) => ({ url: `${DOCTORS}/${id}`, answer: doctor }),
       providesTags: ['Listings'],
     }),
-    addDoctor: build.mutation<Doctor, DoctorInput>({
+    addDoctor: build.mutation<Doctor, NewDoctor>({
       query: (data) => ({ method: 'POST', url: DOCTORS, data, answer: doctor }),
       invalidatesTags: ['Listings'],
     }),

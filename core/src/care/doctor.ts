@@ -19,6 +19,10 @@ export const doctorInput = doctorFields.refine((given) => given.fee === null || 
 });
 export type DoctorInput = z.infer<typeof doctorInput>;
 
+/** The id is made on the phone, so that saving again after a lost answer adds nobody twice. */
+export const newDoctor = doctorInput.safeExtend({ id: id.optional() });
+export type NewDoctor = z.infer<typeof newDoctor>;
+
 export const doctor = z.object({
   id,
   facilityId: id,

@@ -87,3 +87,18 @@ test('the time zone cannot change under slots that are still ahead', async () =>
     'timeZone',
   );
 });
+
+test('a doctor who is saved twice under one id is listed once', async () => {
+  const staff = await newStaff(server);
+  const { id } = (await staff.post('/workplace/doctors', DOCTOR)).body;
+
+  await staff.post('/workplace/doctors', { ...DOCTOR, id });
+
+  expect((await staff.get('/workplace/doctors')).body.items).toHaveLength(1);
+});
+
+test("a new doctor cannot take the id of another facility's", async () => {
+  const [{ doctor }, outsider] = [await givenDoctorWithSlots(server), await newStaff(server)];
+
+  expect((await outsider.post('/workplace/doctors', { ...DOCTOR, id: doctor.id })).status).toBe(404);
+});

@@ -3,17 +3,19 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useAddDoctorMutation, useOwnDoctorsQuery } from '@/src/api/workplace';
 import { copy } from '@/src/i18n/copy';
+import { useNewId } from '@/src/store/logs/hooks';
 import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
 import { DoctorForm } from './DoctorForm';
 
 const title = copy.staff.doctors.add;
 
 export function NewDoctorScreen(): ReactNode {
+  const id = useNewId();
   const colleagues = useOwnDoctorsQuery();
   const [addDoctor] = useAddDoctorMutation();
 
   async function add(input: DoctorInput): Promise<void> {
-    const { id } = await addDoctor(input).unwrap();
+    await addDoctor({ id, ...input }).unwrap();
     router.replace(`/staff/doctors/${id}`);
   }
 

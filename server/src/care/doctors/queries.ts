@@ -1,8 +1,7 @@
-import type { DoctorDetail, DoctorInput } from '@halewise/core/care/doctor';
+import type { DoctorDetail, DoctorInput, NewDoctor } from '@halewise/core/care/doctor';
 import type { User } from '@halewise/core/users/user';
 import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/connect';
-import { onlyRow } from '../../database/errors';
 import { workplaceOf } from '../../facilities/queries';
 import { facilities } from '../../facilities/tables';
 import { conflict, foundOr404 } from '../../http/refusal';
@@ -40,7 +39,7 @@ export async function lockOwnDoctor(tx: Database, staff: User, doctorId: string)
   foundOr404(await tx.select({ id: doctors.id }).from(doctors).where(which).for('no key update'), 'doctor');
 }
 
-export async function addDoctor(db: Database, staff: User, input: DoctorInput): Promise<DoctorDetail> {
+export async function addDoctor(db: Database, staff: User, input: NewDoctor): Promise<DoctorDetail> {
   const facility = await workplaceOf(db, staff);
   if ((await db.$count(doctors, worksWith(staff))) >= MAX_DOCTORS) {
     throw conflict('too_many_doctors', `A facility can list up to ${MAX_DOCTORS} doctors.`);
@@ -48,8 +47,9 @@ export async function addDoctor(db: Database, staff: User, input: DoctorInput): 
   const added = await db
     .insert(doctors)
     .values({ ...input, facilityId: facility.id })
+    .onConflictDoUpdate({ target: doctors.id, set: input, setWhere: worksWith(staff) })
     .returning();
-  return { ...onlyRow(added), facility, nextFree: null };
+  return { ...foundOr404(added, 'doctor'), facility, nextFree: null };
 }
 
 export async function editDoctor(

@@ -1,4 +1,4 @@
-import { doctor, doctorInput } from '@halewise/core/care/doctor';
+import { doctor, doctorInput, newDoctor } from '@halewise/core/care/doctor';
 import { idParams } from '@halewise/core/contracts/fields';
 import { pageOf } from '@halewise/core/contracts/page';
 import type { App } from '../../http/app';
@@ -19,7 +19,7 @@ export function doctorRoutes(app: App, { db, now }: ServerParts): void {
 
   app.post(
     '/workplace/doctors',
-    { config: { roles: ['staff'] }, schema: { body: doctorInput, response: { 200: doctor } } },
+    { config: { roles: ['staff'] }, schema: { body: newDoctor, response: { 200: doctor } } },
     ({ user, body }) => addDoctor(db, user, body),
   );
 
