@@ -29,6 +29,7 @@ import { formatVisitTime } from '../visit-time';
 import { AppointmentActions } from './AppointmentActions';
 import { DoctorAndReason } from './DoctorAndReason';
 import { useKnownVisits } from './known-visits';
+import { KEPT_FRESH } from './polling';
 
 const words = copy.care.appointments;
 
@@ -82,7 +83,7 @@ function AppointmentDetails({ visit, now }: { visit: Appointment; now: Date }): 
 
 export function AppointmentScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useAppointmentQuery(id);
+  const query = useAppointmentQuery(id, KEPT_FRESH);
   const now = useNow();
   // Whatever is learnt or changed here must reach the reminders.
   useKnownVisits();

@@ -1,10 +1,10 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
 import { useAppointmentRequestsInfiniteQuery } from '@/src/api/appointments';
+import { KEPT_FRESH } from '@/src/care/appointments/polling';
 import { copy } from '@/src/i18n/copy';
 import { Empty } from '@/src/ui/Empty';
 import { QueryListPage } from '@/src/ui/page/QueryListPage';
-import { KEPT_FRESH } from './polling';
 import { RequestCard } from './RequestCard';
 
 const { waiting, noneWaiting } = copy.staff.today;

@@ -8,6 +8,7 @@ import { useState, type ReactNode } from 'react';
 import { SignInAgainNotice } from '@/src/accounts/SignInAgainNotice';
 import { useAppointmentRequestsInfiniteQuery, useVisitsOnInfiniteQuery } from '@/src/api/appointments';
 import { useWorkplaceQuery } from '@/src/api/workplace';
+import { KEPT_FRESH } from '@/src/care/appointments/polling';
 import { StatusBadge } from '@/src/care/appointments/StatusBadge';
 import { useToday } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
@@ -21,7 +22,6 @@ import { SectionLabel } from '@/src/ui/SectionLabel';
 import { SettingsButton } from '@/src/ui/SettingsButton';
 import { Text } from '@/src/ui/Text';
 import { DayStepper } from './DayStepper';
-import { KEPT_FRESH } from './polling';
 import { SoonestRequest } from './SoonestRequest';
 
 const words = copy.staff.today;

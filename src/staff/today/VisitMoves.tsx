@@ -27,7 +27,7 @@ export function VisitMoves({ visit, size }: { visit: Appointment; size?: ButtonP
   const now = useNow();
   const toast = useToast();
   const askText = useAskText();
-  const [moveAppointment] = useMoveAppointmentMutation();
+  const [moveAppointment, { isLoading, originalArgs: sent }] = useMoveAppointmentMutation();
 
   async function send(move: StaffMove, reason?: string): Promise<void> {
     await moveAppointment({ id: visit.id, move, reason }).unwrap();
@@ -49,6 +49,7 @@ export function VisitMoves({ visit, size }: { visit: Appointment; size?: ButtonP
           size={size}
           label={words.moves[move]}
           spokenLabel={`${words.moves[move]}: ${visit.patientName}`}
+          isBusy={isLoading && sent?.move === move}
           className="min-w-[45%] grow"
           onPress={() => make.run(move)}
         />
