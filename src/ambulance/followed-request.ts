@@ -6,9 +6,9 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect } from 'react';
 import { z } from 'zod';
 import { ambulanceApi, useAmbulanceRequestQuery, useOpenAmbulanceRequestQuery } from '@/src/api/ambulance';
+import { useKeepAwake } from '@/src/device/use-keep-awake';
 import { useLocalValue, useServices } from '@/src/store/hooks';
 import { defineLocalValue, localValueSet } from '@/src/store/local-values';
-import { useKeepAwake } from './use-keep-awake';
 import type { TimedQuery } from './use-server-now';
 
 /** Kept until the person has learnt how the request ended, so that neither a restart nor a lost signal hides it. */

@@ -50,7 +50,7 @@ describe('a request', () => {
 
     await send();
 
-    expect((await crew.board()).offers).toMatchObject([{ note: 'The pin may be 2.0 km off' }]);
+    expect((await crew.board()).offers).toMatchObject([{ note: 'The pin may be 2.0\u00a0km off' }]);
   });
 
   test('takes the emergency card and the call-back number to the crew', async () => {

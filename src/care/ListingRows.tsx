@@ -13,6 +13,7 @@ import { initialsOf, Monogram } from '@/src/ui/Avatar';
 import { Row } from '@/src/ui/Row';
 import { AverageRating } from '@/src/ui/Stars';
 import { Text } from '@/src/ui/Text';
+import { useIsLargeText } from '@/src/ui/use-is-large-text';
 import { formatSoon } from './visit-time';
 
 function NextFree({ at }: { at: FacilityTime }): ReactNode {
@@ -40,9 +41,10 @@ export function DoctorRow({
   href = `/care/doctors/${doctor.id}`,
 }: DoctorRowProps): ReactNode {
   const { name, specialty, ratingAvg, ratingCount, nextFree } = doctor;
+  const isLargeText = useIsLargeText();
   return (
     <Row
-      leading={<Monogram text={initialsOf(name)} />}
+      leading={!isLargeText && <Monogram text={initialsOf(name)} />}
       title={name}
       detail={isSpecialtyKnown ? undefined : copy.care.specialties[specialty]}
       trailing={ratingCount > 0 && <AverageRating average={ratingAvg} />}

@@ -51,7 +51,9 @@ describe('a nearby request', () => {
 
     await reach(device, town.kmAway(1.8));
 
-    expect(device.notifications.shown.get()).toMatchObject([{ title: 'New ambulance request', body: '1.9 km away' }]);
+    expect(device.notifications.shown.get()).toMatchObject([
+      { title: 'New ambulance request', body: '1.9\u00a0km away' },
+    ]);
     expect(device.vibrations).toEqual(['alarm']);
   });
 

@@ -49,7 +49,7 @@ export const care = {
       facilities: (amount: number): string => `${count(amount, 'facility', 'facilities')} nearby`,
     },
     foundMany: { doctors: 'Nearest doctors', facilities: 'Nearest facilities' },
-    showAll: 'Show all nearby',
+    showAll: 'Show all',
     aboutFacility: 'About this facility',
     nothing: { title: 'Nothing found here', message: 'Try other words, another specialty or a wider distance.' },
     widen: (kilometres: number): string => `Search within ${kilometres} km`,

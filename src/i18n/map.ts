@@ -7,8 +7,8 @@ export const map = {
   recentre: 'Move the map back',
   showList: 'Show list',
   showMap: 'Show map',
-  metres: (figure: string): string => `${figure} m`,
-  kilometres: (figure: string): string => `${figure} km`,
+  metres: (figure: string): string => `${figure}\u00a0m`,
+  kilometres: (figure: string): string => `${figure}\u00a0km`,
 
   where: {
     title: 'Where are you?',

@@ -46,7 +46,7 @@ export function MapListScreen<Item extends { id: string }>(props: MapListScreenP
       <View {...swipe.panHandlers} className="px-5 pb-1">
         {canShowMap ? <SheetHandle /> : <View className="h-5" />}
         <View className="flex-row items-center justify-between gap-3">
-          <Text role="heading" variant="heading" className="shrink">
+          <Text role="heading" variant="heading" className="shrink" numberOfLines={2}>
             {title}
           </Text>
           {canShowMap && (

@@ -31,10 +31,12 @@ interface MapViewProps extends MapProps {
   className: string;
   /** A picture in a card or a scrolling page: it cannot be dragged. */
   isStill?: boolean;
+  /** For a map behind a screen's controls. Its focus is kept clear of them, and of the credit. */
   covered?: Covered;
 }
 
 const UNCOVERED: Covered = { top: 0, bottom: 0 };
+const CREDIT_HEIGHT = 22;
 
 export function useHasMap(): boolean {
   return useDevice().maps.Surface !== null;
@@ -42,7 +44,7 @@ export function useHasMap(): boolean {
 
 /** Our tiles with markers on them. On a phone that cannot show a map it takes no room. */
 export function MapView(props: MapViewProps): ReactNode {
-  const { focus, onSearchArea, onRecentre, onSettle, className, isStill = false, covered = UNCOVERED } = props;
+  const { focus, onSearchArea, onRecentre, onSettle, className, isStill = false, covered } = props;
   const { Surface } = useDevice().maps;
   const { http } = useServices();
   const scheme = useScheme();
@@ -70,7 +72,7 @@ export function MapView(props: MapViewProps): ReactNode {
       <Surface
         tileUrl={`${http.baseUrl}/tiles/${scheme}/{z}/{x}/{y}.png`}
         area={view.area}
-        covered={covered}
+        covered={covered ? { ...covered, bottom: covered.bottom + CREDIT_HEIGHT } : UNCOVERED}
         pins={pins}
         isInteractive={!isStill}
         moveMs={isMotionReduced ? 0 : MOTION_MS}
@@ -79,7 +81,7 @@ export function MapView(props: MapViewProps): ReactNode {
       <View
         pointerEvents="box-none"
         className="absolute inset-x-3 items-end gap-1.5"
-        style={{ bottom: covered.bottom + 6 }}
+        style={{ bottom: (covered?.bottom ?? 0) + 6 }}
       >
         <View pointerEvents="box-none" className="flex-row items-center gap-2">
           {isAdrift && onSearchArea && (

@@ -52,7 +52,7 @@ export function CrewComing({ request, status, now, isCutOff }: CrewComingProps):
 
   function progress(): { title: string; detail: string } {
     if (status === 'on_scene') return { title: words.arrived, detail: words.openTheDoor };
-    if (!position) return { title: words.lost, detail: words.doNotWait };
+    if (!position) return { title: words.lost, detail: words.noPosition };
 
     const { metres, minutes } = roughDrive(position, request);
     const away = copy.ambulance.away(formatDistance(metres));
@@ -74,7 +74,7 @@ export function CrewComing({ request, status, now, isCutOff }: CrewComingProps):
     >
       <Headline overline={words.headlines[status]} {...progress()} />
       <StatusSteps status={status} />
-      {status !== 'on_scene' && <Hint>{words.keepOpen}</Hint>}
+      {status !== 'on_scene' && <Hint>{isLost ? words.doNotWait : words.keepOpen}</Hint>}
       <View className="-mb-1">
         <Divider />
         <Row

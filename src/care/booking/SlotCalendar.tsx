@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { copy } from '@/src/i18n/copy';
-import { formatDate } from '@/src/i18n/format';
+import { formatClockTime, formatDate } from '@/src/i18n/format';
 import { ChipStrip } from '@/src/ui/Chip';
 import { Grid } from '@/src/ui/Grid';
 import { itemsOf, type ListQuery } from '@/src/ui/page/QueryListPage';
@@ -12,6 +12,9 @@ import { QueryView } from '@/src/ui/QueryView';
 import { RoundButton } from '@/src/ui/RoundButton';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
+
+// Four times with AM or PM do not fit across a small phone.
+const TIME_COLUMNS = formatClockTime('10:00').length > '10:00'.length ? 3 : 4;
 
 function DayButton({
   date,
@@ -74,7 +77,7 @@ export function SlotCalendar({ query, timesTitle, renderSlot, empty }: SlotCalen
         )}
       </ChipStrip>
       <SectionLabel title={timesTitle} />
-      <Grid columns={4}>
+      <Grid columns={TIME_COLUMNS}>
         {slots
           .filter(({ date }) => date === day)
           .map((slot) => (
