@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subSeconds } from 'date-fns/subSeconds';
+import { errorFromAnswer } from '@/src/api/api-error';
 import { crewOnDutyAt, interceptCalls, lostOnTheWay, newTown, patientWaitingAt } from '@/tests/support/crews';
 import { newDevice, openApp, restartApp, returnAt, setOnline, tap } from '@/tests/support/phone';
 
@@ -162,7 +162,8 @@ describe('on Home', () => {
 
   test('a request that the server has lost says that nobody is coming', async () => {
     const { patient, device, services } = await givenHomeShowsTheRequest();
-    interceptCalls(services, patient.url, () => services.http.request({ url: `/ambulance/${randomUUID()}` }));
+    const notFound = errorFromAnswer(404, { code: 'not_found', message: 'No such request.' });
+    interceptCalls(services, patient.url, () => Promise.reject(notFound));
 
     await returnAt(device, device.now());
 

@@ -34,7 +34,8 @@ export const ambulance = {
     notePlaceholder: 'Optional: what happened, floor, door',
     callBack: 'Call-back number',
     sendCard: 'Send my emergency card',
-    cardHint: 'Only the accepting crew sees it, until the job closes.',
+    cardHint:
+      'Only the accepting crew sees it, until the job closes. Switch it off if you are calling for someone else.',
     seeCard: 'See my emergency card',
     allowLocation: 'Allow location in Settings',
     send: 'Send request',

@@ -17,7 +17,7 @@ export interface Camera extends Point {
   metresPerPoint: number;
 }
 
-const MIN_CLEAR_SPAN = 80;
+const MIN_CLEAR_SPAN = 56;
 // Web Mercator ends here.
 const MAX_LATITUDE = 85;
 

@@ -5,6 +5,7 @@ import { formatVisitTime } from '@/src/care/visit-time';
 import { useToday } from '@/src/device/use-now';
 import { initialsOf, Monogram } from '@/src/ui/Avatar';
 import { Card } from '@/src/ui/Card';
+import { Row } from '@/src/ui/Row';
 import { Text } from '@/src/ui/Text';
 import { VisitMoves } from './VisitMoves';
 
@@ -12,15 +13,16 @@ export function RequestCard({ request }: { request: Appointment }): ReactNode {
   const today = useToday();
   return (
     <Card>
-      <View className="flex-row items-center gap-3">
-        <Monogram text={initialsOf(request.patientName)} tone="rose" />
-        <View className="flex-1">
-          <Text variant="strong">{request.patientName}</Text>
-          <Text variant="caption">{request.doctorName}</Text>
+      <View className="-my-3">
+        <Row
+          leading={<Monogram text={initialsOf(request.patientName)} tone="rose" />}
+          title={request.patientName}
+          detail={request.doctorName}
+        >
           <Text variant="label" color="accent">
             {formatVisitTime(request, today)}
           </Text>
-        </View>
+        </Row>
       </View>
       <Text>{request.reason}</Text>
       <VisitMoves visit={request} size="small" />
