@@ -8,6 +8,8 @@ export type KeptAnswer = 'records' | `drug/${string}`;
 
 export interface Query extends ApiRequest {
   keepAs?: KeptAnswer;
+  /** Takes the place of the one request, for an answer that is gathered from several. */
+  gather?(http: Http, request: ApiRequest): Promise<unknown>;
 }
 
 /** What the store hands to every query. */
@@ -16,13 +18,13 @@ export interface QueryTools {
   keptAnswers: { read(name: KeptAnswer): Promise<unknown>; write(name: KeptAnswer, answer: unknown): Promise<void> };
 }
 
-const baseQuery: BaseQueryFn<Query, unknown, ApiProblem> = async (
-  { keepAs, ...request },
+const baseQuery: BaseQueryFn<Query, unknown, ApiProblem, object, { isKept: boolean }> = async (
+  { keepAs, gather = (http, request) => http.request(request), ...request },
   { extra, signal, dispatch },
 ) => {
   const { http, keptAnswers } = extra as QueryTools;
   try {
-    const data = await http.request({ signal, ...request });
+    const data = await gather(http, { signal, ...request });
     if (keepAs) await keptAnswers.write(keepAs, data);
     // RTK Query takes an undefined answer for a mistake.
     return { data: data ?? null };
@@ -31,7 +33,7 @@ const baseQuery: BaseQueryFn<Query, unknown, ApiProblem> = async (
     // The account has been suspended or removed since it was last read.
     if (error.code === 'inactive') dispatch(api.util.invalidateTags(['Me']));
     const kept = keepAs && !error.isRefusal ? request.answer.safeParse(await keptAnswers.read(keepAs)) : null;
-    if (kept?.success) return { data: kept.data };
+    if (kept?.success) return { data: kept.data, meta: { isKept: true } };
     return { error: { status: error.status, code: error.code, message: error.message, fields: error.fields } };
   }
 };

@@ -14,20 +14,29 @@ import {
 } from '@halewise/core/records/record';
 import { user, type User } from '@halewise/core/users/user';
 import { api, byCursor } from './api';
+import type { ApiRequest, Http } from './http';
 import { keepUser } from './keep-user';
 
 const recordsPage = pageOf(hospitalRecord);
 
+export interface MyRecords {
+  items: HospitalRecord[];
+  /** The server could not be asked, so a record may since have come or been withdrawn. */
+  isSavedCopy: boolean;
+}
+
+async function everyPageAsOne(http: Http, request: ApiRequest, cursor = ''): Promise<Page<HospitalRecord>> {
+  const page = await http.request({ ...request, params: { cursor, limit: MAX_PAGE_SIZE }, answer: recordsPage });
+  if (!page.nextCursor) return page;
+  const rest = await everyPageAsOne(http, request, page.nextCursor);
+  return { items: [...page.items, ...rest.items], nextCursor: null };
+}
+
 const recordsApi = api.enhanceEndpoints({ addTagTypes: ['Records', 'Unread'] }).injectEndpoints({
   endpoints: (build) => ({
-    myRecords: build.infiniteQuery<Page<HospitalRecord>, void, string>({
-      infiniteQueryOptions: byCursor,
-      query: ({ pageParam: cursor }) => ({
-        url: '/records',
-        params: { cursor, limit: MAX_PAGE_SIZE },
-        answer: recordsPage,
-        keepAs: cursor ? undefined : 'records',
-      }),
+    myRecords: build.query<MyRecords, void>({
+      query: () => ({ url: '/records', answer: recordsPage, gather: everyPageAsOne, keepAs: 'records' }),
+      transformResponse: ({ items }: Page<HospitalRecord>, meta) => ({ items, isSavedCopy: meta?.isKept ?? false }),
       providesTags: ['Records'],
     }),
     markRecordSeen: build.mutation<HospitalRecord, string>({
@@ -75,7 +84,7 @@ const recordsApi = api.enhanceEndpoints({ addTagTypes: ['Records', 'Unread'] }).
 });
 
 export const {
-  useMyRecordsInfiniteQuery,
+  useMyRecordsQuery,
   useMarkRecordSeenMutation,
   useLookUpsInfiniteQuery,
   useRenewPatientCodeMutation,

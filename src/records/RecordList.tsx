@@ -1,16 +1,12 @@
 import type { RecordType } from '@halewise/core/records/record';
 import { hasEveryWord } from '@halewise/core/text/has-every-word';
 import { router } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { useToday } from '@/src/device/use-now';
 import { monthHeading } from '@/src/documents/month-heading';
 import { copy } from '@/src/i18n/copy';
-import { ConnectionNotice } from '@/src/offline/SyncNotice';
-import { useIsOnline } from '@/src/store/hooks';
-import { Banner } from '@/src/ui/Banner';
 import { ChipStrip, ChoiceChips } from '@/src/ui/Chip';
 import { Empty } from '@/src/ui/Empty';
 import { ListPage } from '@/src/ui/page/ListPage';
@@ -19,6 +15,7 @@ import { QueryView } from '@/src/ui/QueryView';
 import { useRefetchOnReturn } from '@/src/ui/use-refetch-on-return';
 import { ANY_FACILITY, FacilityChip } from './FacilityChip';
 import { RECORD_LOOKS, RecordRow } from './RecordRow';
+import { SavedCopyNotice } from './SavedCopyNotice';
 import { TYPE_FILTERS } from './type-filter';
 import { useMyRecords } from './use-my-records';
 
@@ -26,9 +23,9 @@ const words = copy.records;
 const SHOW_CODE = { icon: QrCode, label: words.empty.action, onPress: () => router.push('/patient-code') };
 
 export function RecordList({ search, children, ...page }: PageProps & { search: string }): ReactNode {
-  const { query, records } = useMyRecords();
+  const query = useMyRecords();
+  const records = query.data?.items ?? [];
   const today = useToday();
-  const isOnline = useIsOnline();
   const [type, setType] = useState<RecordType>();
   const [facilityId, setFacilityId] = useState(ANY_FACILITY);
   useRefetchOnReturn(query);
@@ -66,10 +63,7 @@ export function RecordList({ search, children, ...page }: PageProps & { search: 
           <FacilityChip records={records} facilityId={facilityId} onChange={setFacilityId} />
         </ChipStrip>
       )}
-      {isOnline && <ConnectionNotice />}
-      {!isOnline && !query.error && (
-        <Banner tone="blue" icon={CloudOff} title={copy.offline.offline.title} message={copy.offline.savedCopy} />
-      )}
+      <SavedCopyNotice query={query} />
       <QueryView query={query}>{() => shown.length === 0 && empty}</QueryView>
     </ListPage>
   );

@@ -9,9 +9,9 @@ import { useMyRecords } from './use-my-records';
 
 export function RecordScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { query, records } = useMyRecords();
+  const query = useMyRecords();
   const [markSeen] = useMarkRecordSeenMutation();
-  const record = records.find((one) => one.id === id);
+  const record = query.data?.items.find((one) => one.id === id);
   const isNew = record?.isNew;
 
   useEffect(() => {
@@ -19,6 +19,6 @@ export function RecordScreen(): ReactNode {
   }, [id, isNew, markSeen]);
 
   if (record) return <RecordViewer record={record} shelf="records" />;
-  const mayStillCome = query.isFetching || query.hasNextPage || Boolean(query.error);
+  const mayStillCome = query.isFetching || Boolean(query.error);
   return mayStillCome ? <PendingPage title={copy.records.title} query={query} /> : <GonePage />;
 }

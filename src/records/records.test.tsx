@@ -1,7 +1,8 @@
 import { formatPatientCode } from '@halewise/core/users/patient-code';
 import { screen, waitFor } from '@testing-library/react-native';
-import { demoAccount, newPatient } from '@/tests/support/accounts';
-import { openApp, pick, restartApp, tap, type } from '@/tests/support/phone';
+import { testDevice } from '@/dev/stand-ins/test-device';
+import { demoAccount, newPatient, nodeAdapter } from '@/tests/support/accounts';
+import { openApp, pick, restartApp, returnAt, tap, type } from '@/tests/support/phone';
 import { publishTo } from '@/tests/support/phone-records';
 
 const INVOICE = { type: 'invoice', title: 'Ecografía', amount: 950, currency: 'UYU' };
@@ -49,6 +50,31 @@ describe('a patient', () => {
     await tap(/Thyroid panel/);
 
     expect(await screen.findByText('Page 1 of 1')).toBeOnTheScreen();
+  });
+
+  test('has the records of every page offline', async () => {
+    const account = await newPatient();
+    await Promise.all([publishTo(account), publishTo(account, { ...INVOICE, issuedAt: '2024-01-09' })]);
+    const onePerPage = (config) =>
+      nodeAdapter(config.url === '/records' ? { ...config, params: { ...config.params, limit: 1 } } : config);
+    await openApp({ account, path: '/records', device: testDevice(onePerPage) });
+    await screen.findByText('Ecografía');
+
+    await restartApp({ path: '/records', isOnline: false });
+
+    expect(await screen.findByText('Ecografía')).toBeOnTheScreen();
+  });
+
+  test('is told that the list is a saved copy when the server fails', async () => {
+    const answerRecords = jest.fn(nodeAdapter);
+    const device = testDevice((config) => (config.url === '/records' ? answerRecords(config) : nodeAdapter(config)));
+    await openApp({ path: '/records', device });
+    await screen.findByText('No records yet');
+    answerRecords.mockResolvedValue({ status: 500, data: {} });
+
+    await returnAt(device, device.now());
+
+    expect(await screen.findByText('This is the copy saved on your phone.')).toBeOnTheScreen();
   });
 
   test('is left no partial file by a failed download', async () => {
