@@ -1,11 +1,14 @@
+import { documentLog } from '@halewise/core/documents/document';
 import { MAX_FILE_BYTES } from '@halewise/core/files/file';
 import { vitalLog } from '@halewise/core/vitals/reading';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { testDevice } from '@/dev/stand-ins/test-device';
+import { selectEntries } from '@/src/store/logs/select';
 import { nodeAdapter } from '@/tests/support/accounts';
-import { closeApp, goTo, openApp, restartApp, setOnline, tap, type } from '@/tests/support/phone';
+import { closeApp, goTo, newDevice, openApp, restartApp, setOnline, tap, type } from '@/tests/support/phone';
 import { pickFiles, saveDocument } from '@/tests/support/phone-records';
 import { sampleHeic, samplePdf, sampleText } from '@/tests/support/sample-files';
+import { withFilesUploaded } from './upload';
 
 const openForm = (options = {}) => openApp({ path: '/documents/new', ...options });
 
@@ -97,6 +100,20 @@ describe('offline', () => {
 
     expect((await documentOnServer(api, 'Penicillin')).files).toEqual(document.files);
   });
+});
+
+test('a document that a restored server lost keeps its files, though a phone without them resends it first', async () => {
+  const { device, services, api } = await openForm();
+  await setOnline(device, false);
+  await saveDocument(device, 'Amoxicillin', { 'slip.pdf': samplePdf() });
+  await screen.findByText('Document saved');
+  const [lost] = selectEntries(services.store.getState(), documentLog);
+  const otherPhone = { device: newDevice(), http: { request: async (config) => (await api.request(config)).data } };
+  await api.post('/documents', await withFilesUploaded(otherPhone, lost));
+
+  await setOnline(device, true);
+
+  await waitFor(async () => expect((await documentOnServer(api)).files).toEqual(lost.files));
 });
 
 test('the viewer turns to the next file', async () => {

@@ -4,6 +4,18 @@ import { uploadFile } from '@/src/files/transfer';
 import type { Services } from '@/src/store/services';
 import { reportUpload } from './upload-progress';
 
+/**
+ * A file that neither side holds was taken out on another phone, or lost when the server went back to a backup.
+ * Each one dates this version a millisecond earlier, so that it gives way to a phone that still has the file.
+ */
+function withoutFiles(document: PersonalDocument, goneKeys: string[]): PersonalDocument {
+  return {
+    ...document,
+    editedAt: new Date(Date.parse(document.editedAt) - goneKeys.length).toISOString(),
+    files: document.files.filter(({ key }) => !goneKeys.includes(key)),
+  };
+}
+
 /** Uploads the files that the server lacks. It asks on every try, since the server clears away what waits too long. */
 export async function withFilesUploaded(
   services: Services,
@@ -13,7 +25,6 @@ export async function withFilesUploaded(
   const keys = document.files.map(({ key }) => key);
   const missingKeys = await missingFiles(services.http, keys, signal);
   const missing = document.files.filter(({ key }) => missingKeys.includes(key));
-  // A file that neither side holds was taken out of the document on another phone.
   const goneKeys: string[] = [];
 
   try {
@@ -26,5 +37,5 @@ export async function withFilesUploaded(
   } finally {
     reportUpload(null);
   }
-  return { ...document, files: document.files.filter(({ key }) => !goneKeys.includes(key)) };
+  return withoutFiles(document, goneKeys);
 }
