@@ -33,8 +33,8 @@ interface ApplicationProps {
   onSent?(): void;
 }
 
-function facilityOf({ kind, name, address, phone }: Application): Partial<FacilityApplication> {
-  return kind === 'crew' ? {} : { kind, name, address: address ?? '', phone };
+function facilityOf({ kind, name, address, place, phone }: Application): Partial<FacilityApplication> {
+  return kind === 'crew' ? {} : { kind, name, address: address ?? '', ...place, phone };
 }
 
 export function FacilityApplicationScreen({ rejected, onSent }: ApplicationProps): ReactNode {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { id, instant, requiredText, text } from '../contracts/fields';
 import { pageQuery } from '../contracts/page';
 import { phoneNumber } from '../contracts/phone-number';
-import { facilityInput } from '../facilities/facility';
+import { facility, facilityInput, facilityKind } from '../facilities/facility';
 import { profileInput } from '../users/user';
 
 const applicant = {
@@ -30,11 +30,12 @@ export const application = z.object({
   reason: z.string().nullable(),
   /** When it was sent. */
   at: instant,
-  kind: z.enum([...facilityInput.shape.kind.options, 'crew']),
+  kind: z.enum([...facilityKind.options, 'crew']),
   /** The facility's or the unit's. */
   name: z.string(),
   phone: z.string(),
   address: z.string().nullable(),
+  place: facility.pick({ lat: true, lng: true, timeZone: true }).nullable(),
   licence: z.string(),
   applicantName: z.string().nullable(),
   applicantEmail: z.string().nullable(),

@@ -81,6 +81,14 @@ describe('applying', () => {
     });
   });
 
+  test('again can start from the place that was given', async () => {
+    const { applicant } = await givenApplicant('facility', 'rejected');
+
+    const { place } = (await applicant.get('/me/application')).body.application;
+
+    expect(place).toEqual({ lat: -34.9, lng: -56.16, timeZone: 'America/Montevideo' });
+  });
+
   test('again does not change the role', async () => {
     const { applicant } = await givenApplicant('crew', 'rejected');
 

@@ -19,6 +19,7 @@ function readApplications(db: Database, which: SQL | undefined, limit: number): 
       name: sql<string>`coalesce(${facilities.name}, ${crews.unitName})`,
       phone: sql<string>`coalesce(${facilities.phone}, ${crews.phone})`,
       address: facilities.address,
+      place: { lat: facilities.lat, lng: facilities.lng, timeZone: facilities.timeZone },
       applicantName: users.name,
       applicantEmail: users.email,
     })
