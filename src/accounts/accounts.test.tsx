@@ -133,7 +133,7 @@ describe('a colleague', () => {
     await type('E-mail address', ` ${email.toUpperCase()} `);
     await tap('Send invitation');
 
-    expect(await screen.findByText(email)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: `Cancel the invitation to ${email}` })).toBeOnTheScreen();
   });
 
   test('is asked to join at their first sign-in', async () => {

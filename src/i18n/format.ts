@@ -5,6 +5,8 @@ import { common } from './common';
 /** A day without a clock change anywhere, for showing a time that has no date. */
 export const ANY_DAY = '2001-01-15';
 
+const ZERO_WIDTH_SPACE = '\u200b';
+
 const DATE_STYLES = {
   full: { day: 'numeric', month: 'long', year: 'numeric' },
   medium: { day: 'numeric', month: 'short', year: 'numeric' },
@@ -90,6 +92,11 @@ export function formatNumber(value: number, decimals?: number): string {
 
 export function formatMoney(amount: number, currency: string): string {
   return moneyFormat(currency).format(amount);
+}
+
+/** An address that is too long for its line then breaks before its @ or a dot, and not in the middle of a word. */
+export function formatEmail(email: string): string {
+  return email.replace(/[@.]/g, `${ZERO_WIDTH_SPACE}$&`);
 }
 
 /** The parts of a row's detail line that exist, with dots between them. */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { ProfileForm } from '@/src/auth/ProfileForm';
 import { copy } from '@/src/i18n/copy';
+import { formatEmail } from '@/src/i18n/format';
 import { useUser } from '@/src/store/hooks';
 import { goBack } from '@/src/ui/go-back';
 
@@ -10,7 +11,7 @@ export function ProfileScreen(): ReactNode {
     <ProfileForm
       overline={copy.settings.title}
       title={copy.auth.profile.editTitle}
-      subtitle={email}
+      subtitle={formatEmail(email)}
       submitLabel={copy.common.save}
       onSaved={goBack}
     />

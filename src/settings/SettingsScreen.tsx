@@ -4,6 +4,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
 import { copy } from '@/src/i18n/copy';
+import { formatEmail } from '@/src/i18n/format';
 import { ConnectionNotice } from '@/src/offline/SyncNotice';
 import { useAppSelector, useUser } from '@/src/store/hooks';
 import { Avatar } from '@/src/ui/Avatar';
@@ -31,7 +32,7 @@ export function SettingsScreen(): ReactNode {
         <Row
           leading={<Avatar name={name} />}
           title={name ?? copy.auth.profile.editTitle}
-          detail={email}
+          detail={formatEmail(email)}
           onPress={() => router.push('/settings/profile')}
         />
       </Rows>

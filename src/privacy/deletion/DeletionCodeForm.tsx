@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useDeleteAccountMutation } from '@/src/api/deletion';
 import { copy } from '@/src/i18n/copy';
+import { formatEmail } from '@/src/i18n/format';
 import { useServices } from '@/src/store/hooks';
 import { Button } from '@/src/ui/Button';
 import { CodeBoxes } from '@/src/ui/form/CodeBoxes';
@@ -35,7 +36,7 @@ export function DeletionCodeForm({ email, sendCode }: { email: string; sendCode(
 
   return (
     <>
-      <Text>{words.codeSentTo(email)}</Text>
+      <Text>{words.codeSentTo(formatEmail(email))}</Text>
       <CodeBoxes code={field.value} onChange={field.onChange} />
       <FieldError message={fieldState.error?.message ?? formState.errors.root?.message} />
       <Button variant="critical" label={words.confirm} isBusy={formState.isSubmitting} onPress={submit} />

@@ -6,7 +6,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { useCancelInvitationMutation, useRemoveColleagueMutation } from '@/src/api/team';
 import { copy } from '@/src/i18n/copy';
-import { formatDate } from '@/src/i18n/format';
+import { formatDate, formatEmail } from '@/src/i18n/format';
 import { useUser } from '@/src/store/hooks';
 import { initialsOf, Monogram } from '@/src/ui/Avatar';
 import { Badge } from '@/src/ui/Badge';
@@ -22,19 +22,18 @@ export function MemberRow({ id, name, email }: Team['members'][number]): ReactNo
   const isMe = useUser().id === id;
   const [removeColleague] = useRemoveColleagueMutation();
   const confirm = useConfirm();
-  const title = name ?? email;
-  const label = words.remove(title);
+  const title = name ?? formatEmail(email);
   const remove = useAction(async () => {
-    const question = { title: `${label}?`, message: words.removeMessage, yes: words.removeYes };
+    const question = { title: `${words.remove(title)}?`, message: words.removeMessage, yes: words.removeYes };
     if (await confirm(question)) await removeColleague(id).unwrap();
   });
   return (
     <Row
       leading={<Monogram text={initialsOf(title)} />}
       title={title}
-      detail={name ? email : undefined}
+      detail={name ? formatEmail(email) : undefined}
       trailing={isMe && <Badge tone="neutral" label={words.you} />}
-      control={!isMe && <RoundButton icon={UserMinus} label={label} onPress={remove.run} />}
+      control={!isMe && <RoundButton icon={UserMinus} label={words.remove(name ?? email)} onPress={remove.run} />}
     />
   );
 }
@@ -50,7 +49,7 @@ export function InvitationRow({ id, email, expiresAt }: Team['invitations'][numb
     <Row
       icon={Mail}
       tone="caution"
-      title={email}
+      title={formatEmail(email)}
       detail={words.until(formatDate(localDate(new Date(expiresAt)), 'dayMonth'))}
       control={<RoundButton icon={X} label={words.cancel(email)} onPress={cancel.run} />}
     />
