@@ -14,7 +14,6 @@ import { useServices } from '@/src/store/hooks';
 import { useEntry, useIsUnsent } from '@/src/store/logs/hooks';
 import { Button } from '@/src/ui/Button';
 import { Card, Rows } from '@/src/ui/Card';
-import { goBack } from '@/src/ui/go-back';
 import { Grid } from '@/src/ui/Grid';
 import { Hint } from '@/src/ui/Hint';
 import { useToast } from '@/src/ui/overlay/toast';
@@ -26,20 +25,20 @@ import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
 import { useAction } from '@/src/ui/use-action';
+import { useUntilDeleted } from '@/src/ui/use-until-deleted';
 import { UploadMeter } from './UploadMeter';
 
 const words = copy.documents;
 
 export function DocumentScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const document = useEntry(documentLog, id);
+  const document = useUntilDeleted(useEntry(documentLog, id));
   const isUnsent = useIsUnsent(id);
   const { logs } = useServices();
   const confirm = useConfirm();
   const toast = useToast();
   const remove = useAction(async () => {
     if (!(await confirm(words.deleteQuestion))) return;
-    goBack();
     await logs.remove(documentLog, id);
     toast(words.deleted);
   });

@@ -1,5 +1,3 @@
-import type { DocumentFile } from '@halewise/core/documents/document';
-import { MAX_FILES } from '@halewise/core/files/file';
 import Camera from 'lucide-react-native/icons/camera';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Images from 'lucide-react-native/icons/images';
@@ -14,33 +12,11 @@ import { Labelled } from '@/src/ui/form/field';
 import { Grid } from '@/src/ui/Grid';
 import { Icon } from '@/src/ui/Icon';
 import { Tile } from '@/src/ui/Tile';
-import { useAction } from '@/src/ui/use-action';
 import { CameraOffBanner } from './CameraOffBanner';
-import { takeIn } from './take-in';
 import { FileTile, nameOf } from './Thumbnail';
+import type { Attaching } from './use-attaching';
 
 const words = copy.files;
-
-interface Attaching {
-  files: DocumentFile[];
-  refusals: string[];
-  /** Picked files are being checked and re-encoded, and are not among `files` yet. */
-  isBusy: boolean;
-  add(pick: () => Promise<PickedFile[]>): void;
-  remove(file: DocumentFile): void;
-}
-
-export function useAttaching(files: DocumentFile[], onChange: (files: DocumentFile[]) => void): Attaching {
-  const device = useDevice();
-  const [refusals, setRefusals] = useState<string[]>([]);
-  const { run, isBusy } = useAction(async (pick: () => Promise<PickedFile[]>) => {
-    const room = MAX_FILES - files.length;
-    const outcome = await takeIn(device, await pick(), { shelf: 'documents', room, takesPhotos: true });
-    setRefusals(outcome.refusals);
-    onChange([...files, ...outcome.taken]);
-  });
-  return { files, refusals, isBusy, add: run, remove: ({ key }) => onChange(files.filter((file) => file.key !== key)) };
-}
 
 /** Drawn small, so that the thumbnail shows, inside a target the size of a thumb. */
 function CornerCross({ label, onPress }: { label: string; onPress(): void }): ReactNode {

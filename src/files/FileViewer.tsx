@@ -1,40 +1,21 @@
 import { fileNameFor } from '@halewise/core/files/file-name';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import Download from 'lucide-react-native/icons/download';
-import Share from 'lucide-react-native/icons/share';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-import { useDevice } from '@/src/device/context';
-import type { OutgoingFile, Shelf } from '@/src/device/files';
+import type { Shelf } from '@/src/device/files';
 import { copy } from '@/src/i18n/copy';
 import { BackButton } from '@/src/ui/BackButton';
-import { Button, ButtonRow } from '@/src/ui/Button';
 import { Empty } from '@/src/ui/Empty';
 import { Meter } from '@/src/ui/Meter';
-import { useToast } from '@/src/ui/overlay/toast';
 import { PageFrame } from '@/src/ui/page/PageFrame';
+import { problemOf } from '@/src/ui/problem';
 import { Text } from '@/src/ui/Text';
-import { useAction } from '@/src/ui/use-action';
 import { FileContent } from './FileContent';
+import { ShareOrSave } from './ShareOrSave';
 import type { FileId } from './shelves';
 import { useFile } from './use-file';
 
 const words = copy.files;
-
-function ShareAndDownload({ file }: { file: OutgoingFile }): ReactNode {
-  const { files } = useDevice();
-  const toast = useToast();
-  const share = useAction(() => files.share(file));
-  const save = useAction(async () => {
-    if (await files.saveCopy(file)) toast(words.downloaded);
-  });
-  return (
-    <ButtonRow>
-      <Button variant="secondary" className="grow" icon={Share} label={copy.common.share} onPress={share.run} />
-      <Button className="grow" icon={Download} label={words.download} isBusy={save.isBusy} onPress={save.run} />
-    </ButtonRow>
-  );
-}
 
 interface FileViewerProps {
   shelf: Shelf;
@@ -49,12 +30,13 @@ interface FileViewerProps {
 
 /** A file on the whole screen. */
 export function FileViewer({ shelf, file, title, detail, saveAs, children }: FileViewerProps): ReactNode {
-  const { uri, progress = 0, hasFailed, retry } = useFile(shelf, file);
+  const { uri, progress = 0, error, retry } = useFile(shelf, file);
   const { mime } = file;
+  const name = fileNameFor(saveAs, mime);
   const tryAgain = { label: copy.common.tryAgain, onPress: retry };
 
   return (
-    <PageFrame footer={uri && <ShareAndDownload file={{ uri, mime, name: fileNameFor(saveAs, mime) }} />}>
+    <PageFrame footer={uri && <ShareOrSave file={{ uri, mime, name }} saveLabel={words.download} />}>
       <View className="gap-3 border-b border-line px-5 pb-3 pt-4">
         <View className="flex-row items-center gap-3">
           <BackButton />
@@ -75,8 +57,14 @@ export function FileViewer({ shelf, file, title, detail, saveAs, children }: Fil
         </View>
       ) : (
         <ScrollView contentContainerClassName="grow justify-center p-5">
-          {hasFailed ? (
-            <Empty icon={CloudOff} tone="caution" {...words.notDownloaded} action={tryAgain} />
+          {error ? (
+            <Empty
+              icon={CloudOff}
+              tone="caution"
+              title={words.notDownloaded}
+              message={problemOf(error).message}
+              action={tryAgain}
+            />
           ) : (
             <Meter label={copy.common.loading} progress={progress} />
           )}

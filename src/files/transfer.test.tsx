@@ -15,6 +15,7 @@ const services = { device: { files: { scratch } }, http: { baseUrl: '', authHead
 test.each([
   ['response has status 429', 'too many for now'],
   ['response has status: 401', 'Sign in again'],
+  ['response has status 404', 'withdrawn or deleted'],
   ['The network connection was lost', 'cannot be reached'],
 ])('a download that fails with "%s" says "%s"', async (cause, words) => {
   File.downloadFileAsync.mockRejectedValue(new Error(cause));

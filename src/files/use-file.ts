@@ -7,7 +7,7 @@ import { fetchFile } from './transfer';
 interface Fetching {
   uri?: string;
   progress?: number;
-  hasFailed?: boolean;
+  error?: unknown;
 }
 
 /** A file from this phone or else from the server. A failed download is tried again when the connection returns. */
@@ -25,7 +25,7 @@ export function useFile(shelf: Shelf, { key, mime }: FileId): Fetching & { retry
     };
     fetchFile(services, shelf, { key, mime }, { signal, onProgress: (progress) => report({ progress }) }).then(
       (uri) => report({ uri }),
-      () => report({ hasFailed: true }),
+      (error) => report({ error }),
     );
     return () => controller.abort();
   }, [services, shelf, key, mime, attempt, isOnline]);

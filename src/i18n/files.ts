@@ -27,15 +27,13 @@ export const files = {
 
   uploading: 'Uploading',
   download: 'Download',
-  downloaded: 'Saved to the folder you chose',
+  saved: 'Saved to the folder you chose',
   downloadRefusals: {
     401: 'Sign in again to download this.',
+    404: 'It has been withdrawn or deleted.',
     429: 'That is too many for now. Try again in an hour.',
   },
-  notDownloaded: {
-    title: 'The file did not download',
-    message: 'Nothing of it was kept. Check your connection and try again.',
-  },
+  notDownloaded: 'The file did not download',
   cannotShow: {
     title: 'We cannot show this file',
     message: 'It may be damaged or need a password. Download or share it to try another app.',

@@ -53,14 +53,12 @@ export const privacy = {
     downloading: { title: 'Gathering your data', message: 'Keep Halewise open. Many files can take a few minutes.' },
     fileName: (date: string): string => `Halewise ${date}.zip`,
     ready: 'Your export is ready',
-    fileAndSize: (name: string, megabytes: string): string => `${name}\n${megabytes} MB`,
     noPassword: {
       title: 'It has no password',
       message: 'Anyone who gets the file can read it, so keep it somewhere private.',
     },
     keptUntil: 'Save or share it before you leave this screen.',
-    save: 'Save to this phone',
-    saved: 'Your export is saved',
+    save: 'Save a copy',
   },
   deletion: {
     title: 'Delete account',

@@ -50,7 +50,7 @@ describe('export', () => {
     const { device } = await openApp({ path: '/settings/export' });
 
     await tap('Prepare my export');
-    await tap('Save to this phone');
+    await tap('Save a copy');
 
     const [{ name, content }] = device.files.saved;
     expect(name).toMatch(/^Halewise \d{4}-\d\d-\d\d\.zip$/);

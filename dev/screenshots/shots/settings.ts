@@ -33,7 +33,7 @@ async function restartLocked(page: Page): Promise<void> {
 
 async function prepareExport(page: Page): Promise<void> {
   await tap(page, 'Prepare my export');
-  await control(page, 'Save to this phone').waitFor();
+  await control(page, 'Save a copy').waitFor();
 }
 
 async function startTypingDeletionCode(page: Page): Promise<void> {
