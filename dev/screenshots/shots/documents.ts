@@ -13,6 +13,7 @@ export const shots: Shot[] = [
   { name: 'list', as: 'chronic', path: '/records', act: tapThrough() },
   { name: 'list-empty', as: 'empty', path: '/records', act: tapThrough() },
   { name: 'document', as: 'chronic', path: '/records', act: tapThrough(/Metformin repeat/) },
+  { name: 'edit', as: 'chronic', path: '/records', act: tapThrough(/Metformin repeat/, /Edit document/) },
   { name: 'photo', as: 'chronic', path: '/records', act: tapThrough(/Metformin repeat/, /Open Prescription/) },
   {
     name: 'new',

@@ -1,9 +1,8 @@
-import type { SignedIn } from '@halewise/core/users/sign-in';
 import type { Page } from '@playwright/test';
 import { pdfSaying, pickFiles } from '../../browser/files';
 import { pick, tap, type } from '../../browser/phone';
-import { LOGINS, TEST_CODE } from '../../logins';
 import type { Shot } from '../shot';
+import { signInOverApi } from '../sign-in-over-api';
 
 const openPdf = (title: RegExp) => async (page: Page) => {
   await tap(page, title);
@@ -11,9 +10,7 @@ const openPdf = (title: RegExp) => async (page: Page) => {
 };
 
 async function fillInvoice(page: Page, apiUrl: string): Promise<void> {
-  const data = { email: LOGINS.mother.email, code: TEST_CODE };
-  await page.request.post(`${apiUrl}/auth/request-code`, { data });
-  const { user }: SignedIn = await (await page.request.post(`${apiUrl}/auth/verify`, { data })).json();
+  const { user } = await signInOverApi(page, apiUrl, 'mother');
   await type(page, 'Patient ID code', user.patientCode);
   await tap(page, /Birth date/);
   await pick(page, user.birthDate ?? '');
@@ -40,6 +37,7 @@ export const shots: Shot[] = [
     },
   },
   { name: 'inbox', as: 'chronic', path: '/inbox' },
+  { name: 'inbox-empty', as: 'new patient', path: '/inbox' },
   { name: 'report', as: 'chronic', path: '/records', act: openPdf(/Full blood count/) },
   { name: 'invoice', as: 'chronic', path: '/records', act: openPdf(/Cardiology visit/) },
   {
@@ -55,6 +53,12 @@ export const shots: Shot[] = [
   { name: 'look-ups', as: 'chronic', path: '/look-ups' },
   { name: 'staff-list', as: 'staff', path: '/staff/records' },
   { name: 'staff-invoice', as: 'staff', path: '/staff/records', act: (page) => tap(page, /Cardiology visit/) },
+  {
+    name: 'staff-file',
+    as: 'staff',
+    path: '/staff/records',
+    act: (page) => tap(page, /Cardiology visit/).then(() => openPdf(/Open the PDF/)(page)),
+  },
   { name: 'staff-find', as: 'staff', path: '/staff/publish' },
   { name: 'staff-scan', as: 'staff', path: '/staff/publish', act: (page) => tap(page, /Scan their QR code/) },
   { name: 'staff-form', as: 'staff', path: '/staff/publish', act: fillInvoice },
