@@ -15,6 +15,7 @@ import { FormPage } from '@/src/ui/form/FormPage';
 import { TextField } from '@/src/ui/form/TextField';
 import { Hint } from '@/src/ui/Hint';
 import { SectionLabel } from '@/src/ui/SectionLabel';
+import { ModeratorsReason } from './ModeratorsReason';
 
 const { form: words, applyAs, oneRole } = copy.accounts;
 const PAGE = { subtitle: words.lead, submitLabel: words.submit };
@@ -50,6 +51,7 @@ export function FacilityApplicationScreen({ rejected, onSent }: ApplicationProps
   });
   return (
     <FormPage {...PAGE} title={applyAs.staff.title} form={form} onSubmit={(sent) => apply(sent).unwrap().then(onSent)}>
+      <ModeratorsReason application={rejected} />
       <TextField control={form.control} {...NAME} />
       <SectionLabel title={words.facility} />
       <FacilityFields form={form} />
@@ -73,6 +75,7 @@ export function CrewApplicationScreen({ rejected, onSent }: ApplicationProps): R
   const { control } = form;
   return (
     <FormPage {...PAGE} title={applyAs.crew.title} form={form} onSubmit={(sent) => apply(sent).unwrap().then(onSent)}>
+      <ModeratorsReason application={rejected} />
       <TextField control={control} {...NAME} />
       <TextField control={control} name="unitName" label={words.unitName} hint={words.unitHint} />
       <TextField control={control} name="phone" label={words.phone} inputMode="tel" />

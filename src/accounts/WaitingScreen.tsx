@@ -9,7 +9,6 @@ import { useOwnApplicationQuery } from '@/src/api/applications';
 import { copy } from '@/src/i18n/copy';
 import { joinDetails } from '@/src/i18n/format';
 import { useUser } from '@/src/store/hooks';
-import { Banner } from '@/src/ui/Banner';
 import { Button } from '@/src/ui/Button';
 import { Card, Rows } from '@/src/ui/Card';
 import { Empty } from '@/src/ui/Empty';
@@ -20,6 +19,7 @@ import { SettingsButton } from '@/src/ui/SettingsButton';
 import { Steps } from '@/src/ui/Steps';
 import { kindName, lookOf } from './application-kinds';
 import { Invitations } from './Invitations';
+import { ModeratorsReason } from './ModeratorsReason';
 import { WHILE_WAITING } from './polling';
 import { SignInAgainNotice } from './SignInAgainNotice';
 
@@ -59,7 +59,7 @@ export function WaitingScreen(): ReactNode {
         {({ application }) =>
           application && (
             <>
-              {application.reason ? <Banner tone="caution" title={words.reason} message={application.reason} /> : null}
+              <ModeratorsReason application={application} />
               <Rows>
                 <Row
                   {...lookOf(application.kind)}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useRequestCodeMutation, useVerifyCodeMutation } from '@/src/api/account';
 import { copy } from '@/src/i18n/copy';
+import { formatEmail } from '@/src/i18n/format';
 import { useServices } from '@/src/store/hooks';
 import { Button } from '@/src/ui/Button';
 import { CodeBoxes } from '@/src/ui/form/CodeBoxes';
@@ -49,7 +50,7 @@ export function CodeStep({ email }: { email: string }): ReactNode {
       <Text>
         {copy.auth.codeSentTo}
         <Text variant="strong" color="secondary">
-          {email}
+          {formatEmail(email)}
         </Text>
         {copy.auth.codeLifetime(CODE_LIFETIME_MINUTES)}
       </Text>

@@ -27,8 +27,8 @@ function CornerCross({ label, onPress }: { label: string; onPress(): void }): Re
       onPress={onPress}
       className="absolute right-0 top-0 h-11 w-11 items-end p-1 active:opacity-70"
     >
-      <View className="rounded-full bg-action p-1.5">
-        <Icon icon={X} color="on-action" size={14} />
+      <View className="rounded-full border border-white bg-black p-1.5">
+        <Icon icon={X} color="white" size={14} />
       </View>
     </Pressable>
   );

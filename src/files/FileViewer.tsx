@@ -16,6 +16,8 @@ import type { FileId } from './shelves';
 import { useFile } from './use-file';
 
 const words = copy.files;
+// The header does not scroll. Any larger, and it would leave a small screen no room for the file.
+const MAX_HEADER_SCALE = 1.3;
 
 interface FileViewerProps {
   shelf: Shelf;
@@ -41,10 +43,10 @@ export function FileViewer({ shelf, file, title, detail, saveAs, children }: Fil
         <View className="flex-row items-center gap-3">
           <BackButton />
           <View className="flex-1">
-            <Text role="heading" variant="heading" numberOfLines={2}>
+            <Text role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_SCALE}>
               {title}
             </Text>
-            <Text variant="caption" numberOfLines={2}>
+            <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_SCALE}>
               {detail}
             </Text>
           </View>

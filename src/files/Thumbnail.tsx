@@ -40,10 +40,19 @@ export function FileTile({ file }: { file: DocumentFile }): ReactNode {
           <Icon icon={FileText} color="blue" size={32} />
         </View>
       )}
-      <Text variant="label" color="ink" numberOfLines={1} ellipsizeMode="middle" className="mt-1.5">
+      <Text
+        variant="label"
+        color="ink"
+        numberOfLines={1}
+        ellipsizeMode="middle"
+        maxFontSizeMultiplier={1.5}
+        className="mt-1.5"
+      >
         {nameOf(file)}
       </Text>
-      <Text variant="caption">{copy.files.size(file.sizeBytes)}</Text>
+      <Text variant="caption" maxFontSizeMultiplier={1.5}>
+        {copy.files.size(file.sizeBytes)}
+      </Text>
     </View>
   );
 }

@@ -11,7 +11,7 @@ export const files = {
   remove: (name: string): string => `Remove ${name}`,
   open: (name: string): string => `Open ${name}`,
   size: (bytes: number): string =>
-    bytes < BYTES_PER_MB ? `${Math.ceil(bytes / 1024)} KB` : `${formatNumber(bytes / BYTES_PER_MB, 1)} MB`,
+    bytes < BYTES_PER_MB ? `${Math.ceil(bytes / 1024)}\u00a0KB` : `${formatNumber(bytes / BYTES_PER_MB, 1)}\u00a0MB`,
   notAdded: 'Not added',
   refusals: {
     wrongType: (name: string): string => `${name} is not a photo or a PDF.`,

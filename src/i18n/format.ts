@@ -5,6 +5,7 @@ import { common } from './common';
 /** A day without a clock change anywhere, for showing a time that has no date. */
 export const ANY_DAY = '2001-01-15';
 
+const NO_BREAK_SPACE = '\u00a0';
 const ZERO_WIDTH_SPACE = '\u200b';
 
 const DATE_STYLES = {
@@ -49,7 +50,8 @@ const numberFormat = madeOnce(
 const moneyFormat = madeOnce((currency: string) => new Intl.NumberFormat(undefined, { style: 'currency', currency }));
 
 export function formatDate(date: CalendarDate, style: Exclude<DateStyle, 'time'> = 'full'): string {
-  return dateFormat(style).format(new Date(date));
+  const words = dateFormat(style).format(new Date(date));
+  return style === 'short' ? words.replace(/ /g, NO_BREAK_SPACE) : words;
 }
 
 export function formatClockTime(time: string): string {
@@ -94,9 +96,9 @@ export function formatMoney(amount: number, currency: string): string {
   return moneyFormat(currency).format(amount);
 }
 
-/** An address that is too long for its line then breaks before its @ or a dot, and not in the middle of a word. */
+/** An address that is too long for its line then breaks before its @ or any dot but the last, and not inside a word. */
 export function formatEmail(email: string): string {
-  return email.replace(/[@.]/g, `${ZERO_WIDTH_SPACE}$&`);
+  return email.replace(/@|\.(?=.*\.)/g, `${ZERO_WIDTH_SPACE}$&`);
 }
 
 /** The parts of a row's detail line that exist, with dots between them. */

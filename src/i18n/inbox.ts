@@ -3,7 +3,7 @@ export const inbox = {
   withUnread: (unread: number): string => `Inbox, ${unread} new`,
   new: 'New',
   kinds: {
-    record_published: (title: string): string => title,
+    record_published: (title: string): string => `Record: ${title}`,
     record_withdrawn: (title: string): string => `Withdrawn: ${title}`,
     appointment_confirmed: (doctor: string): string => `Visit with ${doctor} confirmed`,
     appointment_declined: (doctor: string): string => `Visit with ${doctor} declined`,

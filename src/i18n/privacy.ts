@@ -92,7 +92,7 @@ export const privacy = {
     exportFirst: { title: 'Take a copy first', detail: 'Export your data while you can' },
     sendCode: 'Send a code to confirm',
     confirmTitle: 'Delete your account?',
-    codeSentTo: (email: string): string => `Enter the six digits that we sent to ${email}.`,
+    codeSentTo: (email: string): string => `Enter the six digits that we sent to\n${email}`,
     confirm: 'Delete my account for good',
     done: 'Your account has been deleted',
   },

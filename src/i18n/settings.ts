@@ -4,7 +4,7 @@ import { about } from './settings-about';
 
 const WORK_STAYS = 'Your work stays as it is. You can sign in again with a code by e-mail.';
 const AFTER_SIGNING_OUT: Record<Role, string> = {
-  patient: 'Your data is removed from this phone and its reminders stop. Everything comes back when you sign in.',
+  patient: 'Your data is removed from this phone and its reminders stop. Your entries come back when you sign in.',
   crew: 'Requests stop reaching this phone. Unless another is signed in, any job goes back to the other crews.',
   staff: WORK_STAYS,
   moderator: WORK_STAYS,

@@ -18,7 +18,7 @@ export function RecordScreen(): ReactNode {
     if (isNew) void markSeen(id);
   }, [id, isNew, markSeen]);
 
-  if (record) return <RecordViewer record={record} shelf="records" />;
+  if (record) return <RecordViewer record={record} otherParty={record.facilityName} shelf="records" />;
   const mayStillCome = query.isFetching || Boolean(query.error);
   return mayStillCome ? <PendingPage title={copy.records.title} query={query} /> : <GonePage />;
 }

@@ -1,4 +1,3 @@
-import type { HospitalRecord } from '@halewise/core/records/record';
 import { useEffect } from 'react';
 import { useMyRecordsQuery, type MyRecords } from '@/src/api/records';
 import { useDevice } from '@/src/device/context';

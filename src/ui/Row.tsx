@@ -33,7 +33,7 @@ export function Row(props: RowProps): ReactNode {
     <>
       {icon && !isLargeText ? <TintedIcon icon={icon} tone={tone} /> : leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className={`shrink grow ${isLargeText ? 'basis-48' : 'basis-28'}`}>
+        <View className={`shrink grow ${isLargeText ? 'basis-52' : 'basis-28'}`}>
           <Text variant="strong" color={titleColor} maxFontSizeMultiplier={1.8}>
             {title}
           </Text>

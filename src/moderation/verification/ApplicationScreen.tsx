@@ -12,7 +12,7 @@ import { useApplicationQuery } from '@/src/api/applications';
 import { useNow } from '@/src/device/use-now';
 import { useDial } from '@/src/emergency/use-dial';
 import { copy } from '@/src/i18n/copy';
-import { formatAge } from '@/src/i18n/format';
+import { formatAge, formatEmail } from '@/src/i18n/format';
 import { Badge } from '@/src/ui/Badge';
 import { Banner } from '@/src/ui/Banner';
 import { Rows } from '@/src/ui/Card';
@@ -47,7 +47,9 @@ function Details({
       {reason ? <Banner tone="caution" title={words.reason} message={reason} /> : null}
       <Rows>
         <Row icon={BadgeCheck} title={licence} detail={copy.accounts.form.licence} />
-        {applicantEmail && <Row icon={UserRound} tone="violet" title={applicantName ?? ''} detail={applicantEmail} />}
+        {applicantEmail && (
+          <Row icon={UserRound} tone="violet" title={applicantName ?? ''} detail={formatEmail(applicantEmail)} />
+        )}
         {address && <Row icon={MapPin} tone="blue" title={address} detail={words.address} />}
         <Row icon={Phone} tone="blue" title={phone} detail={words.phone} onPress={() => dial(phone)} />
       </Rows>

@@ -11,7 +11,9 @@ export function PublishedFileScreen(): ReactNode {
   const shelf = useBorrowedShelf();
   return (
     <WhenLoaded title={copy.records.title} query={query}>
-      {(record) => <RecordViewer record={record} shelf={shelf} />}
+      {(record) => (
+        <RecordViewer record={record} otherParty={record.patientName ?? copy.records.staff.unlinked} shelf={shelf} />
+      )}
     </WhenLoaded>
   );
 }

@@ -8,10 +8,11 @@ import { useMarkPaidMutation, usePublishedRecordQuery, useWithdrawRecordMutation
 import { useNow } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
 import { formatDate, formatMoment, joinDetails } from '@/src/i18n/format';
-import { amountOf, PaymentBadge, RECORD_LOOKS } from '@/src/records/RecordRow';
+import { InvoiceTotal } from '@/src/records/InvoiceTotal';
+import { amountOf, RECORD_LOOKS } from '@/src/records/RecordRow';
 import { Banner } from '@/src/ui/Banner';
 import { Button } from '@/src/ui/Button';
-import { Rows } from '@/src/ui/Card';
+import { Card, Rows } from '@/src/ui/Card';
 import { useAskText } from '@/src/ui/overlay/use-ask-text';
 import { Page } from '@/src/ui/page/Page';
 import { QueryView } from '@/src/ui/QueryView';
@@ -43,7 +44,6 @@ function WithdrawButton({ id }: { id: string }): ReactNode {
 function Details({ record }: { record: HospitalRecord }): ReactNode {
   const { id, patientName, issuedAt, isNew, withdrawnAt } = record;
   const now = useNow();
-  const amount = amountOf(record);
   return (
     <>
       {withdrawnAt && (
@@ -53,6 +53,11 @@ function Details({ record }: { record: HospitalRecord }): ReactNode {
           message={joinDetails(formatMoment(withdrawnAt, now), record.withdrawalReason)}
         />
       )}
+      {amountOf(record) && (
+        <Card>
+          <InvoiceTotal invoice={record} />
+        </Card>
+      )}
       <Rows>
         <Row
           icon={UserRound}
@@ -60,14 +65,6 @@ function Details({ record }: { record: HospitalRecord }): ReactNode {
           detail={isNew ? words.isUnopened : words.isOpened}
         />
         <Row icon={Calendar} tone="violet" title={formatDate(issuedAt)} detail={fields.issuedAt} />
-        {amount && (
-          <Row
-            {...RECORD_LOOKS.invoice}
-            title={amount}
-            detail={fields.amount}
-            trailing={<PaymentBadge paid={record.paid} />}
-          />
-        )}
         {!withdrawnAt && (
           <Row
             icon={FileText}

@@ -34,7 +34,11 @@ export function PublishedScreen(): ReactNode {
     type || q ? (
       <Empty icon={SearchX} tone="blue" {...copy.records.noMatch} />
     ) : (
-      <Empty {...RECORD_LOOKS.lab_report} {...words.empty} action={{ ...PUBLISH, label: words.empty.action }} />
+      <Empty
+        {...RECORD_LOOKS.lab_report}
+        {...words.empty}
+        action={{ ...PUBLISH, variant: 'secondary', label: words.empty.action }}
+      />
     );
   return (
     <QueryListPage

@@ -15,11 +15,13 @@ import { useConfirm } from '@/src/ui/overlay/use-confirm';
 import { RoundButton } from '@/src/ui/RoundButton';
 import { Row } from '@/src/ui/Row';
 import { useAction } from '@/src/ui/use-action';
+import { useIsLargeText } from '@/src/ui/use-is-large-text';
 
 const words = copy.accounts.team;
 
 export function MemberRow({ id, name, email }: Team['members'][number]): ReactNode {
   const isMe = useUser().id === id;
+  const isLargeText = useIsLargeText();
   const [removeColleague] = useRemoveColleagueMutation();
   const confirm = useConfirm();
   const title = name ?? formatEmail(email);
@@ -29,7 +31,7 @@ export function MemberRow({ id, name, email }: Team['members'][number]): ReactNo
   });
   return (
     <Row
-      leading={<Monogram text={initialsOf(title)} />}
+      leading={!isLargeText && <Monogram text={initialsOf(title)} />}
       title={title}
       detail={name ? formatEmail(email) : undefined}
       trailing={isMe && <Badge tone="neutral" label={words.you} />}
