@@ -7,6 +7,10 @@ export default defineConfig({
   test: {
     // Each file has a pool of its own and some start two servers, while PostgreSQL allows 100 connections.
     maxWorkers: 2,
+    // Importing the server takes longer than most files' tests, so a worker does it once. No test may mock a module.
+    isolate: false,
+    unstubEnvs: true,
+    env: { TZ: 'UTC' },
     expect: { poll: { timeout: 15_000 } },
     projects: [
       { extends: true, test: { name: 'rules', include: ['core/**/*.test.ts'], testTimeout: 60_000 } },
