@@ -15,7 +15,7 @@ async function rate(stars) {
   await screen.findByRole('button', { name: 'Edit your rating' });
 }
 
-test('9. a toilet that one person adds and rates 4, and another rates 2, shows 3.0 from 2 ratings', async () => {
+test('a toilet that one person adds and rates 4, and another rates 2, shows 3.0 from 2 ratings', async () => {
   const spot = newSpot();
   const { device } = await openToiletsAt(spot);
   await tap('Add a toilet');

@@ -5,7 +5,7 @@ import { revokeSessions } from '@halewise/server/auth/sessions';
 import { sessions } from '@halewise/server/auth/tables';
 import { writeEntries } from '@halewise/server/logs/write';
 import { eq } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { phoneSignedInAs } from '../support/headless-phone';
 import { callerOf, startTestServer } from '../support/test-server';
 
@@ -75,6 +75,8 @@ test('nothing on the disk is readable without the key', async () => {
 test('a save that did not reach the disk says so', async () => {
   const { phone } = await givenPhone();
   phone.device.storage.setItem = fail;
+  // Outside a release, redux-persist prints the failure too.
+  onTestFinished(vi.spyOn(console, 'error').mockReturnValue().mockRestore);
 
   await expect(phone.logs.save(vitalLog, pulse())).rejects.toThrow('This phone could not store that');
 });

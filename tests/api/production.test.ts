@@ -7,7 +7,7 @@ import { promisify } from 'node:util';
 import axios from 'axios';
 import { afterAll, expect, test } from 'vitest';
 import { LOGINS, TEST_CODE } from '@/dev/logins';
-import { startMailSink } from '@/dev/mail-sink';
+import { lastCodeIn, startMailSink } from '@/dev/mail-sink';
 import { startServerProcess } from '@/dev/server-process';
 import { startTestServer } from '@/tests/support/test-server';
 
@@ -29,8 +29,7 @@ const client = axios.create({ baseURL: server.url, httpsAgent, proxy: false, val
 
 async function signIn(email) {
   await client.post('/auth/request-code', { email });
-  const [, code] = mail.messages.at(-1).match(/Your code is (\d{6})/);
-  return (await client.post('/auth/verify', { email, code })).data;
+  return (await client.post('/auth/verify', { email, code: lastCodeIn(mail.messages) })).data;
 }
 
 test('the server refuses to start without TLS', async () => {

@@ -1,6 +1,7 @@
 import { rename } from 'node:fs/promises';
 import { queueMail } from '@halewise/server/inbox/queue-mail';
 import { freeAbandonedJob } from '@halewise/server/jobs/free-abandoned';
+import { createLogger } from '@halewise/server/logger';
 import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { startMailSink } from '@/dev/mail-sink';
 import { startServerProcess } from '@/dev/server-process';
@@ -8,7 +9,8 @@ import { upload } from '@/tests/support/records';
 import { copiesOnDisk, samplePdf } from '@/tests/support/sample-files';
 import { startTestServer } from '@/tests/support/test-server';
 
-const server = await startTestServer();
+// These tests cause failures on purpose.
+const server = await startTestServer({ logger: createLogger('silent') });
 const { files, mailer } = server.parts;
 const pool = server.db.$client;
 const patient = await server.newUser();
