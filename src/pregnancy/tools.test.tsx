@@ -124,3 +124,14 @@ test('low mood answers lead to a kind next step', async () => {
 
   expect(await screen.findByText('That sounds heavy to carry')).toBeOnTheScreen();
 });
+
+test('she can say that she has stopped breastfeeding when no baby’s record is left', async () => {
+  const { add, open, stored } = await familyOn(TODAY);
+  await add('/postnatal-checks', { date: '2027-01-11', feeding: 'breast' });
+  await open('/pregnancy');
+
+  await tap(/^Feeding/);
+  await tap('No breast milk');
+
+  await waitFor(async () => expect(await stored('/feedings')).toMatchObject([{ feeding: 'no_breast_milk' }]));
+});

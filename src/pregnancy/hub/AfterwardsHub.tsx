@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Siren from 'lucide-react-native/icons/siren';
 import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
-import { selectBirthRecords, selectIsMaternalOn } from '@/src/alerts/maternal';
+import { selectBirthRecords, selectIsMaternalOn, selectMaternityStatus } from '@/src/alerts/maternal';
 import { OpenAlertBanner } from '@/src/alerts/OpenAlertBanner';
 import { TemperatureAlerts } from '@/src/baby/temperature/TemperatureAlert';
 import { useToday } from '@/src/device/use-now';
@@ -55,6 +55,7 @@ export function AfterwardsHub(): ReactNode {
   const birth = useAppSelector(selectBirths).at(-1);
   const isNew = pregnancies.length === 0 && babies.length === 0;
   const isRecovering = useAppSelector((state) => selectIsMaternalOn(state, today));
+  const { isBreastfeeding } = useAppSelector((state) => selectMaternityStatus(state, today));
   const isAfterLoss = isAfterRecentLoss(pregnancies, today);
   const hasBaby = babies.some(({ isQuiet }) => !isQuiet);
   const findSomeone = { variant: 'secondary', label: words.findSomeone, onPress: () => router.push('/care') } as const;
@@ -84,7 +85,7 @@ export function AfterwardsHub(): ReactNode {
         />
         {birth && <PostnatalRow birth={birth} />}
         {!isNew && <MoodRow />}
-        {birth && hasBaby && <FeedingRow />}
+        {((birth && hasBaby) || isBreastfeeding) && <FeedingRow />}
         {!isNew && !isRecovering && (
           <Row icon={Sprout} tone="rose" title={words.form.start} onPress={() => router.push('/pregnancy/details')} />
         )}
