@@ -61,7 +61,7 @@ async function seedStuckJob({ parts }: Demo): Promise<void> {
       ...TOWN_CENTRE,
       id: demoId('ambulance/stuck'),
       patientId: patient.id,
-      crewId: await seedCrew(parts, 'silent-crew', 'Harbour unit 2'),
+      crewId: await seedCrew(parts, 'silent-crew', 'Hillside unit 7'),
       note: '',
       status: 'en_route',
       createdAt: ago(50),

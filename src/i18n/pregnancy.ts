@@ -83,7 +83,7 @@ export const pregnancy = {
     title: 'This pregnancy has ended',
     message: 'You do not need to say why.',
     effects: {
-      quiet: { title: 'No more reminders', detail: 'The week counter stops too.' },
+      quiet: { title: 'Its reminders stop', detail: 'So does the week counter.' },
       kept: {
         title: 'Nothing is erased',
         detail: 'What you recorded is kept, out of the way, until you choose to delete it.',

@@ -8,7 +8,6 @@ import { checkUp, measuredErrors, temperatureUnit } from './check-up';
 import { pregnancyLog } from './pregnancy';
 
 export const bleeding = z.enum(['none', 'light', 'moderate', 'heavy']);
-export type Bleeding = z.infer<typeof bleeding>;
 
 export const feeding = z.enum(['breast', 'mixed', 'no_breast_milk']);
 export type Feeding = z.infer<typeof feeding>;

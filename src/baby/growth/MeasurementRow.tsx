@@ -1,6 +1,5 @@
 import type { GrowthPoint } from '@halewise/core/baby/growth-history';
 import { router } from 'expo-router';
-import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactNode } from 'react';
 import { copy } from '@/src/i18n/copy';
 import { formatDate, joinDetails } from '@/src/i18n/format';
@@ -25,8 +24,6 @@ export function MeasurementRow({ baby, point }: BabyProps & { point: GrowthPoint
   );
   return (
     <Row
-      icon={Ruler}
-      tone="rose"
       title={joinDetails(
         formatBabyWeight(units.weight, weightKg),
         scores.weightForAge !== null && formatPercentile(scores.weightForAge),

@@ -26,8 +26,6 @@ function TemperatureRow({ baby, reading, now }: BabyProps & { reading: BabyTempe
   const isUnsent = useIsUnsent(reading.id);
   return (
     <Row
-      icon={Thermometer}
-      tone="rose"
       title={formatTemperature(reading)}
       detail={joinDetails(formatMoment(reading.takenAt, now), isUnsent && copy.common.waitingToSync)}
       trailing={<FindingBadge finding={judgeTemperature(baby, reading)} />}
