@@ -48,6 +48,15 @@ describe('the contraction timer', () => {
     expect(await screen.findByRole('button', { name: 'It has ended' })).toBeOnTheScreen();
   });
 
+  test('keeps the screen on between contractions', async () => {
+    const { device } = await givenWeek(39, { path: '/pregnancy/contractions' });
+
+    await tap('A contraction is starting');
+    await tap('It has ended');
+
+    expect(device.wakeLocks).toBe(1);
+  });
+
   test('offers her maternity unit’s number at the first one before 37 weeks', async () => {
     const { device } = await givenWeek(32, { path: '/pregnancy/contractions', carePhone: '5550 0100' });
 

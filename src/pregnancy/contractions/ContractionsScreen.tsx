@@ -7,6 +7,7 @@ import Square from 'lucide-react-native/icons/square';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { useDevice } from '@/src/device/context';
+import { useKeepAwake } from '@/src/device/use-keep-awake';
 import { useNow } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
 import { formatCountdown, formatMoment, formatTime, joinDetails } from '@/src/i18n/format';
@@ -54,6 +55,8 @@ function Contractions({ pregnancy }: PregnancyProps): ReactNode {
   const days = gestationDays(pregnancy.dueDate, localDate(now));
   const { weeks } = gestationalAge(pregnancy.dueDate, localDate(now));
   const advice = labourAdvice(timer.contractions, days, now);
+  // Nobody in labour should have to unlock a phone for each contraction.
+  useKeepAwake(timer.contractions.some(({ startedAt }) => now.getTime() - Date.parse(startedAt) < HOUR_MS));
   useEffect(() => {
     if (advice) device.vibrate('warning');
   }, [advice, device]);
