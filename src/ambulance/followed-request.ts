@@ -17,6 +17,9 @@ export const followedRequest = defineLocalValue('followedAmbulanceRequest', requ
 /** Whether the last request took the emergency card, so that "Request again" keeps to that choice. */
 export const wasCardSent = defineLocalValue('wasEmergencyCardSent', z.boolean(), true);
 
+/** Whether the last request's pin may be far off. Its coordinates would then mislead an emergency operator. */
+export const wasPinRough = defineLocalValue('wasAmbulancePinRough', z.boolean(), false);
+
 /** Also finds a request that was made on another phone, or whose answer never arrived. */
 export function useFollowedRequestId(): string | null {
   const [followedId, follow] = useLocalValue(followedRequest);

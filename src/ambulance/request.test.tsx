@@ -161,6 +161,18 @@ describe('the emergency number', () => {
     expect(await screen.findByText('No Halewise crew is free near you.')).toBeOnTheScreen();
   });
 
+  test('comes without coordinates to read out when the location is approximate', async () => {
+    const { device } = await openAppAt(newTown().home);
+    device.location.marginM.set(2000);
+    await tap('Ambulance');
+    await tap('Request one anyway');
+
+    await tap('Send request');
+    await screen.findByText(/Your request stays open/);
+
+    expect(screen.queryByText('Your position, if they ask')).toBeNull();
+  });
+
   test('takes over when the request does not get through', async () => {
     const { services } = await givenACrewNearby();
     interceptCalls(services, '/ambulance', lostOnTheWay);

@@ -14,7 +14,7 @@ import { defineLocalValue } from '@/src/store/local-values';
 import { useNewId } from '@/src/store/logs/hooks';
 import { useSubmit } from '@/src/ui/form/use-submit';
 import { useEmergencyCard } from '../card/use-emergency-card';
-import { followedRequest, wasCardSent } from '../followed-request';
+import { followedRequest, wasCardSent, wasPinRough } from '../followed-request';
 
 const lastCallBackNumber = defineLocalValue('callBackNumber', z.string(), '');
 
@@ -44,6 +44,7 @@ export function useRequestForm(point: Point | null, pinWarning: string | null): 
   const [lastNumber, rememberNumber] = useLocalValue(lastCallBackNumber);
   const [, follow] = useLocalValue(followedRequest);
   const [, rememberCardSent] = useLocalValue(wasCardSent);
+  const [, rememberPinRough] = useLocalValue(wasPinRough);
   const [requestAmbulance, { data, error, isLoading }] = useRequestAmbulanceMutation();
   const form = useForm({
     resolver: zodResolver(requestForm),
@@ -58,6 +59,7 @@ export function useRequestForm(point: Point | null, pinWarning: string | null): 
     if (!point) return;
     rememberNumber(callBackNumber ?? '');
     rememberCardSent(sendsCard);
+    rememberPinRough(pinWarning !== null);
     const sent = await requestAmbulance({
       id,
       ...point,

@@ -1,4 +1,4 @@
-import type { AmbulanceRequest } from '@halewise/core/ambulance/request';
+import type { Point } from '@halewise/core/geo/point';
 import { router, useFocusEffect } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
@@ -18,21 +18,22 @@ import type { Failure } from './failure';
 const words = copy.ambulance.ended;
 
 interface RequestEndedProps {
-  request: AmbulanceRequest | undefined;
+  note?: string;
+  point?: Point;
   outcome: Failure | 'done' | 'cancelled';
 }
 
-export function RequestEnded({ request, outcome }: RequestEndedProps): ReactNode {
+export function RequestEnded({ note = '', point, outcome }: RequestEndedProps): ReactNode {
   useFocusEffect(useStopFollowing());
   const [sendsCard] = useLocalValue(wasCardSent);
   const again = {
     label: words.again,
-    onPress: () => router.replace(ambulanceLink(request?.note ?? '', { sendsCard })),
+    onPress: () => router.replace(ambulanceLink(note, { sendsCard })),
   };
 
   if (outcome !== 'done' && outcome !== 'cancelled') {
     return (
-      <PhoneNowScreen reason={outcome} point={request}>
+      <PhoneNowScreen reason={outcome} point={point}>
         <Button variant="whiteOutline" {...again} />
       </PhoneNowScreen>
     );

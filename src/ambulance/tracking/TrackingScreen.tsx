@@ -3,11 +3,11 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PhoneEmergencyButton } from '@/src/emergency/PhoneEmergencyButton';
 import { copy } from '@/src/i18n/copy';
-import { useIsOnline } from '@/src/store/hooks';
+import { useIsOnline, useLocalValue } from '@/src/store/hooks';
 import { Button } from '@/src/ui/Button';
 import { Page } from '@/src/ui/page/Page';
 import { Skeleton } from '@/src/ui/Skeleton';
-import { usePolledRequest } from '../followed-request';
+import { usePolledRequest, wasPinRough } from '../followed-request';
 import { PhoneNowScreen } from '../PhoneNowScreen';
 import { useServerNow } from '../use-server-now';
 import { CancelButton } from './CancelButton';
@@ -22,12 +22,14 @@ export function TrackingScreen(): ReactNode {
   const now = useServerNow(query);
   const isCutOff = !useIsOnline() || Boolean(query.error);
   const request = query.currentData;
+  const [isPinRough] = useLocalValue(wasPinRough);
+  const surePoint = isPinRough ? undefined : request;
   const failure = failureOf(query);
 
-  if (failure) return <RequestEnded request={request} outcome={failure} />;
+  if (failure) return <RequestEnded note={request?.note} point={surePoint} outcome={failure} />;
   if (isCutOff && (!request || request.status === 'requested')) {
     return (
-      <PhoneNowScreen reason="cutOff" point={request}>
+      <PhoneNowScreen reason="cutOff" point={surePoint}>
         <Button variant="whiteOutline" label={copy.common.tryAgain} onPress={query.refetch} />
       </PhoneNowScreen>
     );
@@ -41,13 +43,14 @@ export function TrackingScreen(): ReactNode {
   }
 
   const { status } = request;
-  if (status === 'done' || status === 'cancelled') return <RequestEnded request={request} outcome={status} />;
+  if (status === 'done' || status === 'cancelled')
+    return <RequestEnded note={request.note} point={surePoint} outcome={status} />;
   if (status !== 'requested') return <CrewComing request={request} status={status} now={now} isCutOff={isCutOff} />;
 
   const reason = reasonToPhone(request, now);
   if (!reason) return <WaitingForCrew request={request} now={now} />;
   return (
-    <PhoneNowScreen reason={reason} detail={copy.ambulance.phoneNow.stillOpen} point={request}>
+    <PhoneNowScreen reason={reason} detail={copy.ambulance.phoneNow.stillOpen} point={surePoint}>
       <CancelButton id={id} variant="whiteQuiet" />
     </PhoneNowScreen>
   );
