@@ -1,11 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { useState, type ReactNode } from 'react';
-import { Animated, Pressable, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { Animated, Pressable, StyleSheet, useWindowDimensions, View, type LayoutRectangle } from 'react-native';
 import { Text } from '../Text';
 import { useColors } from '../theme';
 import { useGlide } from '../use-glide';
-import { useIsLargeText } from '../use-is-large-text';
+
+// The labels just fit a screen this wide, at the usual text size and with their full padding.
+const ROOMY_WIDTH = 320;
 
 function Highlight({ x, width, height }: LayoutRectangle): ReactNode {
   return (
@@ -18,7 +20,8 @@ function Highlight({ x, width, height }: LayoutRectangle): ReactNode {
 export function FloatingPill({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const { page, shadow } = useColors();
   const [places, setPlaces] = useState<Record<number, LayoutRectangle>>({});
-  const tabPadding = useIsLargeText() ? 'px-1.5' : 'px-3';
+  const { width, fontScale } = useWindowDimensions();
+  const tabPadding = width / fontScale < ROOMY_WIDTH ? 'px-1.5' : 'px-3';
   const activePlace = places[state.index];
 
   return (
