@@ -86,6 +86,7 @@ export const drugs = {
     },
     boxedHint: 'The strongest warning that a US label carries.',
     dosageHint: 'Follow your own label or prescriber if they differ.',
+    readOn: 'Read the rest',
     notOnLabel: 'The label has no such section. Ask a pharmacist.',
     risks: { avoid: 'Usually avoided', caution: 'Ask first', low: 'Low risk', unknown: 'Risk not known' },
     about: 'About this medicine',

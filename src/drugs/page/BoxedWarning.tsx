@@ -5,6 +5,7 @@ import { copy } from '@/src/i18n/copy';
 import { Card } from '@/src/ui/Card';
 import { Icon } from '@/src/ui/Icon';
 import { Text } from '@/src/ui/Text';
+import { Paragraphs } from './Paragraphs';
 
 const words = copy.drugs.page;
 
@@ -17,7 +18,7 @@ export function BoxedWarning({ text }: { text: string }): ReactNode {
           {words.sections.boxedWarning}
         </Text>
       </View>
-      <Text color="ink">{text}</Text>
+      <Paragraphs text={text} color="ink" />
       <Text variant="caption">{words.boxedHint}</Text>
     </Card>
   );

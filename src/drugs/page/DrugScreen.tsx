@@ -9,7 +9,7 @@ import { copy } from '@/src/i18n/copy';
 import { useEntries } from '@/src/store/logs/hooks';
 import { Button, ButtonRow } from '@/src/ui/Button';
 import { PageHeader } from '@/src/ui/page/PageHeader';
-import { PendingPage } from '@/src/ui/page/PendingPage';
+import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
 import { ForYou } from '../review/ForYou';
 import { useMyReview } from '../review/my-review';
 import { useMedicineCheck } from '../review/use-medicine-check';
@@ -76,8 +76,9 @@ export function DrugScreen(): ReactNode {
   const own = useMyReview().medicines.find(({ drug, drugId }) => (drug?.id ?? drugId) === id);
   const hasReminder = useEntries(reminderLog).some(({ drugId }) => drugId === id);
   const query = useDrugQuery({ id, isOwn: hasReminder || own !== undefined });
-  const drug = query.currentData;
-
-  if (!drug) return <PendingPage title={name ?? words.title} query={query} />;
-  return <Drug drug={drug} name={knownName(drug, name)} own={own} />;
+  return (
+    <WhenLoaded title={name ?? words.title} query={query}>
+      {(drug) => <Drug drug={drug} name={knownName(drug, name)} own={own} />}
+    </WhenLoaded>
+  );
 }

@@ -3,7 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useFullLabelQuery } from '@/src/api/drugs';
 import { copy } from '@/src/i18n/copy';
 import { formatDate, joinDetails } from '@/src/i18n/format';
@@ -13,7 +13,7 @@ import { Icon } from '@/src/ui/Icon';
 import { Page } from '@/src/ui/page/Page';
 import { QueryView } from '@/src/ui/QueryView';
 import { Row } from '@/src/ui/Row';
-import { Text } from '@/src/ui/Text';
+import { Paragraphs } from './Paragraphs';
 
 const words = copy.drugs.fullLabel;
 
@@ -25,9 +25,9 @@ function FoldedSection({ title, text }: FullLabel['sections'][number]): ReactNod
         <Row title={title} trailing={<Icon icon={isOpen ? ChevronUp : ChevronDown} color="caption" size={18} />} />
       </Pressable>
       {isOpen && (
-        <Text selectable className="pb-4">
-          {text}
-        </Text>
+        <View className="gap-3 pb-4">
+          <Paragraphs text={text} selectable />
+        </View>
       )}
     </>
   );

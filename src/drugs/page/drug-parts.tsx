@@ -12,8 +12,10 @@ import { Row } from '@/src/ui/Row';
 import { Text } from '@/src/ui/Text';
 import { AboutDrug } from './AboutDrug';
 import type { PagePart } from './JumpPage';
+import { Paragraphs } from './Paragraphs';
 
 const words = copy.drugs.page;
+const LABEL_PARAGRAPHS_AT_FIRST = 2;
 
 const RISK_TONES: Record<MaternalRisk, BadgeTone> = {
   avoid: 'danger',
@@ -43,7 +45,10 @@ function SectionCard({ drug, section, risk, figures, hint }: SectionCardProps): 
         {risk && <Badge tone={RISK_TONES[risk]} label={words.risks[risk]} />}
       </View>
       {figures}
-      <Text>{drug.sections[section] ?? words.notOnLabel}</Text>
+      <Paragraphs
+        text={drug.sections[section] ?? words.notOnLabel}
+        shownAtFirst={drug.isImported ? LABEL_PARAGRAPHS_AT_FIRST : undefined}
+      />
       {hint ? <Text variant="caption">{hint}</Text> : null}
     </Card>
   );

@@ -12,7 +12,7 @@ import { TextField } from '@/src/ui/form/TextField';
 import { goBack } from '@/src/ui/go-back';
 import { useToast } from '@/src/ui/overlay/toast';
 import { GonePage } from '@/src/ui/page/GonePage';
-import { PendingPage } from '@/src/ui/page/PendingPage';
+import { WhenLoaded } from '@/src/ui/page/WhenLoaded';
 
 const words = copy.drugs.editor.text;
 
@@ -62,8 +62,11 @@ function CorrectionForm({ drug, section }: { drug: DrugPage; section: DrugSectio
 
 function Correction({ id, section }: SectionParams): ReactNode {
   const query = useDrugQuery({ id });
-  const drug = query.currentData;
-  return drug ? <CorrectionForm drug={drug} section={section} /> : <PendingPage title={words.title} query={query} />;
+  return (
+    <WhenLoaded title={words.title} query={query}>
+      {(drug) => <CorrectionForm drug={drug} section={section} />}
+    </WhenLoaded>
+  );
 }
 
 export function CorrectionScreen(): ReactNode {
