@@ -71,9 +71,9 @@ export const reminders = {
     log: 'Log dose',
     logNamed: (name: string): string => `Log dose: ${name}`,
     used: (taken: number, limit: number): string => `${taken} of ${limit} in 24 h`,
-    overLimit: (limit: number, next: string) => ({
+    overLimit: (limit: number, day: string, time: string) => ({
       title: 'You have reached your limit',
-      message: `Your limit is ${count(limit, 'dose')} in 24 hours. The next is allowed at ${next}. If you have already taken more, log it and ask a pharmacist or doctor now.`,
+      message: `Your limit is ${count(limit, 'dose')} in 24 hours. The next is allowed ${day.toLowerCase()} at ${time}. If you have already taken more, log it and ask a pharmacist or doctor now.`,
       yes: 'Log it anyway',
     }),
   },

@@ -110,23 +110,26 @@ test('the calendar marks a dose of an earlier month', async () => {
 });
 
 describe('a dose as needed beyond its daily limit', () => {
-  async function logTwoOfOne() {
+  async function logSecondOfOneAt(time) {
     const { device } = await openWith([aReminder({ dailyLimit: 1, times: [] })]);
     await returnAt(device, at('2027-01-04T08:00'));
     await tap(/^Log dose/);
     await screen.findByText('Taken: Metformin');
-    await returnAt(device, at('2027-01-05T01:00'));
+    await returnAt(device, at(time));
     await tap(/^Log dose/);
   }
 
-  test('is warned of, with the time of the next', async () => {
-    await logTwoOfOne();
+  test.each([
+    ['2027-01-04T08:30', /The next is allowed tomorrow at 0?8:00/],
+    ['2027-01-05T01:00', /The next is allowed today at 0?8:00/],
+  ])('at %s is warned of: %s', async (time, warning) => {
+    await logSecondOfOneAt(time);
 
-    expect(await screen.findByText(/The next is allowed at 0?8:00/)).toBeOnTheScreen();
+    expect(await screen.findByText(warning)).toBeOnTheScreen();
   });
 
   test('can still be logged', async () => {
-    await logTwoOfOne();
+    await logSecondOfOneAt('2027-01-05T01:00');
 
     await tap('Log it anyway');
 

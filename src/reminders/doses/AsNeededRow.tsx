@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useDevice } from '@/src/device/context';
 import { useNow } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
-import { formatTime, joinDetails } from '@/src/i18n/format';
+import { formatDay, formatTime, joinDetails } from '@/src/i18n/format';
 import { useEntriesBetween } from '@/src/store/logs/hooks';
 import { Button } from '@/src/ui/Button';
 import { usePickTime } from '@/src/ui/form/TimeField';
@@ -47,8 +47,12 @@ export function AsNeededRow({ reminder: { id, drugName, dose }, dailyLimit, date
     );
   }
 
+  function mayExceedLimit(next: Date): Promise<boolean> {
+    return confirm(words.overLimit(dailyLimit, formatDay(localDate(next), date), formatTime(next)));
+  }
+
   async function logNow(): Promise<void> {
-    if (nextAllowedAt && !(await confirm(words.overLimit(dailyLimit, formatTime(nextAllowedAt))))) return;
+    if (nextAllowedAt && !(await mayExceedLimit(nextAllowedAt))) return;
     await logAt(device.now());
   }
 
