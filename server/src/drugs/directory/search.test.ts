@@ -16,6 +16,7 @@ describe('a search', () => {
     ['a prefix of several, the commonest first', 'met', 'metformin'],
     ['an abbreviation', 'HCTZ', 'hydrochlorothiazide'],
     ['a misspelling', 'amoxacilin', 'amoxicillin'],
+    ['a misspelling beside a word that names nothing', 'warfrin grandmother', 'warfarin'],
     ['swapped letters', 'apsirin', 'aspirin'],
     ['a name written by ear', 'fenitoin', 'phenytoin'],
     ['a wrong first letter', 'zanax', 'alprazolam'],
@@ -63,7 +64,7 @@ describe('a search', () => {
     expect(await search('bosentan')).toEqual([]);
   });
 
-  test.each(['qqqqzzzz', '%', '药'])('for %s finds nothing', async (text) => {
+  test.each(['qqqqzzzz', '%', '药', 'Grandmother’s tonic'])('for %s finds nothing', async (text) => {
     expect(await search(text)).toEqual([]);
   });
 

@@ -66,7 +66,7 @@ function tieBreak(typed: TypedWord[], name: IndexedName): number {
   return (name.isOwn ? 0 : COST.notOwnName) + (hasUntypedForm ? COST.untypedForm : 0);
 }
 
-type Scored<Item> = NameMatch<Item> & { missed: number; order: number };
+type Scored<Item> = NameMatch<Item> & { missed: number; bestWordCost: number; order: number };
 
 function score<Item>(allTyped: TypedWord[], entry: Indexed<Item>): Scored<Item> {
   const typed = allTyped.filter((word) => !word.isKey || costAmong(word, entry.words) < Infinity);
@@ -75,7 +75,8 @@ function score<Item>(allTyped: TypedWord[], entry: Indexed<Item>): Scored<Item> 
     .map((one) => ({ name: one, cost: nameCost(typed, one, entry) }))
     .reduce((best, next) => (next.cost < best.cost ? next : best));
 
-  const worstWord = Math.max(...allTyped.filter(({ isKey }) => isKey).map((word) => costAmong(word, entry.words)));
+  const keyCosts = allTyped.filter(({ isKey }) => isKey).map((word) => costAmong(word, entry.words));
+  const worstWord = Math.max(...keyCosts);
   const sureFit = worstWord === 0 && untypedCount(typed, name) === 0 ? 'whole' : 'start';
   return {
     item: entry.item,
@@ -83,6 +84,7 @@ function score<Item>(allTyped: TypedWord[], entry: Indexed<Item>): Scored<Item> 
     fit: worstWord > COST.prefix ? 'guess' : sureFit,
     cost: cost + COST.missedWord * missed,
     missed,
+    bestWordCost: Math.min(...keyCosts),
     order: cost + entry.obscurity + tieBreak(typed, name),
   };
 }
@@ -139,5 +141,7 @@ export function findByName<Item>(text: string, indexes: NameIndex<Item>[]): Name
   if (matches.length > 0) return matches;
   const words = wordsOf(text).filter((word) => !VARIANT_WORDS.has(word));
   const typed = asTyped(words.slice(0, MAX_GUESSED_WORDS)).map((word) => forgiving(word, indexes));
-  return rank(typed, indexes).map((match) => ({ ...match, fit: 'guess' }));
+  // With a word unexplained, a faint likeness in another is chance: "grandmother's tonic" is not Mobic.
+  const likely = rank(typed, indexes).filter(({ missed, bestWordCost }) => missed === 0 || bestWordCost <= ONE_SLIP);
+  return likely.map((match) => ({ ...match, fit: 'guess' }));
 }
