@@ -2,12 +2,19 @@ import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { notFound } from '../../http/refusal';
 import { actingName } from '../bundle/acting-name';
 import { classifiedIngredients } from '../bundle/groups';
-import { addToIndex, indexNames, LARGE_INDEX, SMALL_INDEX, type NameIndex } from '../names/name-index';
+import {
+  addToIndex,
+  indexNames,
+  LARGE_INDEX,
+  SMALL_INDEX,
+  type Effort,
+  type Named,
+  type NameIndex,
+} from '../names/name-index';
 import { importedDrug, type Drug, type LabelHeading } from './drug';
 import { namedAs, namesOfBundled, plainFormsOf } from './drug-names';
 
-/** Indexing a large import takes seconds, which other requests must not wait for. */
-const LABELS_PER_TURN = 200;
+const INDEXED_PER_TURN = 50;
 
 /** Every medicine's names and ingredients, held in memory. The imported labels' text stays in the database. */
 export interface Directory {
@@ -40,25 +47,37 @@ export function plainFormsIn({ plainForms }: Directory, drug: Drug): Drug[] {
   return drug.ingredients.flatMap((ingredient) => plainForms.get(ingredient) ?? []).filter(actsAlike);
 }
 
+/** Indexing a large import takes seconds, which other requests must not wait for. */
+async function indexInTurns<Source>(
+  sources: Source[],
+  effort: Effort,
+  namesOf: (source: Source) => Named<Drug>,
+): Promise<NameIndex<Drug>> {
+  const index = indexNames<Drug>([], effort);
+  for (const [count, source] of sources.entries()) {
+    addToIndex(index, namesOf(source));
+    if (count % INDEXED_PER_TURN === 0) await letOthersRun();
+  }
+  return index;
+}
+
 export async function buildDirectory(bundled: Drug[], labels: LabelHeading[]): Promise<Directory> {
   const plainForms = plainFormsOf(bundled);
   // A label's id leads to our entry, so a medicine chosen while it was only imported is still found once we bundle it.
   const byId = new Map(bundled.flatMap((drug) => [drug.labelId, drug.id].map((id) => [id, drug])));
-  const labelIndex = indexNames<Drug>([], LARGE_INDEX);
-  for (const [count, label] of labels.entries()) {
+  const ownIndex = await indexInTurns(bundled, SMALL_INDEX, (drug) => namesOfBundled(drug, plainForms));
+  const labelIndex = await indexInTurns(labels, LARGE_INDEX, (label) => {
     const drug = byId.get(label.id) ?? importedDrug(label, plainForms);
     byId.set(label.id, drug);
-    addToIndex(labelIndex, namedAs(drug, label.brands));
-    if (count % LABELS_PER_TURN === 0) await letOthersRun();
-  }
-  const ownNames = bundled.map((drug) => namesOfBundled(drug, plainForms));
+    return namedAs(drug, label.brands);
+  });
 
   return {
     bundled: [...bundled].sort((a, b) => a.name.localeCompare(b.name, 'en')),
     byId,
     plainForms,
     importedLabelIds: new Set(labels.map(({ id }) => id)),
-    nameIndexes: [indexNames(ownNames, SMALL_INDEX), labelIndex],
+    nameIndexes: [ownIndex, labelIndex],
     coveredIngredients: new Set([...bundled.flatMap(actingNamesOf), ...classifiedIngredients()]),
   };
 }

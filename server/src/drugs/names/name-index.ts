@@ -31,7 +31,7 @@ export interface Indexed<Item> {
 }
 
 /** How hard a search tries. The limits of a large index keep its cost from growing with it. */
-interface Effort {
+export interface Effort {
   /** The most slips forgiven in a word. */
   maxEdits: number;
   /** The most entries considered for the start of a word. */
