@@ -46,7 +46,7 @@ export const drugs = {
     womens_health: 'Women’s health',
     urinary: 'Urinary',
     bones_and_joints: 'Bones, joints',
-    immune_system: 'Immune system',
+    immune_system: 'Immunity',
     cancer: 'Cancer',
     skin: 'Skin',
     eyes_and_ears: 'Eyes, ears',

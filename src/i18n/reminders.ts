@@ -68,7 +68,7 @@ export const reminders = {
 
   asNeeded: {
     title: 'As needed',
-    log: 'Log dose',
+    log: 'Log',
     logNamed: (name: string): string => `Log dose: ${name}`,
     used: (taken: number, limit: number): string => `${taken} of ${limit} in 24 h`,
     overLimit: (limit: number, day: string, time: string) => ({
@@ -117,7 +117,7 @@ export const reminders = {
       message: (schedule: string): string => `${schedule}. The doses of the two add up.`,
     },
     dose: 'Dose',
-    dosePlaceholder: 'As on your prescription or the pack',
+    dosePlaceholder: 'As on the label',
     rhythm: 'How often',
     rhythms: { daily: 'Every day', weekdays: 'Certain days', interval: 'Every few days', asNeeded: 'As needed' },
     days: 'Days',

@@ -2,7 +2,6 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { MedicineWarningBanner } from '@/src/drugs/review/MedicineWarningBanner';
 import { MyFindingsView } from '@/src/drugs/review/MyFindingsView';
 import { copy } from '@/src/i18n/copy';
@@ -12,6 +11,8 @@ import { Button } from '@/src/ui/Button';
 import { ChipStrip, ChoiceChips } from '@/src/ui/Chip';
 import { Page } from '@/src/ui/page/Page';
 import { RoundButton } from '@/src/ui/RoundButton';
+import { useIsLargeText } from '@/src/ui/use-is-large-text';
+import { useIsNarrow } from '@/src/ui/use-is-narrow';
 import { DosesView } from './doses/DosesView';
 import { MyMedicinesView } from './medicines/MyMedicinesView';
 import { useDoseButtons } from './notices/use-dose-buttons';
@@ -25,13 +26,12 @@ const VIEWS = [
   { value: 'interactions', label: copy.drugs.myReview.view, Content: MyFindingsView },
 ] as const;
 
-// On a narrower phone the title and a labelled button do not share a line.
-const ROOMY_WIDTH = 360;
-
+/** It loses its label where that would not share a line with the title. */
 function AddButton(): ReactNode {
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const add = (): void => router.push('/reminders/new');
-  if (width < ROOMY_WIDTH) return <RoundButton icon={Plus} label={words.add} onPress={add} />;
+  if (isNarrow || isLargeText) return <RoundButton icon={Plus} label={words.add} onPress={add} />;
   return <Button size="small" icon={Plus} label={copy.common.add} spokenLabel={words.add} onPress={add} />;
 }
 

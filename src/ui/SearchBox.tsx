@@ -28,6 +28,7 @@ export function SearchBox({ label, value, onChange, autoFocus, className = '' }:
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={100}
+        maxFontSizeMultiplier={1.6}
         returnKeyType="search"
         className="min-h-11 flex-1 py-2.5"
       />

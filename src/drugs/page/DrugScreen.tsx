@@ -42,14 +42,13 @@ function DrugButtons({ drug, name, own }: DrugProps): ReactNode {
   const check = (): void => router.push({ pathname: '/interactions', params });
   const add = (): void =>
     router.push({ pathname: '/reminders/new', params: { ...params, labelSetId: drug.setId ?? undefined } });
+  const main = own
+    ? { label: words.myReminder, onPress: () => router.push(`/reminders/${own.key}`) }
+    : { label: words.add, onPress: add };
   return (
     <ButtonRow>
-      <Button variant="secondary" label={words.checkWith} onPress={check} className="grow" />
-      {own ? (
-        <Button label={words.myReminder} onPress={() => router.push(`/reminders/${own.key}`)} className="grow-[4]" />
-      ) : (
-        <Button label={words.add} onPress={add} className="grow-[4]" />
-      )}
+      <Button variant="secondary" label={words.checkWith} onPress={check} className="grow !px-3" />
+      <Button {...main} className="grow-[2] !px-3" />
     </ButtonRow>
   );
 }

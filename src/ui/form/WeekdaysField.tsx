@@ -1,8 +1,28 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { Pressable, View } from 'react-native';
 import { MONDAY_FIRST, weekdayName } from '@/src/i18n/weekdays';
-import { Chip, ChipCloud } from '../Chip';
+import { Text } from '../Text';
 import { Labelled, type FieldProps } from './field';
+
+function Weekday({ weekday, isChosen, onPress }: { weekday: number; isChosen: boolean; onPress(): void }): ReactNode {
+  const look = isChosen ? 'border-action bg-action' : 'border-line bg-card';
+  return (
+    <Pressable
+      role="checkbox"
+      aria-label={weekdayName(weekday, 'weekday')}
+      aria-checked={isChosen}
+      onPress={onPress}
+      className="flex-1 px-0.5 active:opacity-70"
+    >
+      <View className={`min-h-12 items-center justify-center rounded-tile border ${look}`}>
+        <Text variant="label" color={isChosen ? 'on-action' : 'ink'} maxFontSizeMultiplier={1.2}>
+          {weekdayName(weekday)}
+        </Text>
+      </View>
+    </Pressable>
+  );
+}
 
 /** Holds days of the week, from 0 for Sunday. */
 export function WeekdaysField<Values extends FieldValues, Parsed>(props: FieldProps<Values, Parsed>): ReactNode {
@@ -14,18 +34,16 @@ export function WeekdaysField<Values extends FieldValues, Parsed>(props: FieldPr
 
   return (
     <Labelled {...labels} error={fieldState.error?.message}>
-      <ChipCloud>
+      <View className="-mx-0.5 flex-row">
         {MONDAY_FIRST.map((weekday) => (
-          <Chip
+          <Weekday
             key={weekday}
-            role="checkbox"
-            label={weekdayName(weekday)}
-            spokenLabel={weekdayName(weekday, 'weekday')}
-            isSelected={chosen.includes(weekday)}
+            weekday={weekday}
+            isChosen={chosen.includes(weekday)}
             onPress={() => toggle(weekday)}
           />
         ))}
-      </ChipCloud>
+      </View>
     </Labelled>
   );
 }

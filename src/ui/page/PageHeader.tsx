@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BackButton } from '../BackButton';
+import { hasLongWord } from '../long-words';
 import { Text } from '../Text';
 import { useIsLargeText } from '../use-is-large-text';
 
@@ -25,7 +26,7 @@ export function PageHeader({ title, overline, subtitle, actions, isRoot, onBack 
           {overline}
         </Text>
       ) : null}
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={hasLongWord(title) ? 'greeting' : 'title'}>
         {title}
       </Text>
       {subtitle ? <Text>{subtitle}</Text> : null}
