@@ -51,7 +51,7 @@ async function nameInForm(page: Page, text: string, shown: RegExp): Promise<void
 async function findPairs(page: Page): Promise<void> {
   await type(page, 'Find an ingredient', 'warfarin');
   await type(page, 'Together with (optional)', 'ci');
-  await control(page, /^ciprofloxacin/).waitFor();
+  await control(page, /^Ciprofloxacin/).waitFor();
 }
 
 export const shots: Shot[] = [

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCorrectionsQuery } from '@/src/api/drug-editor';
 import { useDrugQuery } from '@/src/api/drugs';
+import { Paragraphs } from '@/src/drugs/page/Paragraphs';
 import { copy } from '@/src/i18n/copy';
 import { Card } from '@/src/ui/Card';
 import { Page } from '@/src/ui/page/Page';
@@ -24,6 +25,7 @@ interface SectionTextProps {
 
 function SectionText({ drug: { id, sections }, section, corrections }: SectionTextProps): ReactNode {
   const title = copy.drugs.page.sections[section];
+  const text = sections[section];
   const correction = corrections.find((one) => one.section === section);
   const correct = (): void => router.push({ pathname: '/moderator/drugs/[id]/[section]', params: { id, section } });
   return (
@@ -34,7 +36,7 @@ function SectionText({ drug: { id, sections }, section, corrections }: SectionTe
         </Text>
         <TextButton label={copy.common.edit} spokenLabel={words.edit(title)} onPress={correct} />
       </View>
-      <Text variant={sections[section] ? 'body' : 'caption'}>{sections[section] ?? words.blank}</Text>
+      {text ? <Paragraphs text={text} shownAtFirst={2} /> : <Text variant="caption">{words.blank}</Text>}
       {correction && (
         <Text variant="label" color="violet">
           {words.corrected(signatureOf(correction.edit))}

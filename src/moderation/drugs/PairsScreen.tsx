@@ -29,7 +29,9 @@ function PairRow({ pair }: { pair: InteractionRow }): ReactNode {
       trailing={isRemoved ? <Badge tone="neutral" label={words.removed} /> : <SeverityBadge severity={severity} />}
       onPress={() => router.push({ pathname: '/moderator/interactions/pair', params: { drugA, drugB } })}
     >
-      <Text variant="caption">{edit ? signatureOf(edit) : note}</Text>
+      <Text variant="caption" numberOfLines={2}>
+        {edit ? signatureOf(edit) : note}
+      </Text>
     </Row>
   );
 }

@@ -36,7 +36,7 @@ async function addMajorPair(one, other) {
 async function openPair(one, other) {
   await type('Find an ingredient', one);
   await type('Together with (optional)', other);
-  await tap(new RegExp(`^${one} \\+ ${other}`));
+  await tap(new RegExp(`^${one} \\+ ${other}`, 'i'));
 }
 
 test('an added pair is found by the next check', async () => {

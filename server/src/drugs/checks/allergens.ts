@@ -1,5 +1,6 @@
 import type { Allergen } from '@halewise/core/drugs/allergen';
 import { severity } from '@halewise/core/drugs/interaction';
+import { capitalised } from '@halewise/core/text/capitalised';
 import { z } from 'zod';
 import { readDataFile } from '../../bundled/data-files';
 import { onFirstUse } from '../../bundled/on-first-use';
@@ -9,7 +10,7 @@ import { obscurityOf } from '../directory/drug-names';
 import { resolveName } from '../directory/resolve-name';
 import { findAsSpelt, findByName, ONE_SLIP, type NameMatch } from '../names/find-by-name';
 import { indexNames, SMALL_INDEX, type Named, type NameIndex } from '../names/name-index';
-import { capitalised, wordsOf } from '../names/words';
+import { wordsOf } from '../names/words';
 
 const MAX_EXAMPLES = 3;
 const MAX_SUGGESTIONS = 12;

@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
 import type { DrugSummary } from '@halewise/core/drugs/drug';
 import type { MedicineEntry, Route } from '@halewise/core/drugs/medicine';
-import { capitalised, wordsOf } from '../names/words';
+import { capitalised } from '@halewise/core/text/capitalised';
+import { wordsOf } from '../names/words';
 
 export interface Drug extends DrugSummary {
   /** Our own entry. An imported medicine has none. */

@@ -1,9 +1,10 @@
 import type { Page } from '@halewise/core/contracts/page';
 import type { DrugMatch, DrugQuery } from '@halewise/core/drugs/drug';
+import { capitalised } from '@halewise/core/text/capitalised';
 import { z } from 'zod';
 import { readCursor, toPage } from '../../http/paging';
 import { findByName } from '../names/find-by-name';
-import { capitalised, keyWordsOf, wordsOf } from '../names/words';
+import { keyWordsOf, wordsOf } from '../names/words';
 import type { Directory } from './directory';
 import { ruleIngredients } from './ingredients';
 

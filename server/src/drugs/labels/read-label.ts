@@ -1,6 +1,7 @@
 import { calendarDate } from '@halewise/core/contracts/fields';
+import { capitalised } from '@halewise/core/text/capitalised';
 import { z } from 'zod';
-import { capitalised, keyWordsOf, wordsOf } from '../names/words';
+import { keyWordsOf, wordsOf } from '../names/words';
 import type { drugLabels } from '../tables';
 import type { Identify } from './identify';
 import { routeOf } from './label-routes';

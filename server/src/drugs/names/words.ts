@@ -47,7 +47,3 @@ export function keyWordsOf(words: string[]): string[] {
   const unsalted = named.filter((word) => !SALT_WORDS.has(word));
   return [unsalted, named].find((some) => some.length > 0) ?? words;
 }
-
-export function capitalised(name: string): string {
-  return name.charAt(0).toUpperCase() + name.slice(1);
-}
