@@ -140,7 +140,7 @@ describe('the checker', () => {
     const ten = 'Warfarin Aspirin Metformin Lisinopril Amlodipine Omeprazole Sertraline Digoxin Furosemide Loratadine';
     await openTaking(ten.split(' '), '/interactions');
 
-    await tap('Add my medicines');
+    await tap(/^Add my medicines/);
 
     expect(await screen.findByText('45 pairs, worst first')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Add a medicine' })).toBeNull();

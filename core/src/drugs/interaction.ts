@@ -38,7 +38,6 @@ export const checkInput = z.object({
     .min(MIN_CHECKED_DRUGS, `Choose at least ${MIN_CHECKED_DRUGS} medicines.`)
     .max(MAX_CHECKED_DRUGS, `Check at most ${MAX_CHECKED_DRUGS} medicines at a time.`),
 });
-export type CheckInput = z.infer<typeof checkInput>;
 
 export const checkedPair = z.object({
   drugIds: z.tuple([z.string(), z.string()]),

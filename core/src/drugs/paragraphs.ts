@@ -1,5 +1,6 @@
 const PARAGRAPH_LENGTH = 500;
-const SENTENCE_END = /(?<=[a-z)\]]\.) +(?=[A-Z•]|\d+\.\d)/;
+// A label's sentence often ends on a reference, such as "[see Warnings] ." or "( 2.1 )".
+const SENTENCE_END = /(?<=[a-z)\]] ?\.|\d \)) +(?=[A-Z•]|\d+\.\d)/;
 
 /** openFDA gives a section of up to 50,000 characters as one line. This breaks it between sentences. */
 export function paragraphsOf(text: string): string[] {

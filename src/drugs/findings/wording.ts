@@ -53,3 +53,9 @@ export function findingExplanation({ kind, names, ingredients, note }: NamedFind
   });
   return [...contents, note].join(' ');
 }
+
+/** Each text once, as a list when there are several. */
+export function asLines(texts: string[]): string {
+  const lines = [...new Set(texts)];
+  return lines.map((line) => (lines.length > 1 ? `• ${line}` : line)).join('\n');
+}

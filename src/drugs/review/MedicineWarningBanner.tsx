@@ -5,7 +5,7 @@ import { useLocalValue } from '@/src/store/hooks';
 import { Banner } from '@/src/ui/Banner';
 import { findingId, isMajor } from '../findings/named-finding';
 import { SEVERITY_LOOKS } from '../findings/SeverityBadge';
-import { findingTitle } from '../findings/wording';
+import { asLines, findingTitle } from '../findings/wording';
 import { FINDINGS_URL, readFindings, useMyReview } from './my-review';
 
 const words = copy.drugs.myReview.alert;
@@ -17,11 +17,12 @@ export function MedicineWarningBanner(): ReactNode {
   const unread = major.filter((finding) => !readIds.includes(findingId(finding)));
   if (unread.length === 0) return null;
 
+  const titles = [...new Set(unread.map(findingTitle))];
   return (
     <Banner
       {...SEVERITY_LOOKS.major}
-      title={words.title(unread.length)}
-      message={[...new Set(unread.map(findingTitle)), words.askFirst].join('\n')}
+      title={words.title(titles.length)}
+      message={`${asLines(titles)}\n${words.askFirst}`}
       actions={[
         { label: copy.drugs.findings.whatToDo, onPress: () => router.navigate(FINDINGS_URL) },
         { label: words.acknowledge, onPress: () => setReadIds(major.map(findingId)) },

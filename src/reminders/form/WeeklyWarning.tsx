@@ -1,6 +1,7 @@
 import { isMoreThanWeekly } from '@halewise/core/my-medicines/weekly';
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
+import { SEVERITY_LOOKS } from '@/src/drugs/findings/SeverityBadge';
 import { copy } from '@/src/i18n/copy';
 import { Banner } from '@/src/ui/Banner';
 import { scheduleOf, type ReminderFormHandle } from './reminder-form';
@@ -19,7 +20,7 @@ export function WeeklyWarning({ form, name }: { form: ReminderFormHandle; name: 
 
   return (
     <Banner
-      tone="danger"
+      {...SEVERITY_LOOKS.major}
       title={words.title(name)}
       message={words.note}
       actions={[{ label: words.makeWeekly, onPress: askForOneDay }]}

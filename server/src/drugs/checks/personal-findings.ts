@@ -55,7 +55,7 @@ export function conditionFindings(drug: Drug, conditions: LongTermCondition[]): 
       kind: 'condition',
       condition,
       severity: 'moderate',
-      note: `It needs extra care in people with ${CONDITION_NAMES[condition]}, and does not suit them all.`,
+      note: `It needs extra care in people with ${CONDITION_NAMES[condition]}, and may not suit you.`,
       advice: 'Check that your prescriber or pharmacist knows. Do not stop a prescription without their advice.',
     }));
 }
