@@ -2,18 +2,17 @@ import type { DoseEvent } from '@halewise/core/reminders/doses';
 import { doseAtHand, isDueNow, msSinceDue, todaysDoses } from '@halewise/core/reminders/timing';
 import { addDays, localDate } from '@halewise/core/time/calendar';
 import { router } from 'expo-router';
-import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
 import { useNow } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
 import { formatClockTime, formatTime, joinDetails } from '@/src/i18n/format';
 import { Button } from '@/src/ui/Button';
 import { Rows } from '@/src/ui/Card';
-import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Tick } from '@/src/ui/Tick';
 import { ofReminder } from './dose-logs';
 import { useDoseActions } from './doses/use-dose-actions';
+import { PillRow } from './PillRow';
 import { useDoseEvents } from './use-doses';
 
 const words = copy.reminders.home;
@@ -47,9 +46,7 @@ function MedicineToday({ doses, now }: { doses: DoseEvent[]; now: Date }): React
   const next = doses.find(({ status }) => status === 'pending');
   const told = doses.filter((dose) => [last, atHand, next].includes(dose));
   return (
-    <Row
-      icon={Pill}
-      tone="violet"
+    <PillRow
       title={(atHand ?? last)?.drugName ?? ''}
       detail={joinDetails(...told.map((dose) => describe(dose, now)))}
       trailing={doses.every(({ status }) => status === 'taken') && <Tick isDone />}

@@ -2,11 +2,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Icon, TintedIcon, type Glyph } from './Icon';
-import { hasLongWord } from './long-words';
 import { Text, type TextColor } from './Text';
 import type { Tone } from './tokens';
 import { useIsLargeText } from './use-is-large-text';
-import { useIsNarrow } from './use-is-narrow';
 
 export interface RowProps {
   title: string;
@@ -26,18 +24,16 @@ export interface RowProps {
   onPress?(): void;
 }
 
-/** Where room is tight, the icon's tile gives way and a wide control moves under the words, so that no name is broken. */
+/** With large text, the icon's tile gives way and a wide control moves under the words, so that no name is broken. */
 export function Row(props: RowProps): ReactNode {
   const { title, detail, icon, tone, leading, trailing, control, children, titleColor, onPress } = props;
   const isLargeText = useIsLargeText();
-  const isNarrow = useIsNarrow();
-  const isTight = isLargeText || (isNarrow && hasLongWord(title) && Boolean(control || trailing));
-  const layout = `min-h-[52px] shrink grow flex-row items-center gap-3 py-3 ${isTight ? 'basis-44' : 'basis-40'}`;
+  const layout = `min-h-[52px] shrink grow flex-row items-center gap-3 py-3 ${isLargeText ? 'basis-44' : 'basis-40'}`;
   const content = (
     <>
-      {icon && !isTight ? <TintedIcon icon={icon} tone={tone} /> : leading}
+      {icon && !isLargeText ? <TintedIcon icon={icon} tone={tone} /> : leading}
       <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <View className={`shrink grow ${isTight ? 'basis-52' : 'basis-28'}`}>
+        <View className={`shrink grow ${isLargeText ? 'basis-52' : 'basis-28'}`}>
           <Text variant="strong" color={titleColor} maxFontSizeMultiplier={1.8}>
             {title}
           </Text>
@@ -50,7 +46,7 @@ export function Row(props: RowProps): ReactNode {
     </>
   );
   return (
-    <View className={`flex-row items-center gap-x-3 ${isTight && control ? 'flex-wrap pb-3' : 'flex-nowrap pb-0'}`}>
+    <View className={`flex-row items-center gap-x-3 ${isLargeText && control ? 'flex-wrap pb-3' : 'flex-nowrap pb-0'}`}>
       {onPress ? (
         <Pressable role="button" onPress={() => onPress()} className={`${layout} active:opacity-60`}>
           {content}

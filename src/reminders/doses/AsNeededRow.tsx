@@ -13,9 +13,9 @@ import { useEntriesBetween } from '@/src/store/logs/hooks';
 import { Button } from '@/src/ui/Button';
 import { usePickTime } from '@/src/ui/form/TimeField';
 import { useConfirm } from '@/src/ui/overlay/use-confirm';
-import { Row } from '@/src/ui/Row';
 import { useAction } from '@/src/ui/use-action';
 import { ofReminder } from '../dose-logs';
+import { PillRow } from '../PillRow';
 import { useMarks } from './use-marks';
 
 const words = copy.reminders.asNeeded;
@@ -63,7 +63,7 @@ export function AsNeededRow({ reminder: { id, drugName, dose }, dailyLimit, date
 
   const log = useAction(isToday ? logNow : logEarlier);
   return (
-    <Row
+    <PillRow
       icon={Tablets}
       tone={isToday && nextAllowedAt ? 'caution' : 'violet'}
       title={drugName}

@@ -2,7 +2,6 @@ import type { DoseEvent, DoseStatus } from '@halewise/core/reminders/doses';
 import { isDueNow } from '@halewise/core/reminders/timing';
 import { localDate } from '@halewise/core/time/calendar';
 import Minus from 'lucide-react-native/icons/minus';
-import Pill from 'lucide-react-native/icons/pill';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { copy } from '@/src/i18n/copy';
@@ -11,8 +10,8 @@ import { useIsUnsent } from '@/src/store/logs/hooks';
 import { Badge } from '@/src/ui/Badge';
 import { Button, ButtonRow } from '@/src/ui/Button';
 import { Icon } from '@/src/ui/Icon';
-import { Row } from '@/src/ui/Row';
 import { Tick } from '@/src/ui/Tick';
+import { PillRow } from '../PillRow';
 import { useStockLevel } from '../stock/stock-levels';
 import { describeMark } from '../wording';
 import { useDoseActions } from './use-dose-actions';
@@ -41,9 +40,7 @@ export function DoseRow({ dose, now }: { dose: DoseEvent; now: Date }): ReactNod
 
   return (
     <View>
-      <Row
-        icon={Pill}
-        tone="violet"
+      <PillRow
         title={dose.drugName}
         detail={joinDetails(dose.dose, describeMark(dose), lowStock, isUnsent && copy.common.waitingToSync)}
         trailing={SIGNS[dose.status]}

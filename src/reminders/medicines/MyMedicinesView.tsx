@@ -14,11 +14,11 @@ import { useEntries, useIsUnsent } from '@/src/store/logs/hooks';
 import { Badge } from '@/src/ui/Badge';
 import { Rows } from '@/src/ui/Card';
 import { Hint } from '@/src/ui/Hint';
-import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
 import { ofReminder } from '../dose-logs';
 import { NoMedicines } from '../NoMedicines';
+import { PillRow } from '../PillRow';
 import { useStockLevel } from '../stock/stock-levels';
 import { useRecentDoses } from '../use-doses';
 import { describeSchedule } from '../wording';
@@ -48,9 +48,8 @@ function MedicineRow({
   const isUnsent = useIsUnsent(id);
   const stock = useStockLevel(id);
   return (
-    <Row
+    <PillRow
       icon={dailyLimit ? Tablets : Pill}
-      tone="violet"
       title={drugName}
       detail={joinDetails(dose, describeSchedule(reminder), isUnsent && copy.common.waitingToSync)}
       trailing={!dailyLimit && (isCurrent || doses.length > 0) && <AdherenceBadge doses={doses} />}
@@ -62,7 +61,7 @@ function MedicineRow({
         </Text>
       ) : null}
       <CheckMark reminderId={id} />
-    </Row>
+    </PillRow>
   );
 }
 

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { BackButton } from '../BackButton';
-import { hasLongWord } from '../long-words';
 import { Text } from '../Text';
 import { useIsLargeText } from '../use-is-large-text';
+
+// At full size, "Hydrochlorothiazide" would break before its last letter.
+const LONG_WORD = /[a-z]{16}/i;
 
 export interface PageHeaderProps {
   title: string;
@@ -26,7 +28,7 @@ export function PageHeader({ title, overline, subtitle, actions, isRoot, onBack 
           {overline}
         </Text>
       ) : null}
-      <Text role="heading" variant={hasLongWord(title) ? 'greeting' : 'title'}>
+      <Text role="heading" variant={LONG_WORD.test(title) ? 'greeting' : 'title'}>
         {title}
       </Text>
       {subtitle ? <Text>{subtitle}</Text> : null}
