@@ -7,6 +7,9 @@ import type { Logger } from 'pino';
 export type Database = PgDatabase<NodePgQueryResultHKT>;
 export type DatabasePool = Database & { $client: pg.Pool };
 
+/** How alike two words must be for `<<%`, the only likeness that an index serves. It can only be given as a setting. */
+export const INDEXED_LIKENESS = 0.3;
+
 const STATEMENT_TIMEOUT_MS = 10_000;
 const NAMING = { casing: 'snake_case' } as const;
 
@@ -18,6 +21,7 @@ export function connectDatabase(url: string, logger: Logger): DatabasePool {
     max: 16,
     connectionTimeoutMillis: STATEMENT_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
+    options: `-c pg_trgm.strict_word_similarity_threshold=${INDEXED_LIKENESS}`,
   });
   // Without these listeners a restart of PostgreSQL would end the process. The pool reconnects by itself.
   const logLoss = (err: Error): void => logger.warn({ err }, 'Lost a database connection');

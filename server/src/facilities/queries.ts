@@ -17,7 +17,7 @@ export async function facilitiesNamed(db: Database, typed: string): Promise<Page
     return db
       .select()
       .from(facilities)
-      .where(and(eq(facilities.verified, true), matches))
+      .where(and(eq(facilities.verified, true), matches ?? sql`false`))
       .orderBy(desc(sql`similarity(${facilities.searchName}, ${folded(typed)})`), facilities.name)
       .limit(MAX_NAMED);
   });

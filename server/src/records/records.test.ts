@@ -78,6 +78,9 @@ describe('the list', async () => {
     ['is searched whatever the case and accents', 'q=parque+ECOGRAFIA', ['Ecografía']],
     ['takes a percent sign as text', 'q=%25', []],
     ['finds a word in brackets', 'q=ldl', ['Lipids (LDL)']],
+    ['finds three letters inside a word', 'q=olo', ['Cardiology visit']],
+    ['finds two letters at the start of a word', 'q=ld', ['Lipids (LDL)']],
+    ['does not find two letters inside a word', 'q=ol', []],
   ])('%s', async (_idea, query, titles) => {
     expect(await titlesAt(patient, query)).toEqual(titles);
   });
@@ -90,11 +93,25 @@ describe('the list', async () => {
     expect(await titlesAt(hospital, 'q=cardio+tomas')).toEqual(['Cardiology visit']);
   });
 
+  test('is searched by staff by initials', async () => {
+    expect(await titlesAt(hospital, 'q=T.A.')).toEqual(['Cardiology visit']);
+  });
+
+  test('is searched by staff by "surname, first name"', async () => {
+    expect(await titlesAt(hospital, 'q=Acosta,+Tomas')).toEqual(['Cardiology visit']);
+  });
+
   test('goes on from its cursor', async () => {
     const { nextCursor } = (await patient.get('/records?limit=2')).body;
 
     expect(await titlesAt(patient, `cursor=${nextCursor}`)).toEqual(['Lipids (LDL)']);
   });
+});
+
+test.each(['U&E', 'Invoice #12', 'PET-CT', 'MRI_L4', 'Na+K'])('staff find "%s" by typing just that', async (title) => {
+  const { staff } = await givenRecord(server, { title });
+
+  expect((await staff.get(`/records?q=${encodeURIComponent(title)}`)).body.items).toMatchObject([{ title }]);
 });
 
 test('a record stops being new once the patient has seen it', async () => {
