@@ -29,13 +29,13 @@ export const symptoms = {
     aged: (amount: number, unit: string): string => `${count(amount, unit)} old`,
     sex: 'Sex',
     sexes: auth.profile.sexes,
-    pregnancy: 'Pregnancy',
+    pregnancy: 'Pregnant, or lately gave birth?',
     pregnancies: {
       none: 'No, or not sure',
-      early_pregnancy: 'Under 20 weeks pregnant',
-      late_pregnancy: '20 or more weeks pregnant',
-      recent_birth: 'Gave birth in the last 6 weeks',
-      pregnant_in_last_year: 'Gave birth in the last year',
+      early_pregnancy: 'Under 20 weeks',
+      late_pregnancy: '20 weeks or more',
+      recent_birth: 'Birth in last 6 weeks',
+      pregnant_in_last_year: 'Birth in last year',
     },
     usesAccount:
       'We take account of your conditions, medicines, allergies, readings of the last day and any pregnancy.',
@@ -44,8 +44,8 @@ export const symptoms = {
 
   pick: {
     title: 'What is wrong?',
-    search: 'Search, such as “tummy ache”',
-    browse: 'Or choose an area',
+    search: 'Search in your words',
+    browse: 'Browse by area',
     allAreas: 'All areas',
     noMatch: {
       title: 'Nothing by that name',
@@ -157,6 +157,7 @@ export const symptoms = {
     aboutSymptom: 'Is there this as well?',
     aboutBackground: 'Does this apply?',
     replies: { yes: 'Yes', no: 'No', unsure: 'Not sure' },
+    soFar: 'Your answers',
     skip: 'Skip to the result',
   },
 
@@ -179,7 +180,7 @@ export const symptoms = {
     emergencyIf: 'Get emergency care if',
     told: 'What you told us',
     used: 'Used from your record',
-    usedNothing: 'Nothing in your record bore on this check.',
+    usedNothing: 'Nothing in your record affected this check.',
     forSomeoneElse: 'This check was for someone else, so nothing from your record was used.',
     notTheCaller: 'For someone else',
     findDoctor: 'Find a doctor nearby',

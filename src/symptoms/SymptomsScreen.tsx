@@ -44,7 +44,7 @@ export function SymptomsScreen(): ReactNode {
       footer={<Button label={words.start} onPress={() => router.push('/symptoms/new')} />}
     >
       <Banner
-        tone="rose"
+        tone="danger"
         icon={Siren}
         {...words.dontWait}
         actions={[{ label: copy.common.callAmbulance, onPress: () => router.push('/ambulance') }]}

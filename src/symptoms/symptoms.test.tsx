@@ -96,7 +96,7 @@ test("a baby's age is sent as a fraction of a year", async () => {
 
 test('a pregnancy that is not on record can be given, and makes a fever an emergency', async () => {
   await startCheck();
-  await tap('20 or more weeks pregnant');
+  await tap('20 weeks or more');
   await tap('Continue');
   await searchAndChoose('Fever');
 

@@ -17,9 +17,13 @@ export function inSentence(names: string[]): string {
   return names.map((name) => name.replace(/^[A-Z](?![A-Z])/, (first) => first.toLowerCase())).join(', ');
 }
 
+export function capitalised(text: string): string {
+  return text.replace(/^./, (first) => first.toUpperCase());
+}
+
 /** "Sore throat, fever". */
 export function listNames(items: { name: string }[]): string {
-  return inSentence(items.map(({ name }) => name)).replace(/^./, (first) => first.toUpperCase());
+  return capitalised(inSentence(items.map(({ name }) => name)));
 }
 
 export type Person = Pick<SymptomCheck, 'isForSomeoneElse' | 'age' | 'sex'>;

@@ -90,6 +90,17 @@ test.each([
 });
 
 test.each([
+  ['headache', 0.5, 30, ['Signs of a stroke']],
+  ['headache', 4, 30, []],
+  ['indigestion', 0.5, 50, ['Signs of a heart attack']],
+  ['indigestion', 0.5, 49, []],
+  ['back_pain', 0.5, 60, ['Signs of a leak in the main artery']],
+  ['back_pain', 0.5, 59, []],
+])('severe %s for %d hours at %d raises %j', (id, durationHours, age, names) => {
+  expect(namesOf(redFlagsIn([{ id, implies: [], severity: 'severe', durationHours }], age))).toEqual(names);
+});
+
+test.each([
   ['fever', 0.24, NEWBORN],
   ['fever', 0.25, 'A warning sign in a baby'],
   ['fever', 0.5, undefined],

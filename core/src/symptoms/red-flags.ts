@@ -5,6 +5,7 @@ import { HOSPITAL_FLAGS } from './flags/hospital';
 import { DANGER_SIGNS, WARNING_SIGNS } from './flags/mother-and-baby';
 import { beganWithin, idsIn, idsLasting, RECENT_HOURS, severeIdsIn, type Finding } from './symptom';
 
+const ABRUPT_HOURS = 1;
 const SUDDEN_HOURS = 12;
 const LASTING_HOURS = 24;
 
@@ -17,6 +18,7 @@ const isAmong = (found: Set<string>, wanted?: string[]): boolean => wanted?.some
 export function redFlagsIn(findings: readonly Finding[], age: number): RedFlag[] {
   const present = idsIn(findings);
   const severe = severeIdsIn(findings);
+  const abrupt = idsIn(beganWithin(findings, ABRUPT_HOURS));
   const sudden = idsIn(beganWithin(findings, SUDDEN_HOURS));
   const recent = idsIn(beganWithin(findings, RECENT_HOURS));
   const lasting = idsLasting(findings, LASTING_HOURS);
@@ -26,6 +28,7 @@ export function redFlagsIn(findings: readonly Finding[], age: number): RedFlag[]
     age < (pattern.underAge ?? Infinity) &&
     [pattern.any, pattern.with, pattern.and].every((ids) => isAmong(present, ids)) &&
     isAmong(severe, pattern.severe) &&
+    isAmong(abrupt, pattern.abrupt) &&
     isAmong(sudden, pattern.sudden) &&
     isAmong(recent, pattern.recent) &&
     isAmong(lasting, pattern.lasting) &&

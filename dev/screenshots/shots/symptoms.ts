@@ -3,7 +3,7 @@ import { tap, type } from '../../browser/phone';
 import { demoCheckId } from '../../demo/symptoms';
 import type { Shot } from '../shot';
 
-const SEARCH = 'Search, such as “tummy ache”';
+const SEARCH = 'Search in your words';
 
 async function enter(page: Page, ...names: string[]): Promise<void> {
   await tap(page, 'Continue');
@@ -53,6 +53,7 @@ export const shots: Shot[] = [
   { name: 'history', as: 'chronic', path: '/symptoms' },
   { name: 'history-empty', as: 'empty', path: '/symptoms' },
   { name: 'who', as: 'new patient', path: '/symptoms/new' },
+  { name: 'who-else', as: 'empty', path: '/symptoms/new', act: (page) => tap(page, 'Someone else') },
   {
     name: 'search',
     as: 'empty',
@@ -75,7 +76,7 @@ export const shots: Shot[] = [
   },
   afterEntering('picked', ['Sore throat', 'Fever'], []),
   afterEntering('course', [], ['Eyes', 'Red eye', 'About a day']),
-  afterEntering('question', ['Sore throat', 'Fever'], ['Continue']),
+  afterEntering('question', ['Sore throat', 'Fever'], ['Continue', 'No', 'Not sure']),
   afterEntering('self-care', ['Runny nose', 'Cough'], ['Continue', 'Skip to the result']),
   afterEntering('emergency', ['Chest pain'], ['See what to do']),
   withUnreadableAnswer(afterEntering('failed', ['Cough'], ['Continue', 'Skip to the result'])),

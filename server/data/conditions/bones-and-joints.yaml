@@ -32,7 +32,8 @@
   ages: [20, 120]
   course: [2h, 2w]
   usually: [saddle_numbness, back_pain]
-  often: [lost_control, cannot_urinate, sciatic_pain, leg_numbness, urine_leaks, leg_weakness, low_back_pain]
+  often:
+    [lost_control, cannot_urinate, sciatic_pain, leg_numbness, urine_leaks, leg_weakness, low_back_pain, both_legs_numb]
   sometimes: [unsteady, erection_trouble, foot_numbness, weak_stream]
   risks: { cancer: 5 }
   care: emergency
@@ -45,7 +46,7 @@
   course: [2m, 10y]
   usually: [low_back_pain, walking_leg_pain]
   often: [leg_numbness, sciatic_pain]
-  sometimes: [leg_weakness, unsteady]
+  sometimes: [leg_weakness, unsteady, both_legs_numb]
   care: doctor_soon
   specialty: orthopaedics
   advice: Leg pain on walking that eases on sitting should be examined. Physiotherapy often helps.
@@ -85,7 +86,8 @@
   ages: [3, 120]
   course: [1h, 4w]
   usually: [stiff_neck, neck_pain]
-  sometimes: [headache, shoulder_pain, injury, muscle_cramps, back_pain, upper_back_pain, spine_injury]
+  often: [headache]
+  sometimes: [shoulder_pain, injury, muscle_cramps, back_pain, upper_back_pain, spine_injury]
   risks: { overuse: 2, screen_use: 2 }
   care: self_care
   raisedBy: [spine_injury]

@@ -136,8 +136,8 @@
   ages: [5, 50]
   course: [3h, 3d]
   always: [belly_pain]
-  usually: [lower_right_belly_pain, nausea]
-  often: [vomiting, fever, slight_fever, navel_pain, rigid_belly, poor_appetite]
+  usually: [lower_right_belly_pain, nausea, poor_appetite]
+  often: [vomiting, fever, slight_fever, navel_pain, rigid_belly]
   sometimes: [constipation, diarrhoea, fast_heartbeat, high_fever, limping]
   care: emergency
   specialty: general_surgery
@@ -317,7 +317,7 @@
 - name: Hernia (inguinal or umbilical)
   howCommon: uncommon
   femaleShare: 0.2
-  course: [2d, 5y]
+  course: [2h, 5y]
   always: [groin_lump]
   often: [groin_pain]
   sometimes: [lower_belly_pain, hip_pain, testicle_swelling]

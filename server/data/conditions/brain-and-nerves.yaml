@@ -5,7 +5,7 @@
   always: [headache]
   usually: [band_headache]
   often: [neck_pain]
-  sometimes: [tiredness, poor_sleep, poor_concentration, temple_pain, shoulder_pain]
+  sometimes: [tiredness, poor_sleep, poor_concentration, temple_pain, shoulder_pain, stiff_neck]
   risks: { stress: 3, screen_use: 3, missed_meal: 2 }
   care: self_care
   specialty: general_practice
@@ -312,7 +312,8 @@
   course: [1d, 3w]
   usually: [foot_numbness, leg_weakness]
   often: [unsteady, weakness, hand_numbness, limping, leg_numbness, rising_weakness]
-  sometimes: [back_pain, breathing_difficulty, swallowing_trouble, cannot_bear_weight, weak_grip, leg_pain]
+  sometimes:
+    [back_pain, breathing_difficulty, swallowing_trouble, cannot_bear_weight, weak_grip, leg_pain, both_legs_numb]
   risks: { recent_cold: 5 }
   care: emergency
   specialty: neurology

@@ -63,8 +63,7 @@
 - name: Scratched or infected cornea (corneal abrasion, keratitis)
   howCommon: uncommon
   course: [0h, 4d]
-  always: [eye_pain]
-  usually: [red_eye, watery_eyes]
+  usually: [red_eye, watery_eyes, eye_pain]
   often: [gritty_eyes, light_sensitivity, eye_injury, painful_red_eye, vision_change]
   sometimes: [sticky_eyes]
   risks: { contact_lenses: 6 }

@@ -172,7 +172,8 @@
   howCommon: common
   ages: [40, 120]
   course: [1d, 2w]
-  usually: [band_rash, skin_pain, rash]
+  always: [rash]
+  usually: [band_rash, skin_pain]
   often: [itching]
   sometimes:
     [

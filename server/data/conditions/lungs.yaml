@@ -4,7 +4,7 @@
   course: [3d, 3w]
   always: [cough]
   usually: [wet_cough]
-  often: [coloured_phlegm, tiredness, sore_throat, runny_nose, slight_fever]
+  often: [coloured_phlegm, tiredness, sore_throat, slight_fever]
   sometimes:
     [
       wheeze,
@@ -19,6 +19,7 @@
       chest_wall_pain,
       tight_chest,
       breathless_on_effort,
+      runny_nose,
     ]
   risks: { recent_cold: 3, smoker: 1.5 }
   care: self_care

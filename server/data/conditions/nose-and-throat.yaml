@@ -1,10 +1,9 @@
 - name: Common cold (viral upper respiratory infection)
   howCommon: very_common
   course: [6h, 12d]
-  usually: [cough, nose_trouble]
+  usually: [cough, nose_trouble, runny_nose]
   often:
     [
-      runny_nose,
       blocked_nose,
       sore_throat,
       sneezing,
@@ -79,7 +78,7 @@
 - name: Viral sore throat (pharyngitis)
   howCommon: very_common
   course: [6h, 8d]
-  usually: [sore_throat]
+  always: [sore_throat]
   often: [painful_swallowing, cough, slight_fever, runny_nose, headache]
   sometimes:
     [

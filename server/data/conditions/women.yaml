@@ -4,8 +4,8 @@
   femaleShare: 1
   course: [1h, 10y]
   always: [painful_periods]
-  often: [low_back_pain, belly_cramps]
-  sometimes: [nausea, headache, diarrhoea, bloating, tiredness, leg_pain]
+  often: [low_back_pain, belly_cramps, nausea]
+  sometimes: [headache, diarrhoea, bloating, tiredness, leg_pain, dizziness, vomiting]
   risks: { pregnant: 0.01 }
   care: self_care
   specialty: gynaecology

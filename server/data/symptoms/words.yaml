@@ -1,10 +1,10 @@
 # How the search reads words, both typed ones and those in the symptoms' names.
 
 # These carry no meaning of their own.
-ignored: a, an, the, i, im, ive, me, my, he, she, his, her, him, they, their, them, it, its, is, am, are, was, were, be, been, has, have, having, had, got, get, gets, getting, do, does, did, of, in, on, at, to, into, for, from, by, as, and, or, but, with, when, whenever, while, during, that, this, there, than, some, any, also, really, quite, bit, so, seems, seem, like, since, ago, symptom, symptoms, sign, signs, complains, complaining, reports, noticed, area, region, episode, episodes, onset, sensation, associated, your, you, which, upon, can, c, f, degrees, youre, hes, shes, we, our, son, daughter, husband, wife, mum, mom, dad, toddler, kid, kind, sort, though, now, still, even, lately, sometimes, yesterday, tonight, minutes, think, maybe, please, mmol, mg, dl, l, mmhg, bpm, stuff, properly
+ignored: a, an, the, i, im, ive, me, my, he, she, his, her, him, they, their, them, it, its, is, am, are, was, were, be, been, has, have, having, had, got, get, gets, getting, do, does, did, of, in, on, at, to, into, for, from, by, as, and, or, but, with, when, whenever, while, during, that, this, there, than, some, any, also, really, quite, bit, so, seems, seem, like, since, ago, symptom, symptoms, sign, signs, complains, complaining, reports, noticed, area, region, episode, episodes, onset, sensation, associated, your, you, which, upon, can, c, f, degrees, youre, hes, shes, we, our, son, daughter, husband, wife, mum, mom, dad, toddler, kid, kind, sort, though, now, still, even, lately, sometimes, yesterday, tonight, minutes, think, maybe, please, mmol, mg, dl, l, mmhg, bpm, stuff, properly, would, could, should, id, what, who, how, if, because, only, every, makes, type, size
 
 # These only tell close matches apart, and find nothing by themselves.
-weak: cannot, very, about, left, right, both, severe, mild, moderate, bad, feel, look, new, recent, constant, worse, better, more, much, lot, all, up, out, off, over, around, after, one, day, days, week, weeks, month, months, hour, hours, year, time, today, usual, unusual, keep, go, going, come, coming, will, just, no, too, thing, general, history, occasional, child, take, two, three, few, several, started, lots, loads, super, awful, horrible, nasty, weird, funny, strange, odd, again, badly, whole, went, gone, turned, became, away
+weak: cannot, very, about, left, right, both, severe, mild, moderate, bad, feel, look, new, recent, constant, worse, better, more, much, lot, all, up, out, off, over, around, after, one, day, days, week, weeks, month, months, hour, hours, year, time, today, usual, unusual, keep, go, going, come, coming, will, just, no, too, thing, general, history, occasional, child, take, two, three, few, several, started, lots, loads, super, awful, horrible, nasty, weird, funny, strange, odd, again, badly, whole, went, gone, turned, became, away, came, felt, gave, put, huge
 
 # Each word or phrase after the colon is read as the words before it.
 same:
@@ -69,7 +69,7 @@ same:
   fast: rapid, quick, racing, rapidly, quickly
   high: elevated
   heartbeat: pulse, heart rate, heart beat
-  spreading: radiating, radiates, radiation, radiate, going through, shooting, shoots, travelling down
+  spreading: radiating, radiates, radiation, radiate, going through, shooting, shoots, travelling down, goes through, goes down, travels down
   moving: movement, movements, migrating, migrated
   effort: exertion, exertional, exercise, exercising, activity
   eating: meal, meals, food, ate, eaten
@@ -91,7 +91,7 @@ same:
   worse: worsening, worsens, aggravated, worst at, worst on
   night: nocturnal, nighttime
   waking: wakes, woke, wake, woken, awakening
-  tired: fatigue, fatigued, exhausted, exhaustion
+  tired: fatigue, fatigued, exhausted, exhaustion, run down
   irritable: irritability
   confusion: confused
   nappy: diaper, diapers, nappies
@@ -112,4 +112,10 @@ same:
   throbbing: thumping, banging
   numb: gone dead, went dead, feels dead, no feeling
   drooling: dribbles, drool
+  sad: feeling down, feel down, feeling low, feel low
+  crash: run over, ran over, knocked down
+  bite: bitten, bit me, bit him, bit her
+  inhaler: puffer, reliever
+  constipation: backed up
+  chemical: cleaner, disinfectant, mouthwash, solvent, white spirit, sanitiser, sanitizer, pesticide, insecticide, kerosene, gasoline, descaler
   'no': absence, absent, not, denies, negative for, without, never, doesnt, dont, isnt, wont, hasnt, havent, didnt, will not, wouldnt, arent, wasnt

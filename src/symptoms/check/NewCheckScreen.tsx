@@ -62,7 +62,7 @@ export function NewCheckScreen(): ReactNode {
       return (
         <QuestionsStep
           input={input}
-          answered={draft.answers.length}
+          answers={draft.answers}
           isEmergency={hasEmergency(flags)}
           onAnswer={(answer) => setDraft({ ...draft, answers: [...draft.answers, answer] })}
           onUndo={() => setDraft({ ...draft, answers: draft.answers.slice(0, -1) })}

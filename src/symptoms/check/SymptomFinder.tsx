@@ -15,7 +15,8 @@ import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { useDebounced } from '@/src/ui/use-debounced';
 import type { Person } from '../wording';
-import { AreaTiles, type Area } from './AreaTiles';
+import type { Area } from './area-looks';
+import { AreaTiles } from './AreaTiles';
 import type { Choice } from './draft';
 
 const { pick: words, areas } = copy.symptoms;

@@ -10,7 +10,7 @@ import { RoundButton } from '@/src/ui/RoundButton';
 import { Row } from '@/src/ui/Row';
 import { SearchBox } from '@/src/ui/SearchBox';
 import { describeCourse, type Person } from '../wording';
-import type { Area } from './AreaTiles';
+import type { Area } from './area-looks';
 import { CourseForm } from './CourseForm';
 import type { Choice, Complaint, Draft } from './draft';
 import { StepPage } from './StepPage';

@@ -21,7 +21,7 @@ const PEOPLE = [
 
 export function WhoStep({ form, onDone }: { form: WhoForm; onDone(subject: Subject): void }): ReactNode {
   const { control, handleSubmit, asksAboutPregnancy, setIsForSomeoneElse } = form;
-  const isForSomeoneElse = useWatch({ control, name: 'isForSomeoneElse' });
+  const [isForSomeoneElse, unit] = useWatch({ control, name: ['isForSomeoneElse', 'unit'] });
   return (
     <StepPage
       step="who"
@@ -30,13 +30,22 @@ export function WhoStep({ form, onDone }: { form: WhoForm; onDone(subject: Subje
     >
       <Segments options={PEOPLE} value={isForSomeoneElse} onChange={setIsForSomeoneElse} />
       <Hint>{isForSomeoneElse ? words.usesNothing : words.usesAccount}</Hint>
-      <TextField control={control} name="amount" label={words.age} inputMode="decimal" maxLength={5} />
-      <ChoiceField
+      <TextField
         control={control}
-        name="unit"
-        label={words.ageUnit}
-        options={optionsOf(ageUnit.options, words.ageUnits)}
+        name="amount"
+        label={words.age}
+        unit={words.ageUnits[unit].toLowerCase()}
+        inputMode="decimal"
+        maxLength={5}
       />
+      {(isForSomeoneElse || unit !== 'year') && (
+        <ChoiceField
+          control={control}
+          name="unit"
+          label={words.ageUnit}
+          options={optionsOf(ageUnit.options, words.ageUnits)}
+        />
+      )}
       <ChoiceField control={control} name="sex" label={words.sex} options={optionsOf(sex.options, words.sexes)} />
       {asksAboutPregnancy && (
         <ChoiceField

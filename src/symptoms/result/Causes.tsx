@@ -7,18 +7,22 @@ import { useSheet } from '@/src/ui/overlay/sheets';
 import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
-import { inSentence } from '../wording';
+import { capitalised, inSentence } from '../wording';
 import { Disclaimer } from './Disclaimer';
 
 const words = copy.symptoms.result;
 const FIT_TONES: Record<Cause['fit'], BadgeTone> = { good: 'accent', possible: 'blue', less_likely: 'neutral' };
 
-/** Without the clinical names in brackets, which the sheet shows. */
-const everydayName = ({ name }: Cause): string => name.replace(/ \([^)]*\)$/, '');
+/** The end of "Flu (influenza)". */
+const CLINICAL_NAMES = / \(([^)]*)\)$/;
+
+const everydayName = ({ name }: Cause): string => name.replace(CLINICAL_NAMES, '');
 
 function CauseAdvice({ cause }: { cause: Cause }): ReactNode {
+  const clinicalNames = CLINICAL_NAMES.exec(cause.name)?.[1];
   return (
     <>
+      {clinicalNames ? <Text>{capitalised(clinicalNames)}</Text> : null}
       <Card>
         <Text variant="label" color="accent">
           {words.ifThisIsIt}
@@ -45,10 +49,10 @@ export function Causes({ result }: { result: CheckResult }): ReactNode {
             key={cause.name}
             title={everydayName(cause)}
             detail={cause.matches.length > 0 ? words.matches(inSentence(cause.matches)) : undefined}
-            control={<Badge label={words.fits[cause.fit]} tone={FIT_TONES[cause.fit]} />}
+            trailing={<Badge label={words.fits[cause.fit]} tone={FIT_TONES[cause.fit]} />}
             onPress={
               offersAdvice && cause.advice
-                ? () => openSheet(cause.name, () => <CauseAdvice cause={cause} />)
+                ? () => openSheet(everydayName(cause), () => <CauseAdvice cause={cause} />)
                 : undefined
             }
           >

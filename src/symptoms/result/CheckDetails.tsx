@@ -1,14 +1,14 @@
 import type { SymptomCheck } from '@halewise/core/symptoms/check';
 import type { ReactNode } from 'react';
 import { copy } from '@/src/i18n/copy';
-import { Badge } from '@/src/ui/Badge';
 import { Rows } from '@/src/ui/Card';
 import { Hint } from '@/src/ui/Hint';
 import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { describeCourse, describePerson } from '../wording';
+import { AnswerRow } from './AnswerRow';
 
-const { result: words, who, questions } = copy.symptoms;
+const { result: words, who } = copy.symptoms;
 
 /** All that a result rests on. */
 export function CheckDetails({ check }: { check: SymptomCheck }): ReactNode {
@@ -20,12 +20,8 @@ export function CheckDetails({ check }: { check: SymptomCheck }): ReactNode {
         {check.symptoms.map((symptom, place) => (
           <Row key={place} title={symptom.name} detail={describeCourse(symptom)} />
         ))}
-        {check.answers.map(({ name, reply }, place) => (
-          <Row
-            key={place}
-            title={name}
-            control={<Badge label={questions.replies[reply]} tone={reply === 'yes' ? 'blue' : 'neutral'} />}
-          />
+        {check.answers.map((answer, place) => (
+          <AnswerRow key={place} answer={answer} />
         ))}
       </Rows>
       {check.used.length === 0 ? (

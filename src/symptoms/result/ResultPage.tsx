@@ -9,7 +9,7 @@ import { Button } from '@/src/ui/Button';
 import { Page, type PageProps } from '@/src/ui/page/Page';
 import { Steps } from '@/src/ui/Steps';
 import { Text } from '@/src/ui/Text';
-import { ambulanceNote, listNames, URGENCY_TONES, type Person } from '../wording';
+import { ambulanceNote, capitalised, inSentence, URGENCY_TONES, type Person } from '../wording';
 import { Causes } from './Causes';
 import { Disclaimer } from './Disclaimer';
 
@@ -49,7 +49,7 @@ export function ResultPage({ result, person, symptoms, children, ...header }: Re
       {urgency === 'emergency' ? (
         <CriticalCard
           label={words.doNotWait}
-          headline={listNames(redFlags.map((name) => ({ name }))) || words.mayBeDangerous}
+          headline={capitalised(inSentence(redFlags)) || words.mayBeDangerous}
           detail={advice}
           reason={ambulanceNote(person, symptoms)}
           isForSomeoneElse={person.isForSomeoneElse}

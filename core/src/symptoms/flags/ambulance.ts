@@ -6,6 +6,7 @@ const WEAK_OR_NUMB_LIMB = ['hand_numbness', 'leg_numbness', 'weak_grip', 'leg_we
 /** Where the heart's pain is felt when it is not felt in the chest. */
 const REFERRED_HEART_PAIN = ['jaw_pain', 'arm_pain', 'upper_back_pain'];
 const LIKE_INDIGESTION = ['indigestion', 'heartburn', 'upper_belly_pain'];
+const DISGUISED_HEART_PAIN = [...REFERRED_HEART_PAIN, ...LIKE_INDIGESTION];
 const SHOCK = ['dizziness', 'cold_sweat', 'fast_heartbeat', 'low_pressure_reading'];
 
 /** Threats to life. The first flag that is met gives the advice, so those with first aid of their own come first. */
@@ -31,7 +32,7 @@ export const AMBULANCE_FLAGS: RedFlag[] = [
     { any: ALLERGIC_SKIN, with: ['dizziness', 'swallowing_trouble', 'hoarse_voice'] },
     { sudden: ALLERGIC_SKIN, with: ['vomiting', 'belly_pain', 'drowsiness'] },
     { any: ALLERGENS, sudden: ['lip_swelling', 'dizziness', 'swallowing_trouble', 'hoarse_voice'] },
-    { any: ALLERGENS, sudden: ['vomiting', 'cough'], with: ['rash', 'face_swelling'] },
+    { any: ALLERGENS, sudden: ['vomiting'], with: ['widespread_rash', 'face_swelling'] },
   ),
   emergency(
     'Signs of dangerously low blood sugar',
@@ -42,6 +43,7 @@ export const AMBULANCE_FLAGS: RedFlag[] = [
     'Signs of a stroke',
     'Call an ambulance, even if it has passed. Note when it began, and give nothing to eat or drink.',
     { any: ['face_droop', 'one_sided_weakness', 'speech_trouble', 'vision_loss', 'thunderclap_headache'] },
+    { severe: ['headache'], abrupt: ['headache'] },
     { recent: ['face_numbness'], with: WEAK_OR_NUMB_LIMB },
     { recent: ['double_vision', 'unequal_pupils'], with: ['headache', 'dizziness', 'unsteady', 'droopy_eyelid'] },
     { sudden: ['unsteady'], with: ['headache', 'neck_pain', 'numbness', 'vision_change'] },
@@ -88,16 +90,23 @@ export const AMBULANCE_FLAGS: RedFlag[] = [
   emergency(
     'Signs of a heart attack',
     'A heart attack can come without chest pain. Call an ambulance, sit still and do not drive yourself.',
-    { fromAge: 40, sudden: ['sweating'], with: [...REFERRED_HEART_PAIN, ...LIKE_INDIGESTION, 'shoulder_pain'] },
+    { fromAge: 40, sudden: ['sweating'], with: DISGUISED_HEART_PAIN },
+    { fromAge: 50, severe: DISGUISED_HEART_PAIN, abrupt: DISGUISED_HEART_PAIN },
     {
       fromAge: 40,
       recent: ['cold_sweat'],
-      with: [...REFERRED_HEART_PAIN, ...LIKE_INDIGESTION, 'breathless_on_effort'],
+      with: [...DISGUISED_HEART_PAIN, 'breathless_on_effort'],
     },
     { fromAge: 40, recent: ['jaw_pain'], with: ['arm_pain', 'upper_back_pain', ...LIKE_INDIGESTION] },
-    { fromAge: 50, sudden: ['cold_sweat'], with: ['nausea', 'dizziness', 'weakness', 'palpitations'] },
+    { fromAge: 50, sudden: ['cold_sweat'], with: ['nausea', 'dizziness', 'weakness', 'palpitations', 'shoulder_pain'] },
     { fromAge: 50, sudden: REFERRED_HEART_PAIN, with: ['nausea', 'dizziness', ...LIKE_INDIGESTION] },
-    { fromAge: 50, recent: ['breathless_on_effort'], with: [...REFERRED_HEART_PAIN, ...LIKE_INDIGESTION, 'nausea'] },
+    { fromAge: 50, recent: ['breathless_on_effort'], with: [...DISGUISED_HEART_PAIN, 'nausea'] },
+  ),
+  emergency(
+    'Signs of a leak in the main artery',
+    'At this age, pain like this can be bleeding inside. Call an ambulance and lie still.',
+    { fromAge: 60, severe: ['back_pain'], abrupt: ['back_pain'] },
+    { fromAge: 60, sudden: ['back_pain', 'flank_pain', 'belly_pain'], with: [...SHOCK, 'pulsing_belly'] },
   ),
   emergency(
     'Difficulty breathing',

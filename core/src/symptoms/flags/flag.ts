@@ -6,6 +6,8 @@ export interface Pattern {
   with?: string[];
   and?: string[];
   severe?: string[];
+  /** Began within the hour. */
+  abrupt?: string[];
   /** Began hours ago. */
   sudden?: string[];
   /** Began in the last three days. */

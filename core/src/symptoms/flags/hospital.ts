@@ -10,7 +10,7 @@ export const HOSPITAL_FLAGS: RedFlag[] = [
     'This needs a scan in hospital now, to prevent lasting damage.',
     { any: ['saddle_numbness'] },
     { any: ['back_pain', 'sciatic_pain'], with: ['lost_control', 'cannot_urinate'] },
-    { any: ['back_pain', 'sciatic_pain'], recent: ['leg_weakness'] },
+    { any: ['back_pain', 'sciatic_pain'], recent: ['leg_weakness', 'both_legs_numb'] },
     { any: ['sciatic_pain', 'leg_numbness', 'leg_weakness'], recent: ['urine_leaks', 'weak_stream'] },
     { severe: ['back_pain'], recent: ['urine_leaks', 'weak_stream'] },
   ),

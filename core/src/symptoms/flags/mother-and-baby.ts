@@ -34,6 +34,7 @@ export const DANGER_SIGNS: RedFlag[] = [
     },
     { underAge: THREE_MONTHS, any: ['yellow_palms', 'tiredness', 'weakness', 'mottled_skin'] },
     { underAge: THREE_MONTHS, any: ['little_urine', 'dehydration'] },
+    { underAge: 1, any: ['fast_breathing'], with: ['poor_feeding', 'tiredness', 'little_urine'] },
     { underAge: SECOND_DAY, any: ['jaundice'] },
   ),
 ];

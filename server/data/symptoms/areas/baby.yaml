@@ -2,7 +2,7 @@ area: baby
 symptoms:
   poor_feeding:
     name: Feeding poorly
-    also: poor feeding, not feeding, refusing feeds, refusing bottle, will not drink, not drinking, trouble feeding, weak suck, refusing to drink, feeding less, off feeds, will not feed, will not latch, not taking milk, refusing breast, taking less milk
+    also: poor feeding, not feeding, refusing feeds, refusing bottle, will not drink, not drinking, trouble feeding, weak suck, refusing to drink, feeding less, off feeds, will not feed, will not latch, not taking milk, refusing breast, taking less milk, will not take bottle
     kindOf: [poor_appetite]
   floppy_baby:
     name: Floppy, or moving only when touched
@@ -25,17 +25,17 @@ symptoms:
     leastCare: doctor_today
   bulging_soft_spot:
     name: Bulging soft spot on the head
-    also: bulging fontanelle, tense fontanelle, bulging soft spot
+    also: bulging fontanelle, tense fontanelle, bulging soft spot, top of head bulging
   yellow_palms:
     name: Yellow palms and soles
     also: jaundice on palms, jaundice on soles, yellow hands and feet
     kindOf: [jaundice]
   spitting_up:
     name: Bringing up milk after feeds
-    also: spitting up, posseting, baby reflux, spit up after feeding
+    also: spitting up, posseting, baby reflux, spit up after feeding, sick after feeds
   projectile_vomiting:
     name: Forceful vomiting after feeds
-    also: projectile vomiting, forceful vomiting
+    also: projectile vomiting, forceful vomiting, vomits across the room
     kindOf: [vomiting]
     leastCare: doctor_today
   jelly_stool:

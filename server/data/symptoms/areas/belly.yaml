@@ -22,11 +22,13 @@ symptoms:
     also: right upper quadrant pain, upper right belly pain, ruq pain, gallbladder pain, liver pain, murphy sign, pain under right ribs
     kindOf: [upper_belly_pain]
     emergencyIfSevere: true
+    leastCare: doctor_soon
   belly_pain_to_back:
     name: Belly pain going through to the back
     also: abdominal pain spreading to back, epigastric pain spreading to back, belly and back pain, pain spreading to back, upper belly pain spreading to back
     kindOf: [belly_pain]
     emergencyIfSevere: true
+    leastCare: doctor_soon
   navel_pain:
     name: Pain around the navel
     also: periumbilical pain, belly button pain, central abdominal pain, mid abdominal pain
@@ -40,8 +42,9 @@ symptoms:
     emergencyIfSevere: true
   lower_right_belly_pain:
     name: Pain in the lower right belly
-    also: right lower quadrant pain, rlq pain, right iliac fossa pain, pain moved to lower right, appendix pain, mcburney point tenderness, right sided belly pain, right pelvic pain, pain moving from navel to right side, pain in lower right side, appendicitis
+    also: right lower quadrant pain, rlq pain, right iliac fossa pain, pain moved to lower right, appendix pain, mcburney point tenderness, right sided belly pain, right pelvic pain, pain moving from navel to right side, pain in lower right side, appendicitis, pain moved to right side
     kindOf: [lower_belly_pain]
+    leastCare: doctor_soon
   lower_left_belly_pain:
     name: Pain in the lower left belly
     also: left lower quadrant pain, llq pain, left iliac fossa pain, left sided belly pain, left pelvic pain
@@ -57,7 +60,7 @@ symptoms:
     kindOf: [belly_pain]
   rigid_belly:
     name: Hard belly, too painful to touch
-    also: rigid abdomen, guarding, rebound tenderness, board like abdomen, abdominal rigidity, abdominal guarding, peritonism, belly pain worse with movement, hard stomach, rock hard belly, cannot touch belly, belly hurts to move, belly hurts when walking, belly hurts over bumps, stiff belly
+    also: rigid abdomen, guarding, rebound tenderness, board like abdomen, abdominal rigidity, abdominal guarding, peritonism, belly pain worse with movement, hard stomach, rock hard belly, cannot touch belly, belly hurts to move, belly hurts when walking, belly hurts over bumps, stiff belly, belly hurts when jumping
     kindOf: [belly_pain]
     leastCare: doctor_today
   nausea:
@@ -81,7 +84,7 @@ symptoms:
     leastCare: doctor_today
   vomiting_blood:
     name: Vomiting blood
-    also: haematemesis, coffee ground vomit, blood in sick, black vomit, brown grainy vomit, red vomit
+    also: haematemesis, coffee ground vomit, blood in sick, black vomit, brown grainy vomit, red vomit, sick looks like coffee, vomit looks like coffee
     kindOf: [vomiting]
   diarrhoea:
     name: Diarrhoea
@@ -118,7 +121,7 @@ symptoms:
     also: tenesmus, bowel urgency, incomplete bowel emptying, urgent need to poo
   blood_in_stool:
     name: Blood in the poo
-    also: rectal bleeding, haematochezia, bleeding from bottom, maroon stool, blood mixed with stool, toilet full of blood, blood clots in poo, red poo, blood from anus
+    also: rectal bleeding, haematochezia, bleeding from bottom, maroon stool, blood mixed with stool, toilet full of blood, blood clots in poo, red poo, blood from anus, blood in toilet, blood in nappy
   blood_on_paper:
     name: Bright blood on the toilet paper
     also: blood when wiping, bright red blood after stool, blood on toilet paper, streaks of blood on stool, bright red rectal bleeding
@@ -135,7 +138,7 @@ symptoms:
     also: bloated belly, gas, flatulence, trapped wind, farting, passing a lot of wind, rumbling stomach, wind, windy, gassy
   swollen_belly:
     name: Swollen belly
-    also: abdominal distension, distended abdomen, ascites, belly getting bigger, increased girth
+    also: abdominal distension, distended abdomen, ascites, belly getting bigger, increased girth, huge tight belly, belly like a drum
     emergencyIfSevere: true
   early_fullness:
     name: Feeling full quickly
@@ -171,7 +174,7 @@ symptoms:
     also: groin lump, hernia, groin swelling, groin bulge, bulge when coughing, belly button bulge
   stuck_hernia:
     name: A painful bulge that will not go back in
-    also: irreducible hernia, painful groin lump, hard tender hernia, lump cannot be pushed back, hernia stuck, hernia will not go back, painful hernia, hard lump in groin
+    also: irreducible hernia, painful groin lump, hard tender hernia, lump cannot be pushed back, hernia stuck, hernia will not go back, painful hernia, hard lump in groin, groin lump will not go in
     kindOf: [groin_lump]
     leastCare: doctor_today
   belly_lump:

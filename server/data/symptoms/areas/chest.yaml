@@ -5,7 +5,7 @@ symptoms:
     also: heart pain, central chest pain, substernal pain, retrosternal pain, left sided chest pain, pain behind breastbone, chest pain at rest, sudden severe chest pain, burning chest pain, chest ache, funny feeling in chest, pain in heart, pain under left breast, sternum pain
   crushing_chest_pain:
     name: Crushing or heavy chest pain
-    also: chest pressure, crushing chest pain, heavy chest, squeezing chest pain, weight on chest, elephant on chest, substernal pressure, having a heart attack, someone sitting on chest, vice around chest, gripping chest pain, heart attack
+    also: chest pressure, crushing chest pain, heavy chest, squeezing chest pain, weight on chest, elephant on chest, substernal pressure, having a heart attack, someone sitting on chest, vice around chest, gripping chest pain, heart attack, squeezing behind breastbone
     kindOf: [chest_pain]
   tight_chest:
     name: Tight chest
@@ -17,7 +17,7 @@ symptoms:
     kindOf: [chest_pain]
   pleuritic_pain:
     name: Sharp chest pain on breathing in
-    also: pleuritic chest pain, pleuritic pain, pain when breathing, pain on deep breath, pleurisy, sharp chest pain, chest pain when coughing, pain on inspiration, stabbing chest pain, pain relieved by sitting forward, chest pain worse lying down, chest pain better leaning forward, hurts to breathe, lung pain, stitch when breathing, back pain when breathing, side hurts when breathing
+    also: pleuritic chest pain, pleuritic pain, pain when breathing, pain on deep breath, pleurisy, sharp chest pain, chest pain when coughing, pain on inspiration, stabbing chest pain, pain relieved by sitting forward, chest pain worse lying down, chest pain better leaning forward, hurts to breathe, lung pain, back pain when breathing, side hurts when breathing
     kindOf: [chest_pain]
   exertional_chest_pain:
     name: Chest pain on effort
@@ -33,7 +33,7 @@ symptoms:
     kindOf: [chest_pain]
   breathing_difficulty:
     name: Difficulty breathing
-    also: shortness of breath, breathless, dyspnoea, cannot catch breath, hard to breathe, gasping, laboured breathing, respiratory distress, out of breath, breathless at rest, air hunger, sob, cannot get enough air, short of breath at rest, tripod position, fighting for breath, suffocating, asthma attack, drowning, nearly drowned, cannot breathe, struggling for air, cannot get breath, gasping for air, breathing funny, breathing problems, cannot take a deep breath
+    also: shortness of breath, breathless, dyspnoea, cannot catch breath, hard to breathe, gasping, laboured breathing, respiratory distress, out of breath, breathless at rest, air hunger, sob, cannot get enough air, short of breath at rest, tripod position, fighting for breath, suffocating, asthma attack, drowning, nearly drowned, cannot breathe, struggling for air, cannot get breath, gasping for air, breathing funny, breathing problems, cannot take a deep breath, pulled from the pool, pulled out of the water
   sudden_breathlessness:
     name: Breathlessness that came on suddenly
     also: sudden shortness of breath, sudden breathlessness, sudden dyspnoea
@@ -48,7 +48,7 @@ symptoms:
     kindOf: [breathing_difficulty]
   chest_indrawing:
     name: Ribs sucking in, or grunting with each breath
-    also: chest indrawing, retractions, intercostal recession, grunting, nasal flaring, using accessory muscles, chest sucking in, working hard to breathe, belly breathing, sucking in under ribs, tugging at neck when breathing, head bobbing, skin pulling in between ribs, tummy sucking in
+    also: chest indrawing, retractions, intercostal recession, grunting, nasal flaring, using accessory muscles, chest sucking in, working hard to breathe, belly breathing, sucking in under ribs, tugging at neck when breathing, head bobbing, skin pulling in between ribs, tummy sucking in, sucking in at the throat
     kindOf: [breathing_difficulty]
   breathless_on_effort:
     name: Getting puffed more easily on effort
@@ -69,7 +69,7 @@ symptoms:
     kindOf: [breathing_difficulty]
   wheeze:
     name: Wheezing
-    also: whistling breath, wheezy chest, whistling in chest, expiratory wheeze
+    also: whistling breath, wheezy chest, whistling in chest, expiratory wheeze, whistling noise
     leastCare: doctor_soon
   stridor:
     name: A harsh, high noise on breathing in
@@ -95,7 +95,7 @@ symptoms:
     kindOf: [cough]
   coloured_phlegm:
     name: Green, yellow or rusty phlegm
-    also: green phlegm, yellow phlegm, purulent sputum, rusty sputum, brown phlegm, coughing up green mucus, coughing up yellow mucus, productive cough with yellow sputum, productive cough with green sputum, change in sputum colour, thick phlegm, increased sputum purulence, coloured sputum, discoloured sputum
+    also: green phlegm, yellow phlegm, purulent sputum, rusty sputum, brown phlegm, coughing up green mucus, coughing up yellow mucus, productive cough with yellow sputum, productive cough with green sputum, change in sputum colour, thick phlegm, increased sputum purulence, coloured sputum, discoloured sputum, coughing up green gunk
     kindOf: [wet_cough]
   night_cough:
     name: Cough at night or after exercise
@@ -128,12 +128,12 @@ symptoms:
     emergencyIfSevere: true
   fast_heartbeat:
     name: Fast heartbeat
-    also: tachycardia, racing heart, rapid pulse, high heart rate, heart beating fast, fast heart rate, tachycardic, racing pulse
+    also: tachycardia, racing heart, rapid pulse, high heart rate, heart beating fast, fast heart rate, tachycardic, racing pulse, heart will not slow down
     kindOf: [palpitations]
     emergencyIfSevere: true
   irregular_heartbeat:
     name: Irregular heartbeat
-    also: irregular pulse, skipped beats, arrhythmia, missed beats, uneven heartbeat, heart skipping, irregular heart rhythm
+    also: irregular pulse, skipped beats, arrhythmia, missed beats, uneven heartbeat, heart skipping, irregular heart rhythm, pulse all over the place, erratic heartbeat
     kindOf: [palpitations]
     emergencyIfSevere: true
   slow_heartbeat:

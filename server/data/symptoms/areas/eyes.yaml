@@ -55,11 +55,11 @@ symptoms:
     emergencyIfSevere: true
   vision_loss:
     name: Sudden loss of sight
-    also: vision loss, blindness, blind in one eye, cannot see out of one eye, visual field loss, vision went black, amaurosis, loss of vision, cannot see, lost half my vision, went blind, vision went dark, part of vision missing, lost side vision, tunnel vision, lost sight in one eye, eye went black
+    also: vision loss, blindness, blind in one eye, cannot see out of one eye, visual field loss, vision went black, amaurosis, loss of vision, cannot see, lost half my vision, went blind, vision went dark, part of vision missing, lost side vision, tunnel vision, lost sight in one eye, eye went black, can only see half
     kindOf: [vision_change]
   vision_curtain:
     name: A shadow or curtain over the sight
-    also: curtain over vision, shadow in vision, dark veil over eye, curtain coming down over eye, curtain over eye, dark patch in vision, black spot blocking vision, shadow over eye
+    also: curtain over vision, shadow in vision, dark veil over eye, curtain coming down over eye, curtain over eye, dark patch in vision, black spot blocking vision, shadow over eye, like a curtain came down
     kindOf: [vision_loss]
   gradual_blur:
     name: Sight slowly getting worse
@@ -77,7 +77,7 @@ symptoms:
     kindOf: [vision_change]
   floaters:
     name: New floaters or flashes
-    also: floaters, flashes of light, flashing lights, spots in vision, cobwebs in vision, photopsia, seeing spots, floaters in eye, specks in vision, black dots in vision, seeing stars, sparkles in vision, flashes in eye
+    also: floaters, flashes of light, flashing lights, spots in vision, cobwebs in vision, photopsia, seeing spots, floaters in eye, specks in vision, black dots in vision, seeing stars, sparkles in vision, flashes in eye, shower of black specks
     emergencyIfSevere: true
     leastCare: doctor_today
   aura:

@@ -2,7 +2,7 @@ area: general
 symptoms:
   fever:
     name: Fever
-    also: high temperature, temperature, feverish, febrile, pyrexia, running a temperature, burning up, feeling hot, fever and chills, hot to the touch, raised temperature, hot forehead, hot head, roasting hot
+    also: high temperature, temperature, feverish, febrile, pyrexia, running a temperature, burning up, feeling hot, fever and chills, hot to the touch, raised temperature, hot forehead, hot head, roasting hot, burning hot, boiling hot
     alwaysAsk: [tropical_travel]
   high_fever:
     name: High fever, 39 °C or more
@@ -20,7 +20,7 @@ symptoms:
     also: shivering, shivery, hot and cold, goosebumps, chilly, shivers, feeling freezing
   rigors:
     name: Violent shivering
-    also: rigors, shaking chills, uncontrollable shivering, teeth chattering, fever with rigors, cannot stop shivering, shaking with cold, shaking with fever, shivering violently
+    also: rigors, shaking chills, uncontrollable shivering, teeth chattering, fever with rigors, cannot stop shivering, shaking with cold, shaking with fever, shivering violently, shaking uncontrollably
     kindOf: [chills]
     leastCare: doctor_today
   low_temperature:
@@ -30,16 +30,16 @@ symptoms:
     leastCare: doctor_today
   tiredness:
     name: Tiredness
-    also: decreased activity, less active, fatigue, exhausted, exhaustion, no energy, low energy, loss of energy, worn out, run down, lethargy, lethargic, sluggish, tired all the time, listless, drained, wiped out, knackered, shattered, weary, no stamina, cannot get out of bed, not playing, zonked, jet lag
+    also: decreased activity, less active, fatigue, exhausted, exhaustion, no energy, low energy, loss of energy, worn out, run down, lethargy, lethargic, sluggish, tired all the time, listless, drained, wiped out, knackered, shattered, weary, no stamina, cannot get out of bed, not playing, zonked, jet lag, quieter than usual
   feeling_unwell:
     name: Feeling generally unwell
-    also: malaise, feeling ill, unwell, under the weather, off colour, poorly, looks ill, not myself, not himself, not herself, not feeling well, toxic appearance, feel rotten, feel rough, something is wrong, very ill, never felt this ill, sepsis
+    also: malaise, feeling ill, unwell, under the weather, off colour, poorly, looks ill, not myself, not himself, not herself, not feeling well, toxic appearance, feel rotten, something is wrong, very ill, never felt this ill, sepsis
   weakness:
     name: Weak all over
     also: weakness, general weakness, feeling weak, no strength, asthenia, muscle weakness, too weak to stand, sudden weakness, feeble
   body_aches:
     name: Aching muscles
-    also: body aches, myalgia, general aches and pains, pain all over, widespread pain, flu like symptoms, flu, general aches, muscle stiffness, muscle and joint pain, muscle tension, achy, aching all over, sore all over, everything hurts, sore muscles after exercise, strained muscle, sore muscles after gym, sore after workout
+    also: body aches, myalgia, general aches and pains, pain all over, widespread pain, flu like symptoms, flu, general aches, muscle stiffness, muscle and joint pain, muscle tension, everything hurts, sore muscles after exercise, strained muscle, sore muscles after gym, sore after workout, fluey
     canWaitIfSevere: true
   sweating:
     name: Sweating a lot
@@ -75,7 +75,7 @@ symptoms:
     also: thirst, excessive thirst, polydipsia, drinking a lot of water, always thirsty, increased thirst, drinking more than usual
   dehydration:
     name: Signs of dehydration
-    also: dehydrated, dehydration, sunken eyes, no tears, dry mucous membranes, poor skin turgor, sunken soft spot, sunken fontanelle, dried out, no tears when crying
+    also: dehydrated, dehydration, sunken eyes, no tears, dry mucous membranes, poor skin turgor, sunken soft spot, sunken fontanelle, no tears when crying
     emergencyIfSevere: true
     leastCare: doctor_today
   pale_skin:
@@ -121,7 +121,7 @@ symptoms:
     also: frequent infections, recurring infections, always getting ill
   drowsiness:
     name: Very drowsy or hard to wake
-    also: drowsy, difficult to wake, hard to rouse, somnolence, stupor, reduced level of consciousness, obtunded, unusually sleepy, very sleepy, extremely sleepy, too sleepy to feed, barely responsive, less responsive, not alert, cannot stay awake, cannot keep eyes open, keeps falling asleep, drifting in and out, barely conscious, cannot wake, not waking for feeds, semi conscious, very groggy, sleepy and floppy, glazed over
+    also: drowsy, difficult to wake, hard to rouse, somnolence, stupor, reduced level of consciousness, obtunded, unusually sleepy, very sleepy, extremely sleepy, too sleepy to feed, barely responsive, less responsive, not alert, cannot stay awake, cannot keep eyes open, keeps falling asleep, drifting in and out, barely conscious, cannot wake, not waking for feeds, semi conscious, very groggy, sleepy and floppy, glazed over, will not open eyes
   unresponsive:
     name: Unconscious and not waking
     also: unresponsive, unconscious, not responding, coma, will not wake up, unrousable, no response, baby will not wake, no pulse, lifeless, cardiac arrest

@@ -6,7 +6,7 @@ symptoms:
     alwaysAsk: [thunderclap_headache]
   thunderclap_headache:
     name: Sudden, worst-ever headache
-    also: thunderclap headache, worst headache of my life, sudden severe headache, worst headache, explosive headache, sudden excruciating headache, never had a headache this bad, sudden headache, headache came on in seconds, like being hit on the head, head exploding, pop in head, headache during sex, worst pain ever in head
+    also: thunderclap headache, worst headache of my life, sudden severe headache, worst headache, explosive headache, sudden excruciating headache, never had a headache this bad, sudden headache, headache came on in seconds, like being hit on the head, head exploding, pop in head, headache during sex, worst pain ever in head, headache came on like a bang
     kindOf: [headache]
   one_sided_headache:
     name: Headache on one side
@@ -18,7 +18,7 @@ symptoms:
     kindOf: [headache]
   band_headache:
     name: Headache like a tight band
-    also: tension headache, pressure around head, pressing headache, dull headache, headache on both sides, band around head, head pressure, squeezing headache
+    also: tension headache, pressure around head, pressing headache, dull headache, headache on both sides, band around head, head pressure, squeezing headache, tight head
     kindOf: [headache]
   morning_headache:
     name: Headache that is worst on waking
@@ -34,7 +34,7 @@ symptoms:
     kindOf: [headache]
   dizziness:
     name: Dizziness
-    also: dizzy spells, giddy, woozy, lightheaded, feeling faint, nearly fainted, presyncope, about to pass out, feel like passing out, near syncope, almost fainted, feel like fainting, going to faint, nearly passed out, almost passed out, nearly collapsed, faint, nearly blacked out, head swimming, faint feeling
+    also: dizzy spells, giddy, woozy, lightheaded, feeling faint, nearly fainted, presyncope, about to pass out, feel like passing out, near syncope, almost fainted, feel like fainting, going to faint, nearly passed out, almost passed out, nearly collapsed, faint, nearly blacked out, head swimming, faint feeling, felt like passing out
   vertigo:
     name: The room seems to spin
     also: vertigo, spinning, room spinning, spinning sensation, head spinning
@@ -52,14 +52,14 @@ symptoms:
     also: passed out, blackout, collapse, loss of consciousness, fainting spell, collapsed, found on the floor, fell unconscious
   seizure:
     name: A seizure or fit
-    also: seizure, fit, convulsion, jerking, tonic clonic, shaking and unresponsive, jerking of arms and legs, eyes rolled back, febrile convulsion, tongue biting, bitten tongue, fitting, having a fit, stiff and jerking, foaming at the mouth, body jerking, went stiff and shook, epileptic fit
+    also: seizure, fit, convulsion, jerking, tonic clonic, shaking and unresponsive, jerking of arms and legs, eyes rolled back, febrile convulsion, tongue biting, bitten tongue, fitting, having a fit, stiff and jerking, foaming at the mouth, body jerking, went stiff and shook, epileptic fit, stiffened and shook, twitching and not responding
   staring_spells:
     name: Blank staring spells
     also: absence seizures, staring into space, zoning out, blank spells, vacant episodes
     leastCare: doctor_soon
   confusion:
     name: New confusion
-    also: confusion, confused, disoriented, disorientation, delirium, delirious, altered mental status, not making sense, muddled, acting strangely, altered consciousness, incoherent, altered mental state, mental status change, talking nonsense, talking gibberish, behaving oddly, acting weird, acting odd, acting drunk, does not recognise me, does not know where he is, mixed up, rambling, behaving strangely, bewildered, acting funny, forgot where he was, forgot own name
+    also: confusion, confused, disoriented, disorientation, delirium, delirious, altered mental status, not making sense, muddled, acting strangely, altered consciousness, incoherent, altered mental state, mental status change, talking nonsense, talking gibberish, behaving oddly, acting weird, acting odd, acting drunk, does not recognise me, does not know where he is, mixed up, rambling, behaving strangely, bewildered, acting funny, forgot where he was, forgot own name, does not know who I am, does not know what day it is
   memory_loss:
     name: Becoming forgetful
     also: memory loss, forgetful, memory problems, forgetting things, repeating questions, getting lost, getting lost in familiar places, cognitive decline, amnesia, misplacing things, cannot remember, keeps repeating
@@ -76,7 +76,7 @@ symptoms:
     also: one sided weakness, hemiparesis, hemiplegia, arm weakness, left sided weakness, right sided weakness, numbness on one side, weak arm and leg, paralysis, unilateral weakness, numb face and arm, sudden weakness in one arm or leg, cannot move arm, cannot lift one arm, one side weak, having a stroke, no strength in one arm, dragging one leg, leg dragging, arm went limp, dead arm, arm will not work, arm and leg numb, numb down one side, tingling down one side, half of body numb, cannot raise arm, one arm weak, one leg weak, heavy arm and leg, arm keeps dropping, leaning to one side, paralysed, cannot move hand, floppy arm, cannot feel left side, cannot feel right side, cannot move one side, cannot feel arm, cannot feel half of body, left side numb, right side numb, arm feels dead
   speech_trouble:
     name: Slurred or muddled speech
-    also: slurred speech, trouble speaking, aphasia, dysarthria, dysphasia, cannot find words, garbled speech, slurring words, loss of speech, jumbled words, slurring, cannot get words out, words coming out wrong, mixing up words, talking funny, speech sounds drunk, cannot understand speech, mumbling, wrong words
+    also: slurred speech, trouble speaking, aphasia, dysarthria, dysphasia, cannot find words, garbled speech, slurring words, loss of speech, jumbled words, slurring, cannot get words out, words coming out wrong, mixing up words, talking funny, speech sounds drunk, cannot understand speech, mumbling, wrong words, does not sound right when talking
   unsteady:
     name: Unsteady on the feet
     also: unsteady, loss of balance, ataxia, off balance, clumsy, poor coordination, staggering, unsteady gait, balance problems, unsteady walking, keeps falling over, cannot walk straight, wobbly, stumbling, walking like drunk, veering to one side, bumping into things, uncoordinated, falling to one side, wobbly on feet
@@ -90,7 +90,7 @@ symptoms:
     kindOf: [numbness]
   face_numbness:
     name: Numb or tingling face
-    also: numb face, tingling face, numb cheek, one side of face numb, half of face numb, face feels strange, numb tongue
+    also: numb face, tingling face, numb cheek, one side of face numb, half of face numb, numb tongue
     kindOf: [numbness]
     leastCare: doctor_soon
   tremor:

@@ -10,7 +10,7 @@ symptoms:
     kindOf: [injury]
   deformity:
     name: A limb looks bent or out of place
-    also: deformity, deformed limb, broken bone, bone sticking out, dislocated, fracture, leg shortened and turned out, crooked arm, heard a snap, deformed wrist, bone poking through skin, open fracture, broken arm, broken leg, shoulder popped out, bent the wrong way, broken wrist, broken ankle, dislocated shoulder
+    also: deformity, deformed limb, broken bone, bone sticking out, dislocated, fracture, leg shortened and turned out, crooked arm, heard a snap, deformed wrist, bone poking through skin, open fracture, broken arm, broken leg, shoulder popped out, bent the wrong way, broken wrist, broken ankle, dislocated shoulder, bone is showing, wrist looks wonky
     kindOf: [injury]
     leastCare: emergency
   head_injury:
@@ -36,7 +36,7 @@ symptoms:
     leastCare: doctor_today
   major_trauma:
     name: A serious crash, fall or stab wound
-    also: car crash, car accident, road accident, fall from height, stab wound, gunshot, hit by car, fell off ladder, fell off roof, fell down stairs, motorbike crash, run over, stabbed, been shot, crushed by, finger cut off, amputation, impaled, thrown from horse, strangled
+    also: car crash, car accident, road accident, fall from height, stab wound, gunshot, hit by car, fell off ladder, fell off roof, fell down stairs, motorbike crash, run over, stabbed, been shot, crushed by, finger cut off, amputation, impaled, thrown from horse, strangled, hand caught in machine, came off motorbike, fell from a tree, fell out of window
     kindOf: [injury]
   bruise:
     name: A bruise
@@ -56,18 +56,18 @@ symptoms:
     also: severe bleeding, heavy bleeding, spurting blood, uncontrolled bleeding, losing a lot of blood, bleeding will not stop, gushing blood, blood everywhere, pouring blood, bleeding a lot, cut will not stop bleeding, soaking through bandage
   burn:
     name: A burn or scald
-    also: burnt, scald, burned hand, boiling water, thermal burn, small burn, minor burn, superficial burn, oven burn, steam burn
+    also: burnt, scald, burned hand, boiling water, thermal burn, small burn, minor burn, superficial burn, oven burn, steam burn, spilled hot tea, spilled hot water, hot oil on skin, hot coffee on skin, touched hot stove
     emergencyIfSevere: true
   deep_burn:
     name: A large, deep, chemical or electrical burn
-    also: large burn, deep burn, chemical burn, electrical burn, charred skin, electrocuted, had an electric shock, burn on face, acid burn, white leathery burn, clothes caught fire, struck by lightning, third degree burn
+    also: large burn, deep burn, chemical burn, electrical burn, charred skin, electrocuted, had an electric shock, burn on face, acid burn, white leathery burn, clothes caught fire, struck by lightning, third degree burn, finger in socket, touched live wire
     kindOf: [burn]
   sunburn:
     name: Sunburn
     also: sunburnt, red skin after sun, too much sun, sun exposure
   insect_bite:
     name: An insect bite or sting
-    also: insect bite, bee sting, wasp sting, mosquito bites, bug bite, stung, spider bite, insect sting, stung by a bee, flea bites
+    also: insect bite, bee sting, wasp sting, mosquito bites, bug bite, stung, spider bite, insect sting, stung by a bee, flea bites, bites on ankles, bites on legs, bed bugs, midge bites, nettle sting, jellyfish sting
   tick_bite:
     name: A tick bite
     also: tick, tick exposure, hiking in woods, camping, walking in long grass, wooded area
@@ -78,7 +78,7 @@ symptoms:
     leastCare: doctor_today
   snake_bite:
     name: A snake bite or scorpion sting
-    also: snake bite, snakebite, scorpion sting, venomous bite
+    also: snake bite, snakebite, scorpion sting, venomous bite, adder bite, viper bite, rattlesnake bite, black widow bite
   eye_injury:
     name: Something hit or went into the eye
     also: eye injury, scratched eye, poked in eye, metal in eye, eye trauma
@@ -94,7 +94,7 @@ symptoms:
     kindOf: [eye_injury]
   poisoning:
     name: An overdose, or swallowed something harmful
-    also: overdose, poisoning, took too many pills, swallowed poison, swallowed battery, drank bleach, swallowed magnets, toxic ingestion, paracetamol overdose, drank antifreeze, drank pesticide, swallowed cleaning fluid, ate wild mushrooms, took too much paracetamol, took a whole bottle, ate tablets, swallowed tablets, button battery, drank cleaning product, ate laundry pod, drank petrol, ate rat poison, ate poisonous berries, took too much insulin, alcohol poisoning, drank chemicals, got into the medicine, swallowed detergent, took too much medicine, drink spiked, drank weedkiller, drank dishwasher liquid, drank drain cleaner, drank paraffin, drank vape liquid, ate dishwasher tablet, swallowed something poisonous, drank nail polish remover, drank disinfectant, ate a plant
+    also: overdose, poisoning, took too many pills, swallowed poison, swallowed battery, drank bleach, swallowed magnets, toxic ingestion, paracetamol overdose, drank antifreeze, drank pesticide, swallowed cleaning fluid, ate wild mushrooms, took too much paracetamol, took a whole bottle, ate tablets, swallowed tablets, button battery, drank cleaning product, ate laundry pod, drank petrol, ate rat poison, ate poisonous berries, took too much insulin, alcohol poisoning, drank chemicals, swallowed detergent, took too much medicine, drink spiked, drank weedkiller, drank dishwasher liquid, drank drain cleaner, drank paraffin, drank vape liquid, ate dishwasher tablet, swallowed something poisonous, drank nail polish remover, drank disinfectant, ate a plant, took a double dose, ate berries from the garden, swallowed a chemical
   swallowed_object:
     name: Swallowed a coin or other small object
     also: swallowed coin, swallowed toy, swallowed object, swallowed marble, swallowed bead

@@ -113,7 +113,7 @@ symptoms:
     also: thigh pain, shin pain, heavy legs, hamstring pain, limb pain, lower leg pain, shin splints, growing pains
   calf_pain:
     name: Calf pain
-    also: pain in back of lower leg, tight calf, pain behind knee
+    also: pain in back of lower leg, tight calf, pain behind knee, back of leg hurts
     kindOf: [leg_pain]
     alwaysAsk: [recent_surgery, immobility]
   walking_leg_pain:
@@ -125,7 +125,7 @@ symptoms:
     also: leg swelling, swollen ankle, swollen foot, lower leg swelling
   one_leg_swelling:
     name: One leg is swollen
-    also: swollen calf, unilateral leg swelling, one calf bigger, painful swollen leg, swollen left leg, swollen right leg, painful swollen calf, tight swollen calf, blood clot in leg
+    also: swollen calf, unilateral leg swelling, one calf bigger, painful swollen leg, swollen left leg, swollen right leg, painful swollen calf, tight swollen calf, blood clot in leg, one leg bigger than the other
     kindOf: [leg_swelling]
     alwaysAsk: [recent_surgery, immobility]
     leastCare: doctor_today
@@ -144,7 +144,7 @@ symptoms:
     leastCare: emergency
   cold_fingers:
     name: Fingers turn white or blue in the cold
-    also: raynauds, cold hands and feet, white fingers, cold hands, blue fingers, cold extremities, fingers change colour, cold feet
+    also: raynauds, cold hands and feet, white fingers, cold hands, blue fingers, cold extremities, fingers change colour, cold feet, icy hands and feet
   chilblains:
     name: Itchy, red toes or fingers after cold
     also: chilblains, itchy red toes, itchy red fingers, burning itchy toes, itchy swollen toes
@@ -168,14 +168,18 @@ symptoms:
     kindOf: [numbness]
   leg_numbness:
     name: Numb or tingling leg
-    also: numb leg, tingling leg, numb thigh, cannot feel legs, no feeling in legs
+    also: numb leg, tingling leg, numb thigh
     kindOf: [numbness]
+  both_legs_numb:
+    name: Both legs are numb
+    also: cannot feel legs, no feeling in both legs, both legs tingling, numb from the waist down
+    kindOf: [leg_numbness]
   weak_grip:
     name: Weak grip
     also: dropping things, hand weakness, clumsy hand, cannot grip, cannot hold things, hand not working, cannot hold a cup, hand will not grip
   leg_weakness:
     name: Weak legs
-    also: muscle weakness in legs, foot drop, legs giving way, weakness in both legs, weak foot, cannot lift foot, cannot move legs, legs getting weaker, legs buckling, jelly legs, legs will not work, legs collapsed
+    also: muscle weakness in legs, foot drop, legs giving way, weakness in both legs, weak foot, cannot lift foot, cannot move legs, legs getting weaker, legs buckling, jelly legs, legs will not work, legs collapsed, legs gave way
     emergencyIfSevere: true
     leastCare: doctor_today
   rising_weakness:
@@ -185,7 +189,7 @@ symptoms:
     leastCare: emergency
   cannot_bear_weight:
     name: Cannot stand on or use a limb
-    also: cannot bear weight, cannot walk, cannot put weight on foot, refusing to walk, cannot use arm, cannot stand, non weight bearing, will not walk, cannot get up, will not move arm, not using arm, will not stand, cannot walk on it
+    also: cannot bear weight, cannot walk, cannot put weight on foot, refusing to walk, cannot use arm, cannot stand, non weight bearing, will not walk, will not move arm, not using arm, will not stand, cannot walk on it, cannot get up off the floor, refuses to put weight on leg, will not put weight on leg
     emergencyIfSevere: true
     leastCare: doctor_today
   limping:

@@ -7,7 +7,7 @@ symptoms:
     leastCare: doctor_today
   sudden_testicle_pain:
     name: Sudden, severe pain in a testicle
-    also: sudden testicular pain, high riding testicle, twisted testicle, sudden scrotal pain
+    also: sudden testicular pain, high riding testicle, twisted testicle, sudden scrotal pain, one testicle higher than the other
     kindOf: [testicle_pain]
   testicle_swelling:
     name: Swollen testicle or scrotum

@@ -17,15 +17,15 @@ symptoms:
     ages: [6, 120]
   self_harm:
     name: Thoughts of suicide or self-harm
-    also: suicidal, suicidal thoughts, suicidal ideation, want to die, self harm, kill myself, end my life, cutting myself, better off dead, suicide plan, thoughts of hurting myself, thoughts of death, do not want to live, suicide, thinking about suicide, thoughts of ending it all, life is not worth living, wish I was dead, want to hurt myself, want to harm myself, want to cut myself, urge to hurt myself, thinking of hurting myself, might hurt myself, plan to hurt myself, harming myself, hurt myself on purpose, do not want to be here anymore, cannot go on, cannot go on anymore, no reason to live, nothing to live for, do not want to be alive, take my own life, ending it, want to end it, want it all to stop, want to disappear forever, planning to overdose, want to jump, hang myself, do not want to wake up, giving up on life, tired of living, cut my wrists, slit my wrists, no point in living, do not see the point anymore, better off if I was dead
+    also: suicidal, suicidal thoughts, suicidal ideation, want to die, self harm, kill myself, end my life, cutting myself, better off dead, suicide plan, thoughts of hurting myself, thoughts of death, do not want to live, suicide, thinking about suicide, thoughts of ending it all, life is not worth living, wish I was dead, want to hurt myself, want to harm myself, want to cut myself, urge to hurt myself, thinking of hurting myself, might hurt myself, plan to hurt myself, harming myself, hurt myself on purpose, do not want to be here anymore, cannot go on, cannot go on anymore, no reason to live, nothing to live for, do not want to be alive, take my own life, ending it, want to end it, want it all to stop, want to disappear forever, planning to overdose, want to jump, hang myself, do not want to wake up, giving up on life, tired of living, cut my wrists, slit my wrists, no point in living, do not see the point anymore, better off if I was dead, nobody would miss me, hurting myself
     ages: [6, 120]
   harm_others:
     name: Thoughts of harming a baby or someone else
-    also: thoughts of harming baby, thoughts of hurting baby, want to hurt someone, homicidal thoughts, want to shake baby, want to kill someone, afraid I will hurt my baby
+    also: thoughts of harming baby, thoughts of hurting baby, want to hurt someone, homicidal thoughts, want to shake baby, want to kill someone, afraid I will hurt my baby, feel like hurting the baby
     ages: [6, 120]
   anxiety:
     name: Feeling anxious
-    also: anxiety, worry, nervous, on edge, constant worrying, tense, excessive worry, overwhelmed, stressed out, overthinking
+    also: anxiety, worry, nervous, on edge, constant worrying, tense, excessive worry, overwhelmed, stressed out, overthinking, cannot switch off
     ages: [3, 120]
   panic:
     name: Sudden waves of fear
@@ -48,7 +48,7 @@ symptoms:
     also: restless, agitation, agitated, cannot sit still, writhing, cannot get comfortable, pacing
   poor_sleep:
     name: Trouble sleeping
-    also: insomnia, cannot sleep, waking at night, poor sleep, waking early, cannot fall asleep, disturbed sleep, not sleeping, restless sleep, sleepless
+    also: insomnia, cannot sleep, waking at night, poor sleep, waking early, cannot fall asleep, disturbed sleep, not sleeping, restless sleep, sleepless, have not slept for days, cannot drop off
   daytime_sleepiness:
     name: Sleepier than usual
     also: daytime sleepiness, sleepy, nodding off, sleeping too much, unrefreshing sleep, hypersomnia, daytime drowsiness, falling asleep in the day, sleepy during the day, sleeping more than usual, sleeping all day, groggy, dozy

@@ -26,7 +26,7 @@ symptoms:
     kindOf: [rash]
   non_blanching_rash:
     name: A rash that does not fade under a glass
-    also: non blanching rash, petechiae, purpura, purple spots, petechial rash, purple rash, purpuric rash, pinprick blood spots, rash does not fade when pressed, nonblanching rash, rash does not fade, spots do not fade, glass test, dark red dots, rash like bruises, blood spots under skin, pinprick rash, tiny red dots that stay, purple blotches, purple dots, spots do not go away when pressed, rash stays when pressed, rash does not disappear under glass, meningitis rash
+    also: non blanching rash, petechiae, purpura, purple spots, petechial rash, purple rash, purpuric rash, pinprick blood spots, rash does not fade when pressed, nonblanching rash, rash does not fade, spots do not fade, glass test, dark red dots, rash like bruises, blood spots under skin, pinprick rash, tiny red dots that stay, purple blotches, purple dots, spots do not go away when pressed, rash stays when pressed, rash does not disappear under glass, meningitis rash, red pinprick spots, spots like bruises
     kindOf: [rash]
   hives:
     name: Raised, itchy welts
@@ -92,7 +92,7 @@ symptoms:
     leastCare: doctor_soon
   dry_skin:
     name: Dry or flaky skin
-    also: dry cracked hands, dry skin, flaky skin, cracked skin, rough skin, scaly skin, xerosis, thickened skin, dry patches
+    also: dry cracked hands, dry skin, flaky skin, cracked skin, rough skin, scaly skin, xerosis, thickened skin, dry patches, chapped hands
     canWaitIfSevere: true
   dry_itchy_skin:
     name: Dry, itchy skin
@@ -117,13 +117,13 @@ symptoms:
     also: swelling, local swelling, swelling at the site, swollen arm, swelling around sting, swelling around bite, skin swelling, swollen forehead, swollen thigh, swollen area
   face_swelling:
     name: Swollen face or hands
-    also: swollen face, swollen hands, swollen fingers, rings too tight
+    also: swollen face, swollen hands, swollen fingers, rings too tight, rings will not fit
   boil:
     name: A painful lump with pus
     also: boil, abscess, painful skin lump, pus filled lump, furuncle, red tender lump, pus, pus beside nail, lump with pus, ingrown hair, painful lump on tailbone
   infected_wound:
     name: A wound that is red or oozing
-    also: infected wound, pus from wound, infected cut, wound discharge, red wound, wound opening, stitches oozing, smelly wound, scar red and hot, infected bite, infected piercing, red belly button, smelly cord stump
+    also: infected wound, pus from wound, infected cut, wound discharge, red wound, wound opening, stitches oozing, smelly wound, scar red and hot, infected bite, infected piercing, red belly button, smelly cord stump, caesarean scar oozing, c section scar oozing, scar oozing
     leastCare: doctor_today
   golden_crusts:
     name: Sores with golden crusts

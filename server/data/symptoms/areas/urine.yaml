@@ -33,7 +33,7 @@ symptoms:
     leastCare: doctor_today
   cannot_urinate:
     name: Cannot pee despite a full bladder
-    also: urinary retention, cannot pass urine, cannot pee, distended bladder, bladder feels full, need to pee but cannot, blocked catheter, nothing comes out when I pee
+    also: urinary retention, cannot pass urine, cannot pee, distended bladder, bladder feels full, need to pee but cannot, blocked catheter, nothing comes out when I pee, bursting but cannot go
     emergencyIfSevere: true
     leastCare: emergency
   weak_stream:
@@ -44,15 +44,15 @@ symptoms:
     also: urinary incontinence, incontinence, wetting myself, bedwetting, wetting the bed, leaking when coughing or sneezing, stress incontinence, wetting herself, wetting himself
   lost_control:
     name: New loss of bladder or bowel control
-    also: loss of bladder control, loss of bowel control, faecal incontinence, bowel incontinence, soiling, pooed myself, cannot control bladder, cannot control bowels, cannot feel when I pee
+    also: loss of bladder control, loss of bowel control, faecal incontinence, bowel incontinence, soiling, pooed myself, cannot control bladder, cannot control bowels, cannot feel when I pee, cannot tell when I need to pee
     leastCare: doctor_today
   flank_pain:
     name: Pain in the side, below the ribs
-    also: flank pain, loin pain, kidney pain, side pain, costovertebral angle tenderness, pain in side and back, renal angle tenderness, cva tenderness
+    also: flank pain, loin pain, kidney pain, side pain, costovertebral angle tenderness, pain in side and back, renal angle tenderness, cva tenderness, stitch in side
     emergencyIfSevere: true
   flank_to_groin_pain:
     name: Waves of pain from the side to the groin
-    also: loin to groin pain, flank pain spreading to groin, renal colic, pain spreading to groin, back pain spreading to groin, colicky flank pain, pain in side and groin
+    also: loin to groin pain, flank pain spreading to groin, renal colic, pain spreading to groin, back pain spreading to groin, colicky flank pain, pain in side and groin, pain from back to groin
     kindOf: [flank_pain]
     emergencyIfSevere: true
   genital_sores:

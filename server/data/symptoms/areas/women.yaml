@@ -7,7 +7,7 @@ symptoms:
     leastCare: doctor_soon
   heavy_vaginal_bleeding:
     name: Vaginal bleeding that soaks a pad an hour
-    also: heavy vaginal bleeding, soaking pads, passing large clots, heavy bleeding after birth, postpartum haemorrhage, passing tissue, soaking a pad every hour, flooding, golf ball clots, big clots, bleeding through pads
+    also: heavy vaginal bleeding, soaking pads, passing large clots, heavy bleeding after birth, postpartum haemorrhage, passing tissue, soaking a pad every hour, flooding, golf ball clots, big clots, bleeding through pads, plum sized clots
     kindOf: [vaginal_bleeding]
   bleeding_between_periods:
     name: Bleeding between periods or after sex

@@ -50,6 +50,21 @@ describe('the analysis', () => {
     expect(urgencyOf(person([finding(id, hours, 'severe')]))).toBe(expected);
   });
 
+  test.each(['missed_period', 'pale_skin', 'lost_interest', 'stiff_neck', 'leg_swelling', 'weight_loss'])(
+    'of %s alone is no emergency',
+    (id) => {
+      expect(urgencyOf(person([finding(id, 4)]))).not.toBe('emergency');
+    },
+  );
+
+  test('of a limb that is suddenly cold and pale is an emergency at an age when its cause is rare', () => {
+    expect(urgencyOf(person([finding('cold_limb', 1, 'mild')], { age: 12 }))).toBe('emergency');
+  });
+
+  test('of a runny nose with a cough names a cold first', () => {
+    expect(causesOf(reporting(['runny_nose', 'cough']))[0]).toMatch(/^Common cold/);
+  });
+
   test('sends a cough to a doctor once it has outlasted its usual course', () => {
     expect(assess(person([finding('cough', 1000, 'mild')])).urgency).toBe('see_doctor');
   });

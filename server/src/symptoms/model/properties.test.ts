@@ -38,7 +38,8 @@ const emergencySigns = fc
         oneOf(pattern.with, 'mild'),
         oneOf(pattern.and, 'mild'),
         oneOf(pattern.severe, 'severe'),
-        oneOf(pattern.sudden, 'mild'),
+        oneOf(pattern.abrupt, 'mild'),
+        oneOf(pattern.sudden, 'mild', 12),
         oneOf(pattern.recent, 'mild', 72),
         oneOf(pattern.lasting, 'mild', 24),
       )

@@ -86,6 +86,10 @@ test.each([
   expect(firstFor(q, { age, sex })).toBe(id);
 });
 
+test('a pain in one place brings no pain from another', () => {
+  expect(findSymptoms({ q: 'tummy ache' }).map(({ id }) => id)).not.toContain('body_aches');
+});
+
 test('a man is offered no symptom of women that he did not name', () => {
   expect(findSymptoms({ q: 'genital itching', sex: 'male' }).map(({ area }) => area)).not.toContain('women');
 });
