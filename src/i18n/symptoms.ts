@@ -127,6 +127,7 @@ export const symptoms = {
     vaginal_bleeding: 'Unexpected vaginal bleeding',
     heavy_vaginal_bleeding: 'Vaginal bleeding that soaks a pad an hour',
     leaking_fluid: 'Fluid leaking from the vagina',
+    contractions: 'Regular contractions',
     fewer_movements: 'Baby is moving less',
     headache: 'Headache',
     vision_change: 'Changed or blurred vision',

@@ -38,6 +38,7 @@ test.each([
   [['pregnant', 'vaginal_bleeding'], MATERNAL],
   [['pregnant', 'high_pressure_reading', 'headache'], MATERNAL],
   [['pregnant_in_last_year', 'fever'], MATERNAL],
+  [['contractions'], 'Signs of labour'],
   [['fewer_movements'], MATERNAL],
   [['lower_right_belly_pain', 'diarrhoea', 'vomiting'], BELLY],
   [['fever', 'headache', 'widespread_rash', 'tick_bite'], 'Signs of a tick-borne spotted fever'],

@@ -25,6 +25,9 @@ export const DANGER_SIGNS: RedFlag[] = [
     { any: ['pregnant_in_last_year'], with: ['smelly_discharge'] },
     { any: ['recent_birth'], with: ['elation', 'personality_change'] },
   ),
+  emergency('Signs of labour', 'Call your maternity unit now. Before 37 weeks, you need to be seen at once.', {
+    any: ['contractions'],
+  }),
   emergency(
     'A danger sign in a young baby',
     'Young babies become very ill very fast. Keep the baby warm and go to hospital now.',

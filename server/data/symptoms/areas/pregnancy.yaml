@@ -10,7 +10,6 @@ symptoms:
   contractions:
     name: Regular contractions
     also: contractions, tightenings, labour pains, in labour, belly tightening, uterine contractions, regular cramps, pains every few minutes, mucus plug, bloody show
-    leastCare: emergency
   baby_coming:
     name: An urge to push, or the cord or baby is showing
     also: urge to push, cord coming out, cord prolapse, giving birth now, cord hanging out, baby is being born, crowning
