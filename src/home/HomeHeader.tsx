@@ -10,13 +10,15 @@ import { useUser } from '@/src/store/hooks';
 import { Avatar } from '@/src/ui/Avatar';
 import { RoundButton } from '@/src/ui/RoundButton';
 import { Text } from '@/src/ui/Text';
+import { useIsLargeText } from '@/src/ui/use-is-large-text';
 
 export function HomeHeader(): ReactNode {
   const { name } = useUser();
   const hour = useNow().getHours();
+  const width = useIsLargeText() ? 'basis-full' : 'basis-48';
   return (
     <View className="flex-row flex-wrap-reverse items-end justify-end gap-1">
-      <Text role="heading" variant="greeting" className="shrink grow basis-48">
+      <Text role="heading" variant="greeting" className={`max-w-full shrink grow ${width}`}>
         {copy.home.greeting(hour, firstName(name))}
       </Text>
       <View className="flex-row gap-2">

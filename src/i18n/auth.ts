@@ -5,7 +5,7 @@ export const auth = {
   promise: 'Your readings, medicines and hospital records together, with a clear word when something needs care.',
   continueWithEmail: 'Continue with e-mail',
   signIn: 'Sign in',
-  emailTitle: 'What is your e-mail?',
+  emailTitle: 'Enter your e-mail.',
   emailLead: 'We will send you a code. New here? The same code makes your account.',
   email: 'E-mail address',
   sendCode: 'Send me a code',
@@ -25,7 +25,7 @@ export const auth = {
   profile: {
     overline: 'Welcome',
     title: 'About you',
-    lead: 'Your age and sex fit our warnings and symptom checks to you.',
+    lead: 'We use your age and sex to fit warnings and symptom checks to you.',
     editTitle: 'Profile',
     name: 'Full name',
     birthDate: 'Birth date',

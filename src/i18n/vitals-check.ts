@@ -50,6 +50,7 @@ export const vitalsCheck = {
   whatNext: 'What to do next',
   score: 'Early warning score',
   total: (total: number, isPartial: boolean): string => (isPartial ? `At least ${total}` : String(total)),
+  pointsUnit: (total: number): string => (total === 1 ? 'point' : 'points'),
   bands: ['Low, 0–4', 'Medium, 5–6', 'High, 7+'],
   points: (points: number): string => count(points, 'point'),
   notMeasured: 'Not measured',

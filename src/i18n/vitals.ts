@@ -34,7 +34,6 @@ export const vitals = {
     now: (time: string): string => `Now, ${time}`,
     how: 'How you measured',
     note: 'Note',
-    notePlaceholder: 'Anything worth remembering',
     save: 'Save reading',
     saveAll: (amount: number): string => `Save ${amount} readings`,
     leaveOut: (vital: string) => ({
@@ -66,7 +65,11 @@ export const vitals = {
     fixTypo: 'Fix a typo',
     measureAgain: 'Measure again',
     details: 'This reading',
-    enteredLater: 'entered later',
+    enteredLater: 'Entered later',
+    unsent: 'Waiting to sync',
+    crossed: (measure: string, direction: 'low' | 'high', limit: string): string =>
+      `${measure} ${direction === 'low' ? 'fell below' : 'reached or passed'} your limit of ${limit}.`,
+    history: { title: 'Chart and history', detail: 'See it among your other readings' },
   },
 
   check: vitalsCheck,

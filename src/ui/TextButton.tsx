@@ -16,7 +16,7 @@ export function TextButton({ label, onPress, color = 'accent', spokenLabel }: Te
       role="button"
       aria-label={spokenLabel ?? label}
       onPress={() => onPress()}
-      className="-my-3 min-h-11 min-w-11 max-w-full justify-center active:opacity-60"
+      className="-my-3 min-h-11 min-w-11 max-w-full justify-center py-3 active:opacity-60"
     >
       <Text variant="label" color={color}>
         {label}

@@ -1,47 +1,26 @@
 import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
 import { router, useLocalSearchParams } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { LevelBadge } from '@/src/alerts/LevelBadge';
-import { formatValues } from '@/src/alerts/wording';
 import { useNow } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
-import { formatMoment, joinDetails } from '@/src/i18n/format';
+import { formatMoment } from '@/src/i18n/format';
 import { MissedDosesNote } from '@/src/reminders/MissedDosesNote';
-import { useEntry, useIsUnsent } from '@/src/store/logs/hooks';
+import { useEntry } from '@/src/store/logs/hooks';
 import { Button, ButtonRow } from '@/src/ui/Button';
-import { Card } from '@/src/ui/Card';
-import { Figure } from '@/src/ui/Figure';
+import { Rows } from '@/src/ui/Card';
 import { GonePage } from '@/src/ui/page/GonePage';
 import { Page } from '@/src/ui/page/Page';
+import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
 import { useUntilDeleted } from '@/src/ui/use-until-deleted';
 import { AlertAdvice } from './AlertAdvice';
 import { FollowUp } from './follow-up/FollowUp';
 import { GlucoseTargets } from './history/GlucoseTargets';
-import { describeContext } from './reading-context';
+import { ReadingCard } from './ReadingCard';
 
 const words = copy.vitals.reading;
-
-function ReadingCard({ reading }: { reading: Reading }): ReactNode {
-  const isUnsent = useIsUnsent(reading.id);
-  const details = joinDetails(
-    describeContext(reading),
-    reading.isBackdated && words.enteredLater,
-    isUnsent && copy.common.waitingToSync,
-  );
-  return (
-    <Card>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <Figure value={formatValues(reading)} unit={reading.unit} />
-        <LevelBadge reading={reading} />
-      </View>
-      {reading.note ? <Text color="ink">{reading.note}</Text> : null}
-      {details ? <Text variant="caption">{details}</Text> : null}
-    </Card>
-  );
-}
 
 export function ReadingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -74,6 +53,9 @@ export function ReadingScreen(): ReactNode {
       {isAlert && <SectionLabel title={words.details} />}
       <ReadingCard reading={reading} />
       <GlucoseTargets reading={reading} />
+      <Rows>
+        <Row icon={ChartLine} {...words.history} onPress={() => router.dismissTo(`/vitals/history/${reading.type}`)} />
+      </Rows>
     </Page>
   );
 }

@@ -45,7 +45,7 @@ export function VitalCard({ type, drift }: { type: VitalType; drift?: Drift }): 
       onPress={() => router.push(latest ? `/vitals/history/${type}` : `/vitals/add?type=${type}`)}
       className="grow gap-0.5 rounded-card border border-line bg-card px-4 py-3.5 active:opacity-70"
     >
-      <View className="flex-row items-center gap-1.5">
+      <View className="grow flex-row items-center gap-1.5">
         <Icon icon={VITAL_ICONS[type]} color="accent" size={16} />
         <Text variant="label" className="shrink">
           {copy.vitals.names[type]}

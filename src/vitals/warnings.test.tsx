@@ -56,7 +56,7 @@ describe('an alert', () => {
   test('stays among the past alerts', async () => {
     await openApp({ account: await patientWith([pressure(150, 2), pressure(120)]), path: '/vitals/alerts' });
 
-    expect(await screen.findByText('Blood pressure 150/78 mmHg')).toBeOnTheScreen();
+    expect(await screen.findByText('150/78 mmHg')).toBeOnTheScreen();
   });
 
   test('is not hidden on Home by a newer one about another vital', async () => {
@@ -82,6 +82,14 @@ describe('an alert', () => {
 
     await screen.findByText('Takes the alert off Home');
     expect(screen.queryByText(/Remind me in/)).toBeNull();
+  });
+
+  test('names the limit that it crossed', async () => {
+    await openApp({ account: await patientWith([pressure(150)]) });
+
+    await tap('What to do');
+
+    expect(await screen.findByText('Upper pressure reached or passed your limit of 140 mmHg.')).toBeOnTheScreen();
   });
 
   test('offers a timed reminder to measure again', async () => {

@@ -55,7 +55,7 @@ export const shots: Shot[] = [
   { name: 'history-empty', as: 'empty', path: '/vitals/history/temp' },
   { name: 'past-alerts', as: 'chronic', path: '/vitals/alerts' },
   { name: 'past-alerts-empty', as: 'empty', path: '/vitals/alerts' },
-  { name: 'past-alert', as: 'chronic', path: '/vitals/alerts', act: (page) => tap(page, /^Blood pressure \d.*mmHg/) },
+  { name: 'past-alert', as: 'chronic', path: '/vitals/alerts', act: (page) => tap(page, /mmHg.*High/) },
   { name: 'reading', as: 'pregnant', path: '/vitals/history/glucose', act: (page) => tap(page, /fasting/) },
   {
     name: 'edit',

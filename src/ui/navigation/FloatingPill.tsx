@@ -53,11 +53,12 @@ export function FloatingPill({ state, descriptors, navigation, insets }: BottomT
               aria-selected={index === state.index}
               onPress={() => navigation.navigate(route.name)}
               onLayout={({ nativeEvent: { layout } }) => setPlaces((known) => ({ ...known, [index]: layout }))}
-              className={`min-h-11 shrink justify-center active:opacity-70 ${tabPadding}`}
+              className="min-h-11 shrink justify-center active:opacity-70"
             >
               <Text
                 variant="label"
                 color={index === state.index ? 'on-action' : 'secondary'}
+                className={tabPadding}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.3}
               >

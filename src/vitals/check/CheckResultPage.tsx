@@ -14,7 +14,7 @@ import { Page } from '@/src/ui/page/Page';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import type { Tone } from '@/src/ui/tokens';
 import { PreEclampsiaQuestion } from '../follow-up/PreEclampsiaQuestion';
-import { ReadingRow } from '../ReadingRow';
+import { NamedReadingRow } from '../ReadingRow';
 import { usePersonToday } from '../use-person';
 import { DangerSignsLink } from './DangerSignsLink';
 import { ScoreCard } from './ScoreCard';
@@ -58,7 +58,7 @@ export function CheckResultPage({ readings, answers }: { readings: Reading[]; an
           <SectionLabel title={score ? words.outsideLimits : words.yourReadings} />
           <Rows>
             {listed.map((reading) => (
-              <ReadingRow key={reading.id} reading={reading} title={describeReading(reading)} />
+              <NamedReadingRow key={reading.id} reading={reading} />
             ))}
           </Rows>
         </>

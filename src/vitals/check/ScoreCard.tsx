@@ -11,6 +11,7 @@ import { Figure } from '@/src/ui/Figure';
 import { Steps } from '@/src/ui/Steps';
 import { Text } from '@/src/ui/Text';
 import type { Tone } from '@/src/ui/tokens';
+import { useIsLargeText } from '@/src/ui/use-is-large-text';
 
 const words = copy.vitals.check;
 
@@ -43,17 +44,18 @@ function describePart(part: News2Part, { readings, answers }: ScoreCardProps): [
 export function ScoreCard(props: ScoreCardProps): ReactNode {
   const { total, band, points, isPartial } = props.score;
   const { place, tone } = BANDS[band];
+  const nameWidth = useIsLargeText() ? 'basis-48' : 'basis-28';
   return (
     <Card>
-      <Figure value={words.total(total, isPartial)} />
+      <Figure value={words.total(total, isPartial)} unit={words.pointsUnit(total)} />
       {!isPartial && <Steps labels={words.bands} current={place} filledFrom={place} tone={tone} />}
       <Divider />
       {NEWS2_PARTS.map((part) => {
         const [name, value] = describePart(part, props);
         const scored = points[part];
         return (
-          <View key={part} accessible className="flex-row items-center gap-3">
-            <Text variant="strong" className="flex-1">
+          <View key={part} accessible className="flex-row flex-wrap items-center gap-x-3">
+            <Text variant="strong" className={`shrink grow ${nameWidth}`}>
               {name} <Text variant="caption">{value}</Text>
             </Text>
             <Text variant={scored ? 'label' : 'caption'} color={scored ? 'danger' : 'caption'}>

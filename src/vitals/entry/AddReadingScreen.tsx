@@ -47,10 +47,12 @@ export function AddReadingScreen(): ReactNode {
   const isFinished = (type: VitalType): boolean => finished.some((reading) => reading.type === type);
 
   function switchTo(next: VitalType): void {
-    const drafts = [...others, form.getValues()];
+    const shown = form.getValues();
+    const drafts = [...others, shown];
+    const draft = drafts.find(({ type }) => type === next) ?? { ...blank(next), takenAt: shown.takenAt };
     setOthers(drafts.filter(({ type }) => type !== next));
     // Keeping the defaults keeps the form changed, so that leaving still asks about what was typed.
-    form.reset(drafts.find(({ type }) => type === next) ?? blank(next), { keepDefaultValues: isDirty });
+    form.reset(draft, { keepDefaultValues: isDirty });
   }
 
   function withPulse(values: CheckedReading): EnteredReading[] {

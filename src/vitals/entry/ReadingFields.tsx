@@ -22,10 +22,10 @@ export function ReadingFields({ form, isNew }: { form: ReadingFormState; isNew: 
         control={form.control}
         name="note"
         label={words.note}
-        placeholder={words.notePlaceholder}
+        placeholder={copy.common.optional}
         maxLength={MAX_NOTE_LENGTH}
       />
-      <Hint>{words.tips[type]}</Hint>
+      {isNew && <Hint>{words.tips[type]}</Hint>}
     </>
   );
 }

@@ -72,7 +72,12 @@ export function ImportSummary({ stage }: { stage: ImportStage }): ReactNode {
         </Card>
       );
     case 'refused':
-      return <Banner tone="danger" title={words.cannotRead} message={stage.reason} />;
+      return (
+        <>
+          <Banner tone="danger" title={words.cannotRead} message={stage.reason} />
+          <Hint>{words.needs(MAX_IMPORT_MEGABYTES)}</Hint>
+        </>
+      );
     case 'preview':
       return (
         <>

@@ -6,9 +6,9 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { useMemo, useState, type ReactNode } from 'react';
-import { formatWithUnit } from '@/src/alerts/wording';
 import { useToday } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
+import { formatDay } from '@/src/i18n/format';
 import { WhenHistoryKnown } from '@/src/offline/WhenHistoryKnown';
 import { useServices } from '@/src/store/hooks';
 import { useMonths } from '@/src/store/logs/hooks';
@@ -22,7 +22,7 @@ import { ListPage } from '@/src/ui/page/ListPage';
 import { RoundButton } from '@/src/ui/RoundButton';
 import { DriftNotices } from '../DriftNotices';
 import { VITAL_ICONS } from '../icons';
-import { dayOfReading, ReadingRow } from '../ReadingRow';
+import { ReadingRow } from '../ReadingRow';
 import { firstReading, latestReading } from '../readings-by-type';
 import { usePersonToday } from '../use-person';
 import { ChartCard } from './ChartCard';
@@ -75,8 +75,8 @@ export function VitalHistoryScreen(): ReactNode {
         />
       }
       items={newestFirst}
-      sectionOf={(reading) => dayOfReading(reading, today)}
-      renderItem={(reading) => <ReadingRow reading={reading} title={formatWithUnit(reading)} />}
+      sectionOf={({ takenAt }) => formatDay(localDate(new Date(takenAt)), today)}
+      renderItem={(reading) => <ReadingRow reading={reading} />}
       empty={
         <WhenHistoryKnown>
           <Empty icon={VITAL_ICONS[type]} {...words.empty} />
