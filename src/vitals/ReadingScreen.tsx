@@ -1,4 +1,4 @@
-import { vitalLog, type Reading } from '@halewise/core/vitals/reading';
+import { vitalLog } from '@halewise/core/vitals/reading';
 import { router, useLocalSearchParams } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import type { ReactNode } from 'react';
@@ -13,7 +13,6 @@ import { GonePage } from '@/src/ui/page/GonePage';
 import { Page } from '@/src/ui/page/Page';
 import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
-import { Text } from '@/src/ui/Text';
 import { useUntilDeleted } from '@/src/ui/use-until-deleted';
 import { AlertAdvice } from './AlertAdvice';
 import { FollowUp } from './follow-up/FollowUp';
