@@ -20,7 +20,9 @@ export interface PageHeaderProps {
 }
 
 export function PageHeader({ title, overline, subtitle, actions, isRoot, onBack }: PageHeaderProps): ReactNode {
-  const rootWidth = useIsLargeText() ? 'basis-52' : 'basis-36';
+  const wrappingWidth = useIsLargeText() ? 'basis-52' : 'basis-36';
+  const isOneWord = !overline && !subtitle && !title.includes(' ');
+  const rootWidth = isOneWord ? 'basis-auto' : wrappingWidth;
   const words = (
     <View className={isRoot ? `shrink grow justify-center ${rootWidth}` : 'gap-0.5'}>
       {overline ? (
