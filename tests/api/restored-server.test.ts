@@ -64,3 +64,41 @@ test('a reading deleted since the backup leaves the server again, also after the
 
   expect((await patient.get('/vitals')).body.items).toEqual([]);
 });
+
+const A_PREGNANCY = { lmpDate: '2026-01-01', dueDate: '2026-10-08', status: 'active' };
+
+async function givenPregnancyDeletedSinceBackup() {
+  const patient = await server.newUser();
+  const phone = await phoneSignedInAs(server, patient.user);
+  const pregnancyId = randomUUID();
+  await patient.post('/pregnancies', { id: pregnancyId, ...A_PREGNANCY, editedAt: '2026-03-01T08:00:00Z' });
+  await patient.post('/antenatal-visits', { id: randomUUID(), pregnancyId, date: '2026-03-01', bpSys: 120, bpDia: 80 });
+  await patient.post('/pregnancies', { id: pregnancyId, ...A_PREGNANCY, editedAt: '2026-03-02T08:00:00Z' });
+  await phone.sync.run();
+  const restore = await backUp(patient.user);
+  await phone.logs.remove(pregnancyLog, pregnancyId);
+  await phone.sync.run();
+  return { patient, phone, restore };
+}
+
+test('a pregnancy that is deleted again keeps its readings, though its visit comes on an earlier page', async () => {
+  const { patient, phone, restore } = await givenPregnancyDeletedSinceBackup();
+  await restore();
+  phone.mishap = (request) => void (request.params = { ...request.params, limit: 1 });
+
+  await phone.sync.run();
+
+  expect((await patient.get('/vitals')).body.items).toMatchObject([{ value1: 120 }]);
+});
+
+test('a pregnancy started in place of a deleted one reaches a server that has the deleted one back', async () => {
+  const { patient, phone, restore } = await givenPregnancyDeletedSinceBackup();
+  const id = randomUUID();
+  await patient.post('/pregnancies', { id, ...A_PREGNANCY, editedAt: '2026-03-03T08:00:00Z' });
+  await phone.sync.run();
+  await restore();
+
+  await phone.sync.run();
+
+  expect((await patient.get('/pregnancies')).body.items).toMatchObject([{ id }]);
+});

@@ -1,8 +1,8 @@
 import { logsByKind } from '@halewise/core/logs/all-logs';
 import { changesPage, type ChangesPage } from '@halewise/core/logs/changes';
-import type { Change } from '../logs/change';
+import { parentOf, type Change } from '../logs/change';
 import { statusChanged } from '../status-slice';
-import { itemsQueued, lostItemsQueued, type OutboxItem } from './outbox-slice';
+import { lostItemsQueued, type OutboxItem } from './outbox-slice';
 import type { SyncParts } from './sync-parts';
 
 /** A newer server may have logs that this version does not know. They are passed over. */
@@ -30,11 +30,14 @@ async function startOver({ store, flush, cache, newTicket }: SyncParts): Promise
 
 /** A backup also holds entries that have been deleted since. Answers whether any of these was one. */
 async function deleteAgain({ store, flush, cache, newTicket }: SyncParts, changes: Change[]): Promise<boolean> {
-  const deletions = changes.flatMap(({ kind, id, entry }): OutboxItem[] =>
-    entry && cache.wasDeleted(id) ? [{ ticket: newTicket(), action: 'delete', kind, id, entry }] : [],
-  );
+  const deletions = changes.flatMap(({ kind, id, entry }): OutboxItem[] => {
+    if (!entry || !cache.wasDeleted(id)) return [];
+    // A child goes with its parent. Deleted by itself, a visit would take its readings too.
+    const parent = parentOf(kind, entry);
+    return parent && cache.wasDeleted(parent.id) ? [] : [{ ticket: newTicket(), action: 'delete', kind, id, entry }];
+  });
   if (deletions.length === 0) return false;
-  store.dispatch(itemsQueued(deletions));
+  store.dispatch(lostItemsQueued(deletions));
   await flush();
   return true;
 }
