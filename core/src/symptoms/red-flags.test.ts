@@ -26,6 +26,8 @@ test.each([
   [['unresponsive'], 'Not waking, or not breathing'],
   [['low_sugar', 'confusion'], 'Signs of dangerously low blood sugar'],
   [['heat_exposure', 'confusion'], 'Signs of heatstroke'],
+  [['heat_exposure', 'confusion', 'fever'], 'Signs of heatstroke'],
+  [['lower_right_belly_pain', 'rigid_belly'], BELLY],
   [['chills', 'weak_immune_system'], 'Signs of sepsis'],
   [['fumes', 'headache'], 'Poisoning'],
   [['sore_throat', 'lockjaw'], 'Signs that the throat may close'],
@@ -67,6 +69,13 @@ describe.each([
   test('raises no flag when it has lasted months', () => {
     expect(redFlagsIn(hasHad(2000, ids), age)).toEqual([]);
   });
+});
+
+test.each([
+  [4, ['Signs of a stroke']],
+  [2000, []],
+])('dizziness for %i hours at 60, with a yes to being unsteady, raises %j', (hours, names) => {
+  expect(namesOf(redFlagsIn([...hasHad(hours, ['dizziness']), ...has('unsteady')], 60))).toEqual(names);
 });
 
 test.each(['fever', 'stiff_neck', 'hives', 'wheeze', 'vaginal_bleeding'])(

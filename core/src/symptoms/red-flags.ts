@@ -14,13 +14,20 @@ export const RED_FLAGS: RedFlag[] = [...AMBULANCE_FLAGS, ...DANGER_SIGNS, ...HOS
 
 const isAmong = (found: Set<string>, wanted?: string[]): boolean => wanted?.some((id) => found.has(id)) ?? true;
 
+/** A "yes" to a question has no duration, and is taken to be as new as the newest complaint. */
+function idsNewWithin(findings: readonly Finding[], hours: number): Set<string> {
+  const complaints = beganWithin(findings, hours);
+  const undated = findings.filter(({ durationHours }) => durationHours === undefined);
+  return idsIn(complaints.length > 0 ? [...complaints, ...undated] : []);
+}
+
 /** The flags that these findings raise, emergencies first. No analyser has a say in them. */
 export function redFlagsIn(findings: readonly Finding[], age: number): RedFlag[] {
   const present = idsIn(findings);
   const severe = severeIdsIn(findings);
   const abrupt = idsIn(beganWithin(findings, ABRUPT_HOURS));
-  const sudden = idsIn(beganWithin(findings, SUDDEN_HOURS));
-  const recent = idsIn(beganWithin(findings, RECENT_HOURS));
+  const sudden = idsNewWithin(findings, SUDDEN_HOURS);
+  const recent = idsNewWithin(findings, RECENT_HOURS);
   const lasting = idsLasting(findings, LASTING_HOURS);
 
   const isMet = (pattern: Pattern): boolean =>

@@ -13,7 +13,7 @@ const SHOCK = ['dizziness', 'cold_sweat', 'fast_heartbeat', 'low_pressure_readin
 export const AMBULANCE_FLAGS: RedFlag[] = [
   emergency(
     'Choking',
-    'If they cannot cough or speak, give five back blows, then five abdominal thrusts (chest thrusts for a baby).',
+    'If they cannot cough or speak, give five back blows, then five abdominal thrusts (chest thrusts for a baby). If they pass out, start chest compressions.',
     { any: ['choking'] },
   ),
   emergency(
@@ -124,6 +124,11 @@ export const AMBULANCE_FLAGS: RedFlag[] = [
     { severe: ['sore_throat'], with: ['drooling', 'muffled_voice'] },
   ),
   emergency(
+    'Signs of heatstroke',
+    'Call an ambulance, and cool them at once: shade, cold water over the skin, and a fan.',
+    { any: ['heat_exposure'], with: ['confusion', 'drowsiness', 'high_fever', 'not_sweating', 'unsteady'] },
+  ),
+  emergency(
     'Signs of meningitis',
     'Meningitis can become deadly within hours. Call an ambulance, and do not wait for more signs.',
     { any: ['non_blanching_rash', 'bulging_soft_spot'] },
@@ -141,11 +146,6 @@ export const AMBULANCE_FLAGS: RedFlag[] = [
     { any: INFECTION, with: ['fast_breathing'], and: ['little_urine', 'cold_sweat', 'dizziness', 'cold_fingers'] },
     { underAge: 16, any: ['fever'], with: ['cold_fingers'], and: ['leg_pain', 'pale_skin', 'daytime_sleepiness'] },
     { recent: ['mottled_skin'], with: ['chills', 'feeling_unwell', 'fast_breathing', 'poor_appetite', ...SHOCK] },
-  ),
-  emergency(
-    'Signs of heatstroke',
-    'Call an ambulance, and cool them at once: shade, cold water over the skin, and a fan.',
-    { any: ['heat_exposure'], with: ['confusion', 'drowsiness', 'high_fever', 'not_sweating', 'unsteady'] },
   ),
   emergency(
     'Confusion or unusual drowsiness',

@@ -23,7 +23,7 @@ export const HOSPITAL_FLAGS: RedFlag[] = [
   emergency(
     'Signs of appendicitis or another emergency in the belly',
     'Go to an emergency department now, even if there is diarrhoea too. Have nothing to eat or drink on the way.',
-    { any: ['lower_right_belly_pain'], with: ['fever', 'slight_fever', 'vomiting'] },
+    { any: ['lower_right_belly_pain'], with: ['fever', 'slight_fever', 'vomiting', 'rigid_belly'] },
     { severe: ['lower_right_belly_pain', 'rigid_belly'] },
     { severe: ['belly_pain'], with: ['fever'] },
     { recent: ['rigid_belly', 'stuck_hernia', 'jelly_stool'] },
