@@ -1,5 +1,5 @@
 /** A figure that is not a length of time: "fever for 40 hours" holds no temperature. */
-const FIGURE = String.raw`\D{0,10}(\d{1,3}(?:[.,]\d+)?)(?![.,]?\d| ?(?:h\b|hr|hour|min|day|week))`;
+const FIGURE = String.raw`\D{0,10}(\d{1,3}(?:[.,]\d+)?)(?![.,]?\d| ?(?:h\b|hr|hour|min|day|week|month|year|times))`;
 
 type Bands = [from: number, words: string][];
 
@@ -23,15 +23,19 @@ const PULSES: Bands = [
   [20, 'slow heartbeat'],
 ];
 
-/** Milligrams a decilitre, then millimoles a litre. */
-const SUGARS: Bands = [
+const SUGARS_IN_MG: Bands = [
   [200, 'high sugar'],
   [70, ''],
   [34, 'low sugar'],
+];
+
+const SUGARS_IN_MMOL: Bands = [
   [11.1, 'high sugar'],
   [3.9, ''],
   [1, 'low sugar'],
 ];
+
+const LOWER_PRESSURES: Bands = [[90, 'high blood pressure reading']];
 
 const UPPER_PRESSURES: Bands = [
   [140, 'high blood pressure reading'],
@@ -44,13 +48,21 @@ const SATURATIONS: Bands = [
   [40, 'low oxygen'],
 ];
 
-const figureAfter = (names: string): RegExp => new RegExp(String.raw`\b(?:${names})${FIGURE}`, 'i');
+const SUGAR = '(?:blood )?(?:sugar|glucose)';
+const PRESSURE = '(?:blood pressure|bp)';
+
+function figureAfter(names: string, unit = ''): RegExp {
+  return new RegExp(String.raw`\b(?:high |low )?(?:${names})${FIGURE}${unit}`, 'i');
+}
 
 const MEASUREMENTS: [RegExp, Bands][] = [
   [figureAfter('fever|temperature|temp'), TEMPERATURES],
   [figureAfter('pulse|heart ?rate|heart ?beat'), PULSES],
-  [figureAfter('(?:blood )?(?:sugar|glucose)'), SUGARS],
-  [figureAfter('blood pressure|bp'), UPPER_PRESSURES],
+  [figureAfter(SUGAR, ' ?mg(?:/dl)?'), [...SUGARS_IN_MG, [0, 'low sugar']]],
+  [figureAfter(SUGAR, ' ?mmol(?:/l)?'), SUGARS_IN_MMOL],
+  [figureAfter(SUGAR), [...SUGARS_IN_MG, ...SUGARS_IN_MMOL]],
+  [figureAfter(String.raw`${PRESSURE}\D{0,10}\d+ ?(?:/|over)`), LOWER_PRESSURES],
+  [figureAfter(PRESSURE), UPPER_PRESSURES],
   [figureAfter('oxygen(?: saturation)?|sats|spo2|o2'), SATURATIONS],
 ];
 

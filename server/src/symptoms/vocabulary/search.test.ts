@@ -46,6 +46,11 @@ test.each([
   ['blood sugar 400', 'high_sugar'],
   ['glucose is 18 mmol', 'high_sugar'],
   ['sugar 2,8', 'low_sugar'],
+  ['sugar 28 mg/dL', 'low_sugar'],
+  ['glucose 35 mmol/L', 'high_sugar'],
+  ['high blood sugar for 5 years', 'high_sugar'],
+  ['low blood sugar 5 times', 'low_sugar'],
+  ['BP 135/100', 'high_pressure_reading'],
   ['blood pressure 80/50', 'low_pressure_reading'],
   ['BP 190/110', 'high_pressure_reading'],
   ['SpO2 88%', 'low_oxygen'],
@@ -70,6 +75,7 @@ test.each([
   'no blood in the urine',
   'temperature of 36.8',
   'oxygen 98',
+  'high blood pressure 125/80',
 ])('"%s" finds nothing', (q) => {
   expect(findSymptoms({ q })).toEqual([]);
 });
