@@ -39,7 +39,13 @@ test.each([
   expect(readWrittenMoment(`2026-03-04 ${time}`, 'day-first').getHours()).toBe(hour);
 });
 
-test.each(['martes, 5 de mayo de 2026', 'mardi 5 mai 2026', 'mar 5 mag 2026'])('%s is in May', (written) => {
+test.each([
+  'martes, 5 de mayo de 2026',
+  'mardi 5 mai 2026',
+  'mar 5 mag 2026',
+  '5 de mayo de 2026, martes',
+  'martes 05/05/2026',
+])('%s is in May', (written) => {
   expect(readWrittenMoment(written, 'day-first')).toEqual(new Date('2026-05-05T15:00:00Z'));
 });
 

@@ -3,11 +3,11 @@ import { DAY_MS, SECOND_MS } from './durations';
 
 export type DateOrder = 'day-first' | 'month-first';
 
-// By their first letters, in English, Spanish, Portuguese, French, German, Italian and Dutch.
+// By their first letters, in English, Spanish, Portuguese, French, German, Italian and Dutch. Weekdays are kept out.
 const MONTHS = [
   /^(jan|ene|gen)/,
   /^fe[bv]/,
-  /^(mar|mrz|maa|mrt)/,
+  /^(mar(?!te|di)|mrz|maa(?!n)|mrt)/,
   /^a[pbv]r/,
   /^(ma[yig]|mei)/,
   /^(jun|juin|giu)/,
@@ -30,7 +30,7 @@ type YearMonthDay = [number, number, number];
 const padded = (value: number | string, digits = 2): string => String(value).padStart(digits, '0');
 const fullYear = (year: number): number => (year < 100 ? 2000 + year : year);
 
-/** From 1, or 0 for none. The last word that fits counts, because "martes" and "mardi" begin as March does. */
+/** From 1, or 0 for none. The last word that fits counts, because "mar" before a date can be a Tuesday. */
 function monthNamedIn(text: string): number {
   const words = text.match(/[a-z]{3,}/g) ?? [];
   return words.map((word) => MONTHS.findIndex((month) => month.test(word)) + 1).findLast(Boolean) ?? 0;

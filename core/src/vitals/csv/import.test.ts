@@ -25,6 +25,7 @@ test.each([
   ['under a title', `Blood pressure\nExported for Ana, 2026\n\n${CLEAN}`],
   ['with the pressure in one cell', 'Measurement Date,Blood pressure,Heart rate\n2026-03-04 14:20,138/79,59'],
   ['with a UTC time beside the local one', 'Date,Time,Timestamp (UTC),Sys,Dia,Pul\n2026-03-04,14:20,x,138,79,59'],
+  ['with a UTC time before the local one', 'Timestamp (UTC),Date,Time,Sys,Dia,Pul\nx,2026-03-04,14:20,138,79,59'],
   ['with units in its cells', 'Date;Systolic;Diastolic;Pulse\n"04.03.2026 - 14:20";"138 mmHg";"79 mmHg";"59 bpm'],
 ])('a file %s gives its pressure and pulse', async (_form, text) => {
   expect(await planOf(text)).toEqual({ fresh: [pressure, pulse], alreadyHere: 0, unreadable: [] });

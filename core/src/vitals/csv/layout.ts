@@ -25,8 +25,9 @@ export function layoutOf(columns: Column[]): Layout | LayoutProblem {
   const all = (wanted: ColumnKind): Column[] => columns.filter(({ kind }) => kind === wanted);
   const vitals = columns.filter(isVitalColumn);
   const measured = [...all('systolic'), ...all('diastolic'), ...vitals];
+  const inZoneOfTime = all('date').filter(({ isUtc }) => isUtc === all('time')[0]?.isUtc);
   // A file's only time column holds its dates too.
-  const [date] = [...all('date'), ...all('time')];
+  const [date] = [...inZoneOfTime, ...all('date'), ...all('time')];
 
   if (measured.length === 0) return 'no_vitals';
   if (!date) return 'no_date';
