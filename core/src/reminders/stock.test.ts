@@ -34,6 +34,12 @@ test('28 tablets for a course of 30 doses need a refill', () => {
   expect(lowSince).toBe(at('2027-01-10T08:00').toISOString());
 });
 
+test('27 tablets for a course of 28 doses need a refill, though an edit once moved a dose already taken', () => {
+  const edited = { ...twiceADay, since: '2027-01-02T19:30', coveredTimes: ['20:00'], endDate: '2027-01-17' };
+
+  expect(stockLevel({ ...count, amount: 27 }, edited, taken.slice(0, 13)).lowSince).not.toBeNull();
+});
+
 test('doses taken before the count use none of it', () => {
   const recount = { ...count, countedAt: at('2027-01-10T21:00').toISOString() };
 

@@ -43,7 +43,7 @@ function dosesADay({ dailyLimit, everyDays, times, days }: Schedule): number {
 /** A course needs no refill when the doses left reach its last day. */
 function lastsTheCourse(schedule: Schedule, dosesLeft: number, since: string): boolean {
   if (!schedule.endDate || schedule.dailyLimit) return false;
-  const toCome = slotsFrom({ ...schedule, since }, slotOfKey(since).date);
+  const toCome = slotsFrom({ ...schedule, since, coveredTimes: [] }, slotOfKey(since).date);
   for (let needed = 1; !toCome.next().done; needed++) {
     if (needed > dosesLeft) return false;
   }
