@@ -10,7 +10,7 @@ import { foundOr404 } from '../http/refusal';
 import { pageOfRatings, readSpread, type Ratings } from '../ratings/queries';
 import { FILTER_CONDITIONS, toiletRatings, toilets } from './tables';
 
-const isShown = eq(toilets.hidden, false);
+const isShown = and(eq(toilets.hidden, false), eq(toilets.closed, false));
 
 export function ratingsOf(toiletId: string, such?: SQL): Ratings {
   return { table: toiletRatings, which: and(eq(toiletRatings.toiletId, toiletId), such) };

@@ -29,6 +29,8 @@ export const toilets = pgTable(
     access: text().$type<ToiletAccess>(),
     hours: text().notNull().default(''),
     note: text().notNull().default(''),
+    /** Out of use, as the last import had it. `hidden` is a moderator's decision. */
+    closed: boolean().notNull().default(false),
     ratingAvg: doublePrecision().notNull().default(0),
     ratingCount: integer().notNull().default(0),
     hidden: boolean().notNull().default(false),

@@ -3,18 +3,20 @@ import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { startTestServer } from '@/tests/support/test-server';
-import { report, rule } from '@/tests/support/toilets';
+import { namesNear, report, rule } from '@/tests/support/toilets';
 import { toilets } from '../tables';
 import { importToilets } from './import-toilets';
 import { readFeature } from './read-feature';
 
 const server = await startTestServer();
 
+const NORWICH = { lat: 52.63, lng: 1.29 };
+
 const aFeature = (tags = {}, more = {}) => ({
   type: 'Feature',
   id: 'node/1',
   properties: { amenity: 'toilets', ...tags },
-  geometry: { type: 'Point', coordinates: [1.29, 52.63] },
+  geometry: { type: 'Point', coordinates: [NORWICH.lng, NORWICH.lat] },
   ...more,
 });
 const collectionOf = (...features) => JSON.stringify({ type: 'FeatureCollection', features });
@@ -79,10 +81,11 @@ describe('a feature', () => {
 
   test.each([
     { amenity: null, building: 'toilets', 'disused:amenity': 'toilets' },
+    { amenity: null, 'abandoned:amenity': 'toilets' },
     { disused: 'yes' },
     { opening_hours: 'closed' },
-  ])('tagged %j is left out as closed', (tags) => {
-    expect(readFeature(aFeature(tags))).toBe('closed');
+  ])('tagged %j is closed', (tags) => {
+    expect(readFeature(aFeature(tags)).closed).toBe(true);
   });
 
   test('may hold its tags under "tags"', () => {
@@ -135,6 +138,22 @@ describe('an import', () => {
     await importText(collectionOf(aFeature({ fee: 'yes', changing_table: 'yes' })));
 
     expect(await stored()).toMatchObject([{ id, paid: true, babyChanging: true, ratingAvg: 4, ratingCount: 1 }]);
+  });
+
+  test('takes a toilet that has closed off the list', async () => {
+    const { visitor } = await givenImported();
+
+    await importText(collectionOf(aFeature({ disused: 'yes' })));
+
+    expect(await namesNear(visitor, NORWICH)).toEqual([]);
+  });
+
+  test('lists a toilet that has opened again', async () => {
+    await importText(collectionOf(aFeature({ disused: 'yes' })));
+
+    const { visitor } = await givenImported();
+
+    expect(await namesNear(visitor, NORWICH)).toEqual(['Toilets']);
   });
 
   test('does not bring back what a moderator hid', async () => {

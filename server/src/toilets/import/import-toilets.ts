@@ -11,7 +11,7 @@ import { readFeatures, unreadable } from './read-features';
 const BATCH_SIZE = 5000;
 
 /** All that an import may change in a toilet that it has seen before. Ratings and `hidden` are not among them. */
-const FACTS = toiletInput.keyof().options;
+const FACTS = [...toiletInput.keyof().options, 'closed'] as const;
 const excluded = alias(toilets, 'excluded');
 const isImported = isNotNull(toilets.importKey);
 

@@ -4,8 +4,8 @@ import { toiletInput, type ToiletInput } from '@halewise/core/toilets/toilet';
 import { z } from 'zod';
 import { isClosed, readTags, type Tags } from './tags';
 
-export type ImportedToilet = ToiletInput & { importKey: string };
-export type SkipReason = 'malformed' | 'not tagged as toilets' | 'closed' | 'without a position in degrees';
+export type ImportedToilet = ToiletInput & { importKey: string; closed: boolean };
+export type SkipReason = 'malformed' | 'not tagged as toilets' | 'without a position in degrees';
 
 const ELEMENT = /^([nwra])(?:ode|ay|elation)?\/?(\d+)$/;
 
@@ -47,7 +47,6 @@ export function readFeature(record: unknown): ImportedToilet | SkipReason {
   if (!read) return 'malformed';
 
   const tags = tagsOf(read.properties ?? {});
-  if (isClosed(tags)) return 'closed';
   const facts = readTags(tags);
   if (!facts) return 'not tagged as toilets';
 
@@ -57,5 +56,5 @@ export function readFeature(record: unknown): ImportedToilet | SkipReason {
   const { lat, lng } = areaAround(first, ...others);
   const toilet = toiletInput.safeParse({ ...facts, lat, lng }).data;
   const importKey = elementKey(read.id, tags) ?? `${lat.toFixed(6)},${lng.toFixed(6)}`;
-  return toilet ? { ...toilet, importKey } : 'malformed';
+  return toilet ? { ...toilet, importKey, closed: isClosed(tags) } : 'malformed';
 }

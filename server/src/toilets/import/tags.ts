@@ -57,11 +57,14 @@ function factsOf(tags: Tags): Facts {
   };
 }
 
+function wasToilets(tags: Tags): boolean {
+  return !tags.amenity && [tags['disused:amenity'], tags['abandoned:amenity']].includes('toilets');
+}
+
 /** A block that has shut stays on the map as a building, or with a tag that says so. */
 export function isClosed(tags: Tags): boolean {
-  const wasToilets = [tags['disused:amenity'], tags['abandoned:amenity']].includes('toilets');
   const isOutOfUse = [tags.disused, tags.abandoned].some((value = '') => YES.test(value));
-  return (wasToilets && !tags.amenity) || isOutOfUse || /^(closed|off)$/i.test(tags.opening_hours ?? '');
+  return wasToilets(tags) || isOutOfUse || /^(closed|off)$/i.test(tags.opening_hours ?? '');
 }
 
 /** What the tags say of an element's toilets, or null when they do not say that it has any. */
@@ -69,7 +72,8 @@ export function readTags(tags: Tags): Facts | null {
   const prefixed = Object.entries(tags).filter(([key]) => key.startsWith(PREFIX));
   const ofToilets = Object.fromEntries(prefixed.map(([key, value]) => [key.slice(PREFIX.length), value]));
 
-  if (/\btoilets\b/i.test(tags.amenity ?? tags.building ?? '')) return factsOf({ ...tags, ...ofToilets });
+  const isToilets = /\btoilets\b/i.test(tags.amenity ?? tags.building ?? '');
+  if (isToilets || wasToilets(tags)) return factsOf({ ...tags, ...ofToilets });
   if (!/^(yes|true|customers)$/i.test(tags.toilets ?? '')) return null;
 
   // On a café or a station, `wheelchair`, `fee` and `access` describe the place and not its toilets.

@@ -1,0 +1,1 @@
+ALTER TABLE "toilets" ADD COLUMN "closed" boolean DEFAULT false NOT NULL;
