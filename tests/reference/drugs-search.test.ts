@@ -29,8 +29,8 @@ test.each([
   ['RxNorm ingredients and combinations', ours(rxNorm('IN', 'MIN')), 0.96],
   ['RxNorm salts', ours(rxNorm('PIN')), 0.96],
   // These two hold shop lines and brands of forms that we do not bundle, which our entries leave out on purpose.
-  ['RxNorm brands', ours(rxNorm('BN')), 0.65],
-  ['label product names', ours(casesOf(labelIndex, 'product_name')), 0.92],
+  ['RxNorm brands', ours(rxNorm('BN')), 0.78],
+  ['label product names', ours(casesOf(labelIndex, 'product_name')), 0.94],
   ['first five letters', misspelt((name) => name.slice(0, 5)), 0.96],
   ['names with a letter dropped', misspelt((name, at) => name.slice(0, at) + name.slice(at + 1)), 0.96],
   [

@@ -13,6 +13,7 @@ export const LEFT_SILENT_FROM_NDF_RT = {
     'amiodarone|isradipine',
     'avanafil|lomitapide',
     'cidofovir|rifampin',
+    'cisplatin|darunavir',
     'citalopram|somatropin',
     'cobicistat|rilpivirine',
     'linaclotide|pramlintide',
@@ -36,12 +37,17 @@ export const LEFT_SILENT_FROM_LABELS = {
     'estradiol|medroxyprogesterone',
     'estrogens, conjugated (usp)|medroxyprogesterone',
   ],
-  "One treats or tests for the other's side effect": [
+  "One prevents, treats or tests for the other's side effect": [
     'arsenic trioxide|thiamine',
     'atropine|irinotecan',
+    'carboplatin|epinephrine',
+    'cisplatin|epinephrine',
+    'dexamethasone|docetaxel',
+    'diphenhydramine|paclitaxel',
     'irinotecan|loperamide',
     'naloxone|naltrexone',
   ],
+  'The label means an allergy to one, which is checked as an allergy': ['carboplatin|cisplatin'],
   "The label means the body's own hormone": ['finasteride|testosterone', 'medroxyprogesterone|progesterone'],
   'The label means ethinyl estradiol, which has a rule': ['cobicistat|estradiol'],
 };

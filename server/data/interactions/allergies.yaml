@@ -17,7 +17,7 @@
   otherNames: [sulfa, sulpha, sulfa drugs, sulfonamides, sulphonamides, sulfonamide]
   members: [sulfamethoxazole, sulfasalazine, sulfadiazine, silver sulfadiazine, sulfacetamide]
   related:
-    - members: [acetazolamide, celecoxib, dapsone, darunavir, fosamprenavir, tipranavir, zonisamide]
+    - members: [acetazolamide, celecoxib, dapsone, darunavir, fosamprenavir, tipranavir, zonisamide, methazolamide]
       severity: moderate
       note: It is chemically related to sulfa antibiotics, and some people react to both.
     - members: [THIAZIDES, SULFONYLUREAS, bumetanide, dorzolamide, furosemide, torsemide]
@@ -229,3 +229,16 @@
   name: Iodine contrast dye
   otherNames: [contrast, contrast dye, X-ray dye]
   members: [IODINE_CONTRAST]
+
+- key: neuromuscular-blockers
+  name: Muscle relaxants used in anaesthesia
+  otherNames: [neuromuscular blockers]
+  members: [NEUROMUSCULAR_BLOCKERS]
+
+- key: platinum-chemotherapy
+  name: Platinum chemotherapy
+  members: [carboplatin, cisplatin, oxaliplatin]
+
+- key: taxanes
+  name: Taxanes
+  members: [paclitaxel, docetaxel, cabazitaxel]

@@ -4,7 +4,7 @@ route: oral
 class: HIV antiviral
 category: infections
 otherNames: [ABC]
-brands: [Ziagen]
+brands: [Ziagen, Abamune]
 setId: 5676d391-f9a4-44be-9604-954b3d8d0e2b
 boxedWarning: It can cause a fatal allergic reaction, most often in people with the HLA-B*5701 gene, so everyone is tested first. After such a reaction it must never be taken again.
 uses: Keeps HIV under control, as one part of a combination.

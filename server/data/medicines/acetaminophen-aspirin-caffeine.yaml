@@ -4,7 +4,15 @@ route: oral
 class: Combination headache reliever
 category: pain
 otherNames: [paracetamol with aspirin and caffeine]
-brands: [Excedrin, Excedrin Migraine, Anadin Extra, Goody's Extra Strength, Vanquish]
+brands:
+  - Excedrin
+  - Excedrin Migraine
+  - Anadin Extra
+  - Goody's Extra Strength
+  - Vanquish
+  - Goody's Headache Powder
+  - Pamprin Max
+  - Bayer Migraine
 setId: 04f2c3ed-4bcf-4b6a-b8fb-0aa6ecb3dca2
 isOverTheCounter: true
 uses: Eases headache, and also toothache, period cramps and muscle aches.

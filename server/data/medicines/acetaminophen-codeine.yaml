@@ -4,7 +4,19 @@ route: oral
 class: Opioid combination painkiller
 category: pain
 otherNames: [co-codamol, paracetamol with codeine, APAP/codeine]
-brands: [Tylenol with Codeine, Tylenol No. 3, Solpadol, Zapain, Kapake, Tylex, Tylenol No. 4, Migraleve Yellow]
+brands:
+  - Tylenol with Codeine
+  - Tylenol No. 3
+  - Solpadol
+  - Zapain
+  - Kapake
+  - Tylex
+  - Tylenol No. 4
+  - Migraleve Yellow
+  - Panadeine
+  - Panadeine Forte
+  - Codipar
+  - Prodeine
 setId: eadc80fa-13c3-471a-a22f-6fe7e1ab290f
 boxedWarning: It can cause addiction and can stop breathing, above all with alcohol or sedatives, or if a child swallows it. Some people turn codeine into morphine dangerously fast, and children have died. Long use in pregnancy causes newborn withdrawal, and excess acetaminophen causes liver failure.
 uses: Treats mild to moderate pain that simpler painkillers have not controlled.
@@ -16,4 +28,4 @@ breastfeeding: 'Not advised: a breastfed baby has died from the morphine that co
 pregnancyRisk: caution
 breastfeedingRisk: avoid
 alcohol: Drinking with it can stop your breathing and damage your liver.
-cautionWith: [asthma, copd, liver_disease]
+cautionWith: [asthma, copd, liver_disease, kidney_disease, epilepsy]

@@ -4,7 +4,7 @@ route: oral
 class: Night-time cold and flu remedy
 category: allergy_and_colds
 otherNames: [paracetamol with dextromethorphan and doxylamine, night-time cold and flu]
-brands: [NyQuil, Vicks NyQuil Cold & Flu]
+brands: [NyQuil, Vicks NyQuil Cold & Flu, Coricidin HBP Nighttime]
 setId: 945a4068-3630-4f1d-b794-d2f1603af285
 isOverTheCounter: true
 uses: Eases the aches, fever, cough, sneezing and runny nose of a cold or flu at night.

@@ -4,7 +4,7 @@ route: oral
 class: Daytime cold and flu remedy
 category: allergy_and_colds
 otherNames: [paracetamol with dextromethorphan and phenylephrine, daytime cold and flu]
-brands: [DayQuil, Vicks DayQuil Cold & Flu]
+brands: [DayQuil, Vicks DayQuil Cold & Flu, Tylenol Cold Multi-Symptom Daytime]
 setId: c4732df0-e760-4283-98f3-2d08c8cd6a9e
 isOverTheCounter: true
 uses: Eases a blocked nose, cough, sore throat, aches and fever from a cold or flu.

@@ -4,7 +4,7 @@ route: oral
 class: Painkiller with sleep aid
 category: pain
 otherNames: [paracetamol with diphenhydramine, acetaminophen PM]
-brands: [Tylenol PM, Panadol Night, Panadol PM]
+brands: [Tylenol PM, Panadol Night, Panadol PM, Percogesic, Mapap PM, Unisom PM Pain, Legatrin PM, Goody's PM]
 setId: 6df9a638-09dd-166f-e053-2991aa0a8dd0
 isOverTheCounter: true
 uses: For the occasional night when a headache or minor ache keeps you awake.

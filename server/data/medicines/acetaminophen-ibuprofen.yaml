@@ -4,7 +4,7 @@ route: oral
 class: Combined pain reliever
 category: pain
 otherNames: [paracetamol with ibuprofen]
-brands: [Advil Dual Action, Nuromol, Combogesic, Motrin Dual Action]
+brands: [Advil Dual Action, Nuromol, Combogesic, Motrin Dual Action, Combiflam, Maxigesic, Ibugesic Plus]
 setId: f863558f-2a44-41f8-a6b7-271851d4c2ff
 boxedWarning: Too much acetaminophen can cause liver failure. Ibuprofen raises the risk of heart attack, stroke and stomach bleeding, and must not be used around heart bypass surgery.
 uses: Gives adults short-term relief from mild to moderate pain.

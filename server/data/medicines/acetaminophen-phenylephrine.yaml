@@ -4,7 +4,12 @@ route: oral
 class: Painkiller with decongestant
 category: allergy_and_colds
 otherNames: [paracetamol with phenylephrine]
-brands: [Tylenol Sinus + Headache, Sudafed PE Pressure + Pain, Lemsip Cold & Flu Lemon]
+brands:
+  - Tylenol Sinus + Headache
+  - Sudafed PE Pressure + Pain
+  - Lemsip Cold & Flu Lemon
+  - Contac Cold + Flu Day
+  - Tylenol Sinus Congestion & Pain
 setId: c878c7aa-c591-4bae-a1d1-842eaf27c5b1
 isOverTheCounter: true
 uses: Eases the headache, fever and blocked nose of a cold or sinus trouble.

@@ -4,11 +4,40 @@ route: oral
 class: Pain and fever reliever
 category: pain
 otherNames: [paracetamol, APAP]
-brands: [Tylenol, Panadol, Calpol, Mapap, Hedex, Disprol, FeverAll, Tylenol Arthritis, Panadol Advance]
+brands:
+  - Tylenol
+  - Panadol
+  - Calpol
+  - Mapap
+  - Hedex
+  - Disprol
+  - FeverAll
+  - Tylenol Arthritis
+  - Panadol Advance
+  - Crocin
+  - Dolo
+  - Panamax
+  - Tempra
+  - Tafirol
+  - Doliprane
+  - Dafalgan
+  - Efferalgan
+  - Panado
+  - Pacimol
+  - Dymadon
+  - Panadol Osteo
+  - Acephen
+  - Pharbetol
+  - Genapap
+  - Q-Pap
+  - Silapap
+  - Little Fevers
+  - Tactinal
+  - Aphen
 setId: 0005aafa-08f8-4990-a54d-cc097195708f
 isOverTheCounter: true
 uses: Brings down a fever and eases everyday pain such as headache, toothache, backache, period cramps and the aches of a cold.
-dosage: From age 12, take 2 of the 500 mg tablets every 6 hours, and no more than 6 in 24 hours unless a doctor says so. See a doctor if you need it beyond 10 days. Younger children need a children's product, measured by their weight or age.
+dosage: From age 12, take 2 of the 500 mg tablets every 6 hours, and no more than 6 in 24 hours unless a doctor says so. Stronger or slow-release tablets have their own limits, printed on the pack. See a doctor if you need it beyond 10 days. Younger children need a children's product, measured by their weight or age.
 doseFacts:
   - { label: 500 mg size (age 12+), value: 2 tablets }
   - { label: Every, value: 6 h }

@@ -4,7 +4,7 @@ route: oral
 class: Herpes antiviral
 category: infections
 otherNames: [aciclovir, ACV]
-brands: [Zovirax]
+brands: [Zovirax, Acivir]
 setId: 5176c7f9-9076-4797-e054-00144ff8d46c
 uses: Treats shingles, chickenpox and genital herpes, and can keep herpes from coming back.
 dosage: For shingles, adults take 800 mg five times a day for 7 to 10 days. A first bout of genital herpes takes 200 mg five times a day for 10 days, and prevention 400 mg twice a day. Children's chickenpox doses go by weight.

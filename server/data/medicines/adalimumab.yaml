@@ -4,7 +4,21 @@ route: injection
 class: TNF-blocking biologic
 category: immune_system
 otherNames: []
-brands: [Humira, Amjevita, Amgevita, Hyrimoz, Idacio, Imraldi, Hadlima, Cyltezo, Yuflyma, Simlandi, Hulio]
+brands:
+  - Humira
+  - Amjevita
+  - Amgevita
+  - Hyrimoz
+  - Idacio
+  - Imraldi
+  - Hadlima
+  - Cyltezo
+  - Yuflyma
+  - Simlandi
+  - Hulio
+  - Abrilada
+  - Yusimry
+  - Exemptia
 setId: d7862491-2634-4402-b001-dcc1abf8dd58
 boxedWarning: It raises the risk of serious, sometimes fatal infections, including tuberculosis. Lymphoma and other cancers have occurred, also in children and teenagers.
 uses: Calms inflammation in several kinds of arthritis, Crohn's disease, ulcerative colitis, psoriasis and related conditions.

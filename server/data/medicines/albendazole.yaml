@@ -4,7 +4,7 @@ route: oral
 class: Worm treatment
 category: infections
 otherNames: []
-brands: [Albenza, Zentel, Eskazole]
+brands: [Albenza, Zentel, Eskazole, Bandy]
 setId: 06b5eefc-0b95-4862-b9b6-770063f2adf0
 uses: Treats tapeworm cysts in the brain, liver, lungs or abdomen. In many countries it is also used for common gut worms.
 dosage: For cysts, people of 60 kg or more take 400 mg twice a day. Lighter people take 15 mg per kg a day in two doses, up to 800 mg daily. Treatment for gut worms is much shorter and is not covered by this label.

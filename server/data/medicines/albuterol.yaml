@@ -4,7 +4,20 @@ route: inhaled
 class: Quick-relief inhaler
 category: breathing
 otherNames: [salbutamol, albuterol sulfate, blue inhaler]
-brands: [Ventolin, ProAir, Proventil, Salamol, Airomir, AccuNeb, Ventolin Evohaler, ProAir RespiClick]
+brands:
+  - Ventolin
+  - ProAir
+  - Proventil
+  - Salamol
+  - Airomir
+  - AccuNeb
+  - Ventolin Evohaler
+  - ProAir RespiClick
+  - Asthalin
+  - Asmol
+  - Aerolin
+  - Salbulin
+  - VoSpire
 setId: d617e361-5c03-45ac-9bbe-0fa418edb19f
 uses: Opens the airways within minutes to relieve wheeze and breathlessness, and prevents symptoms brought on by exercise.
 dosage: From age 4, take 2 puffs every 4 to 6 hours when needed, or 2 puffs 15 to 30 minutes before exercise. Shake the inhaler first. In an attack, follow your action plan.

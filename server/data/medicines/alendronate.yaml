@@ -4,7 +4,7 @@ route: oral
 class: Bisphosphonate bone strengthener
 category: bones_and_joints
 otherNames: [alendronic acid, alendronate sodium]
-brands: [Fosamax, Binosto]
+brands: [Fosamax, Binosto, Osteofos]
 setId: 54d6543d-4239-58b1-e054-00144ff88e88
 uses: Strengthens bone to treat or prevent osteoporosis, and treats Paget's disease.
 dosage: Osteoporosis is treated with 70 mg once a week; a few people have a 10 mg tablet daily instead. On getting up, swallow it whole with a full glass of plain water, except for fizzy Binosto, which must be dissolved first. Stay upright, and wait at least 30 minutes before any food, drink or other medicine.

@@ -4,7 +4,7 @@ route: oral
 class: Uric acid reducer
 category: bones_and_joints
 otherNames: []
-brands: [Zyloprim, Zyloric, Lopurin]
+brands: [Zyloprim, Zyloric, Lopurin, Progout]
 setId: 0a22fa72-c363-4e96-e063-6394a90a48aa
 uses: Lowers uric acid to prevent gout attacks and some kidney stones, and during certain cancer treatments.
 dosage: It starts at 100 mg a day and rises by 100 mg a week, guided by blood tests. Mild gout usually needs 200 to 300 mg a day. Amounts over 300 mg are split, the limit is 800 mg, and weak kidneys need less.

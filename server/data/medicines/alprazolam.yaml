@@ -4,7 +4,7 @@ route: oral
 class: Benzodiazepine sedative
 category: mental_health
 otherNames: []
-brands: [Xanax, Xanax XR, Niravam]
+brands: [Xanax, Xanax XR, Niravam, Alprax, Tafil, Kalma, Restyl, Alplax, Trankimazin]
 setId: bb5cf72e-3a41-41a8-9a38-80f974eca33f
 boxedWarning: With opioids it can cause coma and death. It can be misused and is addictive, and stopping suddenly can cause life-threatening withdrawal, including fits.
 uses: Gives short-term relief of anxiety and treats panic disorder in adults.

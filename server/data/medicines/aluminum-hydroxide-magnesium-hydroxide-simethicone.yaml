@@ -4,7 +4,18 @@ route: oral
 class: Antacid with wind relief
 category: stomach
 otherNames: [aluminium and magnesium hydroxide with simeticone, co-magaldrox with simeticone]
-brands: [Mylanta, Maalox Advanced, Maalox Plus, Gelusil, Mintox Plus, Almacone]
+brands:
+  - Mylanta
+  - Maalox Advanced
+  - Maalox Plus
+  - Gelusil
+  - Mintox Plus
+  - Almacone
+  - Geri-Lanta
+  - Mi-Acid
+  - Rulox
+  - Mag-Al Plus
+  - Geri-Mox
 setId: c72f0736-ee20-45b4-baf0-b80f1e3fa9cb
 isOverTheCounter: true
 uses: Settles heartburn, acid indigestion and trapped wind.

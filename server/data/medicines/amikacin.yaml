@@ -4,7 +4,7 @@ route: injection
 class: Aminoglycoside antibiotic
 category: infections
 otherNames: []
-brands: [Amikin]
+brands: [Amikin, Mikacin]
 setId: 0b56f6df-a05d-4520-8bf0-d7cefe20f6ad
 boxedWarning: It can permanently damage hearing and balance, harm the kidneys and weaken the breathing muscles. The risk grows with kidney disease, high doses and long courses.
 uses: Treats serious bacterial infections, usually in hospital.

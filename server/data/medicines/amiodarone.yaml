@@ -4,7 +4,7 @@ route: oral
 class: Heart rhythm medicine
 category: heart
 otherNames: []
-brands: [Cordarone, Pacerone, Cordarone X]
+brands: [Cordarone, Pacerone, Cordarone X, Aratac, Atlansil, Ancoron]
 setId: 51a88e8e-da02-4b97-9e7e-442fbffd908d
 boxedWarning: It can cause fatal lung or liver damage and can make a heart rhythm worse. It is kept for life-threatening rhythms, started in hospital and followed with regular tests.
 uses: Controls dangerous fast heart rhythms when other medicines have failed or cannot be taken.

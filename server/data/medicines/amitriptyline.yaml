@@ -4,7 +4,7 @@ route: oral
 class: Tricyclic antidepressant
 category: mental_health
 otherNames: []
-brands: [Elavil, Tryptizol, Endep, Lentizol]
+brands: [Elavil, Tryptizol, Endep, Lentizol, Tryptomer, Tryptanol, Saroten]
 setId: 61b29703-cfc2-45c7-ae24-7bf3b77e8587
 boxedWarning: Antidepressants can increase suicidal thoughts in children, teenagers and young adults. Watch closely for changes in mood at the start and whenever the dose changes.
 uses: Treats depression. Smaller doses are often prescribed for nerve pain or to prevent migraine.

@@ -4,7 +4,7 @@ route: oral
 class: Calcium channel blocker
 category: heart
 otherNames: [amlodipine besylate, amlodipine besilate]
-brands: [Norvasc, Istin, Katerzia, Norliqva, Amlostin]
+brands: [Norvasc, Istin, Katerzia, Norliqva, Amlostin, Amlong, Stamlo, Amlodac, Amlopres, Amlokind, Norvas]
 setId: 003dd1ec-16f8-4f96-b6a8-c4689d35892a
 uses: Relaxes the arteries to lower high blood pressure and prevent angina.
 dosage: Adults usually start on 5 mg once a day, and 10 mg is the most. Older or frail people, and those with liver trouble, may start on 2.5 mg. Children aged 6 to 17 take 2.5 to 5 mg a day for blood pressure.

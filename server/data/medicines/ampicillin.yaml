@@ -4,7 +4,7 @@ route: oral
 class: Penicillin antibiotic
 category: infections
 otherNames: []
-brands: [Principen, Penbritin, Omnipen]
+brands: [Principen, Penbritin, Omnipen, Pentrexyl, Binotal]
 setId: 0a66c5c3-63bf-46e3-835e-26b555ab6954
 uses: Treats certain bacterial infections of the airways, gut and urinary tract.
 dosage: Above 20 kg of body weight, the dose is 250 mg four times a day for airway infections, or 500 mg four times a day for gut and urine infections. Smaller children are dosed by weight.

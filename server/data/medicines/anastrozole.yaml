@@ -4,7 +4,7 @@ route: oral
 class: Aromatase inhibitor
 category: cancer
 otherNames: []
-brands: [Arimidex]
+brands: [Arimidex, Altraz]
 setId: 54da5c12-cfaf-7a14-e063-6394a90a3635
 uses: Lowers oestrogen to treat hormone-sensitive breast cancer after the menopause, and to keep it from returning.
 dosage: Take one 1 mg tablet a day, with or without food. After early breast cancer it is continued for years.

@@ -18,4 +18,4 @@ pregnancy: It may cause bleeding in pregnancy and at birth, and is usually swapp
 breastfeeding: Not advised, since it is likely to pass into milk.
 pregnancyRisk: caution
 breastfeedingRisk: avoid
-cautionWith: [stomach_ulcer, liver_disease]
+cautionWith: [stomach_ulcer, liver_disease, kidney_disease]

@@ -4,7 +4,7 @@ route: oral
 class: Atypical antipsychotic
 category: mental_health
 otherNames: []
-brands: [Abilify, Abilify Maintena, Abilify MyCite, Opipza]
+brands: [Abilify, Abilify Maintena, Abilify MyCite, Opipza, Arpizol]
 setId: 3988e66f-339c-451e-9f8a-9d0c0a2a381b
 boxedWarning: Older people with dementia are more likely to die when given antipsychotics. When used for depression it may increase suicidal thoughts in people under 25.
 uses: Treats schizophrenia and bipolar mania, and boosts an antidepressant. It is also used for Tourette's and for irritability in autism.

@@ -4,7 +4,7 @@ route: oral
 class: Malaria treatment
 category: infections
 otherNames: [co-artemether]
-brands: [Coartem, Riamet]
+brands: [Coartem, Riamet, Lumerax, Lonart]
 setId: null
 uses: Treats uncomplicated malaria. It does not prevent it.
 dosage: It is a short course at set times, with the number of tablets chosen by body weight. Finish every dose, and ask what to do if you vomit soon after one.

@@ -4,7 +4,7 @@ route: oral
 class: Vitamin supplement
 category: supplements
 otherNames: [ascorbic acid, sodium ascorbate, vit C]
-brands: [Redoxon, Ascor]
+brands: [Redoxon, Ascor, Limcee, Celin, Cebion]
 setId: null
 isOverTheCounter: true
 uses: Prevents and treats a shortage of vitamin C, including scurvy.

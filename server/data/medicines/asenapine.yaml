@@ -4,11 +4,11 @@ route: oral
 class: Atypical antipsychotic
 category: mental_health
 otherNames: []
-brands: [Saphris, Sycrest]
+brands: [Saphris, Sycrest, Secuado]
 setId: 16e1cc9f-7699-49ea-b179-acb65e162304
 boxedWarning: Antipsychotics raise the risk of death in older people with dementia, and it is not approved for them.
 uses: Treats manic or mixed episodes of bipolar disorder.
-dosage: Adults also on lithium or valproate start at 5 mg twice a day, and children aged 10 to 17 at 2.5 mg twice a day. The most is 10 mg twice a day. Let the tablet melt under the tongue without chewing or swallowing it.
+dosage: Adults also on lithium or valproate start at 5 mg twice a day, and children aged 10 to 17 at 2.5 mg twice a day. The most is 10 mg twice a day. Let the tablet melt under the tongue without chewing or swallowing it. The Secuado patch has its own strengths.
 doseFacts:
   - { label: Adult dose, value: 5–10 mg }
   - { label: How often, value: Twice a day }

@@ -4,7 +4,26 @@ route: oral
 class: Antiplatelet and pain reliever
 category: pain
 otherNames: [acetylsalicylic acid, ASA, baby aspirin, low-dose aspirin]
-brands: [Bayer Aspirin, Ecotrin, Disprin, Bufferin, Nu-Seals, Vazalore, Caprin, St. Joseph Aspirin]
+brands:
+  - Bayer Aspirin
+  - Ecotrin
+  - Disprin
+  - Bufferin
+  - Nu-Seals
+  - Vazalore
+  - Caprin
+  - St. Joseph Aspirin
+  - Ecosprin
+  - Astrix
+  - Cardiprin
+  - Aspro
+  - Cartia Aspirin
+  - Aspirina Protect
+  - Loprin
+  - Durlaza
+  - Aspir-Low
+  - Halfprin
+  - Miniprin
 setId: 003986de-ee58-4ecf-a850-73505967a976
 isOverTheCounter: true
 uses: Eases minor aches and pains. Doctors also advise a small daily dose for some people, to prevent a heart attack, a stroke or pre-eclampsia.

@@ -4,7 +4,7 @@ route: oral
 class: Beta blocker
 category: heart
 otherNames: []
-brands: [Tenormin]
+brands: [Tenormin, Aten, Noten]
 setId: 70d7a585-7a46-4eac-b2b5-2ac5b98d9882
 boxedWarning: Stopping abruptly can bring on severe angina, a heart attack or a dangerous rhythm. Any stop should be gradual and supervised.
 uses: Lowers blood pressure, prevents angina and protects the heart after a heart attack.

@@ -4,7 +4,7 @@ route: oral
 class: Non-stimulant for ADHD
 category: mental_health
 otherNames: []
-brands: [Strattera]
+brands: [Strattera, Axepta]
 setId: d7002d75-edad-4141-91bf-7eebf50ad1aa
 boxedWarning: It can bring on suicidal thoughts in children and teenagers. Families should watch for changes in mood or behaviour, especially early on.
 uses: Treats ADHD in adults and in children of school age.

@@ -4,7 +4,7 @@ route: oral
 class: Statin to lower cholesterol
 category: heart
 otherNames: [atorvastatin calcium]
-brands: [Lipitor, Atorvaliq]
+brands: [Lipitor, Atorvaliq, Storvas, Atorva, Tonact, Aztor, Lorstat, Citalor, Sortis]
 setId: 3e59aa97-5480-41e0-86b0-047e648b976d
 uses: Lowers cholesterol, and with it the chance of a heart attack or stroke.
 dosage: Most adults begin with 10 or 20 mg once a day, at any hour and with or without food; the top dose is 80 mg. Children from age 10 with inherited high cholesterol usually begin with 10 mg. Skip a forgotten dose and take the next on time.

@@ -4,7 +4,7 @@ route: oral
 class: Immune suppressant
 category: immune_system
 otherNames: [AZA]
-brands: [Imuran, Azasan]
+brands: [Imuran, Azasan, Azoran, Imurel]
 setId: 5116b22b-1460-5535-e063-6394a90acbe5
 boxedWarning: Long-term use raises the risk of cancer, particularly lymphoma, including a rare aggressive kind in people with inflammatory bowel disease.
 uses: Prevents rejection of a kidney transplant and treats rheumatoid arthritis. Specialists use it for other autoimmune diseases too.

@@ -4,7 +4,7 @@ route: oral
 class: Muscle relaxant
 category: nerves
 otherNames: []
-brands: [Lioresal, Ozobax, Lyvispah, Fleqsuvy, Lyflex]
+brands: [Lioresal, Ozobax, Lyvispah, Fleqsuvy, Lyflex, Liofen]
 setId: 2a75db96-590a-43cf-aefb-3bbcb287dbf0
 uses: Eases muscle spasms and stiffness from multiple sclerosis or spinal cord damage.
 dosage: It begins at 5 mg three times a day and is raised every 3 days. Most people need 40 to 80 mg a day in all, and 80 mg is the limit.

@@ -4,7 +4,7 @@ route: inhaled
 class: Steroid preventer inhaler
 category: breathing
 otherNames: [beclometasone, beclomethasone dipropionate, BDP, brown inhaler]
-brands: [Qvar, Qvar RediHaler, Clenil Modulite, Becotide, Soprobec, Vanceril]
+brands: [Qvar, Qvar RediHaler, Clenil Modulite, Becotide, Soprobec, Vanceril, Beclate]
 setId: null
 uses: Prevents asthma symptoms by calming inflammation in the airways.
 dosage: Use it every day as prescribed, even when you feel well, and rinse your mouth afterwards. Brands differ in potency, so stay with the same one.

@@ -4,7 +4,7 @@ route: topical
 class: Mouth-numbing anaesthetic
 category: pain
 otherNames: []
-brands: [Orajel, Anbesol, HurriCaine, Ultra Chloraseptic]
+brands: [Orajel, Anbesol, HurriCaine, Ultra Chloraseptic, Americaine, Boil-Ease, Topex, Zilactin-B, Kank-A]
 setId: 255fba91-6357-4414-ad23-a18694ef886b
 isOverTheCounter: true
 uses: Numbs a sore mouth or throat for a short while.

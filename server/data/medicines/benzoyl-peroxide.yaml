@@ -4,7 +4,7 @@ route: topical
 class: Acne and rosacea treatment
 category: skin
 otherNames: [BPO]
-brands: [PanOxyl, Acnecide, Benzac, Epsolay, Brevoxyl]
+brands: [PanOxyl, Acnecide, Benzac, Epsolay, Brevoxyl, BenzePrO, AcneFree, Persa-Gel, Benzefoam]
 setId: e911466f-55d3-4b35-a2ae-59fd562e6a5b
 isOverTheCounter: true
 uses: Clears inflamed spots. This label is for a prescription rosacea cream; gels and washes for acne are sold over the counter.

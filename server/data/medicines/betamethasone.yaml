@@ -4,7 +4,7 @@ route: topical
 class: Strong steroid for skin
 category: skin
 otherNames: [betamethasone valerate, betamethasone dipropionate]
-brands: [Betnovate, Diprolene, Diprosone, Luxiq, Sernivo, Valisone, Betacap]
+brands: [Betnovate, Diprolene, Diprosone, Luxiq, Sernivo, Valisone, Betacap, Celestone M, Antroquoril]
 setId: 0b386ccc-a2d4-4d18-a2d7-e46ff894c674
 uses: Calms red, itchy skin in conditions such as eczema and psoriasis.
 dosage: Smooth a thin film of the valerate cream or ointment on the affected skin one to three times a day; once or twice is often enough. Dipropionate products are stronger and have their own limits.

@@ -4,7 +4,7 @@ route: oral
 class: Stimulant laxative
 category: stomach
 otherNames: []
-brands: [Dulcolax, Correctol, Ex-Lax Ultra]
+brands: [Dulcolax, Correctol, Ex-Lax Ultra, Bisalax, Fleet Bisacodyl, Carter's Little Pills, Bisac-Evac]
 setId: null
 isOverTheCounter: true
 uses: Relieves short-term constipation, usually overnight.

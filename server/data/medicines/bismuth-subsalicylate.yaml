@@ -4,7 +4,7 @@ route: oral
 class: Upset stomach and diarrhoea remedy
 category: stomach
 otherNames: [pink bismuth]
-brands: [Pepto-Bismol, Kaopectate, Bismatrol]
+brands: [Pepto-Bismol, Kaopectate, Bismatrol, Kao-Tin, Diotame, Peptic Relief]
 setId: 3803eb97-4d12-4e5d-9a62-f84cc1026676
 isOverTheCounter: true
 uses: Eases diarrhoea, including the traveller's kind, as well as nausea, heartburn and indigestion.

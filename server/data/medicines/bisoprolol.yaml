@@ -4,7 +4,7 @@ route: oral
 class: Beta blocker
 category: heart
 otherNames: [bisoprolol fumarate]
-brands: [Zebeta, Cardicor, Concor, Emcor]
+brands: [Zebeta, Cardicor, Concor, Emcor, Bicor, Corbis]
 setId: df37d337-9978-0c31-e053-2a95a90a3258
 uses: Lowers high blood pressure. It is also widely prescribed for heart failure, angina and a fast heart rate.
 dosage: For blood pressure the usual start is 5 mg once a day, or 2.5 mg with lung, liver or kidney disease. It can be raised to 10 mg and then 20 mg. Heart failure is started lower than this.

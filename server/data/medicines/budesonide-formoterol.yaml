@@ -4,7 +4,7 @@ route: inhaled
 class: Steroid with long-acting airway opener
 category: breathing
 otherNames: [budesonide with eformoterol]
-brands: [Symbicort, Breyna, DuoResp Spiromax, Fobumix]
+brands: [Symbicort, Breyna, DuoResp Spiromax, Fobumix, Foracort, Vannair, Alenia]
 setId: fafa4cf1-99c2-43d5-73ad-51f256de3be0
 uses: Keeps asthma under control from age 6, and reduces symptoms and flare-ups in COPD.
 dosage: With the US aerosol inhaler, take 2 puffs morning and evening, about 12 hours apart, then rinse and spit. Powder inhalers come in other strengths, and some need fewer puffs. Use extra puffs as a reliever only if your own asthma plan says to; the US label does not cover that.

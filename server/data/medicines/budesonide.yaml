@@ -4,7 +4,7 @@ route: inhaled
 class: Steroid preventer inhaler
 category: breathing
 otherNames: []
-brands: [Pulmicort, Pulmicort Flexhaler, Pulmicort Turbohaler, Pulmicort Respules, Budelin]
+brands: [Pulmicort, Pulmicort Flexhaler, Pulmicort Turbohaler, Pulmicort Respules, Budelin, Budecort]
 setId: 10f2ae5b-a6fb-4804-9111-0cd067c2b1b2
 uses: Prevents asthma symptoms when used every day.
 dosage: With the Flexhaler, adults usually start on 360 mcg twice a day, and at most take 720 mcg twice a day. Ages 6 to 17 start on 180 mcg twice a day. Rinse and spit after each dose.

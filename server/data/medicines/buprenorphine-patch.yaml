@@ -4,7 +4,7 @@ route: transdermal
 class: Opioid pain patch
 category: pain
 otherNames: [buprenorphine transdermal]
-brands: [Butrans, Butec, Sevodyne, Reletrans]
+brands: [Butrans, Butec, Sevodyne, Reletrans, Norspan]
 setId: c7d079fb-507f-436f-b794-2171b7d97067
 boxedWarning: It can be addictive and can fatally slow breathing, particularly with sedatives or alcohol. Even a used patch can kill a child. Long use in pregnancy causes newborn withdrawal.
 uses: Treats severe, lasting pain that needs an opioid around the clock.

@@ -4,7 +4,7 @@ route: oral
 class: Antidepressant and stop-smoking aid
 category: mental_health
 otherNames: [amfebutamone]
-brands: [Wellbutrin, Wellbutrin XL, Wellbutrin SR, Zyban, Aplenzin, Forfivo XL, Budeprion]
+brands: [Wellbutrin, Wellbutrin XL, Wellbutrin SR, Zyban, Aplenzin, Forfivo XL, Budeprion, Bupron]
 setId: bcbef1b4-a135-4231-bc65-7d0b335260e8
 boxedWarning: Like other antidepressants, it can increase suicidal thoughts in children and young adults. Report any worsening of mood straight away.
 uses: Treats depression and prevents winter depression. One brand is used to help people stop smoking.

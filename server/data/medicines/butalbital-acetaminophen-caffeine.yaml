@@ -4,7 +4,7 @@ route: oral
 class: Barbiturate headache reliever
 category: pain
 otherNames: [butalbital with paracetamol and caffeine, butalbital/APAP/caffeine]
-brands: [Fioricet, Esgic, Zebutal]
+brands: [Fioricet, Esgic, Zebutal, Capacet, Vanatol]
 setId: f6bd2076-869e-40de-94ce-6be43d50f680
 boxedWarning: Its acetaminophen can cause liver failure, mostly when the day's total from all products passes 4,000 mg.
 uses: Relieves tension headaches.

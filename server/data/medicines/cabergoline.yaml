@@ -4,7 +4,7 @@ route: oral
 class: Prolactin-lowering medicine
 category: hormones
 otherNames: []
-brands: [Dostinex, Cabaser]
+brands: [Dostinex, Cabaser, Cabgolin]
 setId: 275a6a25-c3c9-4258-a610-0b00752517f7
 uses: Lowers high prolactin, whether from a pituitary growth or with no known cause.
 dosage: For high prolactin it starts at 0.25 mg twice a week, not daily. Guided by blood tests, it can rise every 4 weeks to as much as 1 mg twice a week. Cabaser, for Parkinson's disease, follows a different schedule.

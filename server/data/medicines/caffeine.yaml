@@ -4,7 +4,7 @@ route: oral
 class: Alertness aid
 category: nerves
 otherNames: []
-brands: [NoDoz, Vivarin, Pro Plus]
+brands: [NoDoz, Vivarin, Pro Plus, Stay Awake, Jet-Alert]
 setId: 00cc94fa-23b7-4148-87a3-669111267522
 isOverTheCounter: true
 uses: Helps you stay alert on an occasion when you are tired.

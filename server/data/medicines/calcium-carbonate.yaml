@@ -4,7 +4,7 @@ route: oral
 class: Antacid and calcium source
 category: stomach
 otherNames: []
-brands: [Tums, Calcichew, Adcal, Cal-Gest, Remegel]
+brands: [Tums, Calcichew, Adcal, Cal-Gest, Remegel, Titralac, Cal-Sup, Alka-Mints]
 setId: 15d3c559-2366-49b8-93ec-60a25dbde14d
 isOverTheCounter: true
 uses: Quickly relieves heartburn and acid indigestion. It is also taken as a calcium supplement.

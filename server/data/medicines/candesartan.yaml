@@ -4,7 +4,7 @@ route: oral
 class: Angiotensin receptor blocker
 category: heart
 otherNames: [candesartan cilexetil]
-brands: [Atacand, Amias]
+brands: [Atacand, Amias, Blopress, Adesan]
 setId: 4621249c-1f44-4d95-8513-a1a2b1859e41
 boxedWarning: It can injure or kill a developing baby. Tell your prescriber immediately if you become pregnant.
 uses: Lowers high blood pressure and treats heart failure.

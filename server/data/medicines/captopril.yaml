@@ -4,7 +4,7 @@ route: oral
 class: ACE inhibitor
 category: heart
 otherNames: []
-brands: [Capoten, Noyada]
+brands: [Capoten, Noyada, Capotena]
 setId: 1395ba5b-2fc9-41ff-9c43-e0740d781dee
 boxedWarning: Use in pregnancy can harm or kill the baby. Call your prescriber as soon as a pregnancy is known.
 uses: Treats high blood pressure and heart failure, and protects the heart after a heart attack and the kidneys in diabetes.

@@ -4,7 +4,7 @@ route: oral
 class: Anti-seizure medicine
 category: nerves
 otherNames: [CBZ]
-brands: [Tegretol, Tegretol XR, Carbatrol, Equetro, Epitol, Carbagen]
+brands: [Tegretol, Tegretol XR, Carbatrol, Equetro, Epitol, Carbagen, Zeptol, Mazetol, Teril, Tegrital]
 setId: 047bc284-060a-4db9-bf37-75d10f95a0a6
 boxedWarning: It can cause fatal skin reactions, especially in people with the HLA-B*1502 gene, so those of Asian ancestry are tested first. Rarely, it stops the bone marrow making blood cells.
 uses: Prevents epileptic seizures and relieves the facial pain of trigeminal neuralgia.
@@ -20,4 +20,4 @@ pregnancyRisk: avoid
 breastfeedingRisk: caution
 food: Grapefruit juice raises its level.
 alcohol: Alcohol adds to drowsiness and unsteadiness.
-cautionWith: [liver_disease, heart_disease]
+cautionWith: [liver_disease, heart_disease, depression_or_anxiety]

@@ -4,7 +4,7 @@ route: oral
 class: Parkinson's medicine
 category: nerves
 otherNames: [co-careldopa, levodopa with carbidopa, L-dopa with carbidopa]
-brands: [Sinemet, Rytary, Crexont, Dhivy, Parcopa, Caramet, Duopa]
+brands: [Sinemet, Rytary, Crexont, Dhivy, Parcopa, Caramet, Duopa, Syndopa, Kinson, Duodopa]
 setId: 9b17b028-964a-473c-823d-81423535bd66
 uses: Eases the slowness, stiffness and tremor of Parkinson's disease.
 dosage: The usual start is one tablet of 25 mg carbidopa with 100 mg levodopa, three times a day. It is then built up to suit you, and taking doses on time matters. Slow-release brands such as Rytary and Crexont are dosed differently.

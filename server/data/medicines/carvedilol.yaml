@@ -4,7 +4,7 @@ route: oral
 class: Alpha and beta blocker
 category: heart
 otherNames: []
-brands: [Coreg, Coreg CR, Eucardic]
+brands: [Coreg, Coreg CR, Eucardic, Dilatrend, Cardivas]
 setId: 8a82149f-aade-2a9b-e053-2995a90a9daf
 uses: Treats heart failure and high blood pressure, and supports a heart weakened by a heart attack.
 dosage: Heart failure starts at 3.125 mg twice a day, and blood pressure at 6.25 mg twice a day. The dose is stepped up over weeks, usually as far as 25 mg twice a day. Coreg CR capsules come in other strengths and are taken only once a day.

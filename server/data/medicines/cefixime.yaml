@@ -4,7 +4,7 @@ route: oral
 class: Cephalosporin antibiotic
 category: infections
 otherNames: []
-brands: [Suprax]
+brands: [Suprax, Taxim-O, Zifi, Denvar]
 setId: 068e6edd-a5fe-40d8-8dcf-ac82b78dced4
 uses: Treats urine, ear and throat infections, flares of chronic bronchitis, and gonorrhoea.
 dosage: Adults take 400 mg a day, all at once or halved every 12 hours. Children from 6 months take 8 mg per kg a day. The liquid comes in several strengths, so check yours.

@@ -4,7 +4,7 @@ route: injection
 class: Cephalosporin antibiotic
 category: infections
 otherNames: []
-brands: [Rocephin]
+brands: [Rocephin, Monocef]
 setId: 5cd2d96f-83e5-4326-ae87-d0ede4ba493a
 uses: Treats serious bacterial infections such as pneumonia, meningitis, sepsis and kidney infection.
 dosage: Adults usually receive 1 to 2 g a day, in one dose or two, and never over 4 g. Children's doses go by weight and the kind of infection.

@@ -4,7 +4,7 @@ route: oral
 class: Cephalosporin antibiotic
 category: infections
 otherNames: [cefuroxime axetil]
-brands: [Ceftin, Zinnat, Zinacef]
+brands: [Ceftin, Zinnat, Zinacef, Ceftum]
 setId: 85cdd8d9-557e-4d15-855a-027e7809cf64
 uses: Treats throat, ear, sinus, chest, skin and urine infections, and early Lyme disease.
 dosage: From age 13, take 250 or 500 mg every 12 hours, generally for 7 to 10 days. Lyme disease takes 500 mg every 12 hours for 20 days. Tablets, liquid and the injection (Zinacef) are not interchangeable dose for dose.

@@ -4,7 +4,7 @@ route: oral
 class: COX-2 anti-inflammatory
 category: pain
 otherNames: []
-brands: [Celebrex, Elyxyb]
+brands: [Celebrex, Elyxyb, Celebra]
 setId: 3a1eadd5-c0a7-473e-bde0-6b9450d11c95
 boxedWarning: It raises the risk of heart attack, stroke and stomach bleeding, any of which can be fatal and come without warning. It must not be used around heart bypass surgery.
 uses: Eases arthritis, ankylosing spondylitis, short-term pain and period pain.

@@ -4,7 +4,7 @@ route: oral
 class: Cephalosporin antibiotic
 category: infections
 otherNames: [cefalexin]
-brands: [Keflex, Ceporex, Daxbia]
+brands: [Keflex, Ceporex, Daxbia, Sporidex, Ibilex, Phexin]
 setId: 02b5cd6f-3df8-43c1-879d-217fcf55231a
 uses: Treats bacterial infections of the skin, urinary tract, airways, ears and bones.
 dosage: From age 15, the usual dose is 250 mg every 6 hours or 500 mg every 12 hours, for 7 to 14 days. Severe infections may take up to 4 g a day. Children over 1 year usually take 25 to 50 mg per kg a day, divided.

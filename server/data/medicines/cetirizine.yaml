@@ -4,7 +4,7 @@ route: oral
 class: Antihistamine
 category: allergy_and_colds
 otherNames: []
-brands: [Zyrtec, Zirtek, Piriteze, Reactine, Aller-Tec]
+brands: [Zyrtec, Zirtek, Piriteze, Reactine, Aller-Tec, Cetzine, Okacet, Alerid, Wal-Zyr]
 setId: 7d214cba-951d-464e-b37e-e83098944fe6
 isOverTheCounter: true
 uses: Relieves sneezing, a runny nose and itchy, watery eyes from hay fever and other allergies.

@@ -4,7 +4,7 @@ route: ophthalmic
 class: Antibiotic eye drops
 category: eyes_and_ears
 otherNames: [chloramphenicol eye ointment]
-brands: [Optrex Infected Eye, Golden Eye Antibiotic, Brochlor]
+brands: [Optrex Infected Eye, Golden Eye Antibiotic, Brochlor, Chlorsig]
 setId: null
 uses: Treats bacterial conjunctivitis.
 dosage: Follow the pack or prescription; the drops go in often at first and less as the eye clears. Leave contact lenses out throughout.

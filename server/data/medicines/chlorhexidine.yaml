@@ -4,7 +4,7 @@ route: topical
 class: Antiseptic mouth rinse
 category: infections
 otherNames: [chlorhexidine gluconate, CHG]
-brands: [Peridex, Corsodyl, PerioGard, Paroex]
+brands: [Peridex, Corsodyl, PerioGard, Paroex, Hexidine, Savacol]
 setId: d3c2d8a7-bad5-410f-af83-e78a45e4b93f
 uses: Treats red, swollen or bleeding gums between dental visits.
 dosage: After brushing, swish 15 mL of the 0.12% rinse for 30 seconds and spit it out, morning and evening. Do not rinse, brush or eat straight afterwards. Skin washes with the same name are far stronger and must never go in the mouth.

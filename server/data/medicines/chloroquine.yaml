@@ -4,7 +4,7 @@ route: oral
 class: Antimalarial
 category: infections
 otherNames: [chloroquine phosphate]
-brands: [Aralen, Avloclor, Nivaquine, Malarivon]
+brands: [Aralen, Avloclor, Nivaquine, Malarivon, Lariago]
 setId: 06c69e2b-211b-4746-9f3a-f86d36520570
 uses: Prevents and treats malaria in places where the parasite is not resistant to it.
 dosage: For prevention, adults take 500 mg of the phosphate on the same day each week, from two weeks before travel to eight weeks after. Treatment is a separate three-day course. Children are dosed by weight.

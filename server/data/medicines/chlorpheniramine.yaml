@@ -4,7 +4,7 @@ route: oral
 class: Drowsy antihistamine
 category: allergy_and_colds
 otherNames: [chlorphenamine, chlorpheniramine maleate, CPM]
-brands: [Piriton, Chlor-Trimeton, Aller-Chlor, ChlorTabs]
+brands: [Piriton, Chlor-Trimeton, Aller-Chlor, ChlorTabs, Cloro-Trimeton, Wal-Finate, Pharbechlor]
 setId: 01a1a91e-04ba-4526-8946-10483932b30c
 isOverTheCounter: true
 uses: Relieves the sneezing, runny nose and itchy eyes or throat of allergies.

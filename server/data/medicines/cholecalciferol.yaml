@@ -4,7 +4,7 @@ route: oral
 class: Vitamin supplement
 category: supplements
 otherNames: [cholecalciferol, colecalciferol, vitamin D, vit D]
-brands: [Fultium-D3, InVita D3, Desunin, Decara, Ddrops]
+brands: [Fultium-D3, InVita D3, Desunin, Decara, Ddrops, Calcirol, Uprise-D3, Ostelin Vitamin D3, D-Vi-Sol, Replesta]
 setId: null
 isOverTheCounter: true
 uses: Prevents and treats vitamin D deficiency, keeping bones and muscles healthy.

@@ -4,7 +4,7 @@ route: oral
 class: Fluoroquinolone antibiotic
 category: infections
 otherNames: []
-brands: [Cipro, Ciproxin, Cipro XR, Proquin XR]
+brands: [Cipro, Ciproxin, Cipro XR, Proquin XR, Ciplox, Cifran, Ciproxina, Ciprobay]
 setId: 44b6cefc-7638-4437-95e7-8f239f66a9d4
 boxedWarning: It can cause torn tendons, nerve damage and effects on the brain, which may be disabling and permanent. It worsens myasthenia gravis, and is used for minor infections only when nothing else will do.
 uses: Treats bacterial infections of the urinary tract, prostate, gut, bones, skin and chest, and typhoid.

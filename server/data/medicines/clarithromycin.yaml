@@ -4,7 +4,7 @@ route: oral
 class: Macrolide antibiotic
 category: infections
 otherNames: []
-brands: [Biaxin, Klaricid, Klacid, Biaxin XL]
+brands: [Biaxin, Klaricid, Klacid, Biaxin XL, Claribid]
 setId: 9d5848f0-e9f0-4112-a7ca-bcc8ea2e69c6
 uses: Treats bacterial infections of the chest, sinuses, throat, ears and skin. With other medicines it clears H. pylori, the germ behind many ulcers.
 dosage: Adults take 250 or 500 mg every 12 hours for 7 to 14 days; slow-release (XL) tablets are once daily instead. Children take 15 mg per kg a day, split into two doses, for 10 days. Severe kidney disease calls for less.

@@ -4,7 +4,7 @@ route: topical
 class: Antibiotic for acne
 category: skin
 otherNames: [topical clindamycin, clindamycin phosphate]
-brands: [Cleocin T, Dalacin T, Clindagel, Zindaclin, Evoclin]
+brands: [Cleocin T, Dalacin T, Clindagel, Zindaclin, Evoclin, Clindacin, ClindaMax, Clindac A]
 setId: 00fe3546-a166-412f-a543-0ae7763c0ca0
 uses: Reduces the inflamed spots of acne.
 dosage: Shake the lotion and spread a thin film over the affected skin twice a day. Some gels are used only once daily.

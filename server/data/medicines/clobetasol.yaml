@@ -4,7 +4,7 @@ route: topical
 class: Very strong steroid for skin
 category: skin
 otherNames: [clobetasol propionate]
-brands: [Temovate, Dermovate, Clobex, Olux, Cormax, Etrivex, Impoyz]
+brands: [Temovate, Dermovate, Clobex, Olux, Cormax, Etrivex, Impoyz, Tenovate, Clodan, Tovet]
 setId: 4a761afb-a48a-4a5a-8700-ad93601a260f
 uses: Brings severe, stubborn eczema, psoriasis and similar rashes under control.
 dosage: Rub in a thin layer twice a day, for no more than 2 weeks in a row and no more than 50 g a week. Leave the skin uncovered.

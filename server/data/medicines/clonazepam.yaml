@@ -4,7 +4,7 @@ route: oral
 class: Benzodiazepine
 category: nerves
 otherNames: []
-brands: [Klonopin, Rivotril]
+brands: [Klonopin, Rivotril, Paxam, Clonotril, Lonazep]
 setId: 2606ecf9-3d71-4c1c-bfda-d7d98ffc6011
 boxedWarning: Combined with opioids it can cause deep sedation and death. It carries risks of misuse and addiction, and cutting it quickly can cause dangerous withdrawal and seizures.
 uses: Controls certain kinds of seizure and treats panic disorder.

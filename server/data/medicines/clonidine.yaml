@@ -4,7 +4,7 @@ route: oral
 class: Centrally acting blood pressure medicine
 category: heart
 otherNames: []
-brands: [Catapres, Kapvay, Dixarit, Nexiclon XR, Onyda XR]
+brands: [Catapres, Kapvay, Dixarit, Nexiclon XR, Onyda XR, Arkamin, Javadin]
 setId: 00c6d67a-bb11-4884-9eeb-4e1b8701a08b
 uses: Lowers high blood pressure. Slow-release forms are used for ADHD.
 dosage: For blood pressure, adults start on 0.1 mg morning and bedtime. It can be raised weekly, and most take 0.2 to 0.6 mg a day in all.

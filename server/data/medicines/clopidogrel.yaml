@@ -4,7 +4,7 @@ route: oral
 class: Antiplatelet
 category: blood
 otherNames: [clopidogrel bisulfate]
-brands: [Plavix, Grepid]
+brands: [Plavix, Grepid, Clopilet, Deplatt, Iscover, Clopivas]
 setId: 0d010775-1160-4b2e-a928-563a02edd191
 boxedWarning: It works poorly in people whose genes give them little of the enzyme CYP2C19. A test can show this, and another medicine may then be chosen.
 uses: Prevents clots after a heart attack, stent or stroke, and in narrowed leg arteries.

@@ -4,7 +4,7 @@ route: topical
 class: Antifungal cream
 category: skin
 otherNames: []
-brands: [Canesten, Lotrimin AF, Lotrimin]
+brands: [Canesten, Lotrimin AF, Lotrimin, Candid, Mycelex Cream, Alevazol]
 setId: 0052992a-819c-4c55-bd88-201a09a3573a
 isOverTheCounter: true
 uses: Clears athlete's foot, groin itch and ringworm.

@@ -4,7 +4,7 @@ route: oral
 class: Atypical antipsychotic
 category: mental_health
 otherNames: []
-brands: [Clozaril, Denzapine, Zaponex, FazaClo, Versacloz]
+brands: [Clozaril, Denzapine, Zaponex, FazaClo, Versacloz, Clopine, Leponex, Sizopin]
 setId: 25c0c6d5-f7b0-48e4-e054-00144ff8d46c
 boxedWarning: It can cause a severe fall in white blood cells, collapse from low blood pressure, seizures and inflammation of the heart. Antipsychotics also raise the death rate in older people with dementia.
 uses: Treats schizophrenia that other medicines have not helped, and lowers the risk of suicide in it.

@@ -19,4 +19,4 @@ breastfeeding: Not advised. Babies have become over-sedated and died from morphi
 pregnancyRisk: caution
 breastfeedingRisk: avoid
 alcohol: Do not drink while you are taking it.
-cautionWith: [asthma, copd]
+cautionWith: [asthma, copd, kidney_disease, liver_disease, epilepsy]

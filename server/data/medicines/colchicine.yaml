@@ -4,7 +4,7 @@ route: oral
 class: Gout medicine
 category: bones_and_joints
 otherNames: []
-brands: [Colcrys, Mitigare, Gloperba, Lodoco]
+brands: [Colcrys, Mitigare, Gloperba, Lodoco, Colgout, Lengout, Zycolchin]
 setId: 85acf34c-06c6-40ea-95f4-060d5de99277
 uses: Treats and prevents gout attacks, and controls familial Mediterranean fever.
 dosage: For an attack, take 1.2 mg at the first sign and 0.6 mg an hour later, then no more. For prevention, adults take 0.6 mg once or twice a day. Lodoco, for the heart, and tablets sold outside the US have other strengths and schedules, so follow your prescription.

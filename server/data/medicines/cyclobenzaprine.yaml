@@ -4,7 +4,7 @@ route: oral
 class: Muscle relaxant
 category: pain
 otherNames: []
-brands: [Flexeril, Amrix, Fexmid]
+brands: [Flexeril, Amrix, Fexmid, Miosan]
 setId: e4ed7ad2-cf58-4fdb-bc8c-d89f23b01210
 uses: Eases painful muscle spasm for a short time, along with rest and physiotherapy.
 dosage: Most people take 5 mg three times a day, raised to 10 mg each time if needed, for two or three weeks at most. Older people and those with liver trouble take it less often. Amrix slow-release capsules are taken only once a day.

@@ -4,7 +4,7 @@ route: ophthalmic
 class: Dry eye treatment
 category: eyes_and_ears
 otherNames: [ciclosporin eye drops]
-brands: [Restasis, Cequa, Vevye, Ikervis]
+brands: [Restasis, Cequa, Vevye, Ikervis, Verkazia]
 setId: 0a60fccf-7e1b-44fe-e063-6394a90aadd5
 uses: Treats dry eye disease by calming inflammation on the eye's surface.
 dosage: With Vevye, put one drop in each eye twice a day, about 12 hours apart. Other brands may differ; Ikervis is used just at bedtime.

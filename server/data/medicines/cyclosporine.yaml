@@ -4,7 +4,7 @@ route: oral
 class: Immune suppressant
 category: immune_system
 otherNames: [ciclosporin, cyclosporin, cyclosporin A, CsA]
-brands: [Neoral, Sandimmune, Gengraf, Capimune, Deximune]
+brands: [Neoral, Sandimmune, Gengraf, Capimune, Deximune, Panimun Bioral]
 setId: 5baaf78c-90f6-abcf-52c8-814490f3cf9f
 boxedWarning: It raises the risk of infection and cancer, and can cause high blood pressure and kidney damage, so it needs specialist care. Its forms are absorbed differently and must not be swapped without supervision.
 uses: Prevents rejection of a transplanted organ, and treats severe rheumatoid arthritis and psoriasis.

@@ -4,7 +4,7 @@ route: oral
 class: Drowsy antihistamine
 category: allergy_and_colds
 otherNames: []
-brands: [Periactin]
+brands: [Periactin, Ciplactin, Practin]
 setId: 9c0b47c0-ecd2-450f-9dcb-c262db92866e
 uses: Relieves hay fever, itchy eyes and hives.
 dosage: Adults start on 4 mg three times a day. Ages 7 to 14 take 4 mg two or three times a day, up to 16 mg daily. Ages 2 to 6 take 2 mg two or three times a day, up to 12 mg daily.

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Usual adult dose, value: 150 mg }
   - { label: How often, value: Twice a day }
 interactions: Aspirin, anti-inflammatories and other thinners increase bleeding. Dronedarone and ketoconazole raise its level, especially with weak kidneys. Rifampicin should be avoided.
-warnings: Vomiting blood, black stools, a head injury or a sudden bad headache needs emergency care. It must not be used during active bleeding or with a mechanical heart valve. Keep it in its original pack.
+warnings: Vomiting blood, black stools, a head injury or a sudden bad headache needs emergency care. It must not be used during active bleeding or with a mechanical heart valve. Keep it in its original pack. It is not advised in antiphospholipid syndrome. Tell dentists and surgeons well ahead.
 pregnancy: Experience is slight and it may cause bleeding in mother or baby. Ask your prescriber urgently about changing to heparin.
 breastfeeding: The label advises against it, since too little is known about milk.
 pregnancyRisk: caution

@@ -4,7 +4,7 @@ route: injection
 class: Bone-strengthening antibody
 category: bones_and_joints
 otherNames: []
-brands: [Prolia, Jubbonti, Xgeva]
+brands: [Prolia, Jubbonti, Xgeva, Wyost, Stoboclo, Osenvelt, Ospomyv, Conexxence, Bomyntra]
 setId: 4bf239bb-c467-4add-b7cf-ea666e4fc693
 boxedWarning: In advanced kidney disease, especially on dialysis, it can drop blood calcium to a fatal level.
 uses: Treats osteoporosis in people at high risk of a fracture.

@@ -4,7 +4,7 @@ route: oral
 class: Non-drowsy antihistamine
 category: allergy_and_colds
 otherNames: []
-brands: [Clarinex, Neoclarityn, Aerius]
+brands: [Clarinex, Neoclarityn, Aerius, Desalex, Aviant]
 setId: c671342e-69a2-4ca5-abc2-8166ed4240d4
 uses: Relieves hay fever, year-round nasal allergy and long-lasting hives.
 dosage: From age 12, take 5 mg once a day. Ages 6 to 11 take 2.5 mg, and children from 12 months to 5 years take 1.25 mg as a liquid. Adults with liver or kidney disease start with a tablet every other day.

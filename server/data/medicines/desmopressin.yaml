@@ -4,7 +4,7 @@ route: oral
 class: Urine-reducing hormone
 category: hormones
 otherNames: [desmopressin acetate]
-brands: [DDAVP, Desmotabs, DesmoMelt, Minirin, Nocdurna, Noqdirna]
+brands: [DDAVP, Desmotabs, DesmoMelt, Minirin, Nocdurna, Noqdirna, Stimate, Noctiva]
 setId: 6d55baa9-2b62-469c-93ae-3909ab249332
 uses: Reduces urine output in central diabetes insipidus and in bedwetting.
 dosage: For diabetes insipidus, tablets start at 0.05 mg twice a day. For bedwetting from age 6, they start at 0.2 mg at bedtime, up to 0.6 mg. Melts and sprays are dosed differently.

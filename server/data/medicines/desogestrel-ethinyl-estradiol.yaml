@@ -4,7 +4,31 @@ route: oral
 class: Combined contraceptive pill
 category: womens_health
 otherNames: [desogestrel with ethinylestradiol]
-brands: [Apri, Marvelon, Mercilon, Gedarel, Kariva, Isibloom, Enskyce, Desogen, Mircette]
+brands:
+  - Apri
+  - Marvelon
+  - Mercilon
+  - Gedarel
+  - Kariva
+  - Isibloom
+  - Enskyce
+  - Desogen
+  - Mircette
+  - Reclipsen
+  - Viorele
+  - Azurette
+  - Pimtrea
+  - Velivet
+  - Cyred
+  - Juleber
+  - Emoquette
+  - Volnea
+  - Simliya
+  - Kalliga
+  - Caziant
+  - Bekyree
+  - Novelon
+  - Femilon
 setId: 4a8f278f-f505-4537-8deb-74e8927df8c6
 boxedWarning: Smoking on the pill raises the risk of heart attack and stroke. Do not use it if you smoke and are over 35.
 uses: Prevents pregnancy.

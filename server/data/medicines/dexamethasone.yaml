@@ -4,7 +4,7 @@ route: oral
 class: Corticosteroid
 category: hormones
 otherNames: [dexamethasone sodium phosphate]
-brands: [Decadron, Hemady, DexPak, TaperDex, Dexsol, Neofordex]
+brands: [Decadron, Hemady, DexPak, TaperDex, Dexsol, Neofordex, Dexona, Dexmethsone, HiDex, Dxevo]
 setId: 8c5375a7-7a0d-4af0-8b86-bc87698ac3d1
 uses: Suppresses inflammation in severe allergies, asthma, skin and joint diseases, brain swelling and some cancers.
 dosage: Starting doses usually range from 0.75 to 9 mg a day, depending on the illness, and some conditions need much more. Longer courses are stepped down gradually.

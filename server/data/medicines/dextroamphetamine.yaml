@@ -4,11 +4,11 @@ route: oral
 class: Stimulant
 category: mental_health
 otherNames: [dexamfetamine, dexamphetamine]
-brands: [Dexedrine, Zenzedi, Amfexa, ProCentra, DextroStat]
+brands: [Dexedrine, Zenzedi, Amfexa, ProCentra, DextroStat, Xelstrym]
 setId: ec2d13f3-d14f-47e4-abe9-7763f95a8e94
 boxedWarning: It can be misused and become addictive. Taking too much, or snorting or injecting it, can be fatal.
 uses: Treats ADHD and narcolepsy.
-dosage: For ADHD from age 6, tablets start at 5 mg once or twice a day, and more than 40 mg a day is rarely needed. Narcolepsy takes 5 to 60 mg a day. Take the first dose on waking and any others 4 to 6 hours apart.
+dosage: For ADHD from age 6, tablets start at 5 mg once or twice a day, and more than 40 mg a day is rarely needed. Narcolepsy takes 5 to 60 mg a day. Take the first dose on waking and any others 4 to 6 hours apart. The patch is dosed differently.
 doseFacts:
   - { label: 'ADHD start, age 6+', value: 5 mg }
   - { label: Each day, value: Once or twice }

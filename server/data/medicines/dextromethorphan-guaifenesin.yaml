@@ -4,7 +4,17 @@ route: oral
 class: Cough suppressant with expectorant
 category: allergy_and_colds
 otherNames: [guaifenesin DM]
-brands: [Mucinex DM, Robitussin DM, Tussin DM]
+brands:
+  - Mucinex DM
+  - Robitussin DM
+  - Tussin DM
+  - Robafen DM
+  - Diabetic Tussin DM
+  - Siltussin DM
+  - Safetussin DM
+  - Coricidin HBP Chest Congestion & Cough
+  - Delsym Cough + Chest Congestion DM
+  - Geri-Tussin DM
 setId: 1fd35629-ad48-4a73-b920-ab4428b780c0
 isOverTheCounter: true
 uses: Loosens phlegm and eases the urge to cough.

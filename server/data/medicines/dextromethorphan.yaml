@@ -4,7 +4,7 @@ route: oral
 class: Cough suppressant
 category: allergy_and_colds
 otherNames: [DXM, dextromethorphan polistirex]
-brands: [Delsym, Robitussin Dry Cough, Robitussin Long-Acting Cough]
+brands: [Delsym, Robitussin Dry Cough, Robitussin Long-Acting Cough, Robafen Cough, Bisolvon Dry, RoboTablets]
 setId: 2543912b-e6dd-46ca-8f0e-12603f6c28a7
 isOverTheCounter: true
 uses: Quietens a dry, tickly cough from a cold.

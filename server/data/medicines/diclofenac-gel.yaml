@@ -4,11 +4,11 @@ route: topical
 class: Anti-inflammatory gel
 category: pain
 otherNames: [topical diclofenac]
-brands: [Voltaren Gel, Voltaren Arthritis Pain, Voltarol Emulgel, Pennsaid]
+brands: [Voltaren Gel, Voltaren Arthritis Pain, Voltarol Emulgel, Pennsaid, Flector, Licart, Voltaren Emulgel]
 setId: 005299ac-b6de-511f-e063-6294a90a29e0
 isOverTheCounter: true
 uses: Eases arthritis pain in the hands, wrists, elbows, feet, ankles and knees.
-dosage: 'Rub in the 1% gel four times a day: 2 g for a hand, wrist or elbow, and 4 g for a foot, ankle or knee. Treat no more than 2 areas, for up to 21 days. Stronger gels and Pennsaid solution have different directions.'
+dosage: 'Rub in the 1% gel four times a day: 2 g for a hand, wrist or elbow, and 4 g for a foot, ankle or knee. Treat no more than 2 areas, for up to 21 days. Stronger gels and Pennsaid solution have different directions. So do the patches.'
 doseFacts:
   - { label: 'Hand, wrist or elbow', value: 2 g }
   - { label: 'Foot, ankle or knee', value: 4 g }

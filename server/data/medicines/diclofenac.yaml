@@ -4,7 +4,7 @@ route: oral
 class: Anti-inflammatory pain reliever
 category: pain
 otherNames: [diclofenac sodium, diclofenac potassium]
-brands: [Voltaren, Voltarol, Cataflam, Cambia, Zipsor, Zorvolex, Dicloflex]
+brands: [Voltaren, Voltarol, Cataflam, Cambia, Zipsor, Zorvolex, Dicloflex, Voveran, Diclomax, Fenac, Dolotren, Lofena]
 setId: a57b897e-0cbe-4ac3-969f-b00357a0cfa8
 boxedWarning: It can cause a heart attack, a stroke, or bleeding and holes in the gut, all potentially fatal. It must not be used for pain around heart bypass surgery.
 uses: Eases the pain and swelling of osteoarthritis, rheumatoid arthritis and ankylosing spondylitis.

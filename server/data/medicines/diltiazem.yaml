@@ -5,20 +5,21 @@ class: Calcium channel blocker
 category: heart
 otherNames: []
 brands:
-  [
-    Cardizem,
-    Cardizem CD,
-    Tiazac,
-    Cartia XT,
-    Dilt-XR,
-    Tildiem,
-    Adizem,
-    Slozem,
-    Taztia XT,
-    Matzim LA,
-    Dilacor XR,
-    Tiadylt ER,
-  ]
+  - Cardizem
+  - Cardizem CD
+  - Tiazac
+  - Cartia XT
+  - Dilt-XR
+  - Tildiem
+  - Adizem
+  - Slozem
+  - Taztia XT
+  - Matzim LA
+  - Dilacor XR
+  - Tiadylt ER
+  - Dilzem
+  - Vasocardol
+  - Angiotrofin
 setId: 867fd84c-902e-4ddc-a3ec-2204c1de2c5e
 uses: Lowers blood pressure and prevents angina. It is also prescribed to slow a fast heart rate.
 dosage: Once-daily capsules start at 180 to 240 mg for blood pressure, or 120 or 180 mg for angina. Some people need up to 480 mg. Plain tablets and twice-daily brands are dosed differently, so keep to the same one.

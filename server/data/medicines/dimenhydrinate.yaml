@@ -4,7 +4,7 @@ route: oral
 class: Travel sickness antihistamine
 category: stomach
 otherNames: []
-brands: [Dramamine, Gravol, Driminate]
+brands: [Dramamine, Gravol, Driminate, Dramin, TripTone]
 setId: c4077301-db6c-473d-beb3-232d7134a13a
 isOverTheCounter: true
 uses: Prevents and treats the nausea and dizziness of motion sickness.

@@ -4,7 +4,21 @@ route: oral
 class: Drowsy antihistamine
 category: allergy_and_colds
 otherNames: [DPH]
-brands: [Benadryl, Nytol, ZzzQuil, Unisom SleepGels, Banophen, Simply Sleep, Sominex]
+brands:
+  - Benadryl
+  - Nytol
+  - ZzzQuil
+  - Unisom SleepGels
+  - Banophen
+  - Simply Sleep
+  - Sominex
+  - Diphenhist
+  - Siladryl
+  - Geri-Dryl
+  - Dormin
+  - Pharbedryl
+  - Diphen
+  - Vanamine
 setId: 6dfbb8ba-0cdb-57a2-e053-2991aa0a54e0
 isOverTheCounter: true
 uses: Relieves sneezing, itching and a runny nose from allergies or a cold. It is also sold as a sleep aid. Benadryl allergy products sold in the UK contain other antihistamines, so check your pack.

@@ -4,7 +4,7 @@ route: oral
 class: Stool softener with stimulant laxative
 category: stomach
 otherNames: [senna with docusate, sennosides with docusate]
-brands: [Senokot-S, Senna-S, Peri-Colace, Senna Plus, Colace 2-in-1]
+brands: [Senokot-S, Senna-S, Peri-Colace, Senna Plus, Colace 2-in-1, Coloxyl with Senna, Senexon-S]
 setId: null
 isOverTheCounter: true
 uses: Softens stools and prompts the bowel to move, for occasional constipation or that caused by opioids.

@@ -4,7 +4,17 @@ route: oral
 class: Stool softener
 category: stomach
 otherNames: [docusate sodium, dioctyl sodium sulfosuccinate, DSS]
-brands: [Colace, Dulcolax Stool Softener, DulcoEase, Dioctyl, DOK, Surfak]
+brands:
+  - Colace
+  - Dulcolax Stool Softener
+  - DulcoEase
+  - Dioctyl
+  - DOK
+  - Surfak
+  - Coloxyl
+  - Silace
+  - Diocto
+  - Phillips' Stool Softener
 setId: 025e03e0-e273-47ed-87f7-98e388abe047
 isOverTheCounter: true
 uses: Softens stools to relieve occasional constipation, usually within 12 to 72 hours.

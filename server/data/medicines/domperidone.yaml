@@ -4,7 +4,7 @@ route: oral
 class: Anti-sickness medicine
 category: stomach
 otherNames: []
-brands: [Motilium]
+brands: [Motilium, Domstal, Vomistop]
 setId: null
 uses: Relieves nausea and vomiting. It is not approved in the United States.
 dosage: It is taken before meals, at the lowest dose that helps, and usually for no longer than a week.

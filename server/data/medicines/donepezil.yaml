@@ -4,10 +4,10 @@ route: oral
 class: Dementia medicine
 category: nerves
 otherNames: []
-brands: [Aricept, Aricept Evess]
+brands: [Aricept, Aricept Evess, Adlarity, Donep, Eranz]
 setId: 41c095b6-acd9-4627-a813-bbca7ecafee5
 uses: Helps with memory and daily function in Alzheimer's disease, though it is not a cure.
-dosage: Start with 5 mg at bedtime. After 4 to 6 weeks it may be raised to 10 mg.
+dosage: Start with 5 mg at bedtime. After 4 to 6 weeks it may be raised to 10 mg. The Adlarity patch is changed weekly instead.
 doseFacts:
   - { label: Starting dose, value: 5 mg }
   - { label: How often, value: Each bedtime }

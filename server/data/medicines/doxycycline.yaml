@@ -4,7 +4,23 @@ route: oral
 class: Tetracycline antibiotic
 category: infections
 otherNames: [doxy, doxycycline hyclate, doxycycline monohydrate]
-brands: [Vibramycin, Doryx, Monodox, Oracea, Efracea, Acticlate, Periostat, Adoxa]
+brands:
+  - Vibramycin
+  - Doryx
+  - Monodox
+  - Oracea
+  - Efracea
+  - Acticlate
+  - Periostat
+  - Adoxa
+  - Doxylin
+  - Doxsig
+  - Vibramicina
+  - Targadox
+  - Morgidox
+  - Mondoxyne
+  - Avidoxy
+  - Lymepak
 setId: 2a07049d-3950-d293-e063-6294a90a4450
 uses: Treats chest, skin, sexually transmitted and tick-borne infections, and severe acne.
 dosage: Adults usually take 200 mg on the first day, in divided doses, and then 100 mg a day. More severe infections take 100 mg every 12 hours, while Oracea, Efracea and Periostat use much smaller doses. Swallow with plenty of water and stay upright afterwards.

@@ -4,7 +4,7 @@ route: oral
 class: Antihistamine sleep aid
 category: mental_health
 otherNames: [doxylamine succinate]
-brands: [Unisom SleepTabs, Unisom, Restavit]
+brands: [Unisom SleepTabs, Unisom, Restavit, Dozile]
 setId: 005b5ad8-d762-46b5-a7a5-e0ff11ba936a
 isOverTheCounter: true
 uses: Helps you fall asleep on occasional bad nights.

@@ -4,7 +4,22 @@ route: oral
 class: Combined contraceptive pill
 category: womens_health
 otherNames: [drospirenone with ethinylestradiol]
-brands: [Yasmin, Yaz, Ocella, Nikki, Loryna, Syeda, Lucette, Eloine, Gianvi, Vestura, Zarah]
+brands:
+  - Yasmin
+  - Yaz
+  - Ocella
+  - Nikki
+  - Loryna
+  - Syeda
+  - Lucette
+  - Eloine
+  - Gianvi
+  - Vestura
+  - Zarah
+  - Jasmiel
+  - Lo-Zumandimine
+  - Zumandimine
+  - Yasminelle
 setId: 57d1d945-9fc9-4e79-e063-6294a90a738a
 boxedWarning: Women over 35 who smoke must not use it, because together they sharply raise the risk of heart attack, stroke and clots.
 uses: Prevents pregnancy. Some versions also treat acne or severe premenstrual symptoms.

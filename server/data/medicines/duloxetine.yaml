@@ -4,7 +4,7 @@ route: oral
 class: SNRI antidepressant
 category: mental_health
 otherNames: []
-brands: [Cymbalta, Yentreve, Drizalma Sprinkle, Irenka]
+brands: [Cymbalta, Yentreve, Drizalma Sprinkle, Irenka, Duzela, Andepra]
 setId: b32a39d8-5f1a-4e44-bc46-b65925bde753
 boxedWarning: In children and young adults, antidepressants can increase suicidal thinking. Get help quickly for any worsening of mood.
 uses: Treats depression, anxiety, diabetic nerve pain, fibromyalgia and long-term muscle or joint pain.

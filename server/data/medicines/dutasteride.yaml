@@ -4,7 +4,7 @@ route: oral
 class: Prostate-shrinking medicine
 category: urinary
 otherNames: []
-brands: [Avodart]
+brands: [Avodart, Dutas]
 setId: c78d18cf-05df-4154-b2f9-39cc374ca9e3
 uses: Shrinks an enlarged prostate, easing urine flow and making surgery less likely.
 dosage: Swallow one 0.5 mg capsule whole each day. Its contents irritate the mouth if chewed.

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Usual dose, value: 60 mg }
   - { label: How often, value: Once a day }
 interactions: Other thinners, aspirin, anti-inflammatories and SSRI or SNRI antidepressants increase bleeding. Avoid rifampicin, which weakens it.
-warnings: Go to emergency care after a head injury, or for heavy bleeding, black stools or red urine. Ask for instructions before surgery. It must not be taken during active bleeding, and is not for mechanical heart valves.
+warnings: Go to emergency care after a head injury, or for heavy bleeding, black stools or red urine. Ask for instructions before surgery. It must not be taken during active bleeding, and is not for mechanical heart valves, a markedly narrowed mitral valve or antiphospholipid syndrome.
 pregnancy: It is little studied and may cause bleeding, so heparin is usually used instead. Contact your prescriber promptly.
 breastfeeding: Breastfeeding is not advised, because it could cause bleeding in the baby.
 pregnancyRisk: caution

@@ -4,7 +4,7 @@ route: oral
 class: ACE inhibitor
 category: heart
 otherNames: [enalapril maleate]
-brands: [Vasotec, Innovace, Epaned, Renitec]
+brands: [Vasotec, Innovace, Epaned, Renitec, Envas, Lotrial, Glioten]
 setId: 3fbc6cce-7ad5-49d5-9705-5f66ef92d544
 boxedWarning: It can seriously harm or kill an unborn baby. Tell your prescriber the moment you know you are pregnant.
 uses: Treats high blood pressure and heart failure.

@@ -4,7 +4,7 @@ route: injection
 class: Heparin blood thinner
 category: blood
 otherNames: [enoxaparin sodium, LMWH]
-brands: [Lovenox, Clexane, Inhixa, Arovi]
+brands: [Lovenox, Clexane, Inhixa, Arovi, Lonopin]
 setId: 45a66675-b159-42b8-9f18-ff80f28e1503
 boxedWarning: An epidural or spinal puncture during treatment can cause a bleed that paralyses. Report back pain, numbness or leg weakness after one immediately.
 uses: Prevents and treats blood clots in the legs and lungs.

@@ -4,7 +4,7 @@ route: oral
 class: Macrolide antibiotic
 category: infections
 otherNames: [erythromycin ethylsuccinate, erythromycin stearate]
-brands: [Ery-Tab, Erythrocin, E.E.S., EryPed, Eryc, Erymax, Erythroped, PCE, E-Mycin, Ilosone]
+brands: [Ery-Tab, Erythrocin, E.E.S., EryPed, Eryc, Erymax, Erythroped, PCE, E-Mycin, Ilosone, Althrocin, Pantomicina]
 setId: e54d66fa-93bb-4339-a75e-194a2e4488aa
 uses: Treats chest, throat, skin and some sexually transmitted infections, including whooping cough. It is often chosen for people allergic to penicillin.
 dosage: Adults usually take 250 mg four times a day or 500 mg every 12 hours, with up to 4 g a day for severe infections. Children usually have 30 to 50 mg per kg a day, split into equal doses.

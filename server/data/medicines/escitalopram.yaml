@@ -4,7 +4,7 @@ route: oral
 class: SSRI antidepressant
 category: mental_health
 otherNames: []
-brands: [Lexapro, Cipralex]
+brands: [Lexapro, Cipralex, Nexito, Esipram, Loxalate]
 setId: 9c68f89b-1d34-4735-9631-817f012935d7
 boxedWarning: Antidepressants can increase suicidal thoughts in children and young adults, most often early on or after a dose change. Get help at once if mood or behaviour worsens. It is not approved under age 7.
 uses: Treats depression in adults and teenagers, and generalised anxiety.

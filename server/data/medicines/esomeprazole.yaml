@@ -4,7 +4,7 @@ route: oral
 class: Proton pump inhibitor
 category: stomach
 otherNames: []
-brands: [Nexium, Nexium 24HR, Nexium Control, Emozul, Guardium]
+brands: [Nexium, Nexium 24HR, Nexium Control, Emozul, Guardium, Nexpro, Sompraz]
 setId: fed0e554-7d61-4957-9b91-356f3abc0777
 isOverTheCounter: true
 uses: Cuts stomach acid to relieve reflux and heal an inflamed gullet. It also prevents ulcers from anti-inflammatories and helps antibiotics clear H. pylori.

@@ -4,11 +4,28 @@ route: transdermal
 class: Oestrogen hormone therapy
 category: womens_health
 otherNames: [oestradiol patch, HRT patch, estrogen patch]
-brands: [Vivelle-Dot, Climara, Minivelle, Evorel, Estradot, Dotti, Lyllana, Alora, Estraderm, Menostar]
+brands:
+  - Vivelle-Dot
+  - Climara
+  - Minivelle
+  - Evorel
+  - Estradot
+  - Dotti
+  - Lyllana
+  - Alora
+  - Estraderm
+  - Menostar
+  - EstroGel
+  - Oestrogel
+  - Divigel
+  - Elestrin
+  - Evamist
+  - Sandrena
+  - Lenzetto
 setId: 6c5c47ab-28ee-11e1-bfc2-0800200c9a66
 boxedWarning: If you have a womb, oestrogen without a progestogen makes cancer of its lining more likely. Have any unexpected vaginal bleeding looked into.
 uses: Delivers oestrogen through the skin to calm menopausal hot flushes and night sweats and to protect the bones.
-dosage: For hot flushes, the Minivelle patch starts at 0.0375 mg a day and is changed twice a week; some other brands are changed weekly. Stick it on clean, dry skin on the lower belly or buttock, never the breasts, and vary the spot.
+dosage: For hot flushes, the Minivelle patch starts at 0.0375 mg a day and is changed twice a week; some other brands are changed weekly. Stick it on clean, dry skin on the lower belly or buttock, never the breasts, and vary the spot. Gels and sprays are used daily, as their own leaflets direct.
 doseFacts:
   - { label: Minivelle start, value: 0.0375 mg a day }
   - { label: Change Minivelle, value: Twice a week }

@@ -4,7 +4,7 @@ route: oral
 class: Oestrogen hormone therapy
 category: womens_health
 otherNames: [oestradiol, estradiol valerate, oestrogen, estrogen, HRT]
-brands: [Estrace, Elleste Solo, Progynova, Zumenon, Gynodiol, Femtrace]
+brands: [Estrace, Elleste Solo, Progynova, Zumenon, Gynodiol, Femtrace, Estrofem]
 setId: c4936878-1643-4e7f-9b0d-e4957935aef2
 boxedWarning: 'Oestrogen taken alone raises the risk of womb cancer, so unusual vaginal bleeding must be checked. It should not be used to prevent heart disease: studies of hormone therapy found more strokes, clots, heart attacks, breast cancer and, in older women, dementia.'
 uses: Relieves hot flushes and vaginal dryness at the menopause, replaces oestrogen when the ovaries make too little, and helps prevent thinning bones.

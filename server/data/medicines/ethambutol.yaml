@@ -4,7 +4,7 @@ route: oral
 class: Tuberculosis antibiotic
 category: infections
 otherNames: [EMB]
-brands: [Myambutol]
+brands: [Myambutol, Combutol]
 setId: 08decdf3-a397-42e7-8ac3-e489c0cc7085
 uses: Treats tuberculosis, always together with other TB medicines.
 dosage: For a first course the dose is 15 mg per kg of body weight, once a day. People treated before start on 25 mg per kg, lowered after 60 days. The US label does not cover children under 13.

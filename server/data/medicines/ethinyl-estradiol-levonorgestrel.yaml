@@ -5,30 +5,58 @@ class: Combined contraceptive pill
 category: womens_health
 otherNames: [ethinylestradiol with levonorgestrel, combined pill, birth control pill, COC]
 brands:
-  [
-    Microgynon,
-    Rigevidon,
-    Aviane,
-    Alesse,
-    Seasonale,
-    Seasonique,
-    Ovranette,
-    Levora,
-    Lutera,
-    Vienva,
-    Portia,
-    Iclevia,
-    Levest,
-    Nordette,
-    Trivora,
-    Lybrel,
-    Altavera,
-    Kurvelo,
-    Sronyx,
-    Lessina,
-    Camrese,
-    Jolessa,
-  ]
+  - Microgynon
+  - Rigevidon
+  - Aviane
+  - Alesse
+  - Seasonale
+  - Seasonique
+  - Ovranette
+  - Levora
+  - Lutera
+  - Vienva
+  - Portia
+  - Iclevia
+  - Levest
+  - Nordette
+  - Trivora
+  - Lybrel
+  - Altavera
+  - Kurvelo
+  - Sronyx
+  - Lessina
+  - Camrese
+  - Jolessa
+  - Levlen
+  - Ovral L
+  - Triquilar
+  - Logynon
+  - Ciclo 21
+  - Amethia
+  - Ashlyna
+  - Aubra
+  - Chateal
+  - Daysee
+  - Enpresse
+  - Falmina
+  - Introvale
+  - Larissia
+  - Levonest
+  - Marlissa
+  - Orsythia
+  - Setlakin
+  - Simpesse
+  - Tyblume
+  - Amethyst
+  - Balcoltra
+  - Afirmelle
+  - Ayuna
+  - Dolishale
+  - Jaimiess
+  - LoSeasonique
+  - Quartette
+  - Rivelsa
+  - Joyeaux
 setId: 00657f4e-9df8-4f58-91a0-eff5a467f988
 boxedWarning: Smoking on this pill makes serious heart and circulation problems more likely. Smokers over 35 must not take it.
 uses: A daily pill that prevents pregnancy, mainly by stopping the ovaries releasing an egg.

@@ -5,25 +5,46 @@ class: Combined contraceptive pill
 category: womens_health
 otherNames: [ethinylestradiol with norethisterone, norethindrone acetate with ethinyl estradiol]
 brands:
-  [
-    Loestrin,
-    Junel,
-    Microgestin,
-    Nortrel,
-    Ortho-Novum,
-    Lo Loestrin Fe,
-    Junel Fe,
-    Blisovi Fe,
-    Necon,
-    Brevinor,
-    Norimin,
-    Ovcon,
-    Balziva,
-    Larin,
-    Aurovela,
-    Hailey,
-    Alyacen,
-  ]
+  - Loestrin
+  - Junel
+  - Microgestin
+  - Nortrel
+  - Ortho-Novum
+  - Lo Loestrin Fe
+  - Junel Fe
+  - Blisovi Fe
+  - Necon
+  - Brevinor
+  - Norimin
+  - Ovcon
+  - Balziva
+  - Larin
+  - Aurovela
+  - Hailey
+  - Alyacen
+  - Taytulla
+  - Minastrin
+  - Tarina Fe
+  - Tri-Legest Fe
+  - Tilia Fe
+  - Estrostep Fe
+  - Dasetta
+  - Nylia
+  - Pirmella
+  - Vyfemla
+  - Briellyn
+  - Philith
+  - Wera
+  - Aranelle
+  - Leena
+  - Kaitlib Fe
+  - Layolis Fe
+  - Generess Fe
+  - Mibelas Fe
+  - Gemmily
+  - Merzee
+  - Wymzya Fe
+  - Cyclafem
 setId: 140c50d6-c931-423a-9aa0-526eae7ab93c
 boxedWarning: Cigarettes add to this pill's risk of heart attack and stroke, more so with age. It should not be taken by women over 35 who smoke.
 uses: An oestrogen and progestogen pill taken to prevent pregnancy.

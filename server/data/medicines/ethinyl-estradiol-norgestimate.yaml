@@ -5,20 +5,29 @@ class: Combined contraceptive pill
 category: womens_health
 otherNames: [ethinylestradiol with norgestimate]
 brands:
-  [
-    Sprintec,
-    Tri-Sprintec,
-    Ortho Tri-Cyclen,
-    Ortho-Cyclen,
-    Estarylla,
-    Mili,
-    Tri-Lo-Marzia,
-    TriNessa,
-    Mono-Linyah,
-    Cilest,
-    Cilique,
-    Lizinna,
-  ]
+  - Sprintec
+  - Tri-Sprintec
+  - Ortho Tri-Cyclen
+  - Ortho-Cyclen
+  - Estarylla
+  - Mili
+  - Tri-Lo-Marzia
+  - TriNessa
+  - Mono-Linyah
+  - Cilest
+  - Cilique
+  - Lizinna
+  - Tri-Lo-Sprintec
+  - Tri-Estarylla
+  - Tri-Lo-Estarylla
+  - Tri-Mili
+  - Tri-Lo-Mili
+  - Tri-Linyah
+  - Previfem
+  - VyLibra
+  - Tri-VyLibra
+  - Nymyo
+  - MonoNessa
 setId: 90240210-0bca-4a55-99dc-19f2b40d8e3f
 boxedWarning: Women over 35 who smoke must not take this pill, since smoking multiplies its risk of serious harm to the heart and blood vessels.
 uses: Prevents pregnancy. Some brands are also prescribed for acne.

@@ -4,7 +4,7 @@ route: oral
 class: mTOR immune suppressant
 category: immune_system
 otherNames: []
-brands: [Zortress, Afinitor, Certican, Votubia]
+brands: [Zortress, Afinitor, Certican, Votubia, Torpenz]
 setId: 43ef3c29-0e25-4fdd-aea1-06a20af9bbab
 boxedWarning: It makes serious infections and cancers such as lymphoma and skin cancer more likely. It can cause a clot in a new kidney, and kidney damage with full-dose ciclosporin. More deaths were seen after heart transplants, where it is not recommended.
 uses: Stops the body rejecting a transplanted kidney or liver. Higher-strength brands treat some cancers.

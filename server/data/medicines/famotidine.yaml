@@ -4,7 +4,7 @@ route: oral
 class: H2 acid blocker
 category: stomach
 otherNames: []
-brands: [Pepcid, Pepcid AC, Zantac 360, Fluxid]
+brands: [Pepcid, Pepcid AC, Zantac 360, Fluxid, Famocid, Pepcidine]
 setId: 4c6f4f9e-f3f5-4ecf-9f40-887e037e8847
 isOverTheCounter: true
 uses: Reduces stomach acid to ease heartburn and reflux and to heal stomach or duodenal ulcers.

@@ -4,7 +4,7 @@ route: oral
 class: Uric acid reducer
 category: bones_and_joints
 otherNames: []
-brands: [Uloric, Adenuric]
+brands: [Uloric, Adenuric, Febutaz, Feburic]
 setId: ccf2c4b1-e9a3-c7b7-ac42-79e1988fc211
 boxedWarning: In people with heart or blood vessel disease, more died of heart causes on febuxostat than on allopurinol. It is kept for those who cannot use allopurinol or are not helped by it.
 uses: Prevents gout attacks over the long term by lowering uric acid.

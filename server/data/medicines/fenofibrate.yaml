@@ -4,7 +4,7 @@ route: oral
 class: Fibrate for blood fats
 category: heart
 otherNames: []
-brands: [Tricor, Lipantil, Antara, Lofibra, Lipofen, Fenoglide, Triglide, Supralip]
+brands: [Tricor, Lipantil, Antara, Lofibra, Lipofen, Fenoglide, Triglide, Supralip, Lipidil, Lipanthyl]
 setId: 3e611f91-e351-9558-e063-6394a90ace17
 uses: Lowers very high triglycerides and improves cholesterol, together with a suitable diet.
 dosage: With Tricor and its generic tablets, adults take 48 to 145 mg once a day, starting at 48 mg if the kidneys are weak. Other brands come in different strengths and some need food, so do not swap between them yourself.

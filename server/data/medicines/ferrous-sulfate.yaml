@@ -4,7 +4,7 @@ route: oral
 class: Iron supplement
 category: supplements
 otherNames: [iron, iron tablets, ferrous sulphate, iron sulfate, FeSO4]
-brands: [Feosol, Slow Fe, Fer-In-Sol, FeroSul, Ferrograd, Feospan]
+brands: [Feosol, Slow Fe, Fer-In-Sol, FeroSul, Ferrograd, Feospan, Ferro-Gradumet]
 setId: null
 isOverTheCounter: true
 uses: Treats and prevents anaemia caused by too little iron, such as after heavy periods or during pregnancy.

@@ -4,7 +4,7 @@ route: oral
 class: Non-drowsy antihistamine
 category: allergy_and_colds
 otherNames: []
-brands: [Allegra, Telfast, Allevia, Treathay, Mucinex Allergy]
+brands: [Allegra, Telfast, Allevia, Treathay, Mucinex Allergy, Fexotabs, Wal-Fex, Aller-Ease]
 setId: 00ef8467-30a0-7579-e063-6294a90a75af
 isOverTheCounter: true
 uses: Calms hives and their itching. It is also sold for the sneezing and runny nose of hay fever.

@@ -4,7 +4,7 @@ route: oral
 class: Prostate-shrinking medicine
 category: urinary
 otherNames: []
-brands: [Proscar, Propecia]
+brands: [Proscar, Propecia, Finpecia, Finast]
 setId: c9a3cb34-9a8e-4538-ab90-32e08d8acc3a
 uses: Shrinks an enlarged prostate, improving urine flow and making surgery less likely. A weaker tablet treats male hair loss.
 dosage: For the prostate, take 5 mg once a day, with or without food; the benefit can take months to show. The hair loss tablet is a lower strength with its own directions.

@@ -4,7 +4,7 @@ route: oral
 class: Penicillin antibiotic
 category: infections
 otherNames: [floxacillin, fluclox]
-brands: [Floxapen, Flopen, Staphylex]
+brands: [Floxapen, Flopen, Staphylex, Flucil]
 setId: null
 uses: Treats infections of the skin, wounds, breast and bone, such as cellulitis, boils and mastitis.
 dosage: It is usually taken four times a day with a full glass of water, staying upright afterwards. Keep to the amount and length of course on your prescription.

@@ -4,7 +4,7 @@ route: oral
 class: Azole antifungal
 category: infections
 otherNames: []
-brands: [Diflucan, Canesten Thrush Oral Capsule, Azocan]
+brands: [Diflucan, Canesten Thrush Oral Capsule, Azocan, Forcan, Zocon, Zoltec]
 setId: 1c82929f-934b-4df4-b24f-1e5da090fd8a
 uses: Treats thrush of the vagina, mouth or gullet, and serious fungal infections such as cryptococcal meningitis.
 dosage: Vaginal thrush takes a single 150 mg dose. For mouth thrush, adults have 200 mg on the first day and then 100 mg daily for at least 2 weeks. Deeper infections need their own, longer courses.

@@ -4,7 +4,7 @@ route: oral
 class: SSRI antidepressant
 category: mental_health
 otherNames: []
-brands: [Prozac, Sarafem, Oxactin, Olena, Selfemra]
+brands: [Prozac, Sarafem, Oxactin, Olena, Selfemra, Lovan, Fludac, Zactin, Flunil]
 setId: 09fb3100-1e06-4cdc-8016-7e4f5d097490
 boxedWarning: In people under 25, antidepressants can bring on or worsen suicidal thoughts. Anyone starting it should be watched for changes in mood, and get help straight away if they appear.
 uses: Treats depression, obsessive-compulsive disorder, bulimia and panic attacks.

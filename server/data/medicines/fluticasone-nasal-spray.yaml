@@ -4,7 +4,7 @@ route: nasal
 class: Steroid nasal spray
 category: allergy_and_colds
 otherNames: [fluticasone propionate nasal spray, fluticasone furoate nasal spray]
-brands: [Flonase, Flixonase, Avamys, Flonase Sensimist, Pirinase, Xhance, Veramyst]
+brands: [Flonase, Flixonase, Avamys, Flonase Sensimist, Pirinase, Xhance, Veramyst, ClariSpray, Flomist, Aller-Flo]
 setId: ab8c172b-c369-4372-95f9-dd1a28b3982b
 isOverTheCounter: true
 uses: Eases a blocked, runny or itchy nose from year-round rhinitis, and is also sold for hay fever.

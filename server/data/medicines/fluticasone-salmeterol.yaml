@@ -4,7 +4,7 @@ route: inhaled
 class: Steroid and long-acting bronchodilator
 category: breathing
 otherNames: []
-brands: [Advair, Seretide, Wixela Inhub, Advair Diskus, Advair HFA, AirDuo, Sirdupla, AirFluSal]
+brands: [Advair, Seretide, Wixela Inhub, Advair Diskus, Advair HFA, AirDuo, Sirdupla, AirFluSal, Seroflo, Sereflo]
 setId: 1ce604aa-2535-4a3c-a64d-092f5d4f8194
 uses: Keeps asthma or COPD under control day to day. It is not for sudden breathlessness.
 dosage: With the powder inhaler, take 1 inhalation twice a day and no more, then rinse your mouth. Children aged 4 to 11 use the 100/50 strength, and the US dose for COPD is the 250/50. Aerosol versions have their own directions.

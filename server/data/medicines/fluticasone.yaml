@@ -4,7 +4,7 @@ route: inhaled
 class: Steroid preventer inhaler
 category: breathing
 otherNames: [fluticasone propionate, fluticasone furoate]
-brands: [Flovent, Flixotide, Flovent HFA, Flovent Diskus, Arnuity Ellipta, ArmonAir]
+brands: [Flovent, Flixotide, Flovent HFA, Flovent Diskus, Arnuity Ellipta, ArmonAir, Flohale]
 setId: 99249b31-bf0a-464f-8335-845279350dbe
 uses: Prevents asthma symptoms by calming the airways. It will not relieve an attack.
 dosage: With the Flovent HFA type of aerosol, people from age 12 start on 88 mcg twice a day, rising if needed to at most 880 mcg twice a day. Children aged 4 to 11 stay on 88 mcg twice a day. Rinse and spit after each dose; other devices have different doses.

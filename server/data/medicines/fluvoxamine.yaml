@@ -4,7 +4,7 @@ route: oral
 class: SSRI antidepressant
 category: mental_health
 otherNames: []
-brands: [Luvox, Faverin, Luvox CR]
+brands: [Luvox, Faverin, Luvox CR, Movox, Fluvoxin]
 setId: d492230c-f56a-4759-ba86-7090b9f44063
 boxedWarning: Children, teenagers and young adults may have more suicidal thoughts on an antidepressant. Family should watch for changes in the first months and get help quickly.
 uses: Lessens the obsessions and compulsions of obsessive-compulsive disorder.

@@ -4,7 +4,7 @@ route: oral
 class: B vitamin
 category: supplements
 otherNames: [folate, vitamin B9, folacin]
-brands: [Folvite, Lexpec, Preconceive]
+brands: [Folvite, Lexpec, Preconceive, Megafol]
 setId: bda4687e-929a-434d-ab59-909cf2ed73a2
 isOverTheCounter: true
 uses: Treats anaemia caused by a lack of folate. It is also widely taken before and in early pregnancy to help prevent spina bifida.

@@ -4,7 +4,7 @@ route: oral
 class: Nerve pain and seizure medicine
 category: nerves
 otherNames: []
-brands: [Neurontin, Gralise, Gabarone]
+brands: [Neurontin, Gralise, Gabarone, Gabapin, Nupentin]
 setId: 97935fd9-1d4a-43b6-a5d9-de994591187b
 uses: Eases nerve pain after shingles and helps control focal seizures.
 dosage: For nerve pain, adults take 300 mg once on the first day, twice on the second and three times on the third, then rise as needed to 1800 mg a day. For epilepsy from age 12, the usual dose is 300 to 600 mg three times a day. Kidney disease calls for less, and once-daily Gralise has its own schedule.

@@ -4,7 +4,7 @@ route: oral
 class: Sulfonylurea for blood sugar
 category: diabetes
 otherNames: []
-brands: [Diamicron, Diamicron MR, Zicron, Glydex, Dacadis MR]
+brands: [Diamicron, Diamicron MR, Zicron, Glydex, Dacadis MR, Glizid, Glyade, Reclide]
 setId: null
 uses: Lowers blood sugar in type 2 diabetes by prompting the pancreas to release insulin.
 dosage: Take it with breakfast, and again with the evening meal if your prescription says so. Standard and modified-release tablets are not equal strength for strength, so check which you have.

@@ -4,7 +4,7 @@ route: oral
 class: Sulfonylurea for blood sugar
 category: diabetes
 otherNames: []
-brands: [Amaryl]
+brands: [Amaryl, Glimy, Glimisave, Zoryl]
 setId: 9e863f84-d6f2-4d61-8250-774569e84353
 uses: Helps adults with type 2 diabetes make more of their own insulin.
 dosage: Start with 1 or 2 mg once a day with your first main meal; older people and those with kidney disease start on 1 mg. It is raised no faster than every 1 to 2 weeks, to at most 8 mg.

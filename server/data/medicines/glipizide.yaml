@@ -4,7 +4,7 @@ route: oral
 class: Sulfonylurea for blood sugar
 category: diabetes
 otherNames: []
-brands: [Glucotrol, Glucotrol XL, Minodiab, Glibenese]
+brands: [Glucotrol, Glucotrol XL, Minodiab, Glibenese, Minidiab]
 setId: 00729e82-150a-464a-abe7-a3319721fbdb
 uses: Improves blood sugar in adults with type 2 diabetes, together with diet and exercise.
 dosage: The usual start is 5 mg about 30 minutes before breakfast, or 2.5 mg if you are older or have liver disease. Totals above 15 mg are split between meals, up to 40 mg a day. Slow-release tablets have a lower limit.

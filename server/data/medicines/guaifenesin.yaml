@@ -4,7 +4,16 @@ route: oral
 class: Expectorant for chesty coughs
 category: allergy_and_colds
 otherNames: [guaiphenesin, glyceryl guaiacolate]
-brands: [Mucinex, Robitussin Chest Congestion, Robitussin Chesty Cough, Humibid]
+brands:
+  - Mucinex
+  - Robitussin Chest Congestion
+  - Robitussin Chesty Cough
+  - Humibid
+  - Robafen
+  - Siltussin SA
+  - Geri-Tussin
+  - Diabetic Tussin EX
+  - Bidex
 setId: null
 isOverTheCounter: true
 uses: Thins phlegm so that a chesty cough clears it more easily.

@@ -4,11 +4,11 @@ route: oral
 class: Antipsychotic
 category: mental_health
 otherNames: []
-brands: [Haldol, Serenace, Dozic]
+brands: [Haldol, Serenace, Dozic, Haldol Decanoate]
 setId: 42549018-8f15-40b4-ac0a-8b06a2178e46
 boxedWarning: Antipsychotics raise the risk of death in older people whose psychosis comes from dementia. Haloperidol is not approved for that use in the US.
 uses: Treats psychosis, the tics of Tourette's syndrome and some severe behaviour problems.
-dosage: Adults start on 0.5 to 2 mg two or three times a day for moderate symptoms, or 3 to 5 mg a dose for severe ones. Children, older people and frail people need less.
+dosage: Adults start on 0.5 to 2 mg two or three times a day for moderate symptoms, or 3 to 5 mg a dose for severe ones. Children, older people and frail people need less. These figures are not for the depot injection.
 doseFacts:
   - { label: Moderate symptoms, value: 0.5–2 mg }
   - { label: Times a day, value: Two or three }

@@ -4,7 +4,7 @@ route: oral
 class: Thiazide diuretic (water tablet)
 category: heart
 otherNames: [HCTZ, HCT]
-brands: [Microzide, HydroDiuril, Esidrix, Oretic, HydroSaluric, Inzirqo]
+brands: [Microzide, HydroDiuril, Esidrix, Oretic, HydroSaluric, Inzirqo, Aquazide, Dithiazide]
 setId: e2270db4-2930-4ec5-ac96-2b4542aed367
 uses: Lowers blood pressure and reduces swelling from heart, liver or kidney disease.
 dosage: For blood pressure, the label starts adults on 25 mg once a day, rising to 50 mg if needed; many are prescribed less. Swelling is treated with 25 to 100 mg a day. Morning is the best time.

@@ -4,7 +4,7 @@ route: oral
 class: Opioid combination painkiller
 category: pain
 otherNames: [hydrocodone with paracetamol, hydrocodone/APAP]
-brands: [Norco, Vicodin, Lortab, Lorcet, Xodol, Hycet]
+brands: [Norco, Vicodin, Lortab, Lorcet, Xodol, Hycet, Zamicet, Verdrocet]
 setId: 73c1059b-0c7d-42ef-9827-f018858fc447
 boxedWarning: It is addictive and can fatally slow breathing, especially with alcohol, sedatives or medicines that raise hydrocodone levels. A single dose can kill a child. Prolonged use in pregnancy causes newborn withdrawal, and an excess of acetaminophen causes liver failure.
 uses: Treats severe pain when non-opioid painkillers are not enough.
@@ -16,4 +16,4 @@ breastfeeding: It reaches the milk. A baby who is limp, extra sleepy or struggli
 pregnancyRisk: caution
 breastfeedingRisk: caution
 alcohol: Any alcohol with it risks a fatal overdose.
-cautionWith: [asthma, copd, liver_disease]
+cautionWith: [asthma, copd, liver_disease, kidney_disease, epilepsy]

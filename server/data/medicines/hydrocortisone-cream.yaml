@@ -4,11 +4,33 @@ route: topical
 class: Mild steroid cream
 category: skin
 otherNames: [hydrocortisone ointment]
-brands: [Cortizone-10, Cortaid, HC45, Dermacort, Hytone, Mildison, Efcortelan, Cortizone]
+brands:
+  - Cortizone-10
+  - Cortaid
+  - HC45
+  - Dermacort
+  - Hytone
+  - Mildison
+  - Efcortelan
+  - Cortizone
+  - Locoid
+  - Westcort
+  - Pandel
+  - Ala-Cort
+  - Texacort
+  - Proctosol-HC
+  - Proctozone-HC
+  - Anusol-HC
+  - Procto-Med HC
+  - Preparation H Hydrocortisone
+  - DermAid
+  - Sigmacort
+  - Scalpicin
+  - Aquanil HC
 setId: 00040bfe-001a-484e-bec0-e21e8b27f369
 isOverTheCounter: true
 uses: Settles itching and redness from eczema, insect bites and contact rashes.
-dosage: From age 2, spread a little on the itchy skin no more than 3 to 4 times a day. See a doctor if it is no better after 7 days, or before using it on a younger child.
+dosage: From age 2, spread a little on the itchy skin no more than 3 to 4 times a day. See a doctor if it is no better after 7 days, or before using it on a younger child. Prescription creams can be much stronger, and follow their own directions.
 doseFacts:
   - { label: At most, value: 3–4 times a day }
   - { label: Get advice after, value: 7 days }

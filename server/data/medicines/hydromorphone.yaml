@@ -4,7 +4,7 @@ route: oral
 class: Strong opioid pain reliever
 category: pain
 otherNames: []
-brands: [Dilaudid, Exalgo, Palladone]
+brands: [Dilaudid, Exalgo, Palladone, Jurnista]
 setId: 4c5c1cc8-c42b-46e3-ad68-8e22f57101f2
 boxedWarning: It can cause addiction and fatally slow breathing, above all with alcohol, benzodiazepines or other sedatives. One dose swallowed by a child can kill. Long use in pregnancy causes withdrawal in the newborn.
 uses: Relieves severe pain when other painkillers are not enough.

@@ -4,7 +4,7 @@ route: oral
 class: Antirheumatic and antimalarial
 category: immune_system
 otherNames: [HCQ]
-brands: [Plaquenil, Quinoric, Sovuna]
+brands: [Plaquenil, Quinoric, Sovuna, HCQS, Reuquinol]
 setId: da435181-0c5a-4188-8d59-51234116b005
 uses: Controls lupus and rheumatoid arthritis, and prevents or treats some kinds of malaria.
 dosage: Long-term treatment of lupus or arthritis is 200 or 400 mg a day, with food or milk. To prevent malaria, adults take 400 mg just once a week, from 2 weeks before travel until 4 weeks after.

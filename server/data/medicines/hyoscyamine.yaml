@@ -4,7 +4,7 @@ route: oral
 class: Antispasmodic
 category: stomach
 otherNames: []
-brands: [Levsin, Levbid, Anaspaz, NuLev, Oscimin]
+brands: [Levsin, Levbid, Anaspaz, NuLev, Oscimin, Symax, Hyosyne, Ed-Spaz]
 setId: c1c89510-6381-466f-be1a-6b104a335b56
 uses: Relaxes cramps of the gut and bladder.
 dosage: From age 12, take 1 to 2 ordinary tablets three or four times a day, before meals and at bedtime. The limit is 12 tablets in 24 hours. Slow-release tablets are stronger and are taken far less often.

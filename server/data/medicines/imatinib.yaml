@@ -4,7 +4,7 @@ route: oral
 class: Targeted cancer medicine
 category: cancer
 otherNames: []
-brands: [Gleevec, Glivec]
+brands: [Gleevec, Glivec, Veenat, Imkeldi]
 setId: 211ef2da-2868-4a77-8055-1cb2cd78e24b
 uses: Controls chronic myeloid leukaemia, some other blood cancers and stromal tumours of the gut.
 dosage: Adults in the chronic phase of myeloid leukaemia take 400 mg once a day, and those in later phases 600 mg. Swallow it with a meal and a large glass of water.

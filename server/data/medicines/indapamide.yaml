@@ -4,7 +4,7 @@ route: oral
 class: Thiazide-like diuretic (water tablet)
 category: heart
 otherNames: []
-brands: [Natrilix, Lozol, Natrilix SR, Cardide SR]
+brands: [Natrilix, Lozol, Natrilix SR, Cardide SR, Dapa-Tabs, Lorvas]
 setId: 59cd3331-7afe-432a-8b50-39533fd5f392
 uses: Lowers blood pressure and helps shed the fluid of heart failure.
 dosage: For blood pressure, the US start is 1.25 mg each morning, raised to 2.5 mg after four weeks if needed. Fluid build-up starts at 2.5 mg. The top dose of 5 mg adds side effects but little benefit.

@@ -4,7 +4,7 @@ route: oral
 class: Anti-inflammatory pain reliever
 category: pain
 otherNames: [indometacin]
-brands: [Indocin, Indocid, Tivorbex, Indocin SR]
+brands: [Indocin, Indocid, Tivorbex, Indocin SR, Indocap, Arthrexin]
 setId: 009097a5-2c1e-4f5d-8054-896cf896cb3d
 boxedWarning: It can cause fatal heart attacks, strokes, and bleeding or perforation of the gut, with older people most at risk of bleeding. It is not to be used for pain around bypass surgery.
 uses: Treats gout attacks, painful shoulders, and moderate to severe arthritis, including of the spine.

@@ -4,11 +4,11 @@ route: injection
 class: TNF blocker
 category: immune_system
 otherNames: []
-brands: [Remicade, Inflectra, Remsima, Renflexis, Avsola, Flixabi]
+brands: [Remicade, Inflectra, Remsima, Renflexis, Avsola, Flixabi, Zymfentra]
 setId: 37eaca10-d812-48bc-8b8e-b836bfa9968f
 boxedWarning: It can lead to fatal infections, including reawakened tuberculosis. Young people have developed lymphoma and other cancers, some fatal; one rare kind has mostly struck those also on azathioprine or mercaptopurine.
 uses: Treats Crohn's disease, ulcerative colitis, psoriasis and several kinds of inflammatory arthritis.
-dosage: For Crohn's disease or colitis, a drip of 5 mg/kg is given at weeks 0, 2 and 6, then every 8 weeks.
+dosage: For Crohn's disease or colitis, a drip of 5 mg/kg is given at weeks 0, 2 and 6, then every 8 weeks. Injections under the skin have a different schedule.
 doseFacts:
   - { label: Bowel disease, value: 5 mg/kg }
   - { label: 'Once settled, every', value: 8 weeks }

@@ -4,7 +4,7 @@ route: inhaled
 class: Combination airway opener
 category: breathing
 otherNames: [ipratropium with salbutamol]
-brands: [Combivent, Combivent Respimat, DuoNeb, Ipramol]
+brands: [Combivent, Combivent Respimat, DuoNeb, Ipramol, Duolin]
 setId: 9832312e-0310-4ab6-8501-afa976fc7eb2
 uses: Eases breathing in COPD when one airway-opening medicine is not enough.
 dosage: With the soft-mist inhaler, take one puff four times a day. Extra puffs are allowed up to a total of six in 24 hours. Nebuliser liquid has its own directions.

@@ -4,7 +4,7 @@ route: inhaled
 class: Anticholinergic bronchodilator
 category: breathing
 otherNames: [ipratropium bromide]
-brands: [Atrovent, Atrovent HFA, Respontin, Inhalvent]
+brands: [Atrovent, Atrovent HFA, Respontin, Inhalvent, Ipravent]
 setId: 170e98ef-5560-4068-be7d-e649068eb884
 uses: Opens the airways in COPD, including chronic bronchitis and emphysema.
 dosage: Take two puffs four times a day. Extra puffs are allowed, up to a total of 12 in 24 hours. Nebuliser liquid has separate directions.

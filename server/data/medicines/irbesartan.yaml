@@ -4,7 +4,7 @@ route: oral
 class: Angiotensin receptor blocker
 category: heart
 otherNames: []
-brands: [Avapro, Aprovel, Ifirmasta]
+brands: [Avapro, Aprovel, Ifirmasta, Karvea]
 setId: 21dd9a41-93c7-470c-94ed-f4c24e3d5633
 boxedWarning: It can cause serious harm or death to an unborn baby. Ring your prescriber as soon as you know you are pregnant.
 uses: Lowers blood pressure and slows kidney damage in type 2 diabetes.

@@ -4,7 +4,7 @@ route: oral
 class: Nitrate for angina
 category: heart
 otherNames: [ISMN]
-brands: [Imdur, Monoket, Ismo, Monomil XL, Elantan, Isotard, Chemydur]
+brands: [Imdur, Monoket, Ismo, Monomil XL, Elantan, Isotard, Chemydur, Monotrate, Duride, Monocordil]
 setId: 55f240e1-3056-38cc-e063-6294a90a814e
 uses: Makes angina attacks less frequent. It acts too slowly to stop one that has begun.
 dosage: Slow-release brands such as Imdur are taken just once a day, at their own strengths. Only the quick-release tablets are taken as 20 mg twice a day, seven hours apart; the long overnight gap keeps them working.

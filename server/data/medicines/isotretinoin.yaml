@@ -4,7 +4,7 @@ route: oral
 class: Retinoid for severe acne
 category: skin
 otherNames: [13-cis-retinoic acid]
-brands: [Accutane, Roaccutane, Absorica, Claravis, Amnesteem, Myorisan, Zenatane, Sotret]
+brands: [Accutane, Roaccutane, Absorica, Claravis, Amnesteem, Myorisan, Zenatane, Sotret, Isotroin, Oratane, Roacutan]
 setId: 3ef0cff8-19c1-4441-b780-fca6c7ee1615
 boxedWarning: Any amount taken in pregnancy, however briefly, carries an extremely high risk of life-threatening birth defects. It is supplied only through a pregnancy prevention programme.
 uses: Clears severe, lumpy acne that antibiotics and other treatments have not helped, from age 12.

@@ -4,7 +4,7 @@ route: oral
 class: Azole antifungal
 category: infections
 otherNames: []
-brands: [Sporanox, Tolsura, Onmel]
+brands: [Sporanox, Tolsura, Onmel, Canditral, Itaspor, Lozanoc]
 setId: 6df5ff94-47ba-4881-abb4-b321e35a6955
 boxedWarning: It can weaken the heart and must not be used for nail infections by anyone who has had heart failure. It raises the levels of many medicines, some enough to cause fatal heart rhythms.
 uses: Treats deep fungal infections such as aspergillosis and histoplasmosis, and fungal nails.

@@ -4,7 +4,7 @@ route: oral
 class: Heart rate lowering medicine
 category: heart
 otherNames: []
-brands: [Corlanor, Procoralan]
+brands: [Corlanor, Procoralan, Coralan, Ivabrad]
 setId: 92018a65-38f6-45f7-91d4-a34921b81d0d
 uses: Slows a fast resting pulse in stable heart failure, making hospital stays less likely.
 dosage: Adults usually start on 5 mg twice a day with food. After two weeks it is adjusted to keep the resting pulse between 50 and 60, up to 7.5 mg twice a day.

@@ -4,7 +4,7 @@ route: oral
 class: Antiparasitic medicine
 category: infections
 otherNames: []
-brands: [Stromectol, Mectizan]
+brands: [Stromectol, Mectizan, Ivecop, Ivexterm, Revectina]
 setId: 104a5045-94b1-4022-bc49-719521f30f0d
 uses: Treats the worm infections strongyloidiasis and river blindness. It is also prescribed for scabies.
 dosage: 'It is a single dose by weight: about 200 mcg per kg for strongyloidiasis, or 150 mcg per kg for river blindness, where it is repeated months later. The label gives no dose below 15 kg.'

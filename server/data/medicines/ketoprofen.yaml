@@ -4,7 +4,7 @@ route: oral
 class: Anti-inflammatory pain reliever
 category: pain
 otherNames: []
-brands: [Oruvail, Orudis, Actron, Ketocid]
+brands: [Oruvail, Orudis, Actron, Ketocid, Profenid, Kiprofen]
 setId: 198a4140-f4c0-4478-9157-ee1d68d0bb96
 boxedWarning: It makes heart attack and stroke more likely, and can cause sudden, sometimes fatal bleeding in the stomach or bowel. People having a heart bypass must not take it.
 uses: Reduces the pain and swelling of rheumatoid arthritis and osteoarthritis.

@@ -4,11 +4,11 @@ route: oral
 class: Strong anti-inflammatory pain reliever
 category: pain
 otherNames: [ketorolac tromethamine, ketorolac trometamol]
-brands: [Toradol]
+brands: [Toradol, Sprix, Ketorol, Dolac, Ketanov]
 setId: 688f5dec-a6db-43c6-a1f8-5df99d08d395
 boxedWarning: It is for adults only and for five days at most, because it can cause fatal stomach bleeding, kidney failure, heart attack and stroke. It must not be used with past ulcers, advanced kidney disease, a bleeding risk or other anti-inflammatories, before major surgery, or in labour.
 uses: Gives a few days' relief of fairly severe pain, following on from ketorolac injections.
-dosage: Take 10 mg every 4 to 6 hours as needed, up to 40 mg a day; some adults under 65 are prescribed 20 mg as the first dose. Injections and tablets together must not run past 5 days.
+dosage: Take 10 mg every 4 to 6 hours as needed, up to 40 mg a day; some adults under 65 are prescribed 20 mg as the first dose. Injections and tablets together must not run past 5 days. The nasal spray has its own dose, and counts towards the same days.
 doseFacts:
   - { label: Dose, value: 10 mg }
   - { label: Daily limit, value: 40 mg }

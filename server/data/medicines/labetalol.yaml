@@ -4,7 +4,7 @@ route: oral
 class: Alpha and beta blocker
 category: heart
 otherNames: []
-brands: [Trandate, Normodyne]
+brands: [Trandate, Normodyne, Presolol, Labebet]
 setId: 63db5b00-e864-4b2d-84f2-00bf35211b9b
 uses: Lowers high blood pressure, and is a usual first choice for this in pregnancy.
 dosage: Start with 100 mg twice a day. It can be raised every 2 or 3 days, and most people settle on 200 to 400 mg twice a day. Severe cases need more, sometimes in three doses.

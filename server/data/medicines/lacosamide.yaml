@@ -4,7 +4,7 @@ route: oral
 class: Epilepsy medicine
 category: nerves
 otherNames: []
-brands: [Vimpat]
+brands: [Vimpat, Motpoly XR, Lacosam]
 setId: 9e79b42c-38a3-4b2c-a196-a5a1948250e2
 uses: Controls focal seizures and, with other medicines, generalised tonic-clonic seizures.
 dosage: Adults taking it alone start at 100 mg twice a day, and those adding it to other treatment at 50 mg twice a day. Increases come no faster than weekly. Children's doses depend on weight.

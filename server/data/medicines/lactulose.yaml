@@ -4,7 +4,7 @@ route: oral
 class: Osmotic laxative
 category: stomach
 otherNames: []
-brands: [Duphalac, Constulose, Enulose, Generlac, Kristalose, Lactugal, Chronulac, Cephulac]
+brands: [Duphalac, Constulose, Enulose, Generlac, Kristalose, Lactugal, Chronulac, Cephulac, Actilax, Looz]
 setId: 0f19e4ed-c90a-4330-a7fa-bf911aa98f09
 uses: Relieves constipation by drawing water into the bowel. Larger prescribed doses treat confusion caused by liver disease.
 dosage: For constipation, adults take 15 to 30 mL a day, and up to 60 mL if needed. It can take up to 48 hours to work, and can be stirred into juice, water or milk.

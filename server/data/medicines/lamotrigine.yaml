@@ -4,7 +4,7 @@ route: oral
 class: Anti-seizure and mood medicine
 category: nerves
 otherNames: []
-brands: [Lamictal, Lamictal XR, Subvenite]
+brands: [Lamictal, Lamictal XR, Subvenite, Lamitor, Lamictal ODT]
 setId: ccb33cd0-e5f7-4a50-8b55-ad7c432cdb77
 boxedWarning: It can cause life-threatening rashes, usually in the first two months and more often in children, with valproate, or when the dose rises too fast. Get medical advice immediately about any rash.
 uses: Prevents seizures in epilepsy and episodes of illness in bipolar disorder.

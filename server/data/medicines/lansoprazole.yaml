@@ -4,7 +4,7 @@ route: oral
 class: Proton pump inhibitor
 category: stomach
 otherNames: []
-brands: [Prevacid, Zoton, Prevacid 24HR, Prevacid SoluTab, Zoton FasTab]
+brands: [Prevacid, Zoton, Prevacid 24HR, Prevacid SoluTab, Zoton FasTab, Lanzol, Ogastro]
 setId: 427cf924-be17-47dc-8f77-115fa2f3fe17
 isOverTheCounter: true
 uses: Relieves acid reflux, heals ulcers, and protects the stomach from anti-inflammatory painkillers.

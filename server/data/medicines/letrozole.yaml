@@ -4,7 +4,7 @@ route: oral
 class: Aromatase inhibitor
 category: cancer
 otherNames: []
-brands: [Femara]
+brands: [Femara, Letroz, Fempro]
 setId: ff7325d2-3383-4ff9-a187-9350e3538640
 uses: Treats hormone-sensitive breast cancer after the menopause and lowers the chance of its return.
 dosage: Take 2.5 mg once a day, with or without food, often for about 5 years. With cirrhosis or severe liver disease it is taken every other day.

@@ -4,7 +4,7 @@ route: oral
 class: Antihistamine for allergies
 category: allergy_and_colds
 otherNames: []
-brands: [Xyzal, Xyzal Allergy 24HR]
+brands: [Xyzal, Xyzal Allergy 24HR, Levocet, Teczine, Xuzal]
 setId: 0216f644-767c-ae88-f48f-cd29ac1547ed
 isOverTheCounter: true
 uses: Relieves sneezing, a runny nose and itchy eyes from hay fever and similar allergies.

@@ -4,7 +4,7 @@ route: oral
 class: Quinolone antibiotic
 category: infections
 otherNames: []
-brands: [Levaquin, Tavanic, Evoxil]
+brands: [Levaquin, Tavanic, Evoxil, Levoflox, Elequine]
 setId: 59f387a4-4dfa-ba71-e063-6294a90a340c
 boxedWarning: It can cause disabling, sometimes permanent damage to tendons and nerves, and effects on the brain and mood. It can dangerously worsen myasthenia gravis. For simple sinus, bronchial or bladder infections it is a last choice.
 uses: Treats pneumonia and bacterial infections of the kidneys, prostate and skin.

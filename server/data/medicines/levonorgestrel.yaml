@@ -4,7 +4,28 @@ route: oral
 class: Emergency contraceptive
 category: womens_health
 otherNames: [morning-after pill, emergency contraception, LNG]
-brands: [Plan B, Plan B One-Step, Levonelle, Postinor, Take Action, My Way, Next Choice, Upostelle, Aftera, EContra]
+brands:
+  - Plan B
+  - Plan B One-Step
+  - Levonelle
+  - Postinor
+  - Take Action
+  - My Way
+  - Next Choice
+  - Upostelle
+  - Aftera
+  - EContra
+  - i-pill
+  - Unwanted 72
+  - Postday
+  - NorLevo
+  - Escapelle
+  - Opcicon
+  - Option 2
+  - My Choice
+  - New Day
+  - AfterPill
+  - Her Style
 setId: 62aace29-36a3-4a2a-aae0-61f7480095c1
 isOverTheCounter: true
 uses: Lowers the chance of pregnancy after unprotected sex or a contraceptive mishap.

@@ -4,7 +4,23 @@ route: oral
 class: Thyroid hormone
 category: hormones
 otherNames: [thyroxine, L-thyroxine, T4]
-brands: [Synthroid, Levoxyl, Eltroxin, Unithroid, Euthyrox, Tirosint, Levo-T, Levothroid]
+brands:
+  - Synthroid
+  - Levoxyl
+  - Eltroxin
+  - Unithroid
+  - Euthyrox
+  - Tirosint
+  - Levo-T
+  - Levothroid
+  - Thyronorm
+  - Oroxine
+  - Eutroxsig
+  - Eutirox
+  - Thyrox
+  - Puran T4
+  - Thyquidity
+  - Ermeza
 setId: 6108759a-783e-42ca-b078-6a3cd84ce901
 boxedWarning: It must not be used for losing weight. Normal doses do nothing for that, and larger ones can be life-threatening, especially with slimming stimulants.
 uses: Replaces the hormone that an underactive or removed thyroid no longer makes.

@@ -4,10 +4,10 @@ route: topical
 class: Local anaesthetic patch
 category: pain
 otherNames: [lignocaine patch, lidocaine plaster]
-brands: [Lidoderm, Versatis, ZTlido, Ralvo, Lidocan]
+brands: [Lidoderm, Versatis, ZTlido, Ralvo, Lidocan, Salonpas Lidocaine, Aspercreme Lidocaine, Lidocare, Tridacaine]
 setId: fec1e759-60e4-47d4-bd54-947f18b103dd
 uses: Numbs the lasting nerve pain that can follow shingles.
-dosage: Cover the painful area with up to 3 patches, on unbroken skin only. Wear them for no more than 12 hours in every 24. They can be cut to size before you peel off the backing.
+dosage: Cover the painful area with up to 3 patches, on unbroken skin only. Wear them for no more than 12 hours in every 24. They can be cut to size before you peel off the backing. Shop-bought patches allow fewer, so read the pack.
 doseFacts:
   - { label: At most, value: 3 patches }
   - { label: Wear each day, value: Up to 12 h }

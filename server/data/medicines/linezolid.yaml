@@ -4,7 +4,7 @@ route: oral
 class: Antibiotic for resistant infections
 category: infections
 otherNames: []
-brands: [Zyvox]
+brands: [Zyvox, Lizolid, Zyvoxam]
 setId: 3d630d3d-510d-43a4-8703-8b6234831564
 uses: Treats pneumonia and serious skin infections, including those caused by MRSA and other resistant bacteria.
 dosage: From age 12, the usual dose is 600 mg every 12 hours for 10 to 14 days, and up to 28 days for some infections. Younger children usually have 10 mg per kg every 8 hours.

@@ -4,7 +4,7 @@ route: oral
 class: Stimulant for ADHD
 category: mental_health
 otherNames: [lisdexamphetamine, LDX]
-brands: [Vyvanse, Elvanse]
+brands: [Vyvanse, Elvanse, Venvanse, Arynta]
 setId: da3148af-f9b6-4725-adae-3595b4c7dc4b
 boxedWarning: It is easily misused and can be addictive, and misuse can end in overdose and death. Keep it locked away and never share it.
 uses: Treats ADHD from age 6, and moderate to severe binge eating disorder in adults.

@@ -4,7 +4,7 @@ route: oral
 class: ACE inhibitor
 category: heart
 otherNames: []
-brands: [Zestril, Prinivil, Qbrelis, Carace]
+brands: [Zestril, Prinivil, Qbrelis, Carace, Listril]
 setId: 6051cc96-86e0-bd0b-e053-2a91aa0a5dcf
 boxedWarning: It can injure or kill an unborn baby. If you become pregnant, contact your prescriber straight away to change treatment.
 uses: Lowers high blood pressure, helps in heart failure and improves survival after a heart attack.

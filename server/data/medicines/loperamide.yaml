@@ -4,7 +4,7 @@ route: oral
 class: Anti-diarrhoea medicine
 category: stomach
 otherNames: []
-brands: [Imodium, Imodium A-D, Diamode, Dioraleze, Norimode]
+brands: [Imodium, Imodium A-D, Diamode, Dioraleze, Norimode, Gastro-Stop, Eldoper, Lopamide, Imosec]
 setId: 49049c95-b19c-4ff0-a1bd-bc7b4193e875
 isOverTheCounter: true
 uses: Slows the bowel to control sudden diarrhoea, including traveller's diarrhoea.

@@ -4,7 +4,7 @@ route: oral
 class: Antihistamine with decongestant
 category: allergy_and_colds
 otherNames: [loratadine-D]
-brands: [Claritin-D, Alavert D, Clarinase]
+brands: [Claritin-D, Alavert D, Clarinase, Wal-itin D, Allerclear D]
 setId: null
 isOverTheCounter: true
 uses: Relieves allergy symptoms that come with a blocked nose or sinus pressure.

@@ -4,7 +4,7 @@ route: oral
 class: Non-drowsy antihistamine
 category: allergy_and_colds
 otherNames: []
-brands: [Claritin, Clarityn, Alavert]
+brands: [Claritin, Clarityn, Alavert, Claratyne, Clarityne, Lorfast, Wal-itin]
 setId: 002b4031-5869-4c0f-9be3-5d289746cefc
 isOverTheCounter: true
 uses: Eases the sneezing, itching, runny nose and watery eyes of hay fever and other allergies.

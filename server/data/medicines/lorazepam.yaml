@@ -4,7 +4,7 @@ route: oral
 class: Benzodiazepine for anxiety
 category: mental_health
 otherNames: []
-brands: [Ativan, Loreev XR]
+brands: [Ativan, Loreev XR, Temesta, Lorazepam Intensol]
 setId: 89057c93-8155-4040-acec-64e877bd2b4c
 boxedWarning: Combined with opioids, it can cause extreme sleepiness, slowed breathing and death. It carries a risk of misuse and addiction, and cutting down too fast can cause dangerous withdrawal.
 uses: Gives short-term relief from severe anxiety and the sleeplessness it causes.

@@ -4,7 +4,7 @@ route: oral
 class: Angiotensin blocker with diuretic
 category: heart
 otherNames: [losartan HCTZ]
-brands: [Hyzaar, Cozaar-Comp]
+brands: [Hyzaar, Cozaar-Comp, Losar H]
 setId: ee1eaaf6-050b-48af-942b-5e3451edc164
 boxedWarning: Losartan can injure or kill a developing baby. A positive pregnancy test means contacting your prescriber at once.
 uses: Lowers blood pressure, and cuts stroke risk when high pressure has thickened the heart.

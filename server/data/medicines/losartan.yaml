@@ -4,7 +4,7 @@ route: oral
 class: Angiotensin receptor blocker
 category: heart
 otherNames: []
-brands: [Cozaar, Arbli]
+brands: [Cozaar, Arbli, Losar, Losacar, Repace, Aradois]
 setId: 5833c02c-9957-a069-e063-6294a90ad3e4
 boxedWarning: Use in pregnancy can injure or kill the baby. If you find you are pregnant, speak to your prescriber that day.
 uses: Treats high blood pressure, lowers stroke risk in people with a thickened heart, and protects the kidneys in type 2 diabetes.

@@ -4,7 +4,7 @@ route: oral
 class: Antihistamine for vertigo
 category: nerves
 otherNames: [meclozine]
-brands: [Antivert, Bonine, Dramamine Less Drowsy, Sea-Legs]
+brands: [Antivert, Bonine, Dramamine Less Drowsy, Sea-Legs, Travel-Ease, Medi-Meclizine]
 setId: 21d4a6ee-0a66-45d7-bab9-c5eef399713d
 isOverTheCounter: true
 uses: Settles the spinning and sickness of inner ear problems. It is also sold for travel sickness.

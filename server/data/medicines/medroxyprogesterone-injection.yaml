@@ -4,7 +4,7 @@ route: injection
 class: Contraceptive injection
 category: womens_health
 otherNames: [DMPA, depo, contraceptive injection, birth control shot]
-brands: [Depo-Provera, Sayana Press, Depo-SubQ Provera 104]
+brands: [Depo-Provera, Sayana Press, Depo-SubQ Provera 104, Depo-Ralovera]
 setId: a0a92717-c1cb-40eb-a95a-1c5dfd32cfc0
 boxedWarning: It thins the bones, more so the longer it is used, and the loss may not fully reverse. The label advises against more than two years' use unless other methods are unsuitable.
 uses: Prevents pregnancy for three months at a time.

@@ -4,7 +4,7 @@ route: oral
 class: Progestogen hormone
 category: womens_health
 otherNames: [medroxyprogesterone acetate]
-brands: [Provera, Cycrin, Climanor]
+brands: [Provera, Cycrin, Climanor, Meprate, Deviry, Ralovera]
 setId: a586be28-96af-4fed-a13f-9b94fd4c7405
 boxedWarning: Taken with oestrogen after the menopause, it was linked to more clots, strokes, heart attacks, breast cancer and dementia. The combination should not be used to prevent heart disease or dementia.
 uses: Brings on missed periods, controls irregular bleeding caused by hormones, and protects the womb during oestrogen therapy.

@@ -4,7 +4,7 @@ route: oral
 class: Anti-inflammatory pain reliever
 category: pain
 otherNames: []
-brands: [Mobic, Vivlodex, Qmiiz, Anjeso]
+brands: [Mobic, Vivlodex, Qmiiz, Anjeso, Movalis, Mobicox, Movatec]
 setId: 385b7cf4-976a-4a58-9ebc-def8b6e78b75
 boxedWarning: Like others of its kind, it can lead to a fatal heart attack, stroke or bleed in the gut, sometimes with no warning. It must not be taken around coronary bypass surgery.
 uses: Eases joint pain and stiffness in osteoarthritis, rheumatoid arthritis and juvenile arthritis.

@@ -4,7 +4,7 @@ route: oral
 class: Dementia medicine
 category: nerves
 otherNames: []
-brands: [Namenda, Ebixa, Namenda XR, Nemdatine]
+brands: [Namenda, Ebixa, Namenda XR, Nemdatine, Admenta, Akatinol]
 setId: cbfd9d95-f50b-45ff-9857-9f1712c45e56
 uses: Eases the symptoms of moderate to severe Alzheimer's disease.
 dosage: It starts at 5 mg once a day and rises by 5 mg a week to 10 mg twice a day, or 5 mg twice a day in severe kidney disease. Some brands give the day's amount in one dose. Ask before restarting after several missed days.

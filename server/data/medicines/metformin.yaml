@@ -4,7 +4,21 @@ route: oral
 class: Biguanide for blood sugar
 category: diabetes
 otherNames: []
-brands: [Glucophage, Glucophage XR, Glumetza, Fortamet, Riomet, Sukkarto]
+brands:
+  - Glucophage
+  - Glucophage XR
+  - Glumetza
+  - Fortamet
+  - Riomet
+  - Sukkarto
+  - Glycomet
+  - Diabex
+  - Glifage
+  - Diaformin
+  - Dabex
+  - Glyciphage
+  - Obimet
+  - Glafornil
 setId: 4d3dbf6f-1c8a-4daa-8343-8cd8f64a65cd
 boxedWarning: Rarely, lactic acid builds up in the blood, which can kill. Kidney or liver disease, heavy drinking, older age, surgery and scan dyes raise the risk. Get emergency care for unusual weakness or sleepiness with muscle aches, belly pain or hard breathing.
 uses: Lowers blood sugar in type 2 diabetes, alongside diet and exercise, in adults and in children from age 10.

@@ -4,7 +4,7 @@ route: oral
 class: Long-acting opioid
 category: pain
 otherNames: []
-brands: [Dolophine, Methadose, Physeptone, Diskets]
+brands: [Dolophine, Methadose, Physeptone, Diskets, Biodone]
 setId: 540edd43-165d-4257-b989-3bccc8f54afb
 boxedWarning: It can fatally slow breathing, most of all when starting or increasing it or with alcohol or sedatives, and can cause dangerous heart rhythms. It is addictive, one dose can kill a child, and babies exposed before birth may have withdrawal.
 uses: Treats opioid dependence, and severe, persistent pain that other medicines cannot control.

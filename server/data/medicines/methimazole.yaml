@@ -4,7 +4,7 @@ route: oral
 class: Antithyroid medicine
 category: hormones
 otherNames: [thiamazole]
-brands: [Tapazole, Northyx]
+brands: [Tapazole, Northyx, Tapazol, Thyrozol]
 setId: f69edfa9-0efb-4fe8-aeab-50f7baeebb6a
 uses: Slows an overactive thyroid, as in Graves' disease.
 dosage: Adults start on 15 to 60 mg a day according to severity, which the label splits into three doses. Once levels settle, most need 5 to 15 mg a day.

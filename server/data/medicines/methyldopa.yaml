@@ -4,7 +4,7 @@ route: oral
 class: Centrally acting pressure medicine
 category: heart
 otherNames: [alpha-methyldopa]
-brands: [Aldomet, Dopamet]
+brands: [Aldomet, Dopamet, Hydopa, Alphadopa]
 setId: 9e22e1d8-04ec-4b67-92ea-b09c706f2703
 uses: Lowers high blood pressure, today mostly in pregnancy.
 dosage: Adults start on 250 mg two or three times a day, with changes at least 2 days apart. The usual total is 500 mg to 2 g a day, and the limit is 3 g.

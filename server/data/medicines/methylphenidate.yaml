@@ -5,21 +5,24 @@ class: Stimulant for ADHD
 category: mental_health
 otherNames: [MPH]
 brands:
-  [
-    Ritalin,
-    Concerta,
-    Medikinet,
-    Equasym,
-    Metadate,
-    Methylin,
-    Quillivant XR,
-    Jornay PM,
-    Aptensio XR,
-    Xaggitin XL,
-    Relexxii,
-    QuilliChew ER,
-    Cotempla XR-ODT,
-  ]
+  - Ritalin
+  - Concerta
+  - Medikinet
+  - Equasym
+  - Metadate
+  - Methylin
+  - Quillivant XR
+  - Jornay PM
+  - Aptensio XR
+  - Xaggitin XL
+  - Relexxii
+  - QuilliChew ER
+  - Cotempla XR-ODT
+  - Daytrana
+  - Ritalina
+  - Adhansia XR
+  - Delmosart
+  - Inspiral
 setId: cd2c1226-fa19-4734-b62d-89fea73dcb0d
 boxedWarning: It has a high potential for misuse and addiction. High doses, snorting or injecting can be fatal, so store it securely and never pass it on.
 uses: Improves concentration and reduces impulsiveness in ADHD, from age 6.

@@ -4,7 +4,7 @@ route: oral
 class: Anti-sickness medicine
 category: stomach
 otherNames: []
-brands: [Reglan, Maxolon, Primperan, Metozolv ODT, Gimoti]
+brands: [Reglan, Maxolon, Primperan, Metozolv ODT, Gimoti, Plasil, Perinorm, Pramin, Carnotprim]
 setId: 797aad80-0597-42f8-99d5-39de180c3b5a
 boxedWarning: It can cause tardive dyskinesia, uncontrollable movements that may be permanent. The risk grows with the dose and time taken, so courses are kept as short as possible and normally under twelve weeks.
 uses: Speeds a slow stomach in diabetes and relieves stubborn reflux. It is also widely prescribed for nausea.

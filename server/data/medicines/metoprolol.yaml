@@ -4,7 +4,7 @@ route: oral
 class: Beta blocker
 category: heart
 otherNames: [metoprolol tartrate, metoprolol succinate]
-brands: [Lopressor, Toprol-XL, Betaloc, Kapspargo Sprinkle, Lopresor]
+brands: [Lopressor, Toprol-XL, Betaloc, Kapspargo Sprinkle, Lopresor, Metolar, Seloken, Minax, Selozok, Starpress]
 setId: 59ed27b8-32b5-60c0-e063-6394a90a8a23
 uses: Treats high blood pressure and angina and protects the heart after a heart attack. The slow-release form also treats heart failure.
 dosage: For blood pressure or angina, the label starts ordinary (tartrate) tablets at 100 mg a day, often in two doses with meals. Many people are prescribed less, and heart failure starts far lower. Slow-release (succinate) tablets are taken once a day and are not swapped without advice.

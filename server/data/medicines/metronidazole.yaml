@@ -4,7 +4,7 @@ route: oral
 class: Antibiotic and antiparasitic
 category: infections
 otherNames: []
-brands: [Flagyl, Likmez, Flagyl ER, Metrolyl]
+brands: [Flagyl, Likmez, Flagyl ER, Metrolyl, Metrogyl, Metronide]
 setId: 4040db14-750f-6d20-e054-00144ff8d46c
 boxedWarning: It caused cancer in mice and rats, so it should be used only when really needed.
 uses: Treats trichomoniasis, amoebic infection, and bacterial infections of the gut, pelvis, gums and elsewhere.

@@ -4,7 +4,7 @@ route: topical
 class: Antifungal powder or cream
 category: skin
 otherNames: [miconazole cream, miconazole powder]
-brands: [Daktarin, Micatin, Zeasorb AF, Desenex, Lotrimin AF Powder]
+brands: [Daktarin, Micatin, Zeasorb AF, Desenex, Lotrimin AF Powder, Micro-Guard, Fungoid Tincture, Baza Antifungal]
 setId: 021b4a31-d7f6-4921-b4b1-cbe832eecd93
 isOverTheCounter: true
 uses: Clears athlete's foot, jock itch and ringworm, but not infections of the scalp or nails.

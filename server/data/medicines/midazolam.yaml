@@ -4,7 +4,7 @@ route: injection
 class: Benzodiazepine sedative
 category: nerves
 otherNames: []
-brands: [Versed, Hypnovel, Buccolam, Nayzilam, Epistatus, Seizalam]
+brands: [Versed, Hypnovel, Buccolam, Nayzilam, Epistatus, Seizalam, Dormicum, Dormonid]
 setId: 1abda8b8-48a8-4995-af86-39220d1aa240
 boxedWarning: It can slow or stop breathing, especially with opioids, so injections are given only where you can be watched constantly and resuscitated.
 uses: Makes you relaxed and sleepy for a procedure, an anaesthetic or intensive care. Mouth and nose forms stop prolonged seizures.

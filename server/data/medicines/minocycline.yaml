@@ -4,7 +4,7 @@ route: oral
 class: Tetracycline antibiotic
 category: infections
 otherNames: []
-brands: [Minocin, Solodyn, Dynacin, Ximino, Aknemin, Minolira]
+brands: [Minocin, Solodyn, Dynacin, Ximino, Aknemin, Minolira, Minomycin, Emrosi]
 setId: fd86ff45-37d0-4501-b9fb-e1836e4a8be4
 uses: Treats severe acne and a range of chest, skin, tick-borne and sexually transmitted infections.
 dosage: For infections, adults usually take 200 mg first and then 100 mg every 12 hours; acne doses are often lower. Swallow it whole with plenty of water. It is not normally given under age 8.

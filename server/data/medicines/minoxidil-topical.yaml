@@ -4,7 +4,7 @@ route: topical
 class: Hair regrowth treatment
 category: skin
 otherNames: [minoxidil foam, topical minoxidil]
-brands: [Rogaine, Regaine]
+brands: [Rogaine, Regaine, Mintop, Tugain]
 setId: 00c83180-0e13-4a07-9ce8-a9cae19a79a3
 isOverTheCounter: true
 uses: Regrows hair on the crown in inherited hair loss. This label is for men; women's packs have their own directions.

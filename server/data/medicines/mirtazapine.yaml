@@ -4,7 +4,7 @@ route: oral
 class: Sedating antidepressant
 category: mental_health
 otherNames: []
-brands: [Remeron, Zispin, Remeron SolTab]
+brands: [Remeron, Zispin, Remeron SolTab, Avanza, Axit, Mirtaz]
 setId: e6e5cbf7-a958-4ef8-abcc-a7491edb9520
 boxedWarning: Young people can have more suicidal thoughts when starting an antidepressant or changing dose. Get help the same day if this happens. It is not approved for children.
 uses: Treats depression, and often helps with the poor sleep and appetite that come with it.

@@ -4,7 +4,7 @@ route: oral
 class: Prostaglandin medicine
 category: stomach
 otherNames: []
-brands: [Cytotec, Angusta, Topogyne]
+brands: [Cytotec, Angusta, Topogyne, Misoprost]
 setId: c4fe14fb-0a43-4c31-9cd6-29eb0d156705
 boxedWarning: In pregnancy it can cause miscarriage, early birth, birth defects or a torn womb. It must not be taken for stomach protection by anyone who is pregnant, and must never be shared.
 uses: Prevents stomach ulcers from anti-inflammatory painkillers. Maternity teams also use it to start labour, treat bleeding after birth, and in miscarriage or abortion care.

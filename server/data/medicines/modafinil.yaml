@@ -4,7 +4,7 @@ route: oral
 class: Wakefulness medicine
 category: nerves
 otherNames: []
-brands: [Provigil, Modalert, Alertec]
+brands: [Provigil, Modalert, Alertec, Modavigil]
 setId: 013450dd-cd42-46c7-98d6-9a2925761978
 uses: Reduces daytime sleepiness from narcolepsy, sleep apnoea or shift work.
 dosage: Adults take 200 mg each morning, or about an hour before a shift. Higher doses have not been shown to help more, and severe liver disease calls for half as much.

@@ -4,7 +4,7 @@ route: oral
 class: Leukotriene blocker for asthma
 category: breathing
 otherNames: []
-brands: [Singulair]
+brands: [Singulair, Montair, Montek, Romilast, Lukair]
 setId: da038cf6-cfad-43a4-ab8e-d81d028d6087
 boxedWarning: It can cause serious changes in mood and behaviour, including nightmares, aggression, depression and suicidal thoughts. If you notice any, contact your prescriber at once, before the next dose. For hay fever it is used only when other treatments fail.
 uses: Helps prevent asthma symptoms and wheeze brought on by exercise, and relieves allergic rhinitis.

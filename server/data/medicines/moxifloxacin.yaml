@@ -4,7 +4,7 @@ route: oral
 class: Quinolone antibiotic
 category: infections
 otherNames: []
-brands: [Avelox]
+brands: [Avelox, Avalox, Moxif]
 setId: 1c6f7150-a8f4-408f-956f-c26d37030cf4
 boxedWarning: Tendon rupture, nerve damage and effects on the mind can occur together and may not go away. People with myasthenia gravis should avoid it, and for sinusitis or bronchitis it is used only when nothing else will do.
 uses: Treats pneumonia and some serious skin and abdominal infections in adults.

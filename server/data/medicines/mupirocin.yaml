@@ -4,7 +4,7 @@ route: topical
 class: Antibiotic skin ointment
 category: skin
 otherNames: [pseudomonic acid, mupirocin cream]
-brands: [Bactroban, Centany]
+brands: [Bactroban, Centany, T-Bact]
 setId: da2f7d4e-82c6-4790-8eea-3a97e5b30734
 uses: Treats impetigo and similar small bacterial skin infections.
 dosage: Dab a small amount on the sores three times a day, under gauze if you like. Go back to your prescriber if they are no better in 3 to 5 days.

@@ -4,7 +4,7 @@ route: nasal
 class: Opioid overdose antidote
 category: pain
 otherNames: []
-brands: [Narcan, Kloxxado, Nyxoid, RiVive, Rextovy, Prenoxad, Evzio]
+brands: [Narcan, Kloxxado, Nyxoid, RiVive, Rextovy, Prenoxad, Evzio, Zimhi, Rezenopy]
 setId: fe9735db-c57e-44a8-bffb-b87a84c2a6f3
 isOverTheCounter: true
 uses: Reverses an opioid overdose in an adult or child who will not wake or is barely breathing.

@@ -4,7 +4,7 @@ route: oral
 class: Opioid blocker for dependence
 category: mental_health
 otherNames: []
-brands: [ReVia, Vivitrol, Nalorex, Depade, Adepend]
+brands: [ReVia, Vivitrol, Nalorex, Depade, Adepend, Naltima]
 setId: db911559-26f5-43a0-b61f-3425176c936f
 uses: Helps people stay off alcohol or opioids, as part of a wider treatment plan.
 dosage: Most people take 50 mg once a day. You must first be free of opioids for at least 7 to 10 days, and longer after methadone or buprenorphine. The monthly injection is dosed separately.

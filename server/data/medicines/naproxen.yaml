@@ -4,7 +4,20 @@ route: oral
 class: Anti-inflammatory pain reliever
 category: pain
 otherNames: [naproxen sodium]
-brands: [Aleve, Naprosyn, Anaprox, Naprelan, EC-Naprosyn, Feminax Ultra, Synflex]
+brands:
+  - Aleve
+  - Naprosyn
+  - Anaprox
+  - Naprelan
+  - EC-Naprosyn
+  - Feminax Ultra
+  - Synflex
+  - Flanax
+  - Naprogesic
+  - Apronax
+  - Inza
+  - Proxen
+  - Mediproxen
 setId: 5954565a-d9bd-9e26-e063-6294a90a03cb
 isOverTheCounter: true
 boxedWarning: It increases the chance of heart attack and stroke, and of ulcers and bleeding in the gut, which can be fatal and are likelier in older people. Do not take it just before or after bypass surgery.

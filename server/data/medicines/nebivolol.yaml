@@ -4,7 +4,7 @@ route: oral
 class: Beta blocker
 category: heart
 otherNames: []
-brands: [Bystolic, Nebilet]
+brands: [Bystolic, Nebilet, Nebicard]
 setId: 3e9e1048-b5ea-4d6a-9363-3ee0d059e088
 uses: Lowers blood pressure by slowing the heart and relaxing blood vessels.
 dosage: Most people start on 5 mg once a day, or 2.5 mg with severe kidney or moderate liver disease. The US label allows increases every 2 weeks, up to 40 mg.

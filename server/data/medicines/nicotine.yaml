@@ -4,7 +4,7 @@ route: oral
 class: Stop-smoking aid
 category: mental_health
 otherNames: [nicotine gum, nicotine polacrilex, nicotine lozenge, nicotine patch, NRT]
-brands: [Nicorette, NicoDerm CQ, NiQuitin, Nicotinell, Habitrol, Nicotrol, Commit]
+brands: [Nicorette, NicoDerm CQ, NiQuitin, Nicotinell, Habitrol, Nicotrol, Commit, Nicabate, Nicotex]
 setId: bfa8273c-5af8-4074-b6d4-a99a0d0ff712
 isOverTheCounter: true
 uses: Eases cravings and withdrawal while you give up smoking.

@@ -4,7 +4,20 @@ route: oral
 class: Calcium channel blocker
 category: heart
 otherNames: []
-brands: [Procardia, Adalat, Procardia XL, Adalat CC, Adalat LA, Coracten, Nifedical XL, Afeditab CR, Adipine]
+brands:
+  - Procardia
+  - Adalat
+  - Procardia XL
+  - Adalat CC
+  - Adalat LA
+  - Coracten
+  - Nifedical XL
+  - Afeditab CR
+  - Adipine
+  - Nicardia
+  - Depin
+  - Adefin
+  - Nifediac CC
 setId: d9a501be-8523-3924-e053-2995a90a8569
 uses: Lowers high blood pressure, including in pregnancy. Some brands also prevent angina.
 dosage: Once-daily slow-release tablets start at 30 mg, swallowed whole, and for some brands on an empty stomach. Most people need 30 to 60 mg a day, and this label's limit is 90 mg. Twice-daily forms and quick-acting capsules have different doses, so keep to the brand prescribed.

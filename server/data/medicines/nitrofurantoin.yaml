@@ -4,7 +4,7 @@ route: oral
 class: Antibiotic for bladder infections
 category: infections
 otherNames: [nitrofurantoin monohydrate, nitrofurantoin macrocrystals]
-brands: [Macrobid, Macrodantin, Furadantin]
+brands: [Macrobid, Macrodantin, Furadantin, Niftran, Macrodantina, Martifur]
 setId: ae892973-9ef4-4cf0-baf3-fbe158697bac
 uses: Clears simple bladder infections (cystitis). It does not treat an infection that has reached the kidneys.
 dosage: With the twice-daily capsules, adults and children over 12 take 100 mg every 12 hours for seven days, or for the course prescribed. Other forms are taken four times a day, so check your pack.

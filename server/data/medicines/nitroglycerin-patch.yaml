@@ -4,10 +4,10 @@ route: transdermal
 class: Nitrate for angina
 category: heart
 otherNames: [glyceryl trinitrate patch, GTN patch]
-brands: [Nitro-Dur, Minitran, Transiderm-Nitro, Deponit]
+brands: [Nitro-Dur, Minitran, Transiderm-Nitro, Deponit, Nitro-Bid, Nitroderm]
 setId: 5e15296c-5acd-4bcc-80a8-b49cb1ef3eb0
 uses: Makes angina attacks less frequent. It acts too slowly to relieve one that has begun.
-dosage: Treatment starts with a patch releasing 0.2 to 0.4 mg an hour. Wear it for 12 to 14 hours, then leave it off for 10 to 12 hours, because it stops working without that daily break.
+dosage: Treatment starts with a patch releasing 0.2 to 0.4 mg an hour. Wear it for 12 to 14 hours, then leave it off for 10 to 12 hours, because it stops working without that daily break. The ointment is measured out differently.
 doseFacts:
   - { label: Starting patch, value: 0.2–0.4 mg/h }
   - { label: Patch on, value: 12–14 h }

@@ -4,7 +4,7 @@ route: oral
 class: Nitrate for angina
 category: heart
 otherNames: [glyceryl trinitrate, GTN, NTG, nitroglycerine]
-brands: [Nitrostat, Nitrolingual, NitroMist, GoNitro, NitroQuick]
+brands: [Nitrostat, Nitrolingual, NitroMist, GoNitro, NitroQuick, Anginine, Glytrin]
 setId: 041f127e-5166-4484-bc1a-0a373d1187ae
 uses: Quickly relieves an attack of angina, or heads one off just before exertion.
 dosage: Sit down and let one tablet dissolve under your tongue without swallowing it. You can repeat this every 5 minutes, up to 3 tablets in 15 minutes; call an ambulance if the pain remains, and sooner if it worsens or feels different from usual. To prevent an attack, take one 5 to 10 minutes before the activity.

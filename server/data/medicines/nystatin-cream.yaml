@@ -4,7 +4,7 @@ route: topical
 class: Antifungal for the skin
 category: skin
 otherNames: [nystatin ointment, nystatin powder]
-brands: [Nystop, Nyamyc, Mycostatin cream]
+brands: [Nystop, Nyamyc, Mycostatin cream, Klayesta]
 setId: 98bd8ccb-0c68-47b9-bcb4-c5d8217868d9
 uses: Treats yeast (Candida) rashes, such as those in skin folds or under a nappy.
 dosage: Spread a generous layer on the rash twice a day until it has healed. It can be used from birth.

@@ -4,7 +4,7 @@ route: oral
 class: Antifungal for oral thrush
 category: infections
 otherNames: [nystatin oral suspension]
-brands: [Mycostatin, Nystan, Nilstat]
+brands: [Mycostatin, Nystan, Nilstat, Micostatin]
 setId: 88a0a22e-8d6b-42aa-b225-2d57fb5b3a97
 uses: Clears thrush, a yeast infection, from the mouth of babies, children and adults.
 dosage: Children and adults use 4 to 6 mL four times a day, and babies 2 mL, half in each side of the mouth; 1 mL can be enough for a newborn. Doses outside the US are often smaller. Hold it in the mouth as long as you can before swallowing, and carry on for 48 hours after the thrush has gone.

@@ -4,7 +4,7 @@ route: oral
 class: Fluoroquinolone antibiotic
 category: infections
 otherNames: []
-brands: [Floxin, Tarivid]
+brands: [Floxin, Tarivid, Zanocin, Oflox, Zenflox]
 setId: 93ed9f70-b44f-496b-bdfc-c1bd5f1c260b
 boxedWarning: It can cause disabling and sometimes permanent tendon rupture, nerve damage and effects on the brain, and can worsen myasthenia gravis. For simple cystitis or a bronchitis flare it is used only when nothing else will do.
 uses: Treats bacterial infections of the urinary tract, prostate, pelvis, chest and skin.

@@ -4,7 +4,7 @@ route: oral
 class: Atypical antipsychotic
 category: mental_health
 otherNames: []
-brands: [Zyprexa, Zyprexa Zydis, Zalasta]
+brands: [Zyprexa, Zyprexa Zydis, Zalasta, Oleanz]
 setId: e830f488-c689-40f6-9351-f9c7454ff1ea
 boxedWarning: Older people with psychosis caused by dementia are more likely to die when given antipsychotics. Olanzapine is not approved for them.
 uses: Treats schizophrenia and the manic or mixed phases of bipolar disorder. With fluoxetine, it treats bipolar depression and depression that has resisted other treatment.

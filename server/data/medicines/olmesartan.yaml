@@ -4,7 +4,7 @@ route: oral
 class: Angiotensin receptor blocker
 category: heart
 otherNames: [olmesartan medoxomil]
-brands: [Benicar, Olmetec]
+brands: [Benicar, Olmetec, Olmezest, Olmy]
 setId: 79e2620d-6554-4e03-8087-59ec2e4dd75b
 boxedWarning: It can injure or kill an unborn baby. Contact your prescriber as soon as you know you are pregnant, so that it can be replaced.
 uses: Lowers high blood pressure in adults and in children from six years old, which helps prevent strokes and heart attacks.

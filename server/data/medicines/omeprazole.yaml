@@ -4,7 +4,7 @@ route: oral
 class: Proton pump inhibitor
 category: stomach
 otherNames: [omeprazole magnesium]
-brands: [Prilosec, Prilosec OTC, Losec, Pyrocalm]
+brands: [Prilosec, Prilosec OTC, Losec, Pyrocalm, Omez, Ocid, Acimax, Mopral]
 setId: ded0df8b-1813-4595-ac2b-5499704bfd48
 isOverTheCounter: true
 uses: Cuts stomach acid to relieve heartburn and reflux and to heal ulcers. With antibiotics, it clears the ulcer bacterium H. pylori.

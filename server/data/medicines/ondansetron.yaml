@@ -4,7 +4,7 @@ route: oral
 class: Anti-sickness medicine
 category: stomach
 otherNames: [ondansetron hydrochloride]
-brands: [Zofran, Zofran ODT, Zuplenz, Setofilm]
+brands: [Zofran, Zofran ODT, Zuplenz, Setofilm, Emeset, Ondem, Vomikind, Vonau]
 setId: 37de0550-a6d1-46a8-a0b8-447b0dcf70ad
 uses: Prevents nausea and vomiting from chemotherapy, radiotherapy and surgery.
 dosage: With chemotherapy that causes moderate sickness, people aged 12 and over take 8 mg 30 minutes beforehand and again 8 hours later, then every 12 hours for 1 to 2 days; children aged 4 to 11 take 4 mg three times a day. Adults have a single 24 mg dose before the most sickening chemotherapy, or 16 mg once, 1 hour ahead of an anaesthetic.
@@ -17,4 +17,4 @@ pregnancy: Doctors use it for severe pregnancy sickness when other medicines fai
 breastfeeding: It passes into the milk of rats, and the label has no human information.
 pregnancyRisk: caution
 breastfeedingRisk: unknown
-cautionWith: [heart_failure, liver_disease]
+cautionWith: [heart_failure, liver_disease, heart_disease]

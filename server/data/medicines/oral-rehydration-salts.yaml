@@ -4,7 +4,7 @@ route: oral
 class: Fluid and salt replacement
 category: stomach
 otherNames: [ORS, oral rehydration solution, oral electrolyte solution]
-brands: [Dioralyte, Pedialyte, Electrolade, DripDrop]
+brands: [Dioralyte, Pedialyte, Electrolade, DripDrop, Electral, Hydralyte, Gastrolyte, Vida Suero Oral]
 setId: null
 isOverTheCounter: true
 uses: Replaces the water and salts lost through diarrhoea or vomiting, at any age.

@@ -4,7 +4,7 @@ route: oral
 class: Antiviral for flu
 category: infections
 otherNames: [oseltamivir phosphate]
-brands: [Tamiflu, Ebilfumin]
+brands: [Tamiflu, Ebilfumin, Fluvir]
 setId: 809f859e-0852-80d3-1a67-da87ed399c15
 uses: Shortens flu when started within two days of the first symptoms, and helps prevent it after close contact.
 dosage: From age 13, treatment is 75 mg twice a day for 5 days, and prevention is 75 mg once a day for at least 10 days. Younger children are dosed by weight, and kidney disease needs less. Food makes it easier on the stomach.

@@ -4,7 +4,7 @@ route: oral
 class: Benzodiazepine
 category: mental_health
 otherNames: []
-brands: [Serax, Serepax]
+brands: [Serax, Serepax, Murelax, Alepam]
 setId: 03440821-831c-4085-98f9-faa88e98c503
 boxedWarning: Combined with opioids it can cause coma and death. It can be misused and cause dependence, and sudden withdrawal can be life-threatening.
 uses: Gives short-term relief from anxiety, and eases alcohol withdrawal.

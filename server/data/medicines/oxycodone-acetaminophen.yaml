@@ -4,7 +4,7 @@ route: oral
 class: Opioid combination painkiller
 category: pain
 otherNames: [oxycodone with paracetamol, oxycodone/APAP]
-brands: [Percocet, Endocet, Roxicet, Tylox, Nalocet, Prolate]
+brands: [Percocet, Endocet, Roxicet, Tylox, Nalocet, Prolate, Primlev]
 setId: f5f7dfca-a5c7-4445-8a5e-9ec62f33f5be
 boxedWarning: Addiction, overdose and fatally slow breathing are possible, most of all with sedatives, alcohol or medicines that raise oxycodone levels. One dose can kill a child. Long use in pregnancy causes newborn withdrawal, and too much acetaminophen causes liver failure.
 uses: Treats pain bad enough to need an opioid when other treatments fall short.
@@ -16,4 +16,4 @@ breastfeeding: Oxycodone enters milk. Get help at once if the baby is limp, unus
 pregnancyRisk: caution
 breastfeedingRisk: caution
 alcohol: Do not drink while taking it; the combination can be fatal.
-cautionWith: [asthma, copd, liver_disease]
+cautionWith: [asthma, copd, liver_disease, kidney_disease, epilepsy]

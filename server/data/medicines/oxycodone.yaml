@@ -4,7 +4,7 @@ route: oral
 class: Opioid pain reliever
 category: pain
 otherNames: [oxycodone hydrochloride]
-brands: [OxyContin, Roxicodone, OxyNorm, Xtampza ER, Oxaydo, Longtec, Shortec, RoxyBond]
+brands: [OxyContin, Roxicodone, OxyNorm, Xtampza ER, Oxaydo, Longtec, Shortec, RoxyBond, Endone]
 setId: 928227bf-89c5-4c64-9823-0e84cc669388
 boxedWarning: It can cause addiction and fatal slowing of breathing, and a single dose can kill a child. Alcohol, benzodiazepines, other sedatives and medicines that slow its breakdown raise the danger. Long use in pregnancy causes withdrawal in the newborn.
 uses: Relieves severe pain when other painkillers are not enough.

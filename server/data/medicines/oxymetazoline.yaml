@@ -4,7 +4,7 @@ route: nasal
 class: Decongestant nasal spray
 category: allergy_and_colds
 otherNames: [oxymetazoline]
-brands: [Afrin, Vicks Sinex, Zicam Sinus Relief, Dristan 12 Hour]
+brands: [Afrin, Vicks Sinex, Zicam Sinus Relief, Dristan 12 Hour, Nasivion, Drixine, Iliadin, Nostrilla]
 setId: 61d7db6f-1180-4ed5-9ad4-c98b3964536b
 isOverTheCounter: true
 uses: Unblocks a nose stuffed up by a cold, hay fever or sinus congestion.

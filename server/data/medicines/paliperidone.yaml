@@ -4,11 +4,11 @@ route: oral
 class: Atypical antipsychotic
 category: mental_health
 otherNames: [9-hydroxyrisperidone]
-brands: [Invega]
+brands: [Invega, Invega Sustenna, Xeplion, Erzofri]
 setId: 71985eb4-07df-41c9-8b9a-85f39e92b7d0
 boxedWarning: Antipsychotics raise the death rate in older people whose psychosis comes from dementia, and this one is not approved for that use.
 uses: Treats schizophrenia from age twelve, and schizoaffective disorder in adults.
-dosage: Adults usually take 6 mg once a day, within a range of 3 to 12 mg; teenagers start on 3 mg. Swallow the tablet whole. Its empty shell may show in your stool.
+dosage: Adults usually take 6 mg once a day, within a range of 3 to 12 mg; teenagers start on 3 mg. Swallow the tablet whole. Its empty shell may show in your stool. The long-acting injections are dosed quite differently.
 doseFacts:
   - { label: 'Adults, once a day', value: 6 mg }
   - { label: Adult daily limit, value: 12 mg }

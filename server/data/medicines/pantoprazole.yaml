@@ -4,7 +4,7 @@ route: oral
 class: Proton pump inhibitor
 category: stomach
 otherNames: [pantoprazole sodium]
-brands: [Protonix, Protium, Pantoloc]
+brands: [Protonix, Protium, Pantoloc, Somac, Pantocid, Pan 40, Pantop, Pantozol, Pantodac]
 setId: 9c983da1-a8e0-479e-8816-5d5668ea242e
 uses: Heals a gullet damaged by acid reflux and keeps it healed. It also treats conditions in which the stomach makes far too much acid.
 dosage: Adults take 40 mg once a day, at first for up to 8 weeks. Children from age 5 take 20 or 40 mg according to weight. Swallow the tablet whole, with or without food.

@@ -4,7 +4,7 @@ route: oral
 class: SSRI antidepressant
 category: mental_health
 otherNames: [paroxetine hydrochloride, paroxetine mesylate]
-brands: [Paxil, Seroxat, Paxil CR, Pexeva, Brisdelle]
+brands: [Paxil, Seroxat, Paxil CR, Pexeva, Brisdelle, Aropax, Pexep]
 setId: f52ca1fc-fbf7-4b2b-9e74-975c310b8ce6
 boxedWarning: Suicidal thoughts and behaviour can increase in young people who take antidepressants, so any darkening of mood needs prompt help. Paroxetine is not approved for children.
 uses: Treats depression, general and social anxiety, panic attacks, obsessive-compulsive disorder (OCD) and post-traumatic stress in adults.

@@ -4,7 +4,7 @@ route: injection
 class: Penicillin antibiotic
 category: infections
 otherNames: [benzylpenicillin, penicillin G potassium, penicillin G sodium]
-brands: [Pfizerpen, Crystapen]
+brands: [Pfizerpen, Crystapen, BenPen]
 setId: e0ced9d8-b9ea-466e-bf2c-10e9cc636f3f
 uses: Treats serious bacterial infections, including pneumonia, meningitis, blood and heart valve infections and syphilis.
 dosage: It is given into a vein or muscle, at a dose that depends on the infection. For a serious streptococcal infection, adults receive 12 to 24 million units a day, divided into doses every 4 to 6 hours. Long-acting benzathine penicillin is a different product that never goes into a vein.

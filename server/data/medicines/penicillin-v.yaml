@@ -4,7 +4,7 @@ route: oral
 class: Penicillin antibiotic
 category: infections
 otherNames: [phenoxymethylpenicillin, penicillin VK, penicillin V potassium, pen V, penicillin]
-brands: [Veetids, Pen-Vee K, V-Cillin K]
+brands: [Veetids, Pen-Vee K, V-Cillin K, Cilicaine VK]
 setId: dd8a48b2-9ff1-49de-a53e-db4964c2384c
 uses: Treats strep throat, scarlet fever and milder ear, chest, gum and skin infections, and stops rheumatic fever returning.
 dosage: From age 12, a strep infection is treated with 125 to 250 mg every 6 to 8 hours for 10 days. Skin and gum infections need 250 to 500 mg at the same intervals. Finish the whole course.

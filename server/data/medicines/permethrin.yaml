@@ -4,7 +4,7 @@ route: topical
 class: Scabies and lice treatment
 category: skin
 otherNames: [permethrin cream]
-brands: [Nix, Elimite, Lyclear, Acticin]
+brands: [Nix, Elimite, Lyclear, Acticin, Permite, Scabper]
 setId: null
 isOverTheCounter: true
 uses: Kills scabies mites and head lice. The scabies cream is stronger than the lice rinse, and one cannot stand in for the other.

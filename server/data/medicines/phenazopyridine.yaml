@@ -4,7 +4,7 @@ route: oral
 class: Urinary pain reliever
 category: urinary
 otherNames: [phenazopyridine hydrochloride]
-brands: [Pyridium, AZO Urinary Pain Relief, Uristat]
+brands: [Pyridium, AZO Urinary Pain Relief, Uristat, Baridium, Uricalm, AZO Standard]
 setId: c0e5d32e-075f-4c76-8332-a06560001efe
 isOverTheCounter: true
 uses: Numbs the burning and urgency of an irritated bladder. It does not cure an infection.

@@ -4,7 +4,7 @@ route: oral
 class: Barbiturate for epilepsy
 category: nerves
 otherNames: [phenobarbitone]
-brands: [Luminal, Solfoton]
+brands: [Luminal, Solfoton, Gardenal]
 setId: 037c7532-7688-44fd-8c76-d25e8adf5fb5
 uses: Prevents generalised and focal seizures, and is sometimes used as a sedative.
 dosage: The dose is worked out for each person from age, weight and condition, often with the help of blood levels. Measure the liquid with an oral syringe and take it at the same times each day.

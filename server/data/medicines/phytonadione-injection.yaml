@@ -4,7 +4,7 @@ route: injection
 class: Vitamin K for clotting
 category: blood
 otherNames: [vitamin K injection, vitamin K1 injection, phytomenadione injection]
-brands: [Konakion, AquaMEPHYTON]
+brands: [Konakion, AquaMEPHYTON, Kenadion]
 setId: e8808230-2c44-44c6-8cab-8f29b6b34051
 boxedWarning: Severe and sometimes fatal allergic reactions have followed injection into a vein or muscle, even with a first dose. The label prefers injection under the skin where that is feasible.
 uses: Protects newborn babies from dangerous bleeding due to low vitamin K. It also reverses warfarin and treats deficiency when tablets will not do.

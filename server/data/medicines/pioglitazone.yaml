@@ -4,7 +4,7 @@ route: oral
 class: Glitazone for diabetes
 category: diabetes
 otherNames: [pioglitazone hydrochloride]
-brands: [Actos, Glidipion]
+brands: [Actos, Glidipion, Pioz, Pioglit]
 setId: c748f901-8321-4dc2-8848-b7ed27f11f97
 boxedWarning: It can cause or worsen heart failure and is not for people who already have symptoms of it. Report fast weight gain, swelling or breathlessness straight away.
 uses: Lowers blood sugar in type 2 diabetes by helping the body respond to its own insulin.

@@ -4,7 +4,7 @@ route: oral
 class: Anti-inflammatory pain reliever
 category: pain
 otherNames: []
-brands: [Feldene, Brexidol]
+brands: [Feldene, Brexidol, Dolonex]
 setId: 8b8eb243-0efb-4777-b627-b7ae042f8823
 boxedWarning: Heart attacks, strokes, and ulcers that bleed or burst are all more likely on it, can come without warning and can kill. It is ruled out just before or after heart bypass surgery.
 uses: Reduces joint pain and swelling in osteoarthritis and rheumatoid arthritis.

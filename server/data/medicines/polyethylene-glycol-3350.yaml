@@ -4,7 +4,7 @@ route: oral
 class: Osmotic laxative
 category: stomach
 otherNames: [macrogol, macrogol 3350, PEG 3350]
-brands: [MiraLAX, ClearLax, GlycoLax, GaviLAX]
+brands: [MiraLAX, ClearLax, GlycoLax, GaviLAX, PureLax, HealthyLax, SmoothLax, OsmoLax, RestoraLAX, LaxaClear]
 setId: 4f2d3ef2-5097-4653-8dab-de5ba1fb9c41
 isOverTheCounter: true
 uses: Relieves occasional constipation by holding water in the stool. It usually works in one to three days.

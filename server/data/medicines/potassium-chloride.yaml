@@ -4,7 +4,7 @@ route: oral
 class: Potassium supplement
 category: supplements
 otherNames: [KCl, potassium]
-brands: [Klor-Con, K-Tab, K-Dur, Micro-K, Slow-K, Kay-Cee-L]
+brands: [Klor-Con, K-Tab, K-Dur, Micro-K, Slow-K, Kay-Cee-L, Span-K, Pokonza, Klor-Con M]
 setId: f704b746-ab75-4484-8704-5baa94a07750
 uses: Treats or prevents low potassium, often caused by water tablets.
 dosage: About 20 mEq a day prevents a low level, and 40 to 100 mEq a day treats one, guided by blood tests. Take no more than 20 mEq at a time, and do not chew or suck slow-release tablets.

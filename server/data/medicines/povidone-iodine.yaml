@@ -4,7 +4,7 @@ route: topical
 class: Skin antiseptic
 category: skin
 otherNames: [PVP-I, iodopovidone, polyvidone iodine]
-brands: [Betadine, Videne, Inadine]
+brands: [Betadine, Videne, Inadine, Isodine, Wokadine]
 setId: 313416b8-60b2-4a77-9b56-5c507aae9072
 isOverTheCounter: true
 uses: Kills germs on the skin, for example before a procedure.

@@ -4,7 +4,19 @@ route: oral
 class: Corticosteroid
 category: immune_system
 otherNames: [prednisolone sodium phosphate]
-brands: [Orapred, Pediapred, Prelone, Millipred, Deltacortril]
+brands:
+  - Orapred
+  - Pediapred
+  - Prelone
+  - Millipred
+  - Deltacortril
+  - Wysolone
+  - Omnacortil
+  - Panafcortelone
+  - Solone
+  - Predmix
+  - Redipred
+  - Veripred
 setId: 96de9cad-2fb7-4947-87ae-4db57563a83a
 uses: Damps down inflammation in asthma attacks, severe allergies, arthritis, bowel disease and many other conditions.
 dosage: Starting doses range from 5 to 60 mg a day, depending on the illness. For an asthma flare, children take 1 to 2 mg per kg a day, usually for 3 to 10 days. The liquid comes in several strengths, so check the volume on each new bottle.

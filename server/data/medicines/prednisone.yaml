@@ -4,7 +4,7 @@ route: oral
 class: Corticosteroid
 category: immune_system
 otherNames: []
-brands: [Deltasone, Rayos, Sterapred, Lodotra]
+brands: [Deltasone, Rayos, Sterapred, Lodotra, Meticorten, Panafcort]
 setId: 0062fcc7-aa08-4990-9d33-d798725907f1
 uses: Calms an overactive immune response in conditions such as asthma, rheumatoid arthritis, lupus, colitis and severe allergy.
 dosage: The first dose is anywhere from 5 to 60 mg a day, then lowered to the least that works. Take a once-daily dose with breakfast, before 9 am, and follow any reducing schedule exactly. Delayed-release tablets (Rayos, Lodotra) are timed differently, often at bedtime.

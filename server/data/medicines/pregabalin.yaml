@@ -4,7 +4,7 @@ route: oral
 class: Nerve pain and epilepsy medicine
 category: nerves
 otherNames: []
-brands: [Lyrica, Lyrica CR, Alzain, Axalid]
+brands: [Lyrica, Lyrica CR, Alzain, Axalid, Pregalin, Pregeb, Lyzalon]
 setId: d4734e7d-5079-455e-8ff5-8f4539c998a9
 uses: Relieves fibromyalgia and nerve pain from diabetes, shingles or spinal injury, and is an add-on for focal seizures. In the UK it is also used for anxiety.
 dosage: For nerve pain, adults usually start on 150 mg a day in two or three doses, rising to 300 mg a day within a week. That is the limit for diabetic nerve pain; after shingles, up to 600 mg a day may be used. Kidney disease needs less.

@@ -4,7 +4,7 @@ route: oral
 class: Progestogen hormone
 category: womens_health
 otherNames: [micronised progesterone, micronized progesterone]
-brands: [Prometrium, Utrogestan, Gepretix]
+brands: [Prometrium, Utrogestan, Gepretix, Susten, Geslutin]
 setId: 1cf237ff-c4f8-4faa-a7aa-77599c856889
 uses: Protects the lining of the womb in women taking oestrogen after the menopause, and restarts periods that have stopped.
 dosage: With oestrogen, take 200 mg at bedtime for 12 days in a row of each 28-day cycle. To bring on a period, take 400 mg at bedtime for 10 days.

@@ -4,7 +4,7 @@ route: oral
 class: Sedating antihistamine
 category: allergy_and_colds
 otherNames: [promethazine hydrochloride]
-brands: [Phenergan, Promethegan, Phenadoz, Avomine]
+brands: [Phenergan, Promethegan, Phenadoz, Avomine, Fenergan]
 setId: 5a797d11-19b0-fd33-e063-6394a90a4d58
 boxedWarning: It can fatally slow the breathing of children under 2 and must never be given to them. Older children should have the lowest dose that works, without other medicines that affect breathing.
 uses: Relieves allergies, nausea and travel sickness, and is used as a short-term sedative.

@@ -4,7 +4,7 @@ route: oral
 class: Beta blocker
 category: heart
 otherNames: [propranolol hydrochloride]
-brands: [Inderal, Inderal LA, InnoPran XL, Bedranol, Hemangeol]
+brands: [Inderal, Inderal LA, InnoPran XL, Bedranol, Hemangeol, Ciplar, Deralin, Inderalici]
 setId: b94dcec7-7633-4a33-9cea-48161adeaf93
 uses: Treats high blood pressure, angina, fast heart rhythms and tremor, and prevents migraine. It is also often prescribed for the physical signs of anxiety.
 dosage: For blood pressure or tremor, adults start on 40 mg twice a day; blood pressure usually needs 120 to 240 mg a day in the end. Migraine prevention starts at 80 mg a day in divided doses. Slow-release capsules are taken once a day, and Hemangeol, a liquid for babies' birthmarks, has its own far smaller dose by weight.

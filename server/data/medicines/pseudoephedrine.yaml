@@ -4,7 +4,7 @@ route: oral
 class: Decongestant
 category: allergy_and_colds
 otherNames: [pseudoephedrine hydrochloride]
-brands: [Sudafed, SudoGest, Nexafed, Zephrex-D, Galpseud]
+brands: [Sudafed, SudoGest, Nexafed, Zephrex-D, Galpseud, Wal-Phed, Suphedrine]
 setId: cbdac7ad-3904-4a85-91a9-863f6f06503d
 isOverTheCounter: true
 uses: Clears a blocked nose and sinus pressure from colds and hay fever.

@@ -4,7 +4,7 @@ route: oral
 class: Bulk-forming fibre laxative
 category: stomach
 otherNames: [ispaghula husk, psyllium husk, isabgol]
-brands: [Metamucil, Fybogel, Konsyl]
+brands: [Metamucil, Fybogel, Konsyl, Reguloid, Hydrocil]
 setId: 2f79c0d7-457b-464b-8090-fb9bf3d11eac
 isOverTheCounter: true
 uses: Relieves constipation by adding soft bulk to the stool.

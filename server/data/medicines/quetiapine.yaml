@@ -4,7 +4,7 @@ route: oral
 class: Atypical antipsychotic
 category: mental_health
 otherNames: [quetiapine fumarate]
-brands: [Seroquel, Seroquel XR, Biquelle XL]
+brands: [Seroquel, Seroquel XR, Biquelle XL, Qutipin, Quetia]
 setId: 2d77412a-e084-4406-ac33-d882aece9354
 boxedWarning: It raises the risk of death in older people with dementia-related psychosis and is not approved for them. In children and young adults it can increase suicidal thoughts, so changes in mood need prompt attention.
 uses: Treats schizophrenia and both the manic and depressed phases of bipolar disorder.

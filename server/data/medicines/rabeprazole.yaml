@@ -4,7 +4,7 @@ route: oral
 class: Proton pump inhibitor
 category: stomach
 otherNames: [rabeprazole sodium]
-brands: [AcipHex, Pariet]
+brands: [AcipHex, Pariet, Razo, Rablet, Rabicip]
 setId: 04e88b86-e1dd-4c56-8359-45fbcc161f7d
 uses: Reduces stomach acid to treat reflux and duodenal ulcers, and helps antibiotics clear H. pylori.
 dosage: From age 12, reflux is treated with 20 mg once a day, usually for 4 to 8 weeks. For H. pylori, adults take 20 mg with breakfast and the evening meal for 7 days, along with two antibiotics. Do not crush or split the tablets.

@@ -4,7 +4,7 @@ route: oral
 class: ACE inhibitor
 category: heart
 otherNames: []
-brands: [Altace, Tritace]
+brands: [Altace, Tritace, Cardace, Triatec, Ramace]
 setId: 45707435-4fc8-457e-9ff2-02d7be9b4a6e
 boxedWarning: Taken in pregnancy, it can injure or kill the baby. Tell your prescriber immediately if you become pregnant, so that it can be changed.
 uses: Lowers blood pressure, treats heart failure after a heart attack, and prevents heart attacks and strokes in people at high risk.

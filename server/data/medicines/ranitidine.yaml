@@ -4,7 +4,7 @@ route: oral
 class: H2 acid blocker
 category: stomach
 otherNames: [ranitidine hydrochloride]
-brands: [Zantac, Zantac 150, Zantac 75]
+brands: [Zantac, Zantac 150, Zantac 75, Rantac, Aciloc, Zinetac]
 setId: 00df8a42-296f-80dd-98af-ee8b30eb38cc
 isOverTheCounter: true
 uses: Relieves and prevents heartburn. It was widely withdrawn in 2020 over an impurity, and Zantac 360 contains famotidine instead.

@@ -4,7 +4,7 @@ route: oral
 class: Rifamycin antibiotic
 category: infections
 otherNames: [rifampicin]
-brands: [Rifadin, Rimactane]
+brands: [Rifadin, Rimactane, R-Cin, Rimycin]
 setId: 410a314f-83bf-d9b3-e063-6294a90a872c
 uses: Treats tuberculosis with other antibiotics, and clears meningitis bacteria from the throat of carriers.
 dosage: For TB, adults take 10 mg per kg once a day and children 10 to 20 mg per kg, up to 600 mg, for six months or more. Adult meningococcal carriers take 600 mg twice a day for two days.

@@ -4,11 +4,11 @@ route: oral
 class: Atypical antipsychotic
 category: mental_health
 otherNames: []
-brands: [Risperdal, Risperdal M-Tab]
+brands: [Risperdal, Risperdal M-Tab, Risperdal Consta, Perseris, Uzedy, Sizodon, Rykindo]
 setId: 7e117c7e-02fc-4343-92a1-230061dfc5e0
 boxedWarning: Older people who have psychosis from dementia are at greater risk of dying when they take antipsychotics. The US label does not approve risperidone for them.
 uses: Treats schizophrenia, bipolar mania, and severe irritability in autistic children and teenagers.
-dosage: Adults with schizophrenia start on 2 mg a day and usually take 4 to 8 mg, in one or two doses. Mania starts at 2 to 3 mg a day, up to 6 mg. Children begin on 0.25 or 0.5 mg a day.
+dosage: Adults with schizophrenia start on 2 mg a day and usually take 4 to 8 mg, in one or two doses. Mania starts at 2 to 3 mg a day, up to 6 mg. Children begin on 0.25 or 0.5 mg a day. None of this applies to the long-acting injections.
 doseFacts:
   - { label: 'Adult start, daily', value: 2–3 mg }
   - { label: 'Child start, daily', value: 0.25–0.5 mg }

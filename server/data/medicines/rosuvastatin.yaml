@@ -4,7 +4,7 @@ route: oral
 class: Statin for cholesterol
 category: heart
 otherNames: [rosuvastatin calcium]
-brands: [Crestor, Ezallor]
+brands: [Crestor, Ezallor, Rosuvas, Rozavel, Novastat]
 setId: 3ffe0294-3997-2755-e054-00144ff8d46c
 uses: Brings down LDL cholesterol and triglycerides, slows the furring of arteries and lowers the risk of heart attack and stroke.
 dosage: Adults take 5 to 40 mg once a day, at any time, with or without food. People of Asian ancestry start on 5 mg, and those with severe kidney disease stay at or below 10 mg. If you miss a dose, just take the next one as usual.

@@ -4,7 +4,18 @@ route: topical
 class: Wart and verruca remover
 category: skin
 otherNames: []
-brands: [Compound W, Bazuka Extra Strength, Occlusal, Wart-Off, Duofilm]
+brands:
+  - Compound W
+  - Bazuka Extra Strength
+  - Occlusal
+  - Wart-Off
+  - Duofilm
+  - Dr. Scholl's Clear Away
+  - Freezone
+  - Keralyt
+  - Mediplast
+  - Salex
+  - Virasal
 setId: 3878d5a4-8b78-5aec-e063-6294a90ace57
 isOverTheCounter: true
 uses: Wears away warts and verrucas. Other strengths are sold for corns and acne, with their own directions.

@@ -4,7 +4,7 @@ route: oral
 class: Stimulant laxative
 category: stomach
 otherNames: [sennosides, senna glycosides]
-brands: [Senokot, Ex-Lax, Geri-kot, Senna-Lax]
+brands: [Senokot, Ex-Lax, Geri-kot, Senna-Lax, Senexon, Sennatab, Perdiem]
 setId: 509e1f54-3235-4606-b542-6a17f78cc354
 isOverTheCounter: true
 uses: Relieves occasional constipation, usually overnight.

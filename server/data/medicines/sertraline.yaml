@@ -4,7 +4,7 @@ route: oral
 class: SSRI antidepressant
 category: mental_health
 otherNames: [sertraline hydrochloride]
-brands: [Zoloft, Lustral]
+brands: [Zoloft, Lustral, Serta, Daxid, Altruline, Eleva]
 setId: 957ba196-0b9b-4cda-bd15-28357ced8d2f
 boxedWarning: Antidepressants can bring on suicidal thoughts or actions in children, teenagers and young adults. Watch for worsening mood, especially at the start and after a dose change, and get help at once.
 uses: Treats depression, panic attacks, social anxiety, obsessive-compulsive disorder (OCD), post-traumatic stress and severe premenstrual mood symptoms.

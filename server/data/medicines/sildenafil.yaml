@@ -4,7 +4,7 @@ route: oral
 class: PDE5 inhibitor for erections
 category: urinary
 otherNames: [sildenafil citrate]
-brands: [Viagra, Revatio, Viagra Connect, Liqrev]
+brands: [Viagra, Revatio, Viagra Connect, Liqrev, Manforce, Penegra, Suhagra, Vybrique]
 setId: df1cc749-caec-4bf0-aa4d-db9dcc5257c3
 uses: Helps men get and keep an erection. A separate product, on a different schedule, treats high pressure in the arteries of the lungs.
 dosage: For erections, most men take 50 mg about 1 hour before sex, and no more than once a day. The prescriber may lower this to 25 mg or raise it to 100 mg.

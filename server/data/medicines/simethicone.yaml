@@ -4,7 +4,7 @@ route: oral
 class: Wind and bloating remedy
 category: stomach
 otherNames: [simeticone, activated dimeticone]
-brands: [Gas-X, Mylicon, Infacol, Phazyme, Wind-eze, WindSetlers]
+brands: [Gas-X, Mylicon, Infacol, Phazyme, Wind-eze, WindSetlers, Luftal, Degas, Little Remedies Gas Relief, Mytab Gas]
 setId: 1e8dc937-ad86-4560-bcc1-3f23fbfe8c64
 isOverTheCounter: true
 uses: Eases the pressure and bloating of trapped wind.

@@ -4,7 +4,7 @@ route: oral
 class: Statin for cholesterol
 category: heart
 otherNames: []
-brands: [Zocor, FloLipid, Simvador]
+brands: [Zocor, FloLipid, Simvador, Lipex, Simvotin]
 setId: 871251c0-36a1-4a32-9eab-ff6c1e925ca9
 uses: Lowers LDL cholesterol and triglycerides, and cuts the chance of heart attack and stroke in people at high risk.
 dosage: Adults usually take 20 to 40 mg once a day in the evening. The limit is 40 mg, except for people who have already taken 80 mg for 12 months or more without muscle trouble. Children aged 10 and over with inherited high cholesterol take 10 to 40 mg.

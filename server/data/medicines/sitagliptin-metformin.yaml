@@ -4,7 +4,7 @@ route: oral
 class: Combined diabetes tablet
 category: diabetes
 otherNames: []
-brands: [Janumet, Janumet XR]
+brands: [Janumet, Janumet XR, Istamet, Zituvimet]
 setId: d19c7ed0-ad5c-426e-b2df-722508f97d67
 boxedWarning: Metformin can rarely cause a fatal build-up of lactic acid. Fast breathing, aching muscles, belly pain and unusual sleepiness are an emergency.
 uses: Lowers blood sugar in adults with type 2 diabetes.

@@ -4,7 +4,7 @@ route: oral
 class: DPP-4 inhibitor for diabetes
 category: diabetes
 otherNames: [sitagliptin phosphate]
-brands: [Januvia, Zituvio]
+brands: [Januvia, Zituvio, Istavel, Brynovin]
 setId: f85a48d0-0407-4c50-b0fa-7673a160bf01
 uses: Lowers blood sugar in adults with type 2 diabetes.
 dosage: Take 100 mg once a day, with or without food. The dose drops to 50 mg with moderate kidney disease and 25 mg when it is severe.

@@ -4,7 +4,7 @@ route: nasal
 class: Salt water for the nose
 category: allergy_and_colds
 otherNames: [sodium chloride nasal spray, saline nose drops, saline]
-brands: [Ocean, Ayr, Simply Saline, Little Remedies Saline]
+brands: [Ocean, Ayr, Simply Saline, Little Remedies Saline, Deep Sea, Altamist, Fess, Nasoclear, Baby Ayr]
 setId: null
 isOverTheCounter: true
 uses: Moistens a dry nose and loosens mucus from colds and allergies, in babies as well as adults.

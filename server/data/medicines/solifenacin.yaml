@@ -4,7 +4,7 @@ route: oral
 class: Bladder relaxant
 category: urinary
 otherNames: [solifenacin succinate]
-brands: [VESIcare]
+brands: [VESIcare, Soliten]
 setId: 010c0657-c907-477f-8bd7-5d455a5f50eb
 uses: Reduces the urgency, frequency and leaking of an overactive bladder.
 dosage: Swallow 5 mg whole with water once a day; this may go up to 10 mg. Stay at 5 mg if you have severe kidney or moderate liver disease.

@@ -4,7 +4,7 @@ route: oral
 class: Potassium-sparing water tablet
 category: heart
 otherNames: []
-brands: [Aldactone, CaroSpir]
+brands: [Aldactone, CaroSpir, Spiractin]
 setId: 0fed2822-3a03-4b64-9857-c682fcd462bc
 uses: Treats heart failure, stubborn high blood pressure, fluid build-up from liver or kidney disease, and excess aldosterone. It is also prescribed to women for acne.
 dosage: For heart failure, adults start on 25 mg once a day and may go up to 50 mg. Blood pressure needs 25 to 100 mg a day, and fluid build-up 25 to 200 mg. Take it always with food or always without; these are tablet doses, and the liquid's are different.

@@ -4,7 +4,7 @@ route: oral
 class: Ulcer-coating medicine
 category: stomach
 otherNames: []
-brands: [Carafate, Antepsin]
+brands: [Carafate, Antepsin, Sucrafil, Ulcyte]
 setId: c87c6b50-6977-4fa7-ae98-40c0753f7aee
 uses: Forms a protective coat over a duodenal ulcer while it heals, and helps stop it returning.
 dosage: Adults take 1 g four times a day for 4 to 8 weeks. Afterwards, 1 g twice a day keeps the ulcer away.

@@ -4,7 +4,7 @@ route: topical
 class: Antibacterial skin lotion
 category: skin
 otherNames: [sodium sulfacetamide and sulfur, sulphacetamide with sulphur]
-brands: [Plexion, Avar, Sumadan, Sulfacet-R, Rosanil]
+brands: [Plexion, Avar, Sumadan, Sulfacet-R, Rosanil, Sumaxin, Clenia, SulfaCleanse, Rosula]
 setId: 02acb079-f3b3-49f2-b1d9-4fc1553f72a9
 uses: Controls acne, rosacea and seborrhoeic dermatitis.
 dosage: Wash the area, then massage in a thin layer of lotion 1 to 3 times a day. Cleanser versions are rinsed off.

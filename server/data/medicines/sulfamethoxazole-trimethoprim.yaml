@@ -4,7 +4,7 @@ route: oral
 class: Sulfa antibiotic
 category: infections
 otherNames: [co-trimoxazole, cotrimoxazole, TMP-SMX, SMX-TMP, trimethoprim-sulfamethoxazole, sulphamethoxazole]
-brands: [Bactrim, Bactrim DS, Septra, Septrin, Sulfatrim]
+brands: [Bactrim, Bactrim DS, Septra, Septrin, Sulfatrim, Resprim, Septran, Bactrim F]
 setId: 1b5de94f-973a-4b5a-91d7-45e05be78650
 uses: Treats urine, ear, chest and bowel infections, and treats and prevents Pneumocystis pneumonia.
 dosage: For a urine infection, the label's adult dose is 1 double-strength tablet every 12 hours for 10 to 14 days, though shorter courses are common. Children from 2 months are dosed by weight, and younger babies must not have it. Drink plenty of water with it.

@@ -4,7 +4,7 @@ route: oral
 class: Bowel and joint anti-inflammatory
 category: immune_system
 otherNames: [sulphasalazine, salazosulfapyridine]
-brands: [Azulfidine, Salazopyrin, Azulfidine EN-tabs]
+brands: [Azulfidine, Salazopyrin, Azulfidine EN-tabs, Saaz, Pyralin]
 setId: 257cee60-b68f-4c2b-b57d-8e4d73d17e09
 uses: Settles ulcerative colitis and keeps it in remission, and treats rheumatoid arthritis.
 dosage: For a colitis flare, adults build up to 3 to 4 g a day in evenly spaced doses, then drop to 2 g a day. For arthritis the dose rises gradually to 2 g a day in two doses. Swallow coated tablets whole after meals.

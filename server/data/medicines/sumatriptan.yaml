@@ -4,7 +4,7 @@ route: oral
 class: Triptan for migraine
 category: nerves
 otherNames: [sumatriptan succinate]
-brands: [Imitrex, Imigran, Migraitan]
+brands: [Imitrex, Imigran, Migraitan, Suminat, Tosymra, Zembrace, Onzetra]
 setId: 1d2cd01c-05e7-44cf-a71d-0f474e826b7e
 uses: Relieves a migraine attack in adults once the headache has begun.
 dosage: The tablet dose is 25, 50 or 100 mg; injections and nasal sprays use far smaller amounts. If the migraine lingers or comes back, you can take a second dose after at least 2 hours, up to 200 mg in 24 hours. Milder liver disease limits each dose to 50 mg, and severe liver disease rules it out.

@@ -4,7 +4,7 @@ route: oral
 class: Transplant anti-rejection medicine
 category: immune_system
 otherNames: [FK506]
-brands: [Prograf, Advagraf, Envarsus XR, Astagraf XL, Adoport, Modigraf]
+brands: [Prograf, Advagraf, Envarsus XR, Astagraf XL, Adoport, Modigraf, Pangraf, Tacrograf]
 setId: 46ac55cf-d85e-4c34-bb33-f49e078c4a03
 boxedWarning: By suppressing immunity, it raises the risk of serious infections and of cancers such as lymphoma, which can be fatal.
 uses: Stops the body rejecting a transplanted kidney, liver or heart.

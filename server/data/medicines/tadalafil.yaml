@@ -4,7 +4,7 @@ route: oral
 class: PDE5 inhibitor for erections
 category: urinary
 otherNames: []
-brands: [Cialis, Adcirca, Alyq, Tadliq]
+brands: [Cialis, Adcirca, Alyq, Tadliq, Megalis, Tadacip, Chewtadzy]
 setId: b1840f16-a7ea-44bd-b091-5268990aedb2
 uses: Treats erection problems and the urinary symptoms of an enlarged prostate. Other brands, at a higher dose, treat high pressure in the lung arteries.
 dosage: Take 10 mg before sex, adjusted to between 5 and 20 mg and never more than once a day; it works for up to 36 hours. Alternatively, take 2.5 or 5 mg every day. The prostate dose is 5 mg daily.

@@ -4,7 +4,7 @@ route: oral
 class: Anti-oestrogen for breast cancer
 category: cancer
 otherNames: [tamoxifen citrate]
-brands: [Nolvadex, Soltamox]
+brands: [Nolvadex, Soltamox, Genox]
 setId: 8c0eb763-420a-4106-ba56-526b53a7f72b
 boxedWarning: It can cause cancer of the womb, strokes and clots in the lungs, which may be fatal. Women taking it for prevention or after DCIS should weigh these risks carefully with their doctor.
 uses: Treats hormone-sensitive breast cancer, lowers the chance of its return and helps prevent it in women at high risk.

@@ -4,7 +4,7 @@ route: oral
 class: Alpha blocker for the prostate
 category: urinary
 otherNames: [tamsulosin hydrochloride]
-brands: [Flomax, Flomaxtra XL, Contiflo XL, Omnic]
+brands: [Flomax, Flomaxtra XL, Contiflo XL, Omnic, Urimax, Secotex, Veltam]
 setId: 13a5032d-0be1-4001-916e-459f0b1a051d
 uses: Relaxes an enlarged prostate so that urine passes more easily.
 dosage: Swallow 0.4 mg whole about half an hour after the same meal each day. After 2 to 4 weeks it may be raised to 0.8 mg. If you miss several days, restart at the lower dose.

@@ -4,7 +4,7 @@ route: oral
 class: Angiotensin receptor blocker
 category: heart
 otherNames: []
-brands: [Micardis, Pritor, Tolura]
+brands: [Micardis, Pritor, Tolura, Telma, Telmikind, Tazloc, Telsartan]
 setId: c6eb489d-2946-4c14-839f-d4af761ead31
 boxedWarning: It can cause serious injury or death to a developing baby. Let your prescriber know as soon as you are pregnant, so that you can be switched.
 uses: Treats high blood pressure, and lowers the risk of heart attack and stroke in people who cannot take an ACE inhibitor.

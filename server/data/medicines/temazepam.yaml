@@ -4,7 +4,7 @@ route: oral
 class: Benzodiazepine sleeping tablet
 category: mental_health
 otherNames: []
-brands: [Restoril, Normison]
+brands: [Restoril, Normison, Temaze]
 setId: 08183adb-af12-fcb2-e063-6394a90afea4
 boxedWarning: With opioids it can cause coma and death. It can be misused and is addictive, and stopping abruptly after regular use can cause life-threatening withdrawal, including seizures.
 uses: Treats insomnia for a short spell.

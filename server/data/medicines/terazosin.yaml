@@ -4,7 +4,7 @@ route: oral
 class: Alpha blocker
 category: urinary
 otherNames: [terazosin hydrochloride]
-brands: [Hytrin]
+brands: [Hytrin, Tezruly]
 setId: 57125b47-2156-181c-e063-6394a90ad763
 uses: Eases the urinary symptoms of an enlarged prostate and lowers high blood pressure.
 dosage: Everyone starts on 1 mg at bedtime. For the prostate it is stepped up through 2 and 5 mg, usually to 10 mg once a day. After a break of several days, you need to begin again from the lowest dose.

@@ -4,7 +4,7 @@ route: oral
 class: Antifungal tablet
 category: infections
 otherNames: [terbinafine hydrochloride]
-brands: [Lamisil]
+brands: [Lamisil, Sebifin, Terbicip]
 setId: 4ee1b667-0cf6-46e4-a740-4fc27904d577
 uses: Clears fungal infections of the fingernails and toenails.
 dosage: Take 250 mg once a day, for 6 weeks for fingernails or 12 weeks for toenails. The nail only looks normal months later, once it has grown out.

@@ -4,7 +4,7 @@ route: injection
 class: Male hormone replacement
 category: hormones
 otherNames: [testosterone, testosterone cypionate, testosterone cipionate]
-brands: [Depo-Testosterone, Azmiro, Xyosted, Sustanon, Nebido, Aveed, Delatestryl]
+brands: [Depo-Testosterone, Azmiro, Xyosted, Sustanon, Nebido, Aveed, Delatestryl, Reandron]
 setId: 235b5625-570d-3fba-e063-6394a90aa2d1
 uses: Replaces testosterone in men whose testicles or pituitary gland cannot produce enough.
 dosage: Testosterone cypionate is injected deep into the buttock, 50 to 400 mg every two to four weeks, adjusted by blood tests. Other testosterone injections have quite different doses and intervals.

@@ -4,7 +4,7 @@ route: oral
 class: Natural thyroid hormone
 category: hormones
 otherNames: [thyroid, thyroid extract, thyroid USP, NDT]
-brands: [Armour Thyroid, NP Thyroid, Nature-Throid, Westhroid]
+brands: [Armour Thyroid, NP Thyroid, Nature-Throid, Westhroid, Adthyza, WP Thyroid, Niva Thyroid]
 setId: f5fefea5-51ab-40d8-aefc-356329253467
 boxedWarning: Thyroid hormone must not be used for weight loss. Normal doses do not work for that, and large ones can be life-threatening, especially with appetite suppressants.
 uses: Replaces the hormones missing in an underactive thyroid. It is made from pig thyroid glands.

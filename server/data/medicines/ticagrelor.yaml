@@ -4,7 +4,7 @@ route: oral
 class: Antiplatelet medicine
 category: blood
 otherNames: []
-brands: [Brilinta, Brilique]
+brands: [Brilinta, Brilique, Axcer]
 setId: 2f73a4db-2c7f-4e42-a914-87aedc2780fb
 boxedWarning: It can cause serious or fatal bleeding, and must not be used during active bleeding, after a bleed in the brain or just before urgent bypass surgery. Stopping it raises the risk of heart attack and stroke.
 uses: Prevents heart attacks, strokes and stent clots in people with coronary disease, and is used briefly after a minor stroke.

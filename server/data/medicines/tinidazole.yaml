@@ -4,7 +4,7 @@ route: oral
 class: Antibiotic and antiparasitic
 category: infections
 otherNames: []
-brands: [Tindamax, Fasigyn]
+brands: [Tindamax, Fasigyn, Tiniba, Simplotan]
 setId: 32167dd7-5d37-457b-9b00-cd735de6b060
 boxedWarning: The closely related metronidazole caused cancer in rodents given it long term. Tinidazole should be used only for its approved purposes, in short courses.
 uses: Treats trichomoniasis, giardia, amoebic infections and bacterial vaginosis.

@@ -4,7 +4,7 @@ route: inhaled
 class: Long-acting airway opener
 category: breathing
 otherNames: [tiotropium bromide]
-brands: [Spiriva, Spiriva Respimat, Spiriva HandiHaler, Braltus]
+brands: [Spiriva, Spiriva Respimat, Spiriva HandiHaler, Braltus, Tiova]
 setId: 496b38ee-45b6-4bb2-a35e-9023c3b73719
 uses: Keeps the airways open in COPD and makes flare-ups less frequent. The mist inhaler is also used for asthma.
 dosage: With the powder inhaler, load one capsule once a day and breathe in from it twice. Never swallow the capsules, and take only one dose in 24 hours. The mist inhaler has no capsules and its own directions.

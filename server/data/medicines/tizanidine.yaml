@@ -4,7 +4,7 @@ route: oral
 class: Muscle relaxant
 category: nerves
 otherNames: [tizanidine hydrochloride]
-brands: [Zanaflex, Sirdalud]
+brands: [Zanaflex, Sirdalud, Ontralfy]
 setId: 01c0d3d3-2373-a1b7-822a-80a66291a248
 uses: Loosens muscle stiffness and spasms in adults, such as those from multiple sclerosis or spinal injury.
 dosage: Start with 2 mg every 6 to 8 hours as needed, up to three doses a day. It can be raised gradually to no more than 36 mg a day. Take it consistently with food or without.

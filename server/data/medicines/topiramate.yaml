@@ -4,7 +4,7 @@ route: oral
 class: Epilepsy and migraine medicine
 category: nerves
 otherNames: []
-brands: [Topamax, Trokendi XR, Qudexy XR, Eprontia]
+brands: [Topamax, Trokendi XR, Qudexy XR, Eprontia, Topamac, Epiramax]
 setId: 32b48ea0-a215-43b8-83b4-a5435a686d68
 uses: Controls several kinds of seizure from age two, and prevents migraine from age twelve.
 dosage: For migraine, start with 25 mg each evening and build up weekly to 50 mg twice a day. For epilepsy treated with this alone, people aged 10 and over start on 25 mg twice a day and work up towards 400 mg a day. Drink plenty of fluids.

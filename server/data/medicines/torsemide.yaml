@@ -4,7 +4,7 @@ route: oral
 class: Loop water tablet
 category: heart
 otherNames: [torasemide]
-brands: [Demadex, Soaanz, Torem]
+brands: [Demadex, Soaanz, Torem, Dytor]
 setId: 26a3af16-39fc-482d-8a8e-9473af4b0e3f
 uses: Removes excess fluid in heart failure and kidney or liver disease, and lowers blood pressure.
 dosage: For heart failure, adults start on 10 or 20 mg once a day, increased until the fluid shifts. For blood pressure the dose is 5 to 10 mg. Taking it in the morning spares your sleep.

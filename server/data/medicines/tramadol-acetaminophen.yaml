@@ -4,7 +4,7 @@ route: oral
 class: Opioid combination painkiller
 category: pain
 otherNames: [tramadol with paracetamol]
-brands: [Ultracet, Tramacet]
+brands: [Ultracet, Tramacet, Zaldiar]
 setId: d51600e2-2f73-483c-9b2e-f142bafff16d
 boxedWarning: It can cause addiction, fatally slow breathing and liver failure. Sedatives, alcohol and many other medicines add to the danger. Children have died from it, and long use in pregnancy causes newborn withdrawal.
 uses: Relieves short-lived pain that is bad enough to need an opioid.

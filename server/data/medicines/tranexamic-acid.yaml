@@ -4,7 +4,7 @@ route: oral
 class: Medicine that reduces bleeding
 category: blood
 otherNames: [TXA]
-brands: [Lysteda, Cyklokapron, Evana]
+brands: [Lysteda, Cyklokapron, Evana, Trapic, Transamin]
 setId: 3f07e93b-3568-487e-894f-8f90e5a0960a
 uses: Lightens heavy periods. Hospitals also give it by injection for serious bleeding, including after childbirth.
 dosage: With the US tablets, take 1300 mg three times a day for no more than 5 days of each period, swallowed whole. Tablets elsewhere differ in strength and dose, and kidney disease needs less.

@@ -4,7 +4,7 @@ route: oral
 class: Sedating antidepressant
 category: mental_health
 otherNames: [trazodone hydrochloride]
-brands: [Desyrel, Molipaxin, Oleptro, Raldesy]
+brands: [Desyrel, Molipaxin, Oleptro, Raldesy, Trittico, Donaren]
 setId: 295e92a9-bcb0-4d53-ba62-e30020e9834b
 boxedWarning: Like other antidepressants, it can increase suicidal thoughts and behaviour in young adults and children, for whom close watching is essential. It is not approved for children.
 uses: Treats depression in adults. Low doses are also widely prescribed for sleep.

@@ -4,7 +4,7 @@ route: topical
 class: Retinoid for acne
 category: skin
 otherNames: [tretinoin, topical tretinoin, retinoic acid]
-brands: [Retin-A, Retin-A Micro, Renova, Atralin, Altreno, Avita]
+brands: [Retin-A, Retin-A Micro, Renova, Atralin, Altreno, Avita, Stieva-A, ReTrieve, Retino-A, Refissa]
 setId: d3c528d2-429d-4f37-9ebf-eee8b9fd3050
 uses: Clears and prevents acne. Some creams are used to soften fine facial wrinkles.
 dosage: From age 12, spread a thin layer over the whole acne-prone area each evening, on clean, dry skin. Avoid the eyes, lips and creases of the nose. Lasting improvement can take more than seven weeks.

@@ -4,7 +4,7 @@ route: injection
 class: Long-acting steroid injection
 category: immune_system
 otherNames: [triamcinolone acetonide injection]
-brands: [Kenalog, Adcortyl, Kenalog-40]
+brands: [Kenalog, Adcortyl, Kenalog-40, Kenacort]
 setId: 7dbee70b-bd11-4430-b626-97fbb8f01b49
 uses: Settles an inflamed joint, bursa or tendon sheath. Into a muscle, it treats severe allergic and inflammatory conditions.
 dosage: A clinician injects it, choosing a dose from 2.5 to 100 mg according to the site and condition. One injection can act for several weeks.

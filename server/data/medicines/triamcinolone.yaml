@@ -4,7 +4,7 @@ route: topical
 class: Steroid cream
 category: skin
 otherNames: [triamcinolone, triamcinolone acetonide, triamcinolone ointment]
-brands: [Triderm, Kenalog cream, Aristocort A, Trianex]
+brands: [Triderm, Kenalog cream, Aristocort A, Trianex, Tricortone]
 setId: 2c7fee2c-6f57-4de4-8803-98c0b31b07c3
 uses: Calms the redness and itch of eczema, psoriasis and other inflamed skin.
 dosage: Apply a thin film of the 0.1% or 0.5% cream two or three times a day, or the 0.025% cream up to four times. Cover it with a dressing only if your doctor says so.

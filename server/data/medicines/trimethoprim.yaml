@@ -4,7 +4,7 @@ route: oral
 class: Antibiotic for urine infections
 category: infections
 otherNames: [TMP]
-brands: [Primsol, Proloprim, Trimpex, Monotrim]
+brands: [Primsol, Proloprim, Trimpex, Monotrim, Alprim, Triprim]
 setId: 249e938d-f181-47c4-a082-372d65462f33
 uses: Treats uncomplicated urinary tract infections.
 dosage: The US label gives adults 100 mg every 12 hours, or 200 mg once a day, for 10 days. Shorter courses at a higher dose are usual in the UK, so follow your prescription. Weak kidneys need less.

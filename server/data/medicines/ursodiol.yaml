@@ -4,7 +4,7 @@ route: oral
 class: Bile acid
 category: stomach
 otherNames: [ursodeoxycholic acid, UDCA]
-brands: [Actigall, Urso, Ursofalk, Destolit, Reltone]
+brands: [Actigall, Urso, Ursofalk, Destolit, Reltone, Udiliv, Ursocol]
 setId: a061bb07-a85d-4b08-877f-ce02156f0de7
 uses: Dissolves small cholesterol gallstones and prevents them during rapid weight loss. It is also used for some bile disorders of the liver, including cholestasis of pregnancy.
 dosage: To dissolve stones, take 8 to 10 mg per kg a day in two or three doses, for many months. To prevent them, take 300 mg twice a day.

@@ -4,7 +4,7 @@ route: oral
 class: Antiviral for herpes infections
 category: infections
 otherNames: [valaciclovir, valacyclovir hydrochloride]
-brands: [Valtrex]
+brands: [Valtrex, Valcivir]
 setId: e59f15d0-c32a-4848-bdd5-fc2542e561c0
 uses: Treats shingles, cold sores, genital herpes and chickenpox, and keeps genital herpes from recurring.
 dosage: For shingles, adults take 1 gram three times a day for 7 days, and for a cold sore 2 grams twice, 12 hours apart. Genital herpes needs 1 gram twice a day for 10 days the first time, and 500 mg twice a day for 3 days if it returns. Start at the first sign.

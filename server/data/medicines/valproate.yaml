@@ -4,7 +4,7 @@ route: oral
 class: Epilepsy and mood medicine
 category: nerves
 otherNames: [divalproex, divalproex sodium, valproic acid, sodium valproate, valproate semisodium]
-brands: [Depakote, Epilim, Depakene, Depakote ER, Episenta, Convulex]
+brands: [Depakote, Epilim, Depakene, Depakote ER, Episenta, Convulex, Valpro, Encorate, Valparin, Epival, Depakine]
 setId: 33798a7c-c5a9-49a5-be5d-1312910ef468
 boxedWarning: It can cause fatal liver failure, mostly in the first six months, in children under two and in mitochondrial disease. It can cause life-threatening pancreatitis. In pregnancy it causes major birth defects and lowers the child's IQ, so it must never be used for migraine in pregnancy, or without effective contraception by anyone who could conceive.
 uses: Controls many kinds of seizure, treats bipolar mania and prevents migraine.

@@ -4,7 +4,7 @@ route: oral
 class: Angiotensin receptor blocker
 category: heart
 otherNames: []
-brands: [Diovan]
+brands: [Diovan, Valzaar, Tareg]
 setId: 73e01dc6-7dd4-421a-a4f6-137e75f69f9a
 boxedWarning: An unborn baby can be harmed or killed by it. Speak to your prescriber as soon as pregnancy is suspected, so that another medicine can take its place.
 uses: Treats high blood pressure and heart failure, and improves survival after a heart attack.

@@ -4,7 +4,7 @@ route: oral
 class: SNRI antidepressant
 category: mental_health
 otherNames: [venlafaxine hydrochloride]
-brands: [Effexor XR, Effexor, Efexor XL, Vensir XL, Venlalic XL]
+brands: [Effexor XR, Effexor, Efexor XL, Vensir XL, Venlalic XL, Efexor, Venlor, Enlafax]
 setId: c848a5d8-ba94-4c84-80e3-0bf35fb8e32e
 boxedWarning: Antidepressants raise the risk of suicidal thoughts and acts in young people, so get help quickly if mood worsens, particularly after a dose change. Venlafaxine is not approved for children.
 uses: Treats depression, generalised and social anxiety, and panic disorder in adults.

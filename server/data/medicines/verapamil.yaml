@@ -4,7 +4,7 @@ route: oral
 class: Rate-slowing calcium channel blocker
 category: heart
 otherNames: [verapamil hydrochloride]
-brands: [Calan, Calan SR, Verelan, Isoptin, Securon, Covera-HS]
+brands: [Calan, Calan SR, Verelan, Isoptin, Securon, Covera-HS, Calaptin, Dilacoran, Cordilox]
 setId: a0343397-897b-46d6-943f-a87e07e1de10
 uses: Treats angina and high blood pressure, and controls some fast heart rhythms.
 dosage: With ordinary tablets, adults usually take 80 to 120 mg three times a day, or 40 mg if older or with liver disease. The limit is 480 mg a day. Slow-release forms are taken once or twice a day.

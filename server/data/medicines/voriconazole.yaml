@@ -4,7 +4,7 @@ route: oral
 class: Azole antifungal
 category: infections
 otherNames: []
-brands: [Vfend]
+brands: [Vfend, Voritek]
 setId: 67c174da-41b8-4738-8a22-dd814b8e96b8
 uses: Treats invasive aspergillosis and other serious fungal infections, from age two.
 dosage: After starting by drip, adults usually take 200 mg every 12 hours, or half that if under 40 kg. Liver disease needs less, and children are dosed by weight.

@@ -4,7 +4,7 @@ route: oral
 class: Blood thinner
 category: blood
 otherNames: [warfarin sodium]
-brands: [Coumadin, Jantoven, Marevan]
+brands: [Coumadin, Jantoven, Marevan, Warf, Uniwarfin]
 setId: 7c4deb97-9966-4c8e-9ba6-bb260b71e130
 boxedWarning: Warfarin can cause severe or fatal bleeding. Regular INR blood tests are essential, because other medicines, illness and changes in diet all alter its strength. Report any bleeding.
 uses: Treats and prevents clots in the legs and lungs. It also prevents strokes in people with atrial fibrillation or a replacement heart valve, and further clots after a heart attack.

@@ -4,7 +4,7 @@ route: oral
 class: Mineral supplement
 category: supplements
 otherNames: [zinc, zinc sulphate]
-brands: [Orazinc, Solvazinc, Zincate]
+brands: [Orazinc, Solvazinc, Zincate, Zinconia]
 setId: null
 isOverTheCounter: true
 uses: Corrects a lack of zinc. Alongside rehydration salts, it shortens diarrhoea in young children where deficiency is common.

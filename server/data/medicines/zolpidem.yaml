@@ -4,7 +4,7 @@ route: oral
 class: Sleeping tablet
 category: mental_health
 otherNames: [zolpidem tartrate]
-brands: [Ambien, Stilnoct, Ambien CR, Edluar, Intermezzo, Zolpimist]
+brands: [Ambien, Stilnoct, Ambien CR, Edluar, Intermezzo, Zolpimist, Stilnox, Zolfresh]
 setId: 1584bad1-7bf4-4805-bdd9-7eb0fac92721
 boxedWarning: People have walked, driven and done other things while not fully awake, with serious injuries and deaths. If this happens even once, the label says to take no more; contact your prescriber straight away.
 uses: Helps adults fall asleep, for short-term use.

@@ -29,6 +29,8 @@ SEDATING_ANTIHISTAMINES:
   - doxylamine
   - hydroxyzine
   - meclizine
+  - pyrilamine
+  - triprolidine
 
 NEWER_ANTIHISTAMINES: [cetirizine, loratadine, fexofenadine, desloratadine, levocetirizine]
 

@@ -1,14 +1,16 @@
 INSULINS:
   - insulin glargine
   - insulin lispro
-  - insulin aspart, human
+  - 'insulin aspart, human'
   - insulin aspart
   - insulin degludec
   - insulin detemir
   - insulin glulisine
   - insulin human
   - insulin isophane
-  - insulin, regular, human
+  - 'insulin, regular, human'
+  - 'insulin aspart protamine, human'
+  - 'insulin lispro protamine, human'
 
 SULFONYLUREAS: [glipizide, glimepiride, gliclazide, glyburide, chlorpropamide, tolbutamide]
 

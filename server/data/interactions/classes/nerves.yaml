@@ -22,3 +22,4 @@ OTHER_ANTIMUSCARINICS:
   - methscopolamine
   - scopolamine
   - trihexyphenidyl
+  - homatropine

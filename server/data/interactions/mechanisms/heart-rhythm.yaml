@@ -115,5 +115,7 @@ QT_POSSIBLE_RISK:
   - trifluoperazine
   - vardenafil
   - venlafaxine
+  - deutetrabenazine
+  - valbenazine
 
 HEART_SLOWERS: [BETA_BLOCKERS, RATE_SLOWING_CALCIUM_BLOCKERS, amiodarone, digoxin, dronedarone, ivabradine]

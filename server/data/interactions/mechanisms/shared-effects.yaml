@@ -67,6 +67,8 @@ MARROW_SUPPRESSANTS:
   - hydroxyurea
   - methotrexate
   - pralatrexate
+  - oxaliplatin
+  - pemetrexed
 
 STRONG_IMMUNOSUPPRESSANTS:
   - CALCINEURIN_INHIBITORS

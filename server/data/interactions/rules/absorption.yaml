@@ -2,7 +2,7 @@
   and: [PROTON_PUMP_INHIBITORS]
   severity: major
   note: Without stomach acid the antiviral is poorly absorbed, so treatment can fail.
-  advice: Speak to your specialist before taking any acid medicine.
+  advice: Speak to your specialist before taking any acid medicine. Injected treatment is not affected.
   sources: [atazanavir, rilpivirine, ONC]
 
 - between: [bosutinib, dasatinib, erlotinib, gefitinib, neratinib, nilotinib, pazopanib]
@@ -46,7 +46,7 @@
   except: [sodium bicarbonate]
   severity: major
   note: Minerals bind the HIV medicine in the gut, and too little may be absorbed to control the virus.
-  advice: Ask your HIV pharmacist how to space them before taking both.
+  advice: Ask your HIV pharmacist how to space them before taking both. Injected treatment is not affected.
   sources: [dolutegravir, raltegravir]
 
 - between: [QUINOLONES, TETRACYCLINES]
@@ -120,7 +120,6 @@
   and:
     - THYROID_HORMONES
     - POTASSIUM_LOSING_DIURETICS
-    - MYCOPHENOLATES
     - SULFONYLUREAS
     - FIBRATES
     - STATINS
@@ -186,3 +185,38 @@
   note: The magnesium in quinapril tablets can reduce how much antibiotic is absorbed.
   advice: Ask a pharmacist how far apart to take them.
   sources: [INFERRED]
+
+- between: [BILE_ACID_BINDERS]
+  and: [MYCOPHENOLATES, deferasirox]
+  severity: major
+  note: The binder removes the other medicine from the gut even hours after a dose, so treatment can fail.
+  advice: Ask your specialist for an alternative, as spacing them apart is not enough.
+  sources: [mycophenolic acid, deferasirox]
+
+- between: [octreotide]
+  and: [cyclosporine]
+  severity: major
+  note: Less cyclosporine is absorbed, which has led to transplant rejection.
+  advice: Ask your transplant team to check the level when octreotide starts or ends.
+  sources: [octreotide]
+
+- between: [fosfomycin]
+  and: [metoclopramide]
+  severity: moderate
+  note: The antibiotic is hurried through the gut, and less reaches the urine.
+  advice: Ask a pharmacist about another anti-sickness medicine for that day.
+  sources: [fosfomycin]
+
+- between: [sodium polystyrene sulfonate]
+  and: [LITHIUM, THYROID_HORMONES, PHENYTOINS, amlodipine, amoxicillin, digoxin, furosemide, metoprolol, warfarin]
+  severity: moderate
+  note: The resin can trap the other medicine in the gut.
+  advice: Take them at least three hours apart.
+  sources: [sodium polystyrene sulfonate]
+
+- between: [sodium polystyrene sulfonate]
+  and: [ANTACIDS]
+  severity: major
+  note: Together they can make the blood too alkaline or block the bowel.
+  advice: Ask your kidney team before taking any antacid or magnesium laxative.
+  sources: [sodium polystyrene sulfonate]

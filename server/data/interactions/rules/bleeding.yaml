@@ -91,6 +91,7 @@
     - bismuth subsalicylate
     - diclofenac (topical)
     - vitamin e
+    - nintedanib
   severity: moderate
   note: This can add a little to the blood thinner's effect.
   advice: Tell whoever manages your blood thinner, and report unusual bruising.
@@ -250,3 +251,10 @@
   note: Cilostazol builds up, which can cause bleeding or a racing heartbeat.
   advice: Speak to your prescriber before taking both, as the cilostazol dose is usually halved.
   sources: [cilostazol]
+
+- between: [deferasirox]
+  and: [ANTICOAGULANTS, NSAIDS, aspirin]
+  severity: major
+  note: Deferasirox can ulcerate the gut, and the other medicine makes a serious bleed likelier.
+  advice: Ask your specialist before taking both. Black stools or vomiting blood is an emergency.
+  sources: [deferasirox]

@@ -171,3 +171,10 @@
   note: The pulse may slow too much, or the two may work against each other.
   advice: Report dizziness, fainting or a slow pulse.
   sources: [midodrine]
+
+- between: [tizanidine]
+  and: [CENTRAL_ALPHA_AGONISTS]
+  severity: major
+  note: They act in the same way, and blood pressure can fall far enough to make you faint.
+  advice: Ask your prescriber about an alternative before taking both.
+  sources: [tizanidine]

@@ -121,6 +121,9 @@
     - tiagabine
     - topiramate
     - zonisamide
+    - brivaracetam
+    - cenobamate
+    - rufinamide
   severity: moderate
   note: These seizure medicines change each other's levels.
   advice: They are often paired with blood tests. Report more seizures, double vision or unsteadiness.
@@ -198,12 +201,12 @@
   advice: Ask for another painkiller if you have ever had a seizure.
   sources: [ciprofloxacin]
 
-- between: [metoclopramide, tetrabenazine]
-  and: [ANTIPSYCHOTICS, promethazine, tetrabenazine]
+- between: [metoclopramide, VMAT2_INHIBITORS]
+  and: [ANTIPSYCHOTICS, promethazine, VMAT2_INHIBITORS]
   severity: major
   note: Both act against dopamine, which can cause spasms, lasting involuntary movements, or fever with rigid muscles.
   advice: Ask your prescriber before taking both, and get urgent care for those signs.
-  sources: [metoclopramide, tetrabenazine]
+  sources: [metoclopramide, tetrabenazine, deutetrabenazine]
 
 - between: [metoclopramide]
   and: [SEROTONIN_REUPTAKE_INHIBITORS]
@@ -213,7 +216,7 @@
   sources: [metoclopramide]
 
 - between: [DOPAMINE_AGONISTS, levodopa]
-  and: [OLDER_ANTIPSYCHOTICS, amisulpride, metoclopramide, promethazine]
+  and: [OLDER_ANTIPSYCHOTICS, amisulpride, metoclopramide, promethazine, VMAT2_INHIBITORS]
   severity: major
   note: One boosts dopamine and the other blocks it, so each undoes the other. Parkinson's symptoms can worsen sharply.
   advice: Ask your prescriber for an alternative before taking both.
@@ -288,3 +291,45 @@
   note: The kidneys may clear less amantadine, which can cause confusion.
   advice: Report muddled thinking, jerks or hallucinations.
   sources: [amantadine, INFERRED]
+
+- between: [cannabidiol]
+  and: [valproate]
+  severity: major
+  note: Liver injury is much likelier with both.
+  advice: They are sometimes paired with regular liver tests. Report nausea, dark urine or yellow skin promptly.
+  sources: [cannabidiol]
+
+- between: [cannabidiol, cenobamate]
+  and: [clobazam, phenobarbital]
+  severity: moderate
+  note: The sedating seizure medicine can build up, causing sleepiness and unsteadiness.
+  advice: Tell your specialist, who may lower its dose.
+  sources: [cannabidiol, cenobamate]
+
+- between: [leucovorin]
+  and: [PHENYTOINS, phenobarbital, primidone]
+  severity: moderate
+  note: High doses of folate can weaken the seizure medicine.
+  advice: Tell your specialist if seizures become more frequent.
+  sources: [leucovorin]
+
+- between: [ketamine]
+  and: [THEOPHYLLINES]
+  severity: major
+  note: Together they can bring on a seizure.
+  advice: Tell the anaesthetist about your breathing medicine.
+  sources: [ketamine]
+
+- between: [NEUROMUSCULAR_BLOCKERS]
+  and: [CHOLINESTERASE_INHIBITORS, LITHIUM, PHENYTOINS, carbamazepine, procainamide, quinidine]
+  severity: moderate
+  note: The paralysis used for an operation may last a longer or shorter time than expected.
+  advice: Give the anaesthetist your full list of medicines.
+  sources: [rocuronium, succinylcholine]
+
+- between: [carboplatin, cisplatin]
+  and: [PHENYTOINS, carbamazepine, valproate]
+  severity: moderate
+  note: Chemotherapy can lower the level of the seizure medicine.
+  advice: Ask for a blood level during and after each course.
+  sources: [cisplatin, phenytoin]

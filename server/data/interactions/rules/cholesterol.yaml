@@ -48,7 +48,7 @@
   sources: [rosuvastatin]
 
 - between: [rosuvastatin]
-  and: [clopidogrel, darunavir, eltrombopag, febuxostat, itraconazole, ticagrelor]
+  and: [clopidogrel, darunavir, eltrombopag, febuxostat, itraconazole, ticagrelor, tipranavir]
   severity: moderate
   note: Rosuvastatin levels can rise.
   advice: Ask whether your dose is right, and report muscle pain.
@@ -90,11 +90,11 @@
   sources: [simvastatin]
 
 - between: [STATINS]
-  and: [daptomycin, ledipasvir, niacin, velpatasvir]
+  and: [daptomycin, ledipasvir, niacin, velpatasvir, letermovir, bempedoic acid]
   severity: moderate
   note: Muscle damage is somewhat likelier.
   advice: Report muscle pain or weakness that you cannot explain.
-  sources: [simvastatin, velpatasvir]
+  sources: [simvastatin, velpatasvir, letermovir]
 
 - between: [ezetimibe]
   and: [FIBRATES, cyclosporine]

@@ -179,11 +179,11 @@
   sources: [colchicine]
 
 - between: [CALCINEURIN_INHIBITORS, MTOR_INHIBITORS]
-  and: [CYP3A4_INHIBITORS, amiodarone, chloramphenicol, danazol, nicardipine]
+  and: [CYP3A4_INHIBITORS, amiodarone, chloramphenicol, danazol, nicardipine, cannabidiol]
   severity: major
   note: The immune medicine builds up, which can damage the kidneys and nerves and invite infection.
   advice: Speak to your specialist before the first dose, as levels must be checked and the dose changed.
-  sources: [tacrolimus, cyclosporine, everolimus]
+  sources: [tacrolimus, cyclosporine, everolimus, cannabidiol]
 
 - between: [CYP3A4_TARGETED_CANCER_MEDICINES, CYP3A4_CHEMOTHERAPY]
   and: [STRONG_3A4_INHIBITORS]
@@ -262,12 +262,12 @@
   advice: Ask your prescriber for another laxative.
   sources: [naloxegol]
 
-- between: [tofacitinib, upadacitinib]
+- between: [tofacitinib, upadacitinib, ruxolitinib]
   and: [STRONG_3A4_INHIBITORS, fluconazole]
   severity: major
   note: Levels rise, and with them the risk of serious infection.
   advice: Ask your specialist about a lower dose.
-  sources: [tofacitinib]
+  sources: [tofacitinib, ruxolitinib]
 
 - between: [bromocriptine, cabergoline]
   and: [STRONG_3A4_INHIBITORS, erythromycin]
@@ -292,6 +292,13 @@
     - saxagliptin
     - vilanterol
     - mometasone (nasal)
+    - almotriptan
+    - darolutamide
+    - dronabinol
+    - levomilnacipran
+    - roflumilast
+    - gefitinib
+    - nintedanib
   and: [STRONG_3A4_INHIBITORS]
   severity: moderate
   note: One medicine slows the removal of the other, so side effects are likelier.
@@ -359,6 +366,7 @@
     - somatropin
     - terbinafine
     - testosterone
+    - tinidazole
   severity: moderate
   note: Levels of the immune medicine can shift, most often upwards.
   advice: Tell your specialist, who may check the level.
@@ -398,3 +406,17 @@
   note: Venetoclax builds up, which can harm the kidneys and lower blood counts.
   advice: Call your cancer team before taking both, as its dose must be cut.
   sources: [venetoclax]
+
+- between: [isavuconazonium, ivacaftor, macitentan, maraviroc, deflazacort, valbenazine]
+  and: [STRONG_3A4_INHIBITORS]
+  severity: major
+  note: One medicine blocks the removal of the other, whose level can double or go far higher.
+  advice: Speak to your specialist first, as it needs a lower dose or an alternative.
+  sources: [isavuconazonium, macitentan, maraviroc, valbenazine]
+
+- between: [ivacaftor, deflazacort]
+  and: [MODERATE_3A4_INHIBITORS]
+  severity: major
+  note: One medicine slows the removal of the other enough that its usual dose is too much.
+  advice: Ask your specialist for the reduced schedule before taking both.
+  sources: [ivacaftor, deflazacort]

@@ -109,7 +109,7 @@
   sources: [mycophenolate mofetil, acitretin]
 
 - between: [CONTRACEPTIVE_HORMONES]
-  and: [HIV_PROTEASE_INHIBITORS, cobicistat, colesevelam, sugammadex, tirzepatide]
+  and: [HIV_PROTEASE_INHIBITORS, cobicistat, colesevelam, tirzepatide]
   severity: moderate
   note: Hormone levels can change, and the pill may be less reliable.
   advice: Ask a pharmacist whether to add condoms, and for how long.
@@ -226,3 +226,10 @@
   note: Clobazam can make hormonal contraception less reliable.
   advice: Use a non-hormonal method as well, and ask your prescriber for how long.
   sources: [clobazam]
+
+- between: [sugammadex]
+  and: [CONTRACEPTIVE_HORMONES, medroxyprogesterone]
+  severity: major
+  note: Sugammadex binds the hormone, much as if a pill had been missed.
+  advice: Use condoms as well for seven days after the operation.
+  sources: [sugammadex]

@@ -35,13 +35,14 @@
     - lenacapavir
     - maraviroc
     - tenofovir alafenamide
+    - letermovir
   and: [STRONG_3A4_INDUCERS]
   severity: major
   note: The antiviral is cleared too fast, so treatment can fail and the virus become resistant.
   advice: Speak to your specialist first, as it needs a higher dose or an alternative.
   sources: [rilpivirine, dolutegravir, sofosbuvir]
 
-- between: [rilpivirine, doravirine, HEPATITIS_C_ANTIVIRALS]
+- between: [rilpivirine, doravirine, HEPATITIS_C_ANTIVIRALS, cabotegravir, cobicistat, tenofovir alafenamide]
   and: [oxcarbazepine, eslicarbazepine, rifabutin]
   severity: major
   note: The antiviral can fall too low to work.
@@ -67,6 +68,8 @@
     - toremifene
     - vandetanib
     - enzalutamide
+    - darolutamide
+    - osimertinib
   and: [STRONG_3A4_INDUCERS, rifabutin]
   severity: major
   note: The cancer medicine is cleared too fast, and may not work.
@@ -133,6 +136,10 @@
     - tolvaptan
     - ubrogepant
     - upadacitinib
+    - deferasirox
+    - deflazacort
+    - valbenazine
+    - nintedanib
   and: [STRONG_3A4_INDUCERS]
   severity: major
   note: One medicine makes the liver clear the other so fast that it is unlikely to work.
@@ -176,6 +183,7 @@
     - mexiletine
     - ondansetron
     - propafenone
+    - caspofungin
   and: [STRONG_3A4_INDUCERS]
   severity: moderate
   note: One medicine makes the liver clear the other faster, so its usual dose may not be enough.
@@ -236,6 +244,10 @@
     - zidovudine
     - PHENYTOINS
     - valproate
+    - brivaracetam
+    - cannabidiol
+    - pirfenidone
+    - selexipag
   severity: moderate
   note: The tuberculosis medicine speeds the removal of the other, which may then work less well.
   advice: Ask your prescriber whether the dose needs to change during the course.
@@ -276,7 +288,7 @@
   advice: Ask your prescriber for a blood level when rifampin starts and stops.
   sources: [carbamazepine]
 
-- between: [lemborexant, venetoclax, flibanserin]
+- between: [lemborexant, venetoclax, flibanserin, abemaciclib, letermovir, olaparib, pimavanserin, zanubrutinib]
   and: [CYP3A4_INDUCERS]
   severity: major
   note: The liver clears one of these so fast that it may do nothing, and its label says to avoid the pair.

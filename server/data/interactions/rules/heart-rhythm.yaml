@@ -121,6 +121,7 @@
     - pasireotide
     - propafenone
     - thalidomide
+    - lasmiditan
   severity: moderate
   note: Both can slow the pulse.
   advice: Check your pulse now and then, and report dizziness or fainting.
@@ -163,6 +164,8 @@
     - trimethoprim
     - vandetanib
     - velpatasvir
+    - nifedipine
+    - valbenazine
   severity: moderate
   note: Digoxin levels can rise.
   advice: Your prescriber may check the level. Report sickness, confusion or changed vision.
@@ -204,8 +207,15 @@
   sources: [digoxin]
 
 - between: [digoxin]
-  and: [flibanserin, ledipasvir, suvorexant, venetoclax, ibrutinib]
+  and: [flibanserin, ledipasvir, suvorexant, venetoclax, ibrutinib, lasmiditan]
   severity: moderate
   note: More digoxin may be absorbed, causing sickness or a slow pulse.
   advice: Ask for a digoxin level after the other medicine starts.
   sources: [flibanserin, ledipasvir, suvorexant, venetoclax]
+
+- between: [dantrolene]
+  and: [RATE_SLOWING_CALCIUM_BLOCKERS]
+  severity: major
+  note: The pair has caused high potassium and collapse of the circulation, chiefly when dantrolene is injected.
+  advice: Ask your prescriber about an alternative, and tell any anaesthetist.
+  sources: [dantrolene]

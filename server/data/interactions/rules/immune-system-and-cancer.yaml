@@ -61,14 +61,14 @@
   sources: [tofacitinib, natalizumab, adalimumab]
 
 - between: [natalizumab, S1P_MODULATORS]
-  and: [MARROW_SUPPRESSANTS, acalabrutinib, ibrutinib, imatinib, palbociclib, venetoclax, zanubrutinib]
+  and: [MARROW_SUPPRESSANTS, acalabrutinib, ibrutinib, imatinib, palbociclib, venetoclax, zanubrutinib, crizotinib]
   severity: major
   note: Serious infection is likelier, including a rare one of the brain.
   advice: Speak to your specialist before taking both.
   sources: [natalizumab, fingolimod]
 
 - between: [IMMUNE_BIOLOGICS, JAK_INHIBITORS, S1P_MODULATORS]
-  and: [CORTICOSTEROIDS, leflunomide, methotrexate]
+  and: [CORTICOSTEROIDS, leflunomide, methotrexate, teriflunomide]
   severity: moderate
   note: Infections are likelier, and can be more serious.
   advice: Specialists often pair these. Get care promptly for a fever or a cough that lingers.
@@ -190,3 +190,24 @@
   note: Infections are likelier, and the level of either can shift.
   advice: This is a usual pairing after a transplant. Keep your blood tests, and report any fever.
   sources: [tacrolimus]
+
+- between: [leucovorin]
+  and: [FLUOROPYRIMIDINES]
+  severity: major
+  note: The chemotherapy becomes stronger and more toxic, and diarrhoea can be life-threatening.
+  advice: Cancer teams pair them on purpose. Call yours the same day about diarrhoea, mouth ulcers or fever.
+  sources: [leucovorin]
+
+- between: [abiraterone]
+  and: [spironolactone]
+  severity: major
+  note: Spironolactone can stimulate prostate cancer and work against its treatment.
+  advice: Ask your cancer team about another diuretic.
+  sources: [spironolactone]
+
+- between: [trastuzumab]
+  and: [daunorubicin, doxorubicin, epirubicin, idarubicin]
+  severity: major
+  note: Both weaken the heart, and heart failure is much likelier when they overlap.
+  advice: Cancer teams usually give them in turn, with heart scans. Report breathlessness or swollen ankles at once.
+  sources: [trastuzumab, doxorubicin]

@@ -41,7 +41,7 @@
   sources: [rifabutin]
 
 - between: [efavirenz, etravirine, nevirapine]
-  and: [HIV_PROTEASE_INHIBITORS, cobicistat, dolutegravir, velpatasvir, glecaprevir, grazoprevir]
+  and: [HIV_PROTEASE_INHIBITORS, cobicistat, dolutegravir, velpatasvir, glecaprevir, grazoprevir, voxilaprevir]
   severity: major
   note: The other antiviral can fall too low to work.
   advice: Take both only in doses that your HIV team has chosen for this pair.
@@ -207,3 +207,38 @@
   note: A life-threatening blistering rash has followed taking these together.
   advice: Ask a pharmacist whether the worm treatment can wait until the antibiotic is finished.
   sources: [INFERRED]
+
+- between: [leucovorin]
+  and: [trimethoprim]
+  severity: major
+  note: The antibiotic can fail. People treated for Pneumocystis pneumonia died more often with both.
+  advice: Check with your specialist before taking them together.
+  sources: [leucovorin]
+
+- between: [methenamine]
+  and: [sulfamethoxazole, sulfadiazine]
+  severity: major
+  note: They can form crystals in the urine that harm the kidneys.
+  advice: Ask your prescriber whether to pause methenamine during the course.
+  sources: [methenamine]
+
+- between: [methenamine]
+  and: [CARBONIC_ANHYDRASE_INHIBITORS, potassium citrate, sodium bicarbonate]
+  severity: moderate
+  note: Methenamine works only in acid urine, and the other medicine makes it alkaline.
+  advice: Ask your prescriber whether it can still protect you.
+  sources: [methenamine]
+
+- between: [rifaximin]
+  and: [cyclosporine]
+  severity: moderate
+  note: Far more of the antibiotic is absorbed from the gut, particularly in liver disease.
+  advice: Check that your specialist knows of both.
+  sources: [rifaximin]
+
+- between: [elvitegravir]
+  and: [HIV_PROTEASE_INHIBITORS, HIV_NON_NUCLEOSIDES]
+  severity: major
+  note: Elvitegravir comes in a complete, boosted treatment, and other HIV medicines upset its levels or their own.
+  advice: Take both only if your HIV specialist planned it.
+  sources: [elvitegravir, NDF-RT]

@@ -240,3 +240,10 @@
   note: Taken every day, these painkillers can add to a rise in potassium.
   advice: An occasional dose is fine. Ask about a blood test if you need them daily.
   sources: [drospirenone]
+
+- between: [piperacillin]
+  and: [vancomycin]
+  severity: moderate
+  note: Kidney injury is likelier than with vancomycin alone.
+  advice: Hospitals often give both, with kidney tests. Tell staff if you pass less urine.
+  sources: [piperacillin]

@@ -45,8 +45,8 @@
     - metoclopramide
     - perphenazine
     - propafenone
-    - tetrabenazine
     - vortioxetine
+    - VMAT2_INHIBITORS
   and: [STRONG_2D6_INHIBITORS]
   severity: major
   note: One medicine blocks the enzyme that clears the other, which can build up enough to affect the heart or movement.
@@ -88,7 +88,7 @@
   sources: [metoprolol, FDA]
 
 - between: [tizanidine]
-  and: [CYP1A2_INHIBITORS, acyclovir, amiodarone, ethinyl estradiol, famotidine, propafenone, verapamil]
+  and: [CYP1A2_INHIBITORS, acyclovir, amiodarone, ethinyl estradiol, famotidine, propafenone, verapamil, deferasirox]
   severity: major
   note: Tizanidine can build up, causing very low blood pressure and heavy drowsiness.
   advice: Speak to your prescriber before taking both.
@@ -130,11 +130,11 @@
   sources: [ciprofloxacin, fluvoxamine, FDA]
 
 - between: [THEOPHYLLINES]
-  and: [CYP1A2_INHIBITORS, clarithromycin, erythromycin, disulfiram, norfloxacin, pentoxifylline]
+  and: [CYP1A2_INHIBITORS, clarithromycin, erythromycin, disulfiram, norfloxacin, pentoxifylline, deferasirox]
   severity: major
   note: Theophylline builds up, which can cause seizures and dangerous heart rhythms.
   advice: Ask your prescriber about a lower dose and a blood level. Vomiting or a racing heart needs urgent care.
-  sources: [theophylline, ciprofloxacin]
+  sources: [theophylline, ciprofloxacin, deferasirox]
 
 - between: [THEOPHYLLINES]
   and: [PHENYTOINS, carbamazepine, phenobarbital, primidone, rifampin, st. john's wort extract]
@@ -248,7 +248,16 @@
   sources: [alosetron]
 
 - between: [repaglinide]
-  and: [cyclosporine, abiraterone, leflunomide, trimethoprim, itraconazole, ketoconazole]
+  and:
+    - cyclosporine
+    - abiraterone
+    - leflunomide
+    - trimethoprim
+    - itraconazole
+    - ketoconazole
+    - deferasirox
+    - letermovir
+    - teriflunomide
   severity: moderate
   note: Repaglinide levels rise, and blood sugar can fall too low.
   advice: Test more often, and ask whether your dose needs a limit.
@@ -260,3 +269,24 @@
   note: Flibanserin levels can rise, with more dizziness and fainting.
   advice: Tell your prescriber that you take both.
   sources: [flibanserin]
+
+- between: [macitentan]
+  and: [amiodarone, fluconazole]
+  severity: major
+  note: Macitentan can build up severalfold, with more fluid retention and strain on the liver.
+  advice: Ask your specialist about an alternative before taking both.
+  sources: [macitentan]
+
+- between: [ozanimod]
+  and: [gemfibrozil, rifampin]
+  severity: major
+  note: Gemfibrozil makes the active form of ozanimod build up, and rifampin clears it before it can work.
+  advice: Ask your specialist about an alternative before taking both.
+  sources: [ozanimod]
+
+- between: [zolpidem]
+  and: [ciprofloxacin]
+  severity: major
+  note: Zolpidem can build up, causing heavy sedation that lasts into the next day.
+  advice: Ask your prescriber about an alternative for the length of the course.
+  sources: [ciprofloxacin]

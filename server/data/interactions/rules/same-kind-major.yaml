@@ -165,3 +165,24 @@
   note: 'Two of the same kind: both boost other medicines in the same way, with unpredictable results together.'
   advice: Speak to your HIV team before taking both.
   sources: [cobicistat]
+
+- kind: same_kind
+  between: [VMAT2_INHIBITORS]
+  severity: major
+  note: 'Two of the same kind: both empty the stores of dopamine, risking severe stiffness, sedation and depression.'
+  advice: Ask your prescriber today which one is current.
+  sources: [deutetrabenazine]
+
+- kind: same_kind
+  between: [leflunomide, teriflunomide]
+  severity: major
+  note: 'Two of the same kind: leflunomide turns into teriflunomide, so the liver gets a double dose.'
+  advice: Call your specialist before taking both.
+  sources: [teriflunomide]
+
+- kind: same_kind
+  between: [thalidomide, lenalidomide, pomalidomide]
+  severity: major
+  note: 'Two of the same kind: together they add to clots, nerve damage and low blood counts.'
+  advice: Ask your cancer team which one is current.
+  sources: [INFERRED]

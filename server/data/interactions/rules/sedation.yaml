@@ -32,7 +32,23 @@
   advice: Avoid alcohol, and do not drive until you know how the pair affects you.
   sources: [zolpidem, lorazepam, hydroxyzine]
 
-- between: [DOPAMINE_AGONISTS, dronabinol, flibanserin, metoclopramide, scopolamine, thalidomide, topiramate, valproate]
+- between:
+    - DOPAMINE_AGONISTS
+    - dronabinol
+    - flibanserin
+    - metoclopramide
+    - scopolamine
+    - thalidomide
+    - topiramate
+    - valproate
+    - cannabidiol
+    - cenobamate
+    - dantrolene
+    - ketamine
+    - VMAT2_INHIBITORS
+    - lasmiditan
+    - propofol
+    - rufinamide
   and: [SEDATIVES, OPIOIDS]
   severity: moderate
   note: Sleepiness, dizziness and poor concentration can be worse with both.
@@ -121,3 +137,10 @@
   note: Both block opioids, so withdrawal is likelier.
   advice: Check with your prescriber before taking both regularly. In an overdose, always give naloxone.
   sources: [naloxegol]
+
+- between: [lubiprostone]
+  and: [methadone]
+  severity: minor
+  note: Methadone may keep the laxative from working.
+  advice: Tell your prescriber if constipation does not improve.
+  sources: [lubiprostone]

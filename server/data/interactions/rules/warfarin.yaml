@@ -30,10 +30,13 @@
     - quinidine
     - quinine
     - zafirlukast
+    - bicalutamide
+    - gefitinib
+    - sorafenib
   severity: major
   note: Warfarin's effect can grow over days to weeks, and cause serious bleeding.
   advice: Tell your warfarin clinic whenever this medicine starts, changes or ends.
-  sources: [warfarin, fenofibrate, tamoxifen]
+  sources: [warfarin, fenofibrate, tamoxifen, bicalutamide]
 
 - between: [warfarin]
   and: [CYP3A4_INDUCERS, BARBITURATES, dicloxacillin, floxacillin, griseofulvin, nevirapine]
@@ -103,7 +106,7 @@
   sources: [warfarin, levothyroxine, rosuvastatin, tramadol]
 
 - between: [warfarin]
-  and: [THIOPURINES, OESTROGENS, WEAK_3A4_INDUCERS, aprepitant, raloxifene, sucralfate]
+  and: [THIOPURINES, OESTROGENS, WEAK_3A4_INDUCERS, aprepitant, raloxifene, sucralfate, letermovir, teriflunomide]
   severity: moderate
   note: Warfarin may protect you less well against clots.
   advice: Tell your warfarin clinic, who may check your INR sooner.
@@ -117,7 +120,17 @@
   sources: [bismuth subsalicylate, NDF-RT]
 
 - between: [warfarin]
-  and: [MARROW_SUPPRESSANTS, cyclosporine, mirtazapine, ropinirole, terbinafine, torsemide]
+  and:
+    - MARROW_SUPPRESSANTS
+    - cyclosporine
+    - mirtazapine
+    - ropinirole
+    - terbinafine
+    - torsemide
+    - cannabidiol
+    - exenatide
+    - ivacaftor
+    - rifaximin
   severity: moderate
   note: Changes in the INR have been reported with this medicine.
   advice: Tell your warfarin clinic when it starts or stops.
