@@ -123,6 +123,46 @@ test('correcting a birth date moves the pregnancy’s delivery date', async () =
   await waitFor(async () => expect(await stored('/pregnancies')).toMatchObject([{ deliveryDate: '2027-01-08' }]));
 });
 
+test('a birth date cannot move past a vaccine already given', async () => {
+  const { add, open } = await familyOn('2027-01-14');
+  const baby = await add('/babies', { sex: 'male', birthDate: '2027-01-10' });
+  await add('/vaccinations', { babyId: baby.id, vaccine: 'bcg', givenOn: '2027-01-11' });
+  await open(`/babies/${baby.id}/edit`);
+
+  await choose('Date of birth', '2027-01-12');
+  await tap('Save baby');
+
+  expect(await screen.findByText(/^Something is already recorded before that day/)).toBeOnTheScreen();
+});
+
+describe('deleting a baby who was added without a pregnancy', () => {
+  async function givenDeleted() {
+    const { add, open, stored } = await familyOn('2027-01-14');
+    const baby = await add('/babies', { sex: 'male', birthDate: '2027-01-10' });
+    const pressure = { type: 'bp', unit: 'mmHg', value1: 120, value2: 80, takenAt: '2027-01-12T12:00:00Z' };
+    const readingIds = { bp: (await add('/vitals', pressure)).id };
+    await add('/postnatal-checks', { date: '2027-01-12', bpSys: 120, bpDia: 80, readingIds });
+    await open(`/babies/${baby.id}/edit`);
+    await tap('Delete this record');
+    await screen.findByText(/So do your postnatal checks/);
+    await tap('Delete for good');
+    await waitFor(async () => expect(await stored('/babies')).toEqual([]));
+    return stored;
+  }
+
+  test('takes the checks after that birth', async () => {
+    const stored = await givenDeleted();
+
+    expect(await stored('/postnatal-checks')).toEqual([]);
+  });
+
+  test('keeps her readings', async () => {
+    const stored = await givenDeleted();
+
+    expect(await stored('/vitals')).toMatchObject([{ value1: 120 }]);
+  });
+});
+
 describe('vaccines', () => {
   test('of one age can be ticked together', async () => {
     await givenBaby({ screenName: '/vaccines' });

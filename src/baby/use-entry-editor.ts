@@ -2,6 +2,7 @@ import type { Log, LogEntry } from '@halewise/core/logs/log';
 import { useLocalSearchParams } from 'expo-router';
 import { useServices } from '@/src/store/hooks';
 import { useEntry, useNewId } from '@/src/store/logs/hooks';
+import type { Deletion } from '@/src/ui/form/FormPage';
 import { goBack } from '@/src/ui/go-back';
 import type { Question } from '@/src/ui/overlay/use-confirm';
 import { useLastKnown } from '@/src/ui/use-last-known';
@@ -14,7 +15,7 @@ interface EntryEditor<Entry> {
   id: string;
   saved?: Entry;
   /** For its `FormPage`. */
-  page: { title: string; submitLabel: string; deletion?: { label: string; question: Question; run(): Promise<void> } };
+  page: { title: string; submitLabel: string; deletion?: Deletion };
 }
 
 /** For a form that edits the entry named by `entryId` in its address, or else adds one. */

@@ -46,6 +46,8 @@ export const baby = {
       message: 'Its growth entries, vaccines and temperatures go with it, for good.',
       yes: 'Delete for good',
     },
+    deleteWithChecks:
+      'Its growth entries, vaccines and temperatures go with it, for good. So do your postnatal checks after this birth.',
   },
   weight: {
     units: { kg: 'kg', g: 'g', lb: 'lb and oz' },

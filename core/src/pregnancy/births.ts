@@ -35,6 +35,12 @@ export function birthOfCheck(births: Birth[], { pregnancyId, date }: PostnatalCh
   return births.find(({ id }) => id === pregnancyId) ?? lastBefore;
 }
 
+/** The checks after a birth of which this baby is the only record. */
+export function checksRestingOn(babyId: string, births: Birth[], checks: readonly PostnatalCheck[]): PostnatalCheck[] {
+  const birth = births.find(({ id, babies }) => id === babyId && babies.length === 1);
+  return birth ? checks.filter((check) => birthOfCheck(births, check) === birth) : [];
+}
+
 /** A birth in the last 42 days, unless she has deleted its babies' records or asked for them to be kept quiet. */
 export function recentBirth(births: Birth[], today: CalendarDate): Birth | undefined {
   return births.findLast(

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { birthOfCheck, birthsOf, recentBirth } from './births';
+import { birthOfCheck, birthsOf, checksRestingOn, recentBirth } from './births';
 import { signGroupsFor } from './danger-signs';
 import { isMaternalOn, maternalPeriods, maternityStatus } from './maternity';
 
@@ -63,6 +63,14 @@ test('a check without a pregnancy belongs to the birth before it', () => {
   const births = birthsOf(records({ babies: [{ ...baby, id: 'elder', birthDate: '2025-01-01' }, baby] }));
 
   expect(birthOfCheck(births, { date: '2025-02-10' }).id).toBe('elder');
+});
+
+test.each([
+  ['the only record of the birth', { babies: [baby] }, 1],
+  ['a twin', { babies: [baby, { ...baby, id: 'twin' }] }, 0],
+  ['born of a recorded pregnancy', { pregnancies: [delivered], babies: [baby] }, 0],
+])('the checks that rest on a baby who is %s', (_, some, count) => {
+  expect(checksRestingOn(baby.id, birthsOf(records(some)), [{ date: '2027-01-03' }])).toHaveLength(count);
 });
 
 test('a birth whose baby’s record is kept quiet brings no card or reminder', () => {

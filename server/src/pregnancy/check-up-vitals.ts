@@ -62,10 +62,6 @@ async function keepReadingsInStep(tx: Database, ownerId: string, checkUp: CheckU
   return ids;
 }
 
-function idsOfReadings(entry: Linked): string[] {
-  return Object.values(linkedReadingIds(entry) ?? {});
-}
-
 /** Makes a check-up's pressure and temperature ordinary vitals, for callers that have not done so as a phone does. */
 export function checkUpHooks(log: Log): LogHooks<CheckUp> {
   return {
@@ -78,8 +74,8 @@ export function checkUpHooks(log: Log): LogHooks<CheckUp> {
           .where(and(eq(logEntries.ownerId, ownerId), eq(logEntries.id, checkUp.id), eq(logEntries.kind, log.kind)));
       }
     },
-    async afterDelete(tx, ownerId, deleted) {
-      for (const id of idsOfReadings(deleted)) await deleteEntryTree(tx, ownerId, vitalLog, id);
+    async afterDelete(tx, ownerId, { serverReadingIds = {} }) {
+      for (const id of Object.values(serverReadingIds)) await deleteEntryTree(tx, ownerId, vitalLog, id);
     },
   };
 }
@@ -90,6 +86,7 @@ export async function followReadings<Entry extends Linked>(
   ownerId: string,
   entries: Entry[],
 ): Promise<Entry[]> {
-  const readings = await findEntries(db, ownerId, vitalLog, entries.flatMap(idsOfReadings));
+  const ids = entries.flatMap((entry) => Object.values(linkedReadingIds(entry) ?? {}));
+  const readings = await findEntries(db, ownerId, vitalLog, ids);
   return entries.map((entry) => withCurrentReadings(entry, (id) => readings.get(id)));
 }

@@ -43,8 +43,9 @@ export function TrackingScreen(): ReactNode {
   }
 
   const { status } = request;
-  if (status === 'done' || status === 'cancelled')
+  if (status === 'done' || status === 'cancelled') {
     return <RequestEnded note={request.note} point={surePoint} outcome={status} />;
+  }
   if (status !== 'requested') return <CrewComing request={request} status={status} now={now} isCutOff={isCutOff} />;
 
   const reason = reasonToPhone(request, now);

@@ -1,4 +1,3 @@
-import { babyLog } from '@halewise/core/baby/baby';
 import { calendarDate } from '@halewise/core/contracts/fields';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
@@ -7,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { copy } from '@/src/i18n/copy';
 import { useAskForNotices } from '@/src/notifications/use-notice-permission';
-import { useServices, useUser } from '@/src/store/hooks';
+import { useUser } from '@/src/store/hooks';
 import { useNewId } from '@/src/store/logs/hooks';
 import { Rows } from '@/src/ui/Card';
 import { absentIfNull } from '@/src/ui/form/absent-if-null';
@@ -19,6 +18,7 @@ import { forBaby, type BabyProps } from '../for-baby';
 import { useBabyUnits } from '../units';
 import { newbornForm, typedNewborn } from './newborn-form';
 import { NewbornFields } from './NewbornFields';
+import { useBabyDeletion } from './use-baby-deletion';
 import { useSaveBaby } from './use-save-baby';
 
 const words = copy.baby.form;
@@ -30,10 +30,10 @@ const babyForm = newbornForm.extend({
 });
 
 export function BabyFormScreen({ baby }: Partial<BabyProps>): ReactNode {
-  const { logs } = useServices();
   const user = useUser();
   const newId = useNewId();
   const saveBaby = useSaveBaby();
+  const deletion = useBabyDeletion(baby);
   const askForNotices = useAskForNotices();
   const form = useForm({
     resolver: zodResolver(babyForm),
@@ -53,11 +53,6 @@ export function BabyFormScreen({ baby }: Partial<BabyProps>): ReactNode {
     router.replace(`/babies/${newId}`);
   }
 
-  const deletion = baby && {
-    label: words.delete,
-    question: words.deleteQuestion,
-    run: () => logs.remove(babyLog, baby.id),
-  };
   return (
     <FormPage
       overline={baby?.shownName}

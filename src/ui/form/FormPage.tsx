@@ -10,13 +10,19 @@ import { FieldError } from './field';
 import { useDiscardWarning } from './use-discard-warning';
 import { useSubmit } from './use-submit';
 
+export interface Deletion {
+  label: string;
+  question: Question;
+  run(): Promise<unknown>;
+}
+
 interface FormPageProps<Values extends FieldValues, Parsed> extends Omit<PageProps, 'footer'> {
   form: UseFormReturn<Values, unknown, Parsed>;
   submitLabel: string;
   /** Saves and moves on. It answers `false` when it did not save, such as after a question that was declined. */
   onSubmit(values: Parsed): Promise<unknown>;
   /** Adds a delete button behind a question. `run` deletes and moves on. */
-  deletion?: { label: string; question: Question; run(): Promise<unknown> };
+  deletion?: Deletion;
 }
 
 /** A screen that is one form: a pinned button, errors shown in place, and a question before losing what was typed. */
