@@ -21,6 +21,8 @@ export interface TestDevice extends Device, DataDeviceStandIn {
   vibrations: string[];
   /** How many callers are keeping the screen on. */
   wakeLocks: number;
+  /** Android's back button, which goes to whoever took it over last. */
+  pressBack(): void;
   shared: { fileName: string; content: string }[];
   tableToPick: Signal<PickedTable | null>;
   notifications: NotificationsStandIn;
@@ -38,6 +40,7 @@ function TypedDatePicker({ mode, onChange }: InlinePickerProps): ReactNode {
 /** A phone for tests, which records what it is asked to do. */
 export function testDevice(adapter: AxiosAdapter, disk?: Disk): TestDevice {
   const scheme = signal<ColorScheme>('light');
+  const backHandlers = new Set<() => void>();
   const device: TestDevice = {
     ...dataDeviceStandIn(
       onlyWhileOnline(() => device.isOnline.get(), adapter),
@@ -57,7 +60,11 @@ export function testDevice(adapter: AxiosAdapter, disk?: Disk): TestDevice {
       device.wakeLocks += 1;
       return () => void (device.wakeLocks -= 1);
     },
-    interceptBack: () => () => undefined,
+    interceptBack(handler) {
+      backHandlers.add(handler);
+      return () => void backHandlers.delete(handler);
+    },
+    pressBack: () => [...backHandlers].at(-1)?.(),
     appearance: {
       current: scheme.get,
       watch: scheme.watch,

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { screen as routerScreen } from 'expo-router/testing-library';
 import { newPatient } from '@/tests/support/accounts';
 import { openApp, setOnline, tap, type } from '@/tests/support/phone';
@@ -79,6 +79,30 @@ test('answers to follow-up questions go into the check', async () => {
   await skipToResult();
 
   expect(await checksOf(api)).toMatchObject([{ answers: [{ reply: 'no' }, { reply: 'unsure' }] }]);
+});
+
+describe("Android's back button", () => {
+  test('goes back one question', async () => {
+    const { device, api } = await startCheck();
+    await enterUpToQuestions('Cough');
+    await tap('No');
+    await tap('Not sure');
+
+    await act(async () => device.pressBack());
+    await skipToResult();
+
+    expect(await checksOf(api)).toMatchObject([{ answers: [{ reply: 'no' }] }]);
+  });
+
+  test('goes from the first question to the symptoms', async () => {
+    const { device } = await startCheck();
+    await enterUpToQuestions('Cough');
+    await screen.findByText('Not sure');
+
+    await act(async () => device.pressBack());
+
+    expect(await screen.findByText('What is wrong?')).toBeOnTheScreen();
+  });
 });
 
 test("a baby's age is sent as a fraction of a year", async () => {

@@ -26,9 +26,12 @@ export function NewCheckScreen(): ReactNode {
   const [draft, setDraft] = useState<Draft>({ complaints: [], background: [], answers: [] });
 
   const stepBefore = step === 'result' ? undefined : STEPS[STEPS.indexOf(step) - 1];
-  useFocusEffect(
-    useCallback(() => stepBefore && device.interceptBack(() => setStep(stepBefore)), [device, stepBefore]),
-  );
+  const hasAnswerToUndo = step === 'questions' && draft.answers.length > 0;
+  const goBack = useCallback(() => {
+    if (hasAnswerToUndo) setDraft((entered) => ({ ...entered, answers: entered.answers.slice(0, -1) }));
+    else if (stepBefore) setStep(stepBefore);
+  }, [hasAnswerToUndo, stepBefore]);
+  useFocusEffect(useCallback(() => stepBefore && device.interceptBack(goBack), [device, stepBefore, goBack]));
   useDiscardWarning(step !== 'result' && draft.complaints.length > 0);
 
   if (!subject || step === 'who') {
@@ -54,7 +57,7 @@ export function NewCheckScreen(): ReactNode {
           emergencySigns={emergencySignsFor(subject.age, known)}
           isEmergency={hasEmergency(flags)}
           onChange={(picked) => setDraft({ ...picked, answers: [] })}
-          onBack={() => setStep('who')}
+          onBack={goBack}
           onDone={() => setStep(isOnline && !hasEmergency(flags) ? 'questions' : 'result')}
         />
       );
@@ -65,8 +68,7 @@ export function NewCheckScreen(): ReactNode {
           answers={draft.answers}
           isEmergency={hasEmergency(flags)}
           onAnswer={(answer) => setDraft({ ...draft, answers: [...draft.answers, answer] })}
-          onUndo={() => setDraft({ ...draft, answers: draft.answers.slice(0, -1) })}
-          onBack={() => setStep('symptoms')}
+          onBack={goBack}
           onDone={() => setStep('result')}
         />
       );

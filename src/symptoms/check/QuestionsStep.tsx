@@ -50,7 +50,6 @@ interface QuestionsStepProps {
   answers: Draft['answers'];
   isEmergency: boolean;
   onAnswer(answer: Draft['answers'][number]): void;
-  onUndo(): void;
   onBack(): void;
   onDone(): void;
 }
@@ -61,7 +60,6 @@ export function QuestionsStep({
   answers,
   isEmergency,
   onAnswer,
-  onUndo,
   onBack,
   onDone,
 }: QuestionsStepProps): ReactNode {
@@ -77,7 +75,7 @@ export function QuestionsStep({
     <StepPage
       step="questions"
       title={words.title}
-      onBack={answers.length > 0 ? onUndo : onBack}
+      onBack={onBack}
       footer={<Button variant="quiet" label={words.skip} onPress={onDone} />}
     >
       {!isOver && <SectionLabel title={words.number(answers.length + 1, MAX_QUESTIONS)} />}
