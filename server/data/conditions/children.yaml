@@ -37,7 +37,7 @@
   always: [rash]
   usually: [itchy_blisters]
   often: [fever, widespread_rash, slight_fever, tiredness, poor_appetite]
-  sometimes: [headache, mouth_ulcers, feeling_unwell, fussy, golden_crusts]
+  sometimes: [headache, mouth_ulcers, feeling_unwell, fussy, golden_crusts, itching_all_over]
   risks: { sick_contact: 3, unvaccinated: 3 }
   care: self_care
   raisedBy: [pregnant, weak_immune_system]

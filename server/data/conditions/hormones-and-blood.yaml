@@ -195,7 +195,7 @@
   course: [3w, 1y]
   usually: [swollen_glands, night_sweats, weight_loss]
   often: [tiredness, neck_lump, neck_glands, fever, itching]
-  sometimes: [recurring_fever, poor_appetite, cough]
+  sometimes: [recurring_fever, poor_appetite, cough, itching_all_over]
   care: doctor_soon
   specialty: general_practice
   advice: Glands that stay swollen for weeks, above all with sweats or weight loss, need tests soon.

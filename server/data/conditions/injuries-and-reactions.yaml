@@ -2,7 +2,7 @@
   howCommon: rare
   course: [0h, 6h]
   usually: [hives]
-  often: [lip_swelling, wheeze, dizziness, face_swelling, breathing_difficulty, throat_swelling]
+  often: [lip_swelling, wheeze, dizziness, face_swelling, breathing_difficulty, throat_swelling, itching_all_over]
   sometimes:
     [
       vomiting,
@@ -47,7 +47,7 @@
   onlyIf: [new_medicine, takes_antibiotics]
   always: [rash]
   usually: [widespread_rash, itching]
-  often: [itchy_rash, hives]
+  often: [itchy_rash, hives, itching_all_over]
   sometimes: [slight_fever]
   risks: { new_medicine: 3, takes_antibiotics: 3 }
   care: doctor_today
@@ -132,8 +132,8 @@
   course: [1h, 3w]
   usually: [dizziness, nausea, headache]
   often: [confusion, tiredness, drowsiness, weakness]
-  sometimes: [vomiting, breathing_difficulty, fainting]
-  risks: { fumes: 200 }
+  sometimes: [vomiting, breathing_difficulty, fainting, daytime_sleepiness]
+  risks: { fumes: 200, smoke_inhalation: 200 }
   care: emergency
   specialty: general_practice
   advice: Get everyone into fresh air now, then call for help. Do not go back inside.
@@ -248,6 +248,7 @@
   often: [itching, skin_pain]
   sometimes: [itchy_rash, hot_red_skin, face_swelling, arm_pain, leg_swelling, swollen_eyelid, fussy]
   care: self_care
+  raisedBy: [itching_all_over, widespread_rash, hives]
   specialty: general_practice
   advice: Scrape out any sting, wash the skin and cool it. An antihistamine eases itching and swelling.
   emergencyIf: the tongue or throat swells, or there is wheezing or faintness.
@@ -348,7 +349,7 @@
   course: [0h, 2d]
   always: [smoke_inhalation]
   often: [cough, headache, breathing_difficulty]
-  sometimes: [hoarse_voice, dizziness, nausea, wheeze, confusion]
+  sometimes: [hoarse_voice, dizziness, nausea, wheeze, confusion, daytime_sleepiness, drowsiness]
   care: emergency
   specialty: respiratory
   advice: Get into fresh air and call an ambulance. The airway can swell hours later.

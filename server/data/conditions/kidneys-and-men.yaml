@@ -22,7 +22,7 @@
     [rigors, blood_in_urine, lower_belly_pain, feeling_unwell, low_back_pain, tiredness, fast_heartbeat, confusion]
   risks: { pregnant: 2, diabetes: 2 }
   care: doctor_today
-  raisedBy: [pregnant, persistent_vomiting, kidney_disease, rigors]
+  raisedBy: [pregnant, persistent_vomiting, kidney_disease, rigors, tremor]
   raisedIfSevere: [flank_pain]
   specialty: general_practice
   advice: A kidney infection needs a urine test and antibiotics without delay. Drink plenty, and take paracetamol rather than ibuprofen.
@@ -124,7 +124,8 @@
   course: [3d, 1y]
   usually: [both_legs_swelling, tiredness]
   often: [frothy_urine, face_swelling, swollen_eyelid, little_urine, dark_urine, high_pressure_reading]
-  sometimes: [blood_in_urine, nausea, itching, poor_appetite, weight_gain, muscle_cramps, night_urination]
+  sometimes:
+    [blood_in_urine, nausea, itching, poor_appetite, weight_gain, muscle_cramps, night_urination, itching_all_over]
   risks: { kidney_disease: 10, diabetes: 3, high_blood_pressure: 2 }
   care: doctor_today
   raisedBy: [little_urine]

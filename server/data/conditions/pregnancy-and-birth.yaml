@@ -167,7 +167,7 @@
   onlyIf: [pregnant]
   always: [itching]
   usually: [itchy_palms]
-  often: [night_itch]
+  often: [night_itch, itching_all_over]
   sometimes: [dark_urine, jaundice, pale_stool, poor_sleep]
   risks: { early_pregnancy: 0.1 }
   care: doctor_today

@@ -4,7 +4,7 @@
   course: [3d, 20y]
   usually: [itchy_rash, dry_skin, itching]
   often: [crease_rash, dry_itchy_skin, red_skin]
-  sometimes: [night_itch, poor_sleep, red_cheeks]
+  sometimes: [night_itch, poor_sleep, red_cheeks, itching_all_over]
   risks: { allergies: 4, asthma: 3 }
   care: self_care
   raisedBy: [golden_crusts, fever]
@@ -42,6 +42,7 @@
   always: [itchy_rash]
   usually: [hives]
   sometimes: [widespread_rash, lip_swelling, swollen_eyelid, red_skin]
+  often: [itching_all_over]
   risks: { allergen_exposure: 3, new_medicine: 2, allergies: 2 }
   care: self_care
   raisedBy: [lip_swelling, new_medicine]
@@ -107,7 +108,7 @@
     ]
   risks: { diabetes: 2, weak_immune_system: 2 }
   care: doctor_today
-  raisedBy: [rigors, fast_heartbeat]
+  raisedBy: [rigors, tremor, fast_heartbeat]
   specialty: general_practice
   advice: Spreading, hot redness needs antibiotics. Draw round its edge with a pen, and raise the limb.
   emergencyIf: it spreads by the hour, the pain is extreme, or there is a high fever or confusion.
@@ -157,7 +158,7 @@
   sometimes: [slow_healing, boil]
   risks: { recent_surgery: 6, diabetes: 2 }
   care: doctor_today
-  raisedBy: [rigors, high_fever]
+  raisedBy: [rigors, tremor, high_fever]
   specialty: general_practice
   advice: A wound that is red, hot or oozing needs cleaning and often antibiotics.
   emergencyIf: red streaks spread from it, or there is a high fever or confusion.
@@ -229,6 +230,7 @@
   always: [itching]
   usually: [night_itch, itchy_rash, finger_web_rash]
   sometimes: [poor_sleep, genital_itch]
+  often: [itching_all_over]
   risks: { sick_contact: 4 }
   care: doctor_soon
   specialty: dermatology

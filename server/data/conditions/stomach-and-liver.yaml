@@ -163,7 +163,7 @@
   course: [3d, 6w]
   usually: [jaundice, dark_urine, tiredness, nausea, poor_appetite]
   often: [upper_right_belly_pain, fever, pale_stool, feeling_unwell]
-  sometimes: [itching, joint_pain, vomiting, body_aches, diarrhoea, slight_fever]
+  sometimes: [itching, joint_pain, vomiting, body_aches, diarrhoea, slight_fever, itching_all_over]
   risks: { tropical_travel: 3, heavy_drinking: 3, suspect_food: 2, unprotected_sex: 2 }
   care: doctor_today
   raisedBy: [easy_bruising, pregnant]
@@ -191,7 +191,7 @@
   course: [3w, 5y]
   usually: [swollen_belly, tiredness]
   often: [jaundice, both_legs_swelling, easy_bruising, itching, poor_appetite, weight_loss]
-  sometimes: [dark_urine, nausea]
+  sometimes: [dark_urine, nausea, itching_all_over]
   risks: { heavy_drinking: 8, liver_disease: 12 }
   care: doctor_today
   raisedBy: [fever]
@@ -205,7 +205,7 @@
   course: [2w, 6m]
   usually: [jaundice, weight_loss]
   often: [belly_pain_to_back, upper_belly_pain, dark_urine, pale_stool, itching, poor_appetite]
-  sometimes: [greasy_stool, tiredness, nausea, back_pain]
+  sometimes: [greasy_stool, tiredness, nausea, back_pain, itching_all_over]
   risks: { smoker: 2, diabetes: 2 }
   care: doctor_today
   specialty: gastroenterology

@@ -32,7 +32,7 @@ export const AMBULANCE_FLAGS: RedFlag[] = [
     { any: ALLERGIC_SKIN, with: ['dizziness', 'swallowing_trouble', 'hoarse_voice'] },
     { sudden: ALLERGIC_SKIN, with: ['vomiting', 'belly_pain', 'drowsiness'] },
     { any: ALLERGENS, sudden: ['lip_swelling', 'dizziness', 'swallowing_trouble', 'hoarse_voice'] },
-    { any: ALLERGENS, sudden: ['vomiting'], with: ['widespread_rash', 'face_swelling'] },
+    { any: ALLERGENS, sudden: ['vomiting'], with: ['widespread_rash', 'itching_all_over', 'face_swelling'] },
   ),
   emergency(
     'Signs of dangerously low blood sugar',
@@ -112,6 +112,8 @@ export const AMBULANCE_FLAGS: RedFlag[] = [
     'Difficulty breathing',
     'Call an ambulance. Sit upright, and use a reliever inhaler if one has been prescribed.',
     { any: ['breathing_difficulty', 'blue_lips'] },
+    // Nobody may have seen a small child inhale something.
+    { underAge: 5, severe: ['cough'], abrupt: ['cough'], with: ['wheeze', 'stridor'] },
     { severe: ['wheeze', 'stridor', 'fast_breathing', 'breathless_on_effort', 'low_oxygen'] },
   ),
   emergency(
@@ -134,6 +136,7 @@ export const AMBULANCE_FLAGS: RedFlag[] = [
     { any: ['non_blanching_rash', 'bulging_soft_spot'] },
     { any: ['fever'], with: ['stiff_neck', 'odd_cry'] },
     { any: ['fever', 'stiff_neck'], with: ['headache', 'vomiting'], and: ['light_sensitivity'] },
+    { severe: ['headache'], recent: ['stiff_neck'] },
     { any: ['fever'], severe: ['headache'], with: ['vomiting', 'neck_pain', 'rash', 'daytime_sleepiness'] },
   ),
   emergency(

@@ -78,7 +78,16 @@ export const HOSPITAL_FLAGS: RedFlag[] = [
       fromAge: 65,
       any: INFECTION,
       with: ['cough'],
-      and: ['rigors', 'fast_heartbeat', 'coughing_blood', 'weakness', 'unsteady', 'little_urine', 'dehydration'],
+      and: [
+        'rigors',
+        'tremor',
+        'fast_heartbeat',
+        'coughing_blood',
+        'weakness',
+        'unsteady',
+        'little_urine',
+        'dehydration',
+      ],
     },
   ),
   emergency(

@@ -5,7 +5,12 @@ symptoms:
     also: skin rash, spots, skin eruption, red rash, red spots, red patches, skin lesions, red bumps, blotches, papules, rash on arms, rash on legs, rash on face, rash on hands, exanthem, rash on neck, prickly heat
   itching:
     name: Itchy skin
-    also: itching, scratching, itchy all over, itchy arms, itchy legs, intense itching
+    also: itching, scratching, itchy arms, itchy legs, intense itching
+    canWaitIfSevere: true
+  itching_all_over:
+    name: Itching over the whole body
+    also: itchy all over, itchy everywhere, itching from head to toe, widespread itching
+    kindOf: [itching]
     canWaitIfSevere: true
   itchy_rash:
     name: Itchy rash

@@ -99,6 +99,32 @@ describe('the analysis', () => {
     expect(urgencyOf(person([finding('flank_pain', 12, 'severe'), finding('fever', 12)]))).toBe('emergency');
   });
 
+  test('takes shaking with a kidney infection for violent shivering', () => {
+    expect(urgencyOf(reporting(['flank_pain', 'fever', 'tremor']))).toBe('emergency');
+  });
+
+  test.each([
+    ['severe', 'emergency'],
+    ['mild', 'self_care'],
+  ])('of a %s headache with a newly stiff neck and no fever is %s', (severity, expected) => {
+    expect(urgencyOf(person([finding('headache', 24, severity), finding('stiff_neck', 24, 'mild')]))).toBe(expected);
+  });
+
+  test.each([
+    ['itching_all_over', 'see_doctor'],
+    ['itching', 'self_care'],
+  ])('of a sting with %s is %s', (id, expected) => {
+    expect(urgencyOf(person([finding('insect_bite', 4, 'mild'), finding(id, 4, 'mild')]))).toBe(expected);
+  });
+
+  test("of a toddler's abrupt, severe cough with a wheeze is an emergency", () => {
+    expect(urgencyOf(person([finding('cough', 0.5, 'severe'), finding('wheeze', 0.5)], { age: 2 }))).toBe('emergency');
+  });
+
+  test('of headache and dizziness after breathing fumes names carbon monoxide', () => {
+    expect(causesOf(reporting(['smoke_inhalation', 'headache', 'dizziness']))).toContain('Carbon monoxide poisoning');
+  });
+
   test('sends a wrist that swelled after a fall to be examined', () => {
     expect(urgencyOf(reporting(['wrist_pain', 'joint_swelling', 'injury']))).toBe('see_doctor');
   });
