@@ -268,7 +268,7 @@
   course: [0h, 2w]
   usually: [twisted_joint, joint_pain, injury]
   often: [ankle_pain, joint_swelling, leg_swelling, bruise, limping, local_swelling]
-  sometimes: [wrist_pain, knee_pain, joint_stiffness, heel_pain, hand_joint_pain]
+  sometimes: [wrist_pain, knee_pain, joint_stiffness, heel_pain, hand_joint_pain, wrist_injury]
   care: self_care
   raisedBy: [wrist_pain]
   raisedFromAge: 65
@@ -295,6 +295,7 @@
       hand_joint_pain,
       heel_pain,
       limping,
+      wrist_injury,
     ]
   care: doctor_today
   raisedBy: [deformity, numbness]

@@ -74,6 +74,7 @@
       vomiting,
       wheeze,
       poor_feeding,
+      blue_lips,
     ]
   risks: { smoker: 2, copd: 2, weak_immune_system: 3, recent_cold: 1.5, worse_again: 3 }
   care: doctor_today

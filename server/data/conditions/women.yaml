@@ -6,7 +6,7 @@
   always: [painful_periods]
   often: [low_back_pain, belly_cramps, nausea]
   sometimes: [headache, diarrhoea, bloating, tiredness, leg_pain, dizziness, vomiting]
-  risks: { pregnant: 0.01 }
+  risks: { pregnant: 0.01, recent_birth: 0.01 }
   care: self_care
   specialty: gynaecology
   advice: Ibuprofen taken early, a hot-water bottle and gentle exercise help. See a doctor if it keeps you from daily life.
@@ -20,7 +20,7 @@
   usually: [irritability, premenstrual]
   often: [bloating, breast_pain, low_mood, tiredness]
   sometimes: [headache, anxiety, poor_sleep, hunger]
-  risks: { pregnant: 0.01 }
+  risks: { pregnant: 0.01, recent_birth: 0.01 }
   care: self_care
   specialty: gynaecology
   advice: Exercise, regular meals and sleep help. Keep a diary for two cycles, and see a doctor if it disrupts your life.
@@ -211,7 +211,7 @@
   course: [6h, 3w]
   always: [breast_pain]
   sometimes: [premenstrual]
-  risks: { breastfeeding: 5, pregnant: 3 }
+  risks: { breastfeeding: 5, pregnant: 3, recent_birth: 3 }
   care: self_care
   specialty: gynaecology
   advice: A supportive bra and paracetamol help. If you are breastfeeding, feed often and have the latch checked.

@@ -3,7 +3,7 @@ ages: [8, 120]
 symptoms:
   breast_pain:
     name: Breast pain
-    also: mastalgia, swollen breasts, sore nipples, cracked nipples, engorged breasts, blocked milk duct
+    also: mastalgia, swollen breasts, sore nipples, cracked nipples, engorged breasts, blocked milk duct, full hard breasts
   red_breast:
     name: A hot, red area on the breast
     also: red breast, inflamed breast, hot swollen breast, red painful breast, warm breast

@@ -2,12 +2,16 @@ area: injury
 symptoms:
   injury:
     name: A recent injury or fall
-    also: injury, fall, fell, trauma, accident, sports injury, knock, fell on outstretched hand, hit, hurt myself, fell over, tripped, slipped, fell off bike, fell on wrist, fell on hip, fell on arm, fell off bed, had a fall, assaulted, pop in heel
+    also: injury, fall, fell, trauma, accident, sports injury, knock, hit, hurt myself, fell over, tripped, slipped, fell off bike, fell on hip, fell on arm, fell off bed, had a fall, assaulted, pop in heel
     emergencyIfSevere: true
   twisted_joint:
     name: A twisted ankle, knee or wrist
-    also: twisted ankle, sprain, rolled ankle, twisted knee, ankle injury, knee injury, wrist injury, sprained ankle, inversion injury, went over on ankle, jammed finger, stubbed toe, broken toe, broken finger
+    also: twisted ankle, sprain, rolled ankle, twisted knee, ankle injury, knee injury, sprained ankle, inversion injury, went over on ankle, jammed finger, stubbed toe, broken toe, broken finger
     kindOf: [injury]
+  wrist_injury:
+    name: A wrist hurt in a fall or knock
+    also: wrist injury, injured wrist, fell on wrist, landed on wrist, fell on outstretched hand, hurt wrist in a fall
+    kindOf: [injury, wrist_pain]
   deformity:
     name: A limb looks bent or out of place
     also: deformity, deformed limb, broken bone, bone sticking out, dislocated, fracture, leg shortened and turned out, crooked arm, heard a snap, deformed wrist, bone poking through skin, open fracture, broken arm, broken leg, shoulder popped out, bent the wrong way, broken wrist, broken ankle, dislocated shoulder, bone is showing, wrist looks wonky

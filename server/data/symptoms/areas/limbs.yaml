@@ -189,7 +189,7 @@ symptoms:
     leastCare: emergency
   cannot_bear_weight:
     name: Cannot stand on or use a limb
-    also: cannot bear weight, cannot walk, cannot put weight on foot, refusing to walk, cannot use arm, cannot stand, non weight bearing, will not walk, will not move arm, not using arm, will not stand, cannot walk on it, cannot get up off the floor, refuses to put weight on leg, will not put weight on leg
+    also: cannot bear weight, cannot walk, cannot put weight on foot, refusing to walk, cannot use arm, cannot stand, non weight bearing, will not walk, will not move arm, not using arm, will not stand, cannot walk on it, cannot get up off the floor, refuses to put weight on leg, will not put weight on leg, cannot put weight on it, cannot put weight on knee, cannot put weight on ankle, cannot put weight on leg, cannot put weight on hip
     emergencyIfSevere: true
     leastCare: doctor_today
   limping:

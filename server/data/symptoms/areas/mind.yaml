@@ -42,7 +42,7 @@ symptoms:
     ages: [6, 120]
   irritability:
     name: Irritability
-    also: irritable, mood swings, short tempered, moody, angry, mood changes
+    also: irritable, mood swings, short tempered, moody, angry, mood changes, grumpy
   restlessness:
     name: Restless or agitated
     also: restless, agitation, agitated, cannot sit still, writhing, cannot get comfortable, pacing

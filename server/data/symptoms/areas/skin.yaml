@@ -105,7 +105,7 @@ symptoms:
     kindOf: [dry_skin, itching]
   scaly_plaques:
     name: Thick patches with silvery scales
-    also: silvery scales, plaques, psoriasis, scaly patches on elbows and knees, scaly plaques, scaly rash
+    also: silvery scales, plaques, psoriasis, scaly patches on elbows and knees, scaly plaques, scaly rash, scaly patches
     kindOf: [rash, dry_skin]
   peeling_skin:
     name: Peeling skin

@@ -80,6 +80,7 @@ describe('the analysis', () => {
     [['lower_right_belly_pain', 'diarrhoea', 'nausea', 'poor_appetite'], 25, /^Appendicitis/],
     [['lower_right_belly_pain', 'watery_diarrhoea', 'vomiting', 'fever'], 10, /^Appendicitis/],
     [['fever', 'wet_cough', 'breathless_on_effort', 'tiredness'], 72, /^Pneumonia/],
+    [['fever', 'cough', 'blue_lips'], 2, /^Pneumonia/],
     [['fever', 'headache', 'rash', 'tick_bite'], 35, /^Tick-borne/],
     [['fever', 'chills', 'weak_immune_system'], 55, /neutropenic/],
     [['contractions', 'back_pain'], 28, /^Labour/],
@@ -127,6 +128,14 @@ describe('the analysis', () => {
 
   test('sends a wrist that swelled after a fall to be examined', () => {
     expect(urgencyOf(reporting(['wrist_pain', 'joint_swelling', 'injury']))).toBe('see_doctor');
+  });
+
+  test('sends an injured wrist to be examined though its pain is not mentioned', () => {
+    expect(urgencyOf(reporting(['wrist_injury', 'joint_swelling', 'bruise']))).toBe('see_doctor');
+  });
+
+  test('does not blame the monthly cycle just after a birth', () => {
+    expect(causesOf(reporting(['low_mood', 'irritability', 'recent_birth']))).not.toContain('Premenstrual syndrome');
   });
 
   test.each([
