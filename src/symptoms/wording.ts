@@ -1,4 +1,5 @@
 import type { ReportedSymptom, SymptomCheck, Urgency } from '@halewise/core/symptoms/check';
+import { capitalised } from '@halewise/core/text/capitalised';
 import { copy } from '@/src/i18n/copy';
 import { joinDetails } from '@/src/i18n/format';
 import type { Tone } from '@/src/ui/tokens';
@@ -15,10 +16,6 @@ export function describeCourse({ durationHours, severity }: Omit<ReportedSymptom
 /** "sore throat, fever, COPD": names as they stand inside a sentence. */
 export function inSentence(names: string[]): string {
   return names.map((name) => name.replace(/^[A-Z](?![A-Z])/, (first) => first.toLowerCase())).join(', ');
-}
-
-export function capitalised(text: string): string {
-  return text.replace(/^./, (first) => first.toUpperCase());
 }
 
 /** "Sore throat, fever". */

@@ -1,4 +1,5 @@
 import type { Cause, CheckResult } from '@halewise/core/symptoms/check';
+import { capitalised } from '@halewise/core/text/capitalised';
 import type { ReactNode } from 'react';
 import { copy } from '@/src/i18n/copy';
 import { Badge, type BadgeTone } from '@/src/ui/Badge';
@@ -7,7 +8,7 @@ import { useSheet } from '@/src/ui/overlay/sheets';
 import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
-import { capitalised, inSentence } from '../wording';
+import { inSentence } from '../wording';
 import { Disclaimer } from './Disclaimer';
 
 const words = copy.symptoms.result;

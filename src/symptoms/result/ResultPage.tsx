@@ -1,4 +1,5 @@
 import { urgency as urgencyContract, type CheckResult } from '@halewise/core/symptoms/check';
+import { capitalised } from '@halewise/core/text/capitalised';
 import { router } from 'expo-router';
 import Siren from 'lucide-react-native/icons/siren';
 import type { ReactNode } from 'react';
@@ -9,7 +10,7 @@ import { Button } from '@/src/ui/Button';
 import { Page, type PageProps } from '@/src/ui/page/Page';
 import { Steps } from '@/src/ui/Steps';
 import { Text } from '@/src/ui/Text';
-import { ambulanceNote, capitalised, inSentence, URGENCY_TONES, type Person } from '../wording';
+import { ambulanceNote, inSentence, URGENCY_TONES, type Person } from '../wording';
 import { Causes } from './Causes';
 import { Disclaimer } from './Disclaimer';
 
