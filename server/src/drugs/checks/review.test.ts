@@ -17,6 +17,7 @@ describe('a typed name', () => {
     ['Tylenol Extra Strength', 'acetaminophen'],
     ['Tylenol PM', 'acetaminophen-diphenhydramine'],
     ['Tylenol #3', 'acetaminophen-codeine'],
+    ['MTX', 'methotrexate'],
     ['Panadol', 'acetaminophen'],
     ['Panadol Extra', 'acetaminophen-caffeine'],
     ['Folic acid 400 mcg', 'folic-acid'],

@@ -31,7 +31,7 @@ function namesAnotherIngredient(name: string, match: Match): boolean {
   return joinsMore || otherSalts.length > held || (held === 1 && TWO_STRENGTHS.test(name));
 }
 
-/** "Mag" does not name "mag oxide", though "ASA" names aspirin. */
+/** "Mag" does not name "mag oxide", though "MTX" names methotrexate. */
 function namesTooLittle(name: string, { matchedName }: Match): boolean {
   const words = wordsOf(name);
   const isShort = keyWordsOf(words).join('').length <= MAX_ABBREVIATION_LENGTH;
