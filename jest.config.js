@@ -1,33 +1,40 @@
-const PACKAGES_TO_TRANSFORM = [
-  '(jest-)?react-native',
-  '@react-native',
-  'expo',
-  '@expo',
-  'standard-navigation',
-  'nativewind',
+// Babel takes over a minute on these for each platform, and esbuild a few seconds.
+const FOR_ESBUILD = [
+  'expo-router',
+  'react-native-(calendars|gesture-handler|reanimated|screens|svg|worklets)',
   'lucide-react-native',
-  'victory',
+  'standard-navigation',
+  'victory-[a-z-]+',
   'immer',
   'react-redux',
   '@reduxjs',
   'uuid',
 ];
+const FOR_BABEL = ['(jest-)?react-native', '@react-native', 'expo', '@expo', 'nativewind'];
 
 function project(platform, testMatch) {
-  const { transform } = require(`jest-expo/${platform}/jest-preset`);
   return {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch,
-    transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
+    transform: {
+      [`/node_modules/(${FOR_ESBUILD.join('|')})/.+\\.(m?js|tsx?)$`]: [
+        '<rootDir>/tests/support/library-transform.js',
+        { platform },
+      ],
+      // As for the phone's Hermes, classes and async functions are left as they are.
+      '\\.(m?js|tsx?)$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', engine: 'hermes', platform } }],
+    },
     transformIgnorePatterns: [
-      `/node_modules/(?!${PACKAGES_TO_TRANSFORM.join('|')})`,
+      `/node_modules/(?!${[...FOR_ESBUILD, ...FOR_BABEL].join('|')})`,
       '/react-native-(reanimated|worklets)/plugin/',
     ],
     modulePathIgnorePatterns: ['<rootDir>/dev/preview/dist'],
+    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object', 'String'],
     // renderRouter fakes timers for a moment, and clearing a fake immediate afterwards stalls Node's real ones.
     fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate', 'nextTick', 'queueMicrotask'] },
-    setupFilesAfterEnv: ['<rootDir>/tests/support/phone-mocks.ts'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/phone-mocks.ts', '<rootDir>/tests/support/phone-time.ts'],
   };
 }
 
@@ -36,6 +43,10 @@ const acceptance = '<rootDir>/tests/acceptance/*.test.tsx';
 module.exports = {
   globalSetup: '<rootDir>/tests/support/phone-setup.ts',
   globalTeardown: '<rootDir>/tests/support/phone-teardown.ts',
+  // Jest would keep a core spare, but these tests often wait for the server or a poll.
+  maxWorkers: '100%',
+  // A worker keeps some memory from every file that it has run.
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 90_000,
   projects: [project('ios', [acceptance, '<rootDir>/src/**/*.test.{ts,tsx}']), project('android', [acceptance])],
 };

@@ -10,11 +10,11 @@ export interface ScratchServer extends DevServer {
 }
 
 /** The dev server on a free port, with a fresh demo that is thrown away when it stops. */
-export async function startScratchServer(): Promise<ScratchServer> {
+export async function startScratchServer(now?: () => Date): Promise<ScratchServer> {
   const database = await createScratchDatabase();
   const filesDir = await mkdtemp(join(tmpdir(), 'halewise-files-'));
   const mailer = { send: (): Promise<void> => Promise.resolve() };
-  const server = await startDevServer({ databaseUrl: database.url, filesDir, host: '127.0.0.1', port: 0, mailer });
+  const server = await startDevServer({ databaseUrl: database.url, filesDir, host: '127.0.0.1', port: 0, mailer, now });
   return {
     ...server,
     databaseUrl: database.url,

@@ -13,12 +13,13 @@ import { seedDemo } from './demo/seed';
 import { TEST_CODE, TEST_DOMAIN } from './logins';
 import { demoTownTiles } from './town/tiles';
 
-export interface DevServerOptions {
+interface DevServerOptions {
   databaseUrl: string;
   filesDir: string;
   host: string;
   port: number;
   mailer: Mailer;
+  now?: () => Date;
 }
 
 export interface DevServer {
@@ -56,7 +57,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     tiles: demoTownTiles(),
     analyser: builtInAnalyser(),
     logger,
-    now: () => new Date(),
+    now: options.now ?? (() => new Date()),
     newSignInCode: (email) => (email.endsWith(`@${TEST_DOMAIN}`) ? TEST_CODE : randomCode()),
     authSecret: 'for development only',
     emergencyNumber: '911',

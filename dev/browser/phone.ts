@@ -1,12 +1,12 @@
 import type { Browser, Locator, Page } from '@playwright/test';
 import { TEST_CODE } from '../logins';
 import { API_URL_KEY } from '../preview/keys';
-import type { StageAddresses } from './stage';
+import type { Stage } from './stage';
 
 export const PHONE_SIZE = { width: 390, height: 844 };
 
 /** A browser tab that is a new phone, on the welcome screen. */
-export async function openPhone(browser: Browser, { previewUrl, apiUrl }: StageAddresses): Promise<Page> {
+export async function openPhone(browser: Browser, { previewUrl, apiUrl }: Stage): Promise<Page> {
   const context = await browser.newContext({
     baseURL: previewUrl,
     viewport: PHONE_SIZE,

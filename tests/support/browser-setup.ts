@@ -1,7 +1,11 @@
-import { startSideProcess } from './side-process';
+import { servePreview } from '@/dev/browser/stage';
+import { startSideServer } from './side-server';
 
 export default async function setUp() {
-  const { previewUrl, apiUrl, stop } = await startSideProcess('stage');
-  Object.assign(process.env, { TEST_PREVIEW_URL: previewUrl, TEST_API_URL: apiUrl });
-  return stop;
+  const [preview, server] = await Promise.all([servePreview(), startSideServer()]);
+  Object.assign(process.env, { TEST_PREVIEW_URL: preview.url, TEST_API_URL: server.url });
+  return async () => {
+    preview.stop();
+    await server.stop();
+  };
 }

@@ -10,17 +10,10 @@ jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-na
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// React records a stack for every element, which is slow at Jest's depth of 100. This is Node's own.
+Error.stackTraceLimit = 10;
+
 // Answers from the real server arrive when they will, not inside `act`.
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
-
-// The app's long timers, such as a query cache's expiry, must not keep the test run alive.
-const longTimers = [];
-const { setTimeout: startTimer } = globalThis;
-globalThis.setTimeout = (run, delay, ...args) => {
-  const timer = startTimer(run, delay, ...args);
-  if (delay > 1000) longTimers.push(timer);
-  return timer;
-};
-afterAll(() => longTimers.forEach(clearTimeout));

@@ -15,9 +15,9 @@ import { runOnce } from 'graphile-worker';
 import { afterAll, beforeEach, inject } from 'vitest';
 import { createScratchDatabase } from '@/dev/database';
 import { seedUser } from '@/dev/demo/seed-user';
+import { START } from './start';
 
-/** Where the server's clock stands at the start of each test. */
-export const START = '2027-01-07T10:00:00.000Z';
+export { START };
 
 /** Calls a server as the holder of a token, or as a stranger. */
 export function callerOf(app, token?) {
