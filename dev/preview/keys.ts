@@ -1,2 +1,5 @@
 /** The browser tests put the address of their own server under this key of the tab's session storage. */
 export const API_URL_KEY = 'apiUrl';
+
+/** The tab's session storage keeps the location permission under this key, so that it outlives a reload. */
+export const LOCATION_ACCESS_KEY = 'locationAccess';

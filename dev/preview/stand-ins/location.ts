@@ -1,6 +1,6 @@
 import type { Permission } from '@/src/device/notifications';
 import { locationStandIn } from '../../stand-ins/location';
-import { LOCATION_ACCESS_KEY } from '../location-key';
+import { LOCATION_ACCESS_KEY } from '../keys';
 
 export const PERMISSIONS: Permission[] = ['granted', 'undetermined', 'denied'];
 

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { control, tap, type } from '../../browser/phone';
 import { doctorId, facilityId } from '../../demo/care-places';
-import { LOCATION_ACCESS_KEY } from '../../preview/location-key';
+import { LOCATION_ACCESS_KEY } from '../../preview/keys';
 import type { Shot } from '../shot';
 
 const FERREIRA = `/care/doctors/${doctorId('Ana Ferreira')}`;
