@@ -4,9 +4,16 @@ import { TEST_CODE, TEST_DOMAIN } from '@/dev/logins';
 
 export const nodeAdapter = axios.getAdapter('http');
 
+/** Axios's own error holds its socket, and a Jest worker dies when it tries to report that. */
+function throwPlainly({ config, message, response }) {
+  throw new Error(`${config.method} ${config.url}: ${message} ${JSON.stringify(response?.data ?? '')}`);
+}
+
 function clientFor(token?) {
   const headers = token && { Authorization: `Bearer ${token}` };
-  return axios.create({ baseURL: process.env.TEST_API_URL, adapter: nodeAdapter, headers });
+  const client = axios.create({ baseURL: process.env.TEST_API_URL, adapter: nodeAdapter, headers });
+  client.interceptors.response.use(null, throwPlainly);
+  return client;
 }
 
 export const newAddress = () => `${randomUUID()}@${TEST_DOMAIN}`;
