@@ -5,7 +5,7 @@ const withDatabase = { globalSetup: 'tests/support/template-database.ts', testTi
 export default defineConfig({
   resolve: { alias: { '@': import.meta.dirname } },
   test: {
-    // Each file has a pool of its own and some start two servers, while PostgreSQL allows 100 connections.
+    // A file may run three servers with a pool of 16 each, while PostgreSQL allows 100 connections.
     maxWorkers: 2,
     // Importing the server takes longer than most files' tests, so a worker does it once. No test may mock a module.
     isolate: false,

@@ -7,7 +7,7 @@ import { category, maternalRisk, route } from './medicine';
 export const drugId = requiredText(120, 'Choose a medicine.');
 export const drugParams = z.object({ id: drugId });
 
-export const MAX_SEARCH_LENGTH = 100;
+const MAX_SEARCH_LENGTH = 100;
 export const searchText = text(MAX_SEARCH_LENGTH).default('');
 
 export const drugSummary = z.object({

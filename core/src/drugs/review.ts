@@ -4,7 +4,7 @@ import { healthProfile, longTermCondition } from '../users/health-profile';
 import { drugId, drugSummary } from './drug';
 import { pairFinding } from './interaction';
 
-export const MAX_REVIEWED_MEDICINES = 200;
+const MAX_REVIEWED_MEDICINES = 200;
 
 export const ownMedicine = z.object({
   /** The caller's own handle, such as a reminder's id. Findings point back with it. */

@@ -4,7 +4,7 @@ import { id, requiredText, text } from '../contracts/fields';
 import { sex } from '../users/user';
 import { age, MAX_AGE, severity, symptom, symptomId } from './symptom';
 
-export const MAX_SYMPTOMS = 40;
+const MAX_SYMPTOMS = 40;
 const MAX_ANSWERS = 100;
 const MAX_DURATION_HOURS = MAX_AGE * 366 * 24;
 

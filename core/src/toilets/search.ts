@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { pageQuery } from '../contracts/page';
 import { point } from '../geo/point';
 
-export const NEARBY_M = 25_000;
+const NEARBY_M = 25_000;
 
 /** A toilet this close to a new pin may be the same one. */
 export const SAME_PLACE_M = 25;

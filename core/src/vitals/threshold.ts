@@ -6,7 +6,7 @@ import { measure } from './measures';
 const limit = z.number().positive().max(1500).optional();
 
 /** A person's own limits for one measure, in its standard unit. A field left out keeps its default. */
-export const threshold = z
+const threshold = z
   .object({ ...entryFields, type: measure, critLow: limit, warnLow: limit, warnHigh: limit, critHigh: limit })
   .refine(areInOrder, 'Limits must rise from critical low to critical high.');
 

@@ -39,11 +39,6 @@ export function entriesBetween<Entry extends LogEntry>(
     });
 }
 
-/** Walks back from the newest entry, for searches that stop early. */
-export function* newestFirst<Entry>(months: Months<Entry>): Generator<Entry> {
-  for (const [, entries] of inOrder(months).reverse()) yield* [...entries].reverse();
-}
-
 export function findNewest<Entry>(months: Months<Entry>, matches: (entry: Entry) => boolean): Entry | undefined {
   for (const [, entries] of inOrder(months).reverse()) {
     const found = entries.findLast(matches);

@@ -2,7 +2,7 @@ import { createCanvas, type Canvas } from '@napi-rs/canvas';
 import type { TileAddress } from '../tile-source';
 
 /** A tile's side in points. It is painted at twice that in pixels, for phone screens. */
-export const TILE_POINTS = 256;
+const TILE_POINTS = 256;
 const PIXELS_PER_POINT = 2;
 
 /** A place in points from the top left of a stored tile. */
