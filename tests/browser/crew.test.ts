@@ -17,5 +17,5 @@ test('a crew goes on duty and takes a request, and the patient watches it arrive
   await tap(crew, 'We are en route');
   await tap(crew, 'We are on scene');
 
-  await expect(patient.getByText('The crew is here')).toBeVisible();
+  await expect(patient.getByRole('heading', { name: 'The crew is here' })).toBeVisible();
 });

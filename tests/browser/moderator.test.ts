@@ -22,6 +22,6 @@ test('a patient reports a comment, a moderator hides it, and it leaves the toile
 
   await patient.reload();
 
-  await expect(patient.getByText('2 ratings')).toBeVisible();
+  await expect(patient.getByText('2 ratings', { exact: true })).toBeVisible();
   await expect(patient.getByText('Camila')).toBeHidden();
 });
