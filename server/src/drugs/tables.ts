@@ -53,6 +53,7 @@ export const interactionRules = pgTable('interaction_rules', {
   note: text().notNull(),
   advice: text().notNull(),
   source: text().notNull(),
+  swallowed: text().array().notNull().default([]),
 });
 
 /** The bundled rules, expanded. It is replaced together with them, so it is spared the cost of a foreign key. */
@@ -90,11 +91,13 @@ export const currentInteractions = pgView('current_interactions', {
   kind: text().$type<RuleKind>().notNull(),
   editorId: uuid(),
   editedAt: instant(),
+  swallowed: text().array().notNull(),
 }).as(sql`
-  select drug_a, drug_b, severity, note, advice, source, is_removed, 'interaction' as kind, editor_id, edited_at
+  select drug_a, drug_b, severity, note, advice, source, is_removed, 'interaction' as kind, editor_id, edited_at,
+    '{}'::text[] as swallowed
   from interaction_edits
   union all
-  select drug_a, drug_b, severity, note, advice, source, false, kind, null::uuid, null::timestamptz
+  select drug_a, drug_b, severity, note, advice, source, false, kind, null::uuid, null::timestamptz, swallowed
   from interactions pair join interaction_rules on id = rule_id
   where not exists (select from interaction_edits where drug_a = pair.drug_a and drug_b = pair.drug_b)`);
 

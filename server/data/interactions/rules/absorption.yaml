@@ -1,12 +1,14 @@
 - between: [atazanavir, nelfinavir, rilpivirine, velpatasvir]
   and: [PROTON_PUMP_INHIBITORS]
+  swallowed: [between]
   severity: major
   note: Without stomach acid the antiviral is poorly absorbed, so treatment can fail.
-  advice: Speak to your specialist before taking any acid medicine. Injected treatment is not affected.
+  advice: Speak to your specialist before taking any acid medicine.
   sources: [atazanavir, rilpivirine, ONC]
 
 - between: [bosutinib, dasatinib, erlotinib, gefitinib, neratinib, nilotinib, pazopanib]
   and: [PROTON_PUMP_INHIBITORS]
+  swallowed: [between]
   severity: major
   note: Without stomach acid the cancer medicine is poorly absorbed. Spacing the doses does not help.
   advice: Ask your cancer team for another heartburn treatment.
@@ -14,6 +16,7 @@
 
 - between: [atazanavir, dasatinib, pazopanib]
   and: [H2_BLOCKERS]
+  swallowed: [between]
   severity: major
   note: With less stomach acid, too little may be absorbed for the treatment to work.
   advice: Speak to your specialist before taking any acid medicine.
@@ -36,6 +39,7 @@
     - rilpivirine
     - velpatasvir
   and: [PROTON_PUMP_INHIBITORS, H2_BLOCKERS, ANTACIDS]
+  swallowed: [between]
   severity: moderate
   note: Less is absorbed when stomach acid is lowered.
   advice: Ask a pharmacist how to time the doses, or for an alternative.
@@ -44,13 +48,15 @@
 - between: [HIV_INTEGRASE_INHIBITORS]
   and: [BINDING_MINERALS]
   except: [sodium bicarbonate]
+  swallowed: [between, and]
   severity: major
   note: Minerals bind the HIV medicine in the gut, and too little may be absorbed to control the virus.
-  advice: Ask your HIV pharmacist how to space them before taking both. Injected treatment is not affected.
+  advice: Ask your HIV pharmacist how to space them before taking both.
   sources: [dolutegravir, raltegravir]
 
 - between: [QUINOLONES, TETRACYCLINES]
   and: [BINDING_MINERALS, bismuth subsalicylate, lanthanum, sevelamer]
+  swallowed: [between, and]
   severity: moderate
   note: Minerals bind the antibiotic in the gut, so the infection may not clear.
   advice: Take them several hours apart. A pharmacist can give the exact gap.
@@ -58,6 +64,7 @@
 
 - between: [THYROID_HORMONES]
   and: [BINDING_MINERALS, orlistat, lanthanum, sevelamer]
+  swallowed: [between, and]
   severity: moderate
   note: Less thyroid hormone is absorbed when they are taken together.
   advice: Take them at least four hours apart.
@@ -65,6 +72,7 @@
 
 - between: [ORAL_BISPHOSPHONATES]
   and: [BINDING_MINERALS]
+  swallowed: [between, and]
   severity: moderate
   note: Minerals stop the bone medicine from being absorbed.
   advice: Take the bone tablet on waking with plain water, and the other later in the day.
@@ -72,6 +80,7 @@
 
 - between: [IRON_SALTS]
   and: [cefdinir, entacapone, levodopa, methyldopa]
+  swallowed: [between, and]
   severity: moderate
   note: Iron binds the other medicine, so less of it is absorbed.
   advice: Take them at least two hours apart.
@@ -79,6 +88,7 @@
 
 - between: [eltrombopag, penicillamine, baloxavir marboxil]
   and: [BINDING_MINERALS]
+  swallowed: [between, and]
   severity: moderate
   note: Minerals bind this medicine in the gut, so much less is absorbed.
   advice: Ask a pharmacist how many hours to leave between them.
@@ -86,6 +96,7 @@
 
 - between: [IRON_SALTS]
   and: [ANTACIDS, CALCIUM_SALTS, PROTON_PUMP_INHIBITORS, H2_BLOCKERS, zinc sulfate]
+  swallowed: [between]
   severity: minor
   note: Somewhat less iron is absorbed.
   advice: Take iron at another time of day, and mention it if your blood count is slow to rise.
@@ -111,6 +122,7 @@
     - riociguat
     - rosuvastatin
     - sotalol
+  swallowed: [between, and]
   severity: minor
   note: The antacid can interfere with how the other medicine is absorbed.
   advice: Take them at least two hours apart, or four for a malaria medicine.
@@ -132,6 +144,7 @@
     - ursodeoxycholate
     - valproate
     - warfarin
+  swallowed: [and]
   severity: moderate
   note: The binder traps other medicines in the gut.
   advice: Take the other medicine at least four hours before it.
@@ -139,6 +152,7 @@
 
 - between: [orlistat]
   and: [cyclosporine]
+  swallowed: [and]
   severity: major
   note: Much less cyclosporine is absorbed, and a transplant can be rejected.
   advice: Speak to your specialist before taking orlistat.
@@ -146,6 +160,7 @@
 
 - between: [orlistat]
   and: [VITAMIN_D, HIV_PROTEASE_INHIBITORS, amiodarone, efavirenz, tenofovir disoproxil, vitamin a, vitamin k1]
+  swallowed: [and]
   severity: moderate
   note: Orlistat can reduce how much is absorbed.
   advice: Ask a pharmacist before taking both. Vitamins are best taken at bedtime.
@@ -153,6 +168,7 @@
 
 - between: [psyllium]
   and: [THYROID_HORMONES, LITHIUM, carbamazepine, digoxin]
+  swallowed: [and]
   severity: minor
   note: Fibre can reduce how much is absorbed.
   advice: Take them at least two hours apart.
@@ -174,6 +190,7 @@
 
 - between: [colesevelam]
   and: [cyclosporine, PHENYTOINS, olmesartan]
+  swallowed: [and]
   severity: moderate
   note: Colesevelam can trap the other medicine in the gut.
   advice: Take the other medicine at least four hours earlier.
@@ -181,6 +198,7 @@
 
 - between: [quinapril]
   and: [TETRACYCLINES, QUINOLONES]
+  swallowed: [between, and]
   severity: moderate
   note: The magnesium in quinapril tablets can reduce how much antibiotic is absorbed.
   advice: Ask a pharmacist how far apart to take them.
@@ -195,6 +213,7 @@
 
 - between: [octreotide]
   and: [cyclosporine]
+  swallowed: [and]
   severity: major
   note: Less cyclosporine is absorbed, which has led to transplant rejection.
   advice: Ask your transplant team to check the level when octreotide starts or ends.
@@ -202,6 +221,7 @@
 
 - between: [fosfomycin]
   and: [metoclopramide]
+  swallowed: [between]
   severity: moderate
   note: The antibiotic is hurried through the gut, and less reaches the urine.
   advice: Ask a pharmacist about another anti-sickness medicine for that day.
@@ -209,6 +229,7 @@
 
 - between: [sodium polystyrene sulfonate]
   and: [LITHIUM, THYROID_HORMONES, PHENYTOINS, amlodipine, amoxicillin, digoxin, furosemide, metoprolol, warfarin]
+  swallowed: [and]
   severity: moderate
   note: The resin can trap the other medicine in the gut.
   advice: Take them at least three hours apart.
@@ -220,3 +241,34 @@
   note: Together they can make the blood too alkaline or block the bowel.
   advice: Ask your kidney team before taking any antacid or magnesium laxative.
   sources: [sodium polystyrene sulfonate]
+
+- between: [phenytoin]
+  and: [ANTACIDS, sucralfate]
+  swallowed: [between, and]
+  severity: moderate
+  note: Less phenytoin is absorbed, so seizures may return.
+  advice: Take them at different times of day, and ask whether the level should be checked.
+  sources: [phenytoin]
+
+- between: [CONTRACEPTIVE_HORMONES]
+  and: [colesevelam, tirzepatide]
+  swallowed: [between]
+  severity: moderate
+  note: Less of the pill may be absorbed, which makes it less reliable.
+  advice: Ask your prescriber about timing, or about a method that is not swallowed. Use condoms until then.
+  sources: [colesevelam, tirzepatide]
+
+- between: [deferasirox]
+  and: [aluminum hydroxide]
+  severity: major
+  note: Deferasirox can bind aluminium as well as iron, and its label rules the pair out.
+  advice: Ask a pharmacist for a heartburn remedy without aluminium.
+  sources: [deferasirox]
+
+- between: [sevelamer]
+  and: [CALCINEURIN_INHIBITORS]
+  swallowed: [and]
+  severity: moderate
+  note: The binder may lower the level of the immune medicine.
+  advice: Ask your specialist how far apart to take them.
+  sources: [sevelamer]

@@ -92,7 +92,6 @@
 
 - between: [PHENYTOINS]
   and:
-    - ANTACIDS
     - ciprofloxacin
     - esomeprazole
     - fluvastatin
@@ -101,7 +100,6 @@
     - methylphenidate
     - metronidazole
     - omeprazole
-    - sucralfate
     - tinidazole
   severity: moderate
   note: Phenytoin levels can move up or down.

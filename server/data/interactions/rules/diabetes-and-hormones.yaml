@@ -109,11 +109,11 @@
   sources: [mycophenolate mofetil, acitretin]
 
 - between: [CONTRACEPTIVE_HORMONES]
-  and: [HIV_PROTEASE_INHIBITORS, cobicistat, colesevelam, tirzepatide]
+  and: [HIV_PROTEASE_INHIBITORS, cobicistat]
   severity: moderate
   note: Hormone levels can change, and the pill may be less reliable.
   advice: Ask a pharmacist whether to add condoms, and for how long.
-  sources: [tirzepatide, ethinyl estradiol]
+  sources: [ethinyl estradiol]
 
 - between: [ethinyl estradiol]
   and: [glecaprevir, ombitasvir, paritaprevir]

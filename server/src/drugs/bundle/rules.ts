@@ -21,6 +21,8 @@ const writtenRule = z.strictObject({
   /** Without it, the rule holds for any two members of `between`. */
   and: memberList.optional(),
   except: memberList.optional(),
+  /** For what happens in the gut: the sides that count only when taken by mouth. */
+  swallowed: z.array(z.enum(['between', 'and'])).default([]),
   severity,
   note: z.string().min(20).max(500),
   advice: z.string().min(20).max(500),
@@ -32,6 +34,8 @@ export interface Rule {
   kind: RuleKind;
   first: string[];
   second: string[];
+  /** The ingredients that count only when taken by mouth. */
+  swallowed: string[];
   severity: Severity;
   note: string;
   advice: string;
@@ -48,13 +52,22 @@ export interface RulePair {
 
 const list = new Intl.ListFormat('en-GB');
 
-function toRule({ between, and = between, except = [], sources, ...words }: z.infer<typeof writtenRule>): Rule {
+function toRule(written: z.infer<typeof writtenRule>): Rule {
+  const { between, and = between, except = [], swallowed, sources, ...words } = written;
   const excepted = ingredientsIn(except);
   const side = (members: string[]): string[] => [...ingredientsIn(members)].filter((name) => !excepted.has(name));
+  const sides = { between: side(between), and: side(and) };
   const citedLabels = sources.filter((source) => !(source in SOURCE_NAMES));
   const names = otherSource.options.filter((source) => sources.includes(source)).map((source) => SOURCE_NAMES[source]);
   if (citedLabels.length > 0) names.unshift(`US labelling for ${list.format(citedLabels)}`);
-  return { ...words, first: side(between), second: side(and), citedLabels, source: names.join('; ') };
+  return {
+    ...words,
+    first: sides.between,
+    second: sides.and,
+    swallowed: swallowed.flatMap((name) => sides[name]),
+    citedLabels,
+    source: names.join('; '),
+  };
 }
 
 const breadth = (rule: Rule): number => rule.first.length * rule.second.length;

@@ -41,6 +41,23 @@ test.each([
   expect((await worstOf(one, other)).severity).toBe(severity);
 });
 
+test.each([
+  ['rilpivirine', 'omeprazole', 'major'],
+  ['cabotegravir-rilpivirine', 'omeprazole', null],
+  ['dolutegravir', 'calcium-carbonate', 'major'],
+  ['calcium-carbonate', 'cabotegravir-rilpivirine', null],
+  ['phenytoin', 'sucralfate', 'moderate'],
+  ['fosphenytoin', 'sucralfate', null],
+  ['ethinyl-estradiol-levonorgestrel', 'tirzepatide', 'moderate'],
+  ['ethinyl-estradiol-norelgestromin', 'tirzepatide', null],
+])('absorption matters only to what is swallowed: %s with %s is rated %s', async (one, other, severity) => {
+  expect((await worstOf(one, other)).severity).toBe(severity);
+});
+
+test('an injection keeps the interactions that do not happen in the gut', async () => {
+  expect((await worstOf('cabotegravir-rilpivirine', 'rifampin')).severity).toBe('major');
+});
+
 test('a finding says what can happen, what to do and where that comes from', async () => {
   expect((await worstOf('warfarin', 'ibuprofen')).findings).toMatchObject([
     {

@@ -26,6 +26,9 @@ function sameIngredient(ingredient: string, drugs: Drug[]): PairFinding {
   };
 }
 
+/** A label with a rare route, or none, may be for something swallowed. */
+const bypassesGut = ({ route }: Drug): boolean => route !== 'oral' && route !== 'other';
+
 /** What is known about each ingredient of one medicine with each of the other's, worst first. */
 export function findingsBetween(first: Drug, second: Drug, known: KnownPairs): PairFinding[] {
   const findings = first.ingredients.flatMap((one) =>
@@ -34,7 +37,10 @@ export function findingsBetween(first: Drug, second: Drug, known: KnownPairs): P
       // Two ingredients that one of the medicines already combines are meant to go together.
       if (first.ingredients.includes(other) || second.ingredients.includes(one)) return [];
       const pair = known.get(pairId(actingName(one, first.route), actingName(other, second.route)));
-      return pair ? { ...pair, ingredients: [one, other] } : [];
+      if (!pair) return [];
+      const escapes = (drug: Drug, ingredient: string): boolean =>
+        bypassesGut(drug) && pair.swallowed.includes(ingredient);
+      return escapes(first, one) || escapes(second, other) ? [] : { ...pair.finding, ingredients: [one, other] };
     }),
   );
   return findings.sort(worstFirst);

@@ -147,6 +147,12 @@ describe('a new medicine', () => {
     expect((await checkedWith('warfarin', 'meclofenamate')).severity).toBe('major');
   });
 
+  test('that is injected can still keep a tablet from being absorbed', async () => {
+    await importRecords(label('PANTOPRAZOLE SODIUM', { openfda: { route: ['INTRAVENOUS'] } }));
+
+    expect((await checkedWith('rilpivirine', 'pantoprazole injection')).severity).toBe('major');
+  });
+
   test('beyond the rules says that it could not be checked', async () => {
     await importRecords(label('ZORBAMYCIN'));
 
