@@ -13,7 +13,7 @@ doseFacts:
   - { label: Dose, value: One tablet }
   - { label: Taken, value: Once a day }
 interactions: Dofetilide must not be taken with it. Antacids, iron and calcium block it unless spaced apart. Rifampin and carbamazepine lower it, and it raises metformin.
-warnings: 'Fever, rash, vomiting, aching or breathlessness, especially two together, may be the allergy: call your team before the next dose. Report yellow skin or chest pain.'
+warnings: 'Fever, rash, vomiting, aching or breathlessness, especially two together, may be the allergy: call your team before the next dose. Report yellow skin or chest pain. It is not for anyone whose liver disease is more than mild.'
 pregnancy: Large studies of dolutegravir found no excess of spinal defects.
 breastfeeding: All three medicines enter milk, as HIV can; plan feeding with your team.
 pregnancyRisk: low

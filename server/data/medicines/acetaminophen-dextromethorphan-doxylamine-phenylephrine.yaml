@@ -13,7 +13,7 @@ doseFacts:
   - { label: One dose, value: 30 mL }
   - { label: Daily limit, value: 4 doses }
 interactions: Take nothing else that contains acetaminophen (paracetamol). It must not be used within two weeks of an MAO inhibitor. Ask first if you take warfarin, sedatives or antidepressants.
-warnings: Too much destroys the liver, so get help for an overdose even if you feel well. It causes drowsiness, and is not for younger children. Ask first with glaucoma or an enlarged prostate.
+warnings: Too much destroys the liver, so get help for an overdose even if you feel well. It causes drowsiness, and is not for younger children. Ask first with glaucoma or an enlarged prostate. Red or blistering skin needs urgent care.
 pregnancy: Plain acetaminophen is a better choice than a mixture with a decongestant.
 breastfeeding: It may make the baby sleepy and reduce your milk.
 pregnancyRisk: caution

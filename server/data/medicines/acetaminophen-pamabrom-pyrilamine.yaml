@@ -8,7 +8,7 @@ brands: [Pamprin Multi-Symptom, Premsyn PMS]
 setId: 6a945066-7714-45c0-9225-a921879f6a45
 isOverTheCounter: true
 uses: Eases the cramps, headache and bloating of a period.
-dosage: From age 12, take 2 caplets with water every 6 hours if needed, and no more than 6 in a day.
+dosage: From age 12, a dose is 2 caplets. Leave 6 hours between doses, and keep to 6 caplets a day.
 doseFacts:
   - { label: One dose, value: 2 caplets }
   - { label: Daily limit, value: 6 caplets }

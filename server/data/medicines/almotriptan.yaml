@@ -12,7 +12,7 @@ doseFacts:
   - { label: One dose, value: 6.25–12.5 mg }
   - { label: Daily limit, value: 25 mg }
 interactions: Leave a full day between it and any ergot medicine or other triptan. SSRI and SNRI antidepressants can cause serotonin syndrome with it, and ketoconazole raises its level.
-warnings: It narrows arteries, so heart disease, a past stroke, poor circulation or uncontrolled blood pressure rules it out. Chest pain, one-sided weakness or slurred speech is an emergency. Frequent use causes headaches of its own. Mention any sulfa allergy.
+warnings: It narrows arteries, so heart disease, a past stroke, poor circulation or uncontrolled blood pressure rules it out. Chest pain, one-sided weakness or slurred speech is an emergency. Frequent use causes headaches of its own. Mention any sulfa allergy. It is not for hemiplegic or basilar migraine.
 pregnancy: Far more is known about sumatriptan, which is usually preferred.
 breastfeeding: There is little information; ask whether a better-studied triptan would suit.
 pregnancyRisk: unknown

@@ -6,7 +6,7 @@ category: mental_health
 otherNames: []
 brands: [Asendin, Asendis]
 setId: a16297df-3158-48db-85e5-5cd506885556
-boxedWarning: Children, teenagers and young adults can become suicidal on antidepressants, most often early on or after a dose change. Get help the same day for such thoughts.
+boxedWarning: Children, teenagers and young adults can become suicidal on antidepressants, most often early on or after a dose change. Get help the same day for such thoughts. Children are not given this one.
 uses: Treats depression, including when it comes with anxiety or agitation.
 dosage: Adults usually begin with 50 mg two or three times a day and settle on 200 to 300 mg a day. No single dose should be above 300 mg.
 doseFacts:

@@ -13,9 +13,9 @@ doseFacts:
   - { label: How often, value: Twice a day }
 interactions: Ritonavir and cobicistat make the steroid build up in the body. Sedatives add to drowsiness.
 warnings: It can make you sleepy, and cause nosebleeds. Wait until the nose has healed after surgery, and report changes in your sight.
-pregnancy: Experience so far has shown no harm.
+pregnancy: The few reports show no harm, but more is known about a steroid spray alone.
 breastfeeding: There are no data on milk, though little is absorbed.
-pregnancyRisk: low
+pregnancyRisk: unknown
 breastfeedingRisk: unknown
 alcohol: Alcohol adds to any sleepiness.
 cautionWith: [weak_immune_system]

@@ -12,7 +12,7 @@ doseFacts:
   - { label: Usual start, value: 2.5/6.25 mg }
   - { label: Daily limit, value: 20/12.5 mg }
 interactions: Verapamil, diltiazem, digoxin and clonidine can slow the heart too far. Lithium builds up, and anti-inflammatories blunt it.
-warnings: Ending it suddenly can bring on angina. It is not for a very slow pulse, heart block, uncontrolled heart failure or a sulfonamide allergy. It can cause wheezing and hide low blood sugar.
+warnings: Ending it suddenly can bring on angina or a heart attack. It is not for a very slow pulse, heart block, uncontrolled heart failure, kidneys that make no urine or a sulfonamide allergy. It can cause wheezing and hide low blood sugar.
 pregnancy: It may slow the baby's growth and pulse, so ask about alternatives.
 breastfeeding: The diuretic passes into milk and may reduce the supply.
 pregnancyRisk: caution

@@ -12,7 +12,7 @@ dosage: The usual dose is 1 mg, which is one spray in one nostril. A second may 
 doseFacts:
   - { label: One dose, value: 1 mg }
 interactions: Benzodiazepines, sleeping tablets and gabapentin add to the effect on breathing. In someone taking another opioid regularly it can set off withdrawal.
-warnings: 'Slow breathing or being hard to wake is an overdose: give naloxone and call an ambulance. It is not for people with severe asthma or a blocked bowel. Keep it locked away, and do not drive after a dose.'
+warnings: If someone barely breathes or will not wake after a spray, call an ambulance and give naloxone. It is not for people with severe asthma or a blocked bowel. Keep it locked away, and do not drive after a dose.
 pregnancy: Regular use makes the baby dependent, so your maternity team needs to know.
 breastfeeding: Some enters milk. Unusual sleepiness or limpness in the baby is an emergency.
 pregnancyRisk: caution

@@ -12,8 +12,8 @@ dosage: The daily tablet is 16/12.5 mg, 32/12.5 mg or 32/25 mg, according to you
 interactions: Lithium builds up, and potassium can rise with spironolactone or supplements. Avoid ACE inhibitors and aliskiren, and limit anti-inflammatories.
 warnings: A sulfonamide allergy, or kidneys that make no urine, rules it out. Dehydration can cause fainting. A swollen throat or sudden eye pain is an emergency.
 pregnancy: It can damage the baby's kidneys, lungs and skull.
-breastfeeding: The diuretic enters milk, and better-studied medicines are preferred.
+breastfeeding: The diuretic enters milk, and the label advises against feeding on it. Ask for a better-studied medicine.
 pregnancyRisk: avoid
-breastfeedingRisk: caution
+breastfeedingRisk: avoid
 food: Salt substitutes add potassium, so ask first.
 cautionWith: [kidney_disease, liver_disease, diabetes]

@@ -7,7 +7,7 @@ otherNames: []
 brands: [Xcopri, Ontozry]
 setId: 565c2126-57ae-4e29-b443-723bbe7e2072
 uses: Controls focal seizures in adults.
-dosage: It starts at 12.5 mg once a day and climbs slowly to 200 mg. Never go faster than your schedule. The limit is 400 mg a day, or 200 mg with liver disease.
+dosage: It starts at 12.5 mg once a day and climbs slowly to 200 mg. Never go faster than your schedule. The limit is 400 mg a day, or 200 mg with mild or moderate liver disease. It is not advised when that is severe.
 doseFacts:
   - { label: First dose, value: 12.5 mg }
   - { label: Usual dose, value: 200 mg }

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Dose, value: One tablet }
   - { label: Taken, value: Once a day }
 interactions: Rifampin, phenobarbital, carbamazepine and St John's wort lower its levels. Thyroid doses may need to rise.
-warnings: Call an ambulance for signs of a stroke, heart attack or clot in the lung. Have unusual bleeding checked, and keep up breast screening. It is not for women who have had breast cancer, clots or liver disease.
+warnings: Call an ambulance for signs of a stroke, heart attack or clot in the lung. Have unusual bleeding checked, and keep up breast screening. It is not for women who have had breast or another oestrogen-driven cancer, clots, a stroke or a heart attack, or who have liver disease, a clotting disorder or unexplained vaginal bleeding.
 pregnancy: It should not be taken once a pregnancy is known.
 breastfeeding: It passes into milk and can lessen it.
 pregnancyRisk: avoid

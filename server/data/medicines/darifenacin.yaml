@@ -7,7 +7,7 @@ otherNames: []
 brands: [Enablex, Emselex]
 setId: 28ed5b58-46dd-4140-a877-4b422f780a94
 uses: Reduces the urgency, frequency and leaks of an overactive bladder.
-dosage: Swallow 7.5 mg whole once a day. After two weeks it may be raised to 15 mg, except with moderate liver disease.
+dosage: Swallow 7.5 mg whole once a day. After two weeks it may be raised to 15 mg, except with moderate liver disease. Severe liver disease calls for another medicine.
 doseFacts:
   - { label: Usual start, value: 7.5 mg }
   - { label: Daily limit, value: 15 mg }

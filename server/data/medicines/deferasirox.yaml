@@ -13,10 +13,10 @@ doseFacts:
   - { label: Usual start, value: 14 mg/kg }
   - { label: Taken, value: Once a day }
 interactions: It raises theophylline, tizanidine, repaglinide and busulfan, and may weaken hormonal contraception. Rifampin, phenytoin and cholestyramine lower it. Blood thinners and anti-inflammatories add to the bleeding risk.
-warnings: Black stools, much less urine, yellow skin or a blistering rash needs urgent care. Call your team during vomiting or diarrhoea, especially in a child. Hearing and sight are checked yearly.
+warnings: Black stools, much less urine, yellow skin or a blistering rash needs urgent care. Call your team during vomiting or diarrhoea, especially in a child. Hearing and sight are checked yearly. It is not for people with poor kidney function, very low platelets, advanced cancer or high-risk myelodysplasia, or who are very frail.
 pregnancy: It harmed the young of animals, so your specialist will want to review it.
 breastfeeding: Breastfeeding is not advised, as the baby could be seriously affected.
 pregnancyRisk: caution
 breastfeedingRisk: avoid
-food: Take it on an empty stomach or with a light, low-fat meal.
+food: Have it before eating, or with no more than a small, low-fat meal.
 cautionWith: [kidney_disease, liver_disease, stomach_ulcer, cancer]

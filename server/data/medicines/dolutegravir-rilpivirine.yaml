@@ -11,7 +11,7 @@ dosage: Take one 50/25 mg tablet a day with a meal.
 doseFacts:
   - { label: Dose, value: One tablet }
   - { label: Taken, value: Once a day }
-interactions: Dofetilide, omeprazole and its relatives, rifampin, several seizure medicines and St John's wort must not be taken with it. Antacids, iron and calcium need spacing, and metformin levels rise.
+interactions: Dofetilide, omeprazole and its relatives, rifampin, several seizure medicines, repeated dexamethasone and St John's wort must not be taken with it. Antacids, iron and calcium need spacing, and metformin levels rise.
 warnings: Get prompt care for a rash with fever, yellow skin, or depression and thoughts of suicide.
 pregnancy: Birth studies are reassuring, though the viral load needs closer checks.
 breastfeeding: Dolutegravir enters milk, and HIV can too, so decide with your team.

@@ -7,7 +7,7 @@ otherNames: []
 brands: [Jalyn, Combodart, Duodart, Urimax D]
 setId: aab9a2d4-5328-40f3-986f-e7753a928bc0
 uses: Shrinks an enlarged prostate and eases the flow of urine.
-dosage: Swallow one capsule whole, about 30 minutes after the same meal each day.
+dosage: Choose one daily meal, and swallow a capsule whole about 30 minutes after it.
 doseFacts:
   - { label: Dose, value: One capsule }
   - { label: Taken, value: Once a day }

@@ -8,7 +8,7 @@ brands: [Promacta, Revolade, Alvaiz]
 setId: 7714a0ed-34bb-46e6-a0a5-b363908b22c2
 boxedWarning: It can seriously damage the liver, particularly in people being treated for hepatitis C. Liver tests are needed throughout.
 uses: Raises a low platelet count in immune thrombocytopenia, hepatitis C and severe aplastic anaemia.
-dosage: For immune thrombocytopenia from age 6, it starts at 50 mg once a day, or 25 mg with East Asian ancestry or liver disease. Counts guide the dose, up to 75 mg.
+dosage: For immune thrombocytopenia from age 6, it starts at 50 mg once a day, or 25 mg with East or Southeast Asian ancestry or liver disease. Counts guide the dose, up to 75 mg. Alvaiz has different strengths, and these figures do not apply to it.
 doseFacts:
   - { label: Usual start, value: 50 mg }
   - { label: Taken, value: Once a day }

@@ -12,7 +12,7 @@ doseFacts:
   - { label: Usual start, value: 400 mg }
   - { label: Daily limit, value: '1,600 mg' }
 interactions: It makes hormonal contraception unreliable. Carbamazepine, phenytoin and phenobarbital lower its level, and it is not taken with its close relative oxcarbazepine.
-warnings: A rash with fever, blisters or swelling is an emergency. Headache, nausea and confusion can mean low sodium. Report thoughts of suicide, and never end it abruptly.
+warnings: A rash with fever, blisters or swelling is an emergency. Headache, nausea and confusion can mean low sodium. Report thoughts of suicide, and never end it abruptly. An allergy to oxcarbazepine rules it out.
 pregnancy: It caused harm in animals. Keep taking it, and see your specialist soon.
 breastfeeding: It is present in milk, with unknown effects.
 pregnancyRisk: caution

@@ -12,7 +12,7 @@ doseFacts:
   - { label: Usual start, value: 5 mcg }
   - { label: How often, value: Twice a day }
 interactions: Insulin and sulfonylureas can cause lows with it. It slows the uptake of tablets, and can raise the INR on warfarin.
-warnings: Severe belly pain may be the pancreas or gallbladder. Lasting vomiting can injure the kidneys, and unusual bruising needs a blood count. Tell the anaesthetist before any operation, and never share a pen.
+warnings: Severe belly pain may be the pancreas or gallbladder. Lasting vomiting can injure the kidneys, and unusual bruising needs a blood count. Tell the anaesthetist before any operation, and never share a pen. If it has ever lowered your platelets, it must not be used again.
 pregnancy: Experience is limited, and insulin is the usual choice.
 breastfeeding: It has not been studied in nursing mothers.
 pregnancyRisk: unknown

@@ -7,7 +7,7 @@ otherNames: []
 brands: [Toviaz]
 setId: 1d3fdfcf-7406-4be0-90e9-b10c9257bf69
 uses: Calms an overactive bladder, so that you go less often and leak less.
-dosage: Adults swallow 4 mg whole once a day, rising to 8 mg if needed.
+dosage: Adults swallow 4 mg whole once a day, rising to 8 mg if needed. Severe kidney disease keeps it at 4 mg.
 doseFacts:
   - { label: Usual start, value: 4 mg }
   - { label: Daily limit, value: 8 mg }

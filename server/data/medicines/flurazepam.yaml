@@ -8,7 +8,7 @@ brands: [Dalmane, Dalmadorm]
 setId: 8f476891-1346-4e8c-ac1b-f8cbdc64f5a1
 boxedWarning: With opioids it can stop your breathing. It can be addictive, and ending it suddenly after regular use can cause seizures.
 uses: Treats insomnia for a short time.
-dosage: The bedtime dose is 15 mg for women and older people, and 15 or 30 mg for men.
+dosage: At bedtime, women start on 15 mg and men on 15 or 30 mg. Older or frail people stay on 15 mg.
 doseFacts:
   - { label: At bedtime, value: 15–30 mg }
 interactions: Opioids are the greatest danger. Other sleeping tablets, antihistamines and seizure medicines add to the sedation.

@@ -18,4 +18,4 @@ pregnancy: Studies are few, but controlled asthma matters more, so ask before ch
 breastfeeding: It has not been measured in human milk.
 pregnancyRisk: caution
 breastfeedingRisk: unknown
-cautionWith: [heart_disease, high_blood_pressure, diabetes, thyroid_disease, epilepsy]
+cautionWith: [heart_disease, high_blood_pressure, diabetes, thyroid_disease, epilepsy, asthma]

@@ -4,7 +4,7 @@ route: oral
 class: Loop diuretic (water tablet)
 category: heart
 otherNames: [frusemide]
-brands: [Lasix, Frusol, Uremide, Frusenex, Seguril]
+brands: [Lasix, Frusol, Uremide, Frusenex, Seguril, Urex]
 setId: 01a5f094-b473-4e46-9e61-69d5ec6dd766
 boxedWarning: Too much can drain the body of water and salts to a dangerous degree, so the dose has to be tailored and supervised.
 uses: Clears fluid that builds up in heart failure, liver disease or kidney disease. It can also lower blood pressure.

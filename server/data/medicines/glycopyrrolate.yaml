@@ -12,7 +12,7 @@ doseFacts:
   - { label: Usual start, value: 1 mg }
   - { label: Daily limit, value: 8 mg }
 interactions: Tricyclics and other drying medicines add to its effects. Potassium chloride tablets can ulcerate the slowed gut.
-warnings: It stops you sweating, so heat can make you collapse. It is not for people with glaucoma, myasthenia, or a blocked bladder or bowel. Older people are prone to confusion and falls on it.
+warnings: It stops you sweating, so heat can make you collapse. It is not for people with glaucoma, myasthenia, an enlarged prostate, a blocked bladder, a blocked or paralysed gut, a bleeding ulcer or active colitis. Older people are prone to confusion and falls on it.
 pregnancy: Almost nothing has been published, good or bad.
 breastfeeding: It may dry up the milk supply, and has not been studied in babies.
 pregnancyRisk: unknown

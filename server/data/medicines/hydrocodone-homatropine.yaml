@@ -6,7 +6,7 @@ category: allergy_and_colds
 otherNames: []
 brands: [Hycodan, Hydromet]
 setId: 320ff639-9854-407b-9bbd-a035c4f173e1
-boxedWarning: It is addictive and can stop breathing, particularly with alcohol, sedatives or a mismeasured dose. One dose can kill a child. Long use in pregnancy causes withdrawal in the baby.
+boxedWarning: It is addictive and can stop breathing, particularly with alcohol, sedatives or a mismeasured dose. One dose can kill a child. Long use in pregnancy causes withdrawal in the baby. Starting a medicine such as clarithromycin or ketoconazole, or ending rifampin, can cause a fatal overdose.
 uses: Suppresses a cough in adults. It is not for anyone under 18.
 dosage: Take one tablet or 5 mL every 4 to 6 hours if needed, and no more than six tablets or 30 mL in a day. Measure with a syringe, never a kitchen spoon.
 doseFacts:

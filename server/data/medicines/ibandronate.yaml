@@ -12,7 +12,7 @@ doseFacts:
   - { label: Dose, value: 150 mg }
   - { label: Taken, value: Once a month }
 interactions: Calcium, iron and antacids stop it being absorbed. Aspirin and anti-inflammatories add to stomach irritation.
-warnings: Pain on swallowing or new heartburn may be an ulcer in the gullet. Report jaw or thigh pain, and tell your dentist. It is unsuitable with low calcium, severe kidney disease or a narrowed gullet.
+warnings: Pain on swallowing or new heartburn may be an ulcer in the gullet. Report jaw or thigh pain, and tell your dentist. It is unsuitable with low calcium, severe kidney disease or a narrowed gullet, or if you cannot stay upright for an hour.
 pregnancy: It is not meant for women who could be pregnant, and stays in bone for years.
 breastfeeding: Nothing is known about its use while feeding.
 pregnancyRisk: avoid

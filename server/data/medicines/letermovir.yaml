@@ -11,7 +11,7 @@ dosage: Adults take 480 mg once a day, or 240 mg if they are on cyclosporine, un
 doseFacts:
   - { label: Adults, value: 480 mg }
   - { label: Taken, value: Once a day }
-interactions: Pimozide and ergot medicines must not be taken with it. It raises statins, tacrolimus and sirolimus, and lowers voriconazole and warfarin. Rifampin, carbamazepine and St John's wort can make it fail.
+interactions: Pimozide and ergot medicines must not be taken with it, nor simvastatin or pitavastatin if you are on cyclosporine. It raises statins, tacrolimus and sirolimus, and lowers voriconazole and warfarin. Rifampin, carbamazepine and St John's wort can make it fail.
 warnings: Its main danger lies in interactions, so have the transplant team check every new medicine, and the doses again when it ends.
 pregnancy: High doses caused malformations in rats, and there are no human data.
 breastfeeding: It has not been studied in human milk.

@@ -12,7 +12,7 @@ dosage: Take 20 mg once a day for 2 days, then 40 mg. It can rise to 120 mg, or 
 doseFacts:
   - { label: Usual range, value: 40–120 mg }
   - { label: Taken, value: Once a day }
-interactions: MAO inhibitors, linezolid included, must not overlap with it. Tramadol, triptans and St John's wort risk serotonin syndrome, and anti-inflammatories or blood thinners risk bleeding. Ketoconazole and clarithromycin raise its level.
+interactions: It must not start within two weeks of an MAO inhibitor or during linezolid, and a week must pass before an MAO inhibitor follows it. Serotonin can build up dangerously with tramadol, triptans or St John's wort. Bleeding is likelier on aspirin, ibuprofen or a blood thinner. Ketoconazole and clarithromycin raise its level.
 warnings: It can raise blood pressure and pulse, and make it hard to pass urine. Fever with agitation and twitching, or a painful eye, is an emergency. Come off it gradually.
 pregnancy: Late use can add to bleeding at birth and unsettle the newborn. Review it with your prescriber.
 breastfeeding: Little is known; watch the baby for fussiness or poor feeding.

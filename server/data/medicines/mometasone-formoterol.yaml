@@ -17,4 +17,4 @@ pregnancy: It is little studied, but uncontrolled asthma is the greater danger. 
 breastfeeding: It has not been measured in milk.
 pregnancyRisk: caution
 breastfeedingRisk: unknown
-cautionWith: [heart_disease, diabetes, weak_immune_system]
+cautionWith: [heart_disease, diabetes, weak_immune_system, high_blood_pressure, thyroid_disease, epilepsy]

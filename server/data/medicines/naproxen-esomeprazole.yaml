@@ -12,8 +12,8 @@ dosage: Adults swallow one 375/20 mg or 500/20 mg tablet whole twice a day, at l
 doseFacts:
   - { label: Dose, value: One tablet }
   - { label: How often, value: Twice a day }
-interactions: It weakens clopidogrel and rilpivirine, and raises lithium and methotrexate. Blood thinners and other anti-inflammatories add to bleeding.
-warnings: Get emergency care for chest pain, slurred speech, black stools, wheezing or a severe rash. It is avoided in kidney disease. Long use can lower magnesium and vitamin B12.
+interactions: It must not be taken with rilpivirine tablets. It weakens clopidogrel, and raises lithium and methotrexate. Blood thinners and other anti-inflammatories add to bleeding.
+warnings: Get emergency care for chest pain, slurred speech, black stools, wheezing or a severe rash. It is avoided in kidney disease. Long use can lower magnesium and vitamin B12. Anyone who has had asthma or hives from aspirin or a similar painkiller must not take it.
 pregnancy: From about 20 weeks it can harm the baby's kidneys, and later the heart.
 breastfeeding: Naproxen lingers in milk, so ibuprofen is usually preferred.
 pregnancyRisk: avoid

@@ -7,7 +7,7 @@ otherNames: []
 brands: [Ofev, Vargatef]
 setId: 0e12f080-fcb4-465f-b988-4fa2c79f49aa
 uses: Slows pulmonary fibrosis and other lung diseases that keep scarring.
-dosage: Swallow 150 mg with food about every 12 hours. Mild liver disease or side effects bring it down to 100 mg. Its use in cancer has another schedule.
+dosage: Swallow 150 mg with food about every 12 hours. Mild liver disease or side effects bring it down to 100 mg, and it is not advised in worse liver disease. Its use in cancer has another schedule.
 doseFacts:
   - { label: Adults, value: 150 mg }
   - { label: How often, value: Twice a day }

@@ -13,7 +13,7 @@ doseFacts:
   - { label: Taken, value: Once a day }
   - { label: Daily limit, value: 40/25 mg }
 interactions: Take it four hours before colesevelam. It raises lithium, and should not be paired with aliskiren or an ACE inhibitor. Anti-inflammatories put the kidneys at risk.
-warnings: Long-lasting diarrhoea with weight loss can be caused by it, even after years. Sudden trouble with your sight needs emergency care. Kidney function and salts are monitored.
+warnings: Long-lasting diarrhoea with weight loss can be caused by it, even after years. Sudden trouble with your sight needs emergency care. Kidney function and salts are monitored. It is not for people who pass no urine.
 pregnancy: It lowers the fluid around the baby and can cause kidney failure.
 breastfeeding: The label advises choosing between it and breastfeeding.
 pregnancyRisk: avoid

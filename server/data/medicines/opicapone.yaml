@@ -7,7 +7,7 @@ otherNames: []
 brands: [Ongentys]
 setId: a511a531-112e-43f8-a43f-5334b0efe979
 uses: Makes levodopa last longer in Parkinson's disease, reducing "off" time.
-dosage: Take 50 mg at bedtime, or 25 mg with moderate liver disease.
+dosage: Take 50 mg at bedtime, or 25 mg with moderate liver disease. It is avoided when liver disease is severe.
 doseFacts:
   - { label: Adults, value: 50 mg }
   - { label: Taken, value: At bedtime }

@@ -10,7 +10,7 @@ boxedWarning: It can cause a fatal allergic reaction, so preventive medicines ar
 uses: Treats ovarian, breast and lung cancer, and Kaposi's sarcoma.
 dosage: It is given by drip in a dose that goes by body size, after a steroid and antihistamines.
 interactions: Clopidogrel, gemfibrozil, azole antifungals and ritonavir raise its level. Rifampin and carbamazepine lower it.
-warnings: Say at once if you flush or feel breathless during the drip. A fever afterwards is an emergency. Report numb or burning hands and feet.
+warnings: Say at once if you flush or feel breathless during the drip. A fever afterwards is an emergency. Report numb or burning hands and feet. A past reaction to it, or to the castor oil that it is mixed with, rules it out.
 pregnancy: It can harm an unborn baby, so avoid conceiving.
 breastfeeding: Breastfeeding has to pause for the whole course.
 pregnancyRisk: avoid

@@ -7,7 +7,7 @@ otherNames: []
 brands: [Qsymia]
 setId: 40dd5602-53da-45ac-bb4b-15789aba40f9
 uses: Helps with long-term weight loss, together with diet and exercise.
-dosage: 'Take it in the morning: 3.75/23 mg for 14 days, then 7.5/46 mg. After 12 weeks it may be stepped up to 15/92 mg.'
+dosage: 'Take it in the morning: 3.75/23 mg for 14 days, then 7.5/46 mg. After 12 weeks it may be stepped up to 15/92 mg, unless you have more than mild kidney or liver disease.'
 doseFacts:
   - { label: Usual dose, value: 7.5/46 mg }
   - { label: Daily limit, value: 15/92 mg }
@@ -19,4 +19,12 @@ pregnancyRisk: avoid
 breastfeedingRisk: avoid
 alcohol: Alcohol worsens the dizziness and poor concentration.
 cautionWith:
-  [thyroid_disease, depression_or_anxiety, kidney_disease, liver_disease, heart_disease, high_blood_pressure, epilepsy]
+  - thyroid_disease
+  - depression_or_anxiety
+  - kidney_disease
+  - liver_disease
+  - heart_disease
+  - high_blood_pressure
+  - epilepsy
+  - heart_failure
+  - stroke

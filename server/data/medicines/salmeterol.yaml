@@ -17,4 +17,4 @@ pregnancy: Studies have not found a risk of birth defects, and well-controlled a
 breastfeeding: Blood levels after inhaling are low, so little should reach the milk.
 pregnancyRisk: low
 breastfeedingRisk: low
-cautionWith: [heart_disease]
+cautionWith: [heart_disease, asthma]

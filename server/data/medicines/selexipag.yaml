@@ -7,7 +7,7 @@ otherNames: []
 brands: [Uptravi]
 setId: a7a23b87-f892-4e2c-8e2e-ebf841220f90
 uses: Delays the worsening of pulmonary arterial hypertension.
-dosage: Adults start on 200 mcg twice a day, and step up weekly as far as they can tolerate, to 1,600 mcg twice a day at most.
+dosage: Adults start on 200 mcg twice a day, and step up weekly as far as they can tolerate, to 1,600 mcg twice a day at most. With moderate liver disease it is taken only once a day.
 doseFacts:
   - { label: Usual start, value: 200 mcg }
   - { label: How often, value: Twice a day }

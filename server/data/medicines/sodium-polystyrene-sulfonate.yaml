@@ -11,7 +11,7 @@ dosage: Adults take 15 g one to four times a day, sitting upright. Keep it at le
 doseFacts:
   - { label: One dose, value: 15 g }
 interactions: It binds many medicines, lithium and thyroid hormone among them. Sorbitol adds to bowel injury, and magnesium antacids or laxatives upset the blood's acid balance.
-warnings: It can destroy part of the bowel. Constipation, severe belly pain or bloody stools needs urgent care. It adds a lot of sodium, and is not for newborns or a blocked bowel.
+warnings: It can destroy part of the bowel. Constipation, severe belly pain or bloody stools needs urgent care. It adds a lot of sodium, and is not for newborns, a blocked bowel or potassium that is already low.
 pregnancy: It has not been studied, although it is not absorbed.
 breastfeeding: The label has no data on breastfeeding.
 pregnancyRisk: unknown

@@ -11,7 +11,7 @@ dosage: It is one injection into a vein, of 30 to 50 mg by weight, given as earl
 doseFacts:
   - { label: Single dose, value: 30–50 mg }
 interactions: Blood thinners and antiplatelet medicines add to the bleeding, so staff must know what you take.
-warnings: It can cause fatal bleeding, including in the brain. Tell the team about any past stroke, recent surgery or head injury, or bleeding disorder.
+warnings: It can cause fatal bleeding, including in the brain. Tell the team about any past stroke, brain tumour or aneurysm, recent surgery or head injury, bleeding problem or very high blood pressure, since these can rule it out.
 pregnancy: Bleeding is a greater risk, but it may still be given to save a life.
 breastfeeding: It has not been studied in milk.
 pregnancyRisk: caution

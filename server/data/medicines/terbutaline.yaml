@@ -8,7 +8,7 @@ brands: [Brethine, Bricanyl]
 setId: 0a95bc4f-34d3-4b5e-841b-6839e1c1e0c7
 boxedWarning: The tablets must not be used to hold off early labour. Mothers have had fatal heart and lung complications.
 uses: Prevents and relieves wheezing in asthma, bronchitis and emphysema.
-dosage: Adults take 2.5 or 5 mg three times a day, about six hours apart, and no more than 15 mg a day. From 12 to 15 years it is 2.5 mg each time. The inhaler is dosed differently.
+dosage: Adults take 2.5 or 5 mg three times a day, about six hours apart, and no more than 15 mg a day. From 12 to 15 years it is 2.5 mg each time and 7.5 mg a day at most; younger children do not take it. The inhaler is dosed differently.
 doseFacts:
   - { label: Adults, value: 2.5–5 mg }
   - { label: Daily limit, value: 15 mg }

@@ -6,7 +6,7 @@ category: immune_system
 otherNames: []
 brands: [Aubagio]
 setId: cbf32b27-e63a-4544-9c1f-6564e82200e5
-boxedWarning: It can cause liver failure, so blood tests are monthly at first. It can also cause birth defects, and needs reliable contraception.
+boxedWarning: It can cause liver failure, so severe liver disease rules it out and blood tests are monthly at first. It can also cause birth defects, and needs reliable contraception.
 uses: Reduces relapses in multiple sclerosis.
 dosage: Take 7 or 14 mg once a day, with or without food.
 doseFacts:

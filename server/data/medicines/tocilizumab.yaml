@@ -8,7 +8,7 @@ brands: [Actemra, RoActemra, Tyenne, Avtozma]
 setId: 581c288f-8015-40ef-a4c3-683c96db193d
 boxedWarning: It can lead to fatal infections, including tuberculosis, for which you are tested first.
 uses: Treats rheumatoid arthritis, giant cell arteritis and some childhood arthritis.
-dosage: For rheumatoid arthritis, 162 mg is injected under the skin every week or every other week, or 4 to 8 mg per kg is given by drip every 4 weeks.
+dosage: For rheumatoid arthritis, 162 mg is injected under the skin every other week, or weekly if you weigh 100 kg or more or it is not working. Otherwise, 4 to 8 mg per kg is given by drip every 4 weeks.
 doseFacts:
   - { label: Under the skin, value: 162 mg }
 interactions: Avoid other biologics and live vaccines. As inflammation settles, warfarin, statins and contraceptive pills can be cleared faster.
@@ -17,4 +17,5 @@ pregnancy: The evidence is not enough to rate it, and it crosses the placenta la
 breastfeeding: The label has no information on milk.
 pregnancyRisk: unknown
 breastfeedingRisk: unknown
+isWeekly: true
 cautionWith: [weak_immune_system, liver_disease, stomach_ulcer]

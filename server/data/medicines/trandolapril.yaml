@@ -15,8 +15,8 @@ doseFacts:
 interactions: Sacubitril must not be taken with it, and aliskiren or a sartan is best avoided. Potassium and spironolactone raise potassium, anti-inflammatories strain the kidneys, and lithium accumulates.
 warnings: Call an ambulance if your face, tongue or throat swells; a history of such swelling rules it out. Dehydration can make you faint and harm the kidneys.
 pregnancy: Another medicine is needed, because this one stops the baby's kidneys working.
-breastfeeding: It has not been studied in human milk.
+breastfeeding: Its level in milk is unknown, so enalapril is usually chosen, above all for a newborn.
 pregnancyRisk: avoid
-breastfeedingRisk: unknown
+breastfeedingRisk: caution
 food: Avoid potassium-based salt unless your prescriber agrees.
 cautionWith: [kidney_disease, liver_disease]

@@ -14,5 +14,5 @@ warnings: Report breathlessness, a cough, swollen ankles or quick weight gain st
 pregnancy: It dries up the fluid around the baby. Use contraception until seven months after the last dose.
 breastfeeding: It has not been measured in milk, and stays in the body for months.
 pregnancyRisk: avoid
-breastfeedingRisk: unknown
+breastfeedingRisk: caution
 cautionWith: [heart_failure, heart_disease, copd]

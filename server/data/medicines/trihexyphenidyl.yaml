@@ -11,7 +11,7 @@ dosage: It starts at 1 mg a day and rises by 2 mg every few days. Most people se
 doseFacts:
   - { label: Usual daily total, value: 6–10 mg }
 interactions: Tricyclics, MAO inhibitors and antihistamines intensify its drying effects, and sedatives its drowsiness.
-warnings: Blurred sight or eye pain may be glaucoma, which can blind. It makes heat stroke likelier, and can confuse older people. Ending it abruptly can cause fever and rigidity.
+warnings: Blurred sight or eye pain may be glaucoma, which can blind. It makes heat stroke likelier, and can confuse older people. Ending it abruptly can cause fever and rigidity. It must not be taken with narrow-angle glaucoma.
 pregnancy: Its effects on the baby have not been studied.
 breastfeeding: It may reduce milk, and its level there is unknown.
 pregnancyRisk: unknown

@@ -7,7 +7,7 @@ otherNames: [zoledronate]
 brands: [Reclast, Aclasta, Zometa]
 setId: bf5f96d4-f87c-4968-bed0-a4b5e77f4162
 uses: Treats and prevents osteoporosis, and treats Paget's disease. Another strength protects bones in cancer.
-dosage: For osteoporosis, 5 mg is dripped into a vein over at least 15 minutes, once a year. Drink well beforehand. Cancer schedules differ.
+dosage: 'A dose of 5 mg is dripped into a vein over at least 15 minutes: once a year to treat osteoporosis, or every 2 years to prevent it. Drink well beforehand. Cancer schedules differ.'
 doseFacts:
   - { label: Osteoporosis, value: 5 mg }
   - { label: Given, value: Once a year }
