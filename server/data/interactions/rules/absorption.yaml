@@ -38,6 +38,7 @@
     - posaconazole
     - rilpivirine
     - velpatasvir
+    - pazopanib
   and: [PROTON_PUMP_INHIBITORS, H2_BLOCKERS, ANTACIDS]
   swallowed: [between]
   severity: moderate
@@ -144,6 +145,7 @@
     - ursodeoxycholate
     - valproate
     - warfarin
+    - teriflunomide
   swallowed: [and]
   severity: moderate
   note: The binder traps other medicines in the gut.

@@ -258,3 +258,10 @@
   note: Deferasirox can ulcerate the gut, and the other medicine makes a serious bleed likelier.
   advice: Ask your specialist before taking both. Black stools or vomiting blood is an emergency.
   sources: [deferasirox]
+
+- between: [icosapent ethyl]
+  and: [aspirin]
+  severity: minor
+  note: Bruising and bleeding are slightly more common.
+  advice: They are often prescribed together. Mention any unusual bleeding.
+  sources: [icosapent ethyl]

@@ -331,3 +331,17 @@
   note: Chemotherapy can lower the level of the seizure medicine.
   advice: Ask for a blood level during and after each course.
   sources: [cisplatin, phenytoin]
+
+- between: [VMAT2_INHIBITORS]
+  and: [reserpine]
+  severity: major
+  note: Both empty the nerves of their messengers, which can cause deep depression and stiffness.
+  advice: Speak to your specialist first, as weeks must pass between them.
+  sources: [deutetrabenazine]
+
+- between: [cenobamate]
+  and: [lamotrigine]
+  severity: moderate
+  note: Lamotrigine levels fall, and seizures may break through.
+  advice: Ask your specialist whether its dose should rise.
+  sources: [cenobamate]

@@ -90,7 +90,7 @@
   sources: [simvastatin]
 
 - between: [STATINS]
-  and: [daptomycin, ledipasvir, niacin, velpatasvir, letermovir, bempedoic acid]
+  and: [daptomycin, ledipasvir, niacin, velpatasvir, letermovir]
   severity: moderate
   note: Muscle damage is somewhat likelier.
   advice: Report muscle pain or weakness that you cannot explain.
@@ -138,3 +138,17 @@
   note: Rosuvastatin can build up enough to break down muscle.
   advice: Ask about another statin for the length of your hepatitis treatment.
   sources: [ledipasvir]
+
+- between: [pravastatin]
+  and: [bempedoic acid]
+  severity: moderate
+  note: Pravastatin levels rise, which makes muscle damage likelier at high doses.
+  advice: Ask a pharmacist whether your pravastatin dose is low enough for this pair.
+  sources: [bempedoic acid]
+
+- between: [pitavastatin]
+  and: [letermovir]
+  severity: major
+  note: Pitavastatin builds up and can damage muscle, above all if you also take cyclosporine.
+  advice: Ask your transplant team about another statin.
+  sources: [letermovir]

@@ -420,3 +420,10 @@
   note: One medicine slows the removal of the other enough that its usual dose is too much.
   advice: Ask your specialist for the reduced schedule before taking both.
   sources: [ivacaftor, deflazacort]
+
+- between: [nintedanib]
+  and: [erythromycin]
+  severity: moderate
+  note: Nintedanib levels can rise, worsening diarrhoea and nausea.
+  advice: Tell your lung specialist about the antibiotic.
+  sources: [nintedanib]

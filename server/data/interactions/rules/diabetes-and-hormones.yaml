@@ -221,11 +221,11 @@
   sources: [repaglinide]
 
 - between: [CONTRACEPTIVE_HORMONES]
-  and: [clobazam]
+  and: [clobazam, deferasirox]
   severity: moderate
   note: Clobazam can make hormonal contraception less reliable.
   advice: Use a non-hormonal method as well, and ask your prescriber for how long.
-  sources: [clobazam]
+  sources: [clobazam, deferasirox]
 
 - between: [sugammadex]
   and: [CONTRACEPTIVE_HORMONES, medroxyprogesterone]
@@ -233,3 +233,10 @@
   note: Sugammadex binds the hormone, much as if a pill had been missed.
   advice: Use condoms as well for seven days after the operation.
   sources: [sugammadex]
+
+- between: [carboprost]
+  and: [methylergonovine, misoprostol, oxytocin]
+  severity: major
+  note: Each strengthens the contractions that the other causes.
+  advice: Maternity teams give them in turn for heavy bleeding after birth, under close watch.
+  sources: [carboprost]

@@ -288,9 +288,25 @@
   advice: Ask your prescriber for a blood level when rifampin starts and stops.
   sources: [carbamazepine]
 
-- between: [lemborexant, venetoclax, flibanserin, abemaciclib, letermovir, olaparib, pimavanserin, zanubrutinib]
+- between:
+    - lemborexant
+    - venetoclax
+    - flibanserin
+    - abemaciclib
+    - letermovir
+    - olaparib
+    - pimavanserin
+    - zanubrutinib
+    - deflazacort
   and: [CYP3A4_INDUCERS]
   severity: major
   note: The liver clears one of these so fast that it may do nothing, and its label says to avoid the pair.
   advice: Ask your prescriber about an alternative before taking both.
   sources: [lemborexant, venetoclax, flibanserin]
+
+- between: [deferasirox]
+  and: [ritonavir]
+  severity: major
+  note: Deferasirox may be cleared too fast to remove enough iron.
+  advice: Ask your specialist about an alternative, or a higher dose with iron tests.
+  sources: [deferasirox]

@@ -166,6 +166,8 @@
     - velpatasvir
     - nifedipine
     - valbenazine
+    - isavuconazonium
+    - lenalidomide
   severity: moderate
   note: Digoxin levels can rise.
   advice: Your prescriber may check the level. Report sickness, confusion or changed vision.
@@ -219,3 +221,10 @@
   note: The pair has caused high potassium and collapse of the circulation, chiefly when dantrolene is injected.
   advice: Ask your prescriber about an alternative, and tell any anaesthetist.
   sources: [dantrolene]
+
+- between: [ceritinib, crizotinib]
+  and: [S1P_MODULATORS, clonidine]
+  severity: major
+  note: Both slow the pulse, and together they can make you faint.
+  advice: Ask your cancer team about an alternative, or about checks of your pulse and ECG.
+  sources: [crizotinib]

@@ -61,7 +61,7 @@
   sources: [tofacitinib, natalizumab, adalimumab]
 
 - between: [natalizumab, S1P_MODULATORS]
-  and: [MARROW_SUPPRESSANTS, acalabrutinib, ibrutinib, imatinib, palbociclib, venetoclax, zanubrutinib, crizotinib]
+  and: [MARROW_SUPPRESSANTS, acalabrutinib, ibrutinib, imatinib, palbociclib, venetoclax, zanubrutinib]
   severity: major
   note: Serious infection is likelier, including a rare one of the brain.
   advice: Speak to your specialist before taking both.
@@ -211,3 +211,17 @@
   note: Both weaken the heart, and heart failure is much likelier when they overlap.
   advice: Cancer teams usually give them in turn, with heart scans. Report breathlessness or swollen ankles at once.
   sources: [trastuzumab, doxorubicin]
+
+- between: [pazopanib]
+  and: [simvastatin]
+  severity: moderate
+  note: Liver tests are more often abnormal with both.
+  advice: Keep your liver tests, and report dark urine or yellow skin.
+  sources: [pazopanib]
+
+- between: [secukinumab, tocilizumab, ustekinumab]
+  and: [cyclosporine, warfarin]
+  severity: moderate
+  note: As inflammation settles, the liver can clear the other medicine faster.
+  advice: Ask for an INR or a blood level after the injections start or end.
+  sources: [tocilizumab]

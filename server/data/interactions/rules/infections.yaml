@@ -242,3 +242,45 @@
   note: Elvitegravir comes in a complete, boosted treatment, and other HIV medicines upset its levels or their own.
   advice: Take both only if your HIV specialist planned it.
   sources: [elvitegravir, NDF-RT]
+
+- between: [voxilaprevir]
+  and: [atazanavir, cyclosporine, lopinavir]
+  severity: major
+  note: The hepatitis C medicine builds up to many times its usual level.
+  advice: Ask your liver specialist about another treatment before starting.
+  sources: [voxilaprevir]
+
+- between: [voxilaprevir]
+  and: [imatinib, irinotecan, lapatinib, methotrexate, mitoxantrone, sulfasalazine, topotecan]
+  severity: major
+  note: The hepatitis C treatment can make the other medicine build up to a harmful level.
+  advice: Have both specialists agree a plan before the course begins.
+  sources: [voxilaprevir]
+
+- between: [tipranavir]
+  and: [tenofovir alafenamide]
+  severity: major
+  note: Too little tenofovir may reach the blood to control the virus.
+  advice: Ask your HIV team to review the combination.
+  sources: [tenofovir alafenamide]
+
+- between: [letermovir]
+  and: [modafinil, nevirapine, thioridazine]
+  severity: major
+  note: Letermovir can fall too low to hold off cytomegalovirus.
+  advice: Call your transplant team before taking both.
+  sources: [letermovir]
+
+- between: [maraviroc]
+  and: [efavirenz, etravirine]
+  severity: moderate
+  note: Maraviroc is cleared faster, so its usual dose may be too low.
+  advice: Check that your HIV team has set the dose for this pair.
+  sources: [maraviroc]
+
+- between: [caspofungin]
+  and: [CALCINEURIN_INHIBITORS]
+  severity: moderate
+  note: Liver tests can rise with cyclosporine, and tacrolimus levels can fall.
+  advice: Your transplant team will check blood tests during the course.
+  sources: [caspofungin]

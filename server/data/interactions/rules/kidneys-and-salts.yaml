@@ -247,3 +247,17 @@
   note: Kidney injury is likelier than with vancomycin alone.
   advice: Hospitals often give both, with kidney tests. Tell staff if you pass less urine.
   sources: [piperacillin]
+
+- between: [carboplatin]
+  and: [AMINOGLYCOSIDES]
+  severity: major
+  note: Damage to the kidneys and to hearing is likelier, and may be lasting.
+  advice: Make sure that both teams know, and report ringing ears or less urine.
+  sources: [carboplatin]
+
+- between: [zoledronic acid]
+  and: [LOOP_DIURETICS]
+  severity: moderate
+  note: Calcium can fall too low, and dehydration adds to the strain on the kidneys.
+  advice: Mention the diuretic before your drip, and report cramps or tingling after it.
+  sources: [zoledronic acid]

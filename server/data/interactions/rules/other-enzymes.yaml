@@ -158,6 +158,7 @@
     - propafenone
     - ritonavir
     - RATE_SLOWING_CALCIUM_BLOCKERS
+    - zafirlukast
   severity: moderate
   note: Blood levels can shift, and theophylline has little margin for error.
   advice: Ask whether you need a blood test. Report sickness, shaking or palpitations.
@@ -290,3 +291,24 @@
   note: Zolpidem can build up, causing heavy sedation that lasts into the next day.
   advice: Ask your prescriber about an alternative for the length of the course.
   sources: [ciprofloxacin]
+
+- between: [roflumilast]
+  and: [cimetidine, erythromycin, fluvoxamine]
+  severity: moderate
+  note: Roflumilast levels rise, with more nausea, diarrhoea and sleeplessness.
+  advice: Tell your prescriber if side effects grow or your mood changes.
+  sources: [roflumilast]
+
+- between: [darifenacin]
+  and: [flecainide]
+  severity: moderate
+  note: Flecainide can build up and disturb the heartbeat.
+  advice: Tell your heart specialist, and report palpitations or faintness.
+  sources: [darifenacin]
+
+- between: [nateglinide]
+  and: [amiodarone]
+  severity: moderate
+  note: Nateglinide is cleared more slowly, so lows are likelier.
+  advice: Check your blood sugar more often, and carry glucose.
+  sources: [nateglinide]

@@ -186,3 +186,10 @@
   note: 'Two of the same kind: together they add to clots, nerve damage and low blood counts.'
   advice: Ask your cancer team which one is current.
   sources: [INFERRED]
+
+- kind: same_kind
+  between: [eslicarbazepine, oxcarbazepine]
+  severity: major
+  note: 'Two of the same kind: both turn into the same substance, risking low sodium, dizziness and double vision.'
+  advice: Ask your epilepsy team today which one you should be on.
+  sources: [eslicarbazepine]

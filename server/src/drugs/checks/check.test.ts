@@ -18,6 +18,8 @@ test.each([
   ['mycophenolate-mofetil', 'cholestyramine', 'major'],
   ['abiraterone', 'spironolactone', 'major'],
   ['carbidopa-levodopa', 'tetrabenazine', 'major'],
+  ['eslicarbazepine', 'oxcarbazepine', 'major'],
+  ['carboplatin', 'gentamicin', 'major'],
   ['lisinopril', 'ibuprofen', 'moderate'],
   ['levothyroxine', 'ferrous-sulfate', 'moderate'],
   ['aspirin', 'clopidogrel', 'moderate'],
