@@ -31,6 +31,9 @@ describe('a typed name', () => {
     ['diclofenac 50 mg', 'diclofenac'],
     ['Diclofenac gel 1%', 'diclofenac-gel'],
     ['Zocor (simvastatin)', 'simvastatin'],
+    ['ASA', 'aspirin'],
+    ['ASA 162.5 mg', 'aspirin'],
+    ['5-ASA', 'mesalamine'],
   ])('%s is taken as %s', async (name, id) => {
     expect((await review([name])).medicines).toMatchObject([{ status: 'checked', drug: { id } }]);
   });
@@ -39,6 +42,7 @@ describe('a typed name', () => {
     ['is misspelt', 'hydroxizine'],
     ['is only the start of a name', 'metro'],
     ['fits several medicines', 'insulin'],
+    ['is the brand of another medicine abroad', 'Urex'],
     ['adds something unknown', 'Tylenol Sinus Wonder'],
     ['is a form that we do not hold', 'ibuprofen gel'],
     ['is another salt of a mineral', 'potassium gluconate'],

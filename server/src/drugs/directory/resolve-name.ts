@@ -31,11 +31,11 @@ function namesAnotherIngredient(name: string, match: Match): boolean {
   return joinsMore || otherSalts.length > held || (held === 1 && TWO_STRENGTHS.test(name));
 }
 
-/** "Mag" does not name "mag oxide", though "MTX" names methotrexate. */
+/** A few letters count only as all of a name: "mag" is not "mag oxide", and "ASA" is aspirin and not 5-ASA. */
 function namesTooLittle(name: string, { matchedName }: Match): boolean {
   const words = wordsOf(name);
   const isShort = keyWordsOf(words).join('').length <= MAX_ABBREVIATION_LENGTH;
-  return isShort && !wordsOf(matchedName).every((word) => words.includes(word));
+  return isShort && !words.join('').includes(wordsOf(matchedName).join(''));
 }
 
 /** Other ingredients that fit the name better ("Tylenol 3" may be Tylenol No. 3), or as well (Zantac and Zantac 360). */
@@ -52,10 +52,10 @@ function isRival(other: Match, best: Match): boolean {
  * letter or two. With no form given the everyday one is taken.
  */
 export function resolveName({ nameIndexes }: Directory, name: string): Drug | undefined {
-  const matches = findAsSpelt(name, nameIndexes);
+  const matches = findAsSpelt(name, nameIndexes).filter((match) => !namesTooLittle(name, match));
   const best = matches.find(({ fit }) => fit === 'whole');
   if (!best || matches.some((other) => isRival(other, best))) return undefined;
 
-  const isDoubtful = namesAnotherForm(name, best) || namesAnotherIngredient(name, best) || namesTooLittle(name, best);
+  const isDoubtful = namesAnotherForm(name, best) || namesAnotherIngredient(name, best);
   return isDoubtful ? undefined : best.item;
 }
