@@ -4,7 +4,7 @@ route: injection
 class: Platinum chemotherapy
 category: cancer
 otherNames: []
-brands: [Paraplatin]
+brands: [Paraplatin, Kyxata]
 setId: 4c89cedc-e48b-445c-ad05-54dbe60e4fb0
 boxedWarning: It suppresses the bone marrow, which can lead to infection, bleeding and anaemia. A severe allergic reaction can start within minutes.
 uses: Treats ovarian cancer, and is used for several others.

@@ -4,7 +4,7 @@ route: oral
 class: Corticosteroid
 category: hormones
 otherNames: []
-brands: [Emflaza, Calcort, Defcort]
+brands: [Emflaza, Calcort, Defcort, Jaythari, Kymbee, Pyquvi]
 setId: 31b347d2-f156-4055-9d8f-7cf0df420296
 uses: Slows muscle weakening in Duchenne muscular dystrophy. Outside the US it is used as a general steroid too.
 dosage: For Duchenne the dose is about 0.9 mg per kg once a day. After more than a few days it has to be tapered, never ended abruptly.

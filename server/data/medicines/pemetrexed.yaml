@@ -4,7 +4,7 @@ route: injection
 class: Antifolate chemotherapy
 category: cancer
 otherNames: []
-brands: [Alimta, Pemfexy]
+brands: [Alimta, Pemfexy, Axtle]
 setId: 4cc1574b-3d2f-489b-9ad3-55695bb97200
 uses: Treats non-squamous lung cancer and mesothelioma.
 dosage: It is a 10-minute drip every 21 days, dosed by body size. Daily folic acid from 7 days before, and vitamin B12 injections, are an essential part of it.

@@ -4,7 +4,7 @@ route: injection
 class: Antibody against B cells
 category: immune_system
 otherNames: []
-brands: [Rituxan, MabThera, Truxima, Ruxience, Rixathon]
+brands: [Rituxan, MabThera, Truxima, Ruxience, Rixathon, Riabni]
 setId: f941fc61-f7a3-4e4a-ab7c-87c1667fa05b
 boxedWarning: It can cause fatal reactions during the drip, most often the first. It can also cause severe skin and mouth reactions, reawaken hepatitis B, and lead to a rare brain infection.
 uses: Treats some lymphomas and leukaemias, rheumatoid arthritis and vasculitis.

@@ -4,7 +4,7 @@ route: injection
 class: Biologic immune suppressant
 category: immune_system
 otherNames: []
-brands: [Actemra, RoActemra, Tyenne, Avtozma]
+brands: [Actemra, RoActemra, Tyenne, Avtozma, Tofidence]
 setId: 581c288f-8015-40ef-a4c3-683c96db193d
 boxedWarning: It can lead to fatal infections, including tuberculosis, for which you are tested first.
 uses: Treats rheumatoid arthritis, giant cell arteritis and some childhood arthritis.

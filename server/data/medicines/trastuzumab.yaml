@@ -4,7 +4,7 @@ route: injection
 class: Antibody against HER2
 category: cancer
 otherNames: []
-brands: [Herceptin, Herzuma, Ogivri, Kanjinti, Trazimera, Ontruzant]
+brands: [Herceptin, Herzuma, Ogivri, Kanjinti, Trazimera, Ontruzant, Hercessi]
 setId: ae71c003-883a-4cd8-ad50-e8cc9a54e971
 boxedWarning: It can cause heart failure, so your heart is scanned regularly. Reactions to the drip and lung damage can be fatal. In pregnancy it can kill the baby.
 uses: Treats HER2-positive breast and stomach cancer.

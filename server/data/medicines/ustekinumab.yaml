@@ -4,7 +4,7 @@ route: injection
 class: Biologic immune suppressant
 category: immune_system
 otherNames: []
-brands: [Stelara, Yesintek, Wezlana, Pyzchiva, Steqeyma]
+brands: [Stelara, Yesintek, Wezlana, Pyzchiva, Steqeyma, Imuldosa, Otulfi, Selarsdi, Starjemza]
 setId: 12a75613-ee33-d30a-215b-2a51cfa19b00
 uses: Treats psoriasis, psoriatic arthritis, Crohn's disease and ulcerative colitis.
 dosage: For psoriasis, adults inject 45 mg, or 90 mg if over 100 kg, again after 4 weeks and then every 12 weeks. Bowel disease has its own schedule.

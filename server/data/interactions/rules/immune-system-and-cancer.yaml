@@ -61,7 +61,7 @@
   sources: [tofacitinib, natalizumab, adalimumab]
 
 - between: [natalizumab, S1P_MODULATORS]
-  and: [MARROW_SUPPRESSANTS, acalabrutinib, ibrutinib, imatinib, palbociclib, venetoclax, zanubrutinib]
+  and: [MARROW_SUPPRESSANTS, acalabrutinib, ibrutinib, imatinib, palbociclib, venetoclax, zanubrutinib, crizotinib]
   severity: major
   note: Serious infection is likelier, including a rare one of the brain.
   advice: Speak to your specialist before taking both.
