@@ -18,6 +18,7 @@ import { readPickedText } from './typed-date';
 
 export interface TestDevice extends Device, DataDeviceStandIn {
   dialled: string[];
+  browsed: string[];
   vibrations: string[];
   /** How many callers are keeping the screen on. */
   wakeLocks: number;
@@ -49,6 +50,7 @@ export function testDevice(adapter: AxiosAdapter, disk?: Disk): TestDevice {
     name: 'Test phone',
     region: 'UY',
     dialled: [],
+    browsed: [],
     vibrations: [],
     wakeLocks: 0,
     shared: [],
@@ -56,6 +58,7 @@ export function testDevice(adapter: AxiosAdapter, disk?: Disk): TestDevice {
     dial: async (phoneNumber) => void device.dialled.push(phoneNumber),
     vibrate: (feeling) => void device.vibrations.push(feeling),
     openSystemSettings: () => Promise.resolve(),
+    openInBrowser: async (url) => void device.browsed.push(url),
     keepAwake() {
       device.wakeLocks += 1;
       return () => void (device.wakeLocks -= 1);

@@ -35,6 +35,7 @@ export interface Device extends DataDevice {
   region: string | null;
   dial(phoneNumber: string): Promise<void>;
   openSystemSettings(): Promise<void>;
+  openInBrowser(url: string): Promise<void>;
   vibrate(feeling: 'success' | 'warning' | 'alarm'): void;
   /** Stops the screen from dimming and locking by itself, until unsubscribed. */
   keepAwake(): Unsubscribe;

@@ -78,6 +78,16 @@ describe('a drug page', () => {
     expect(await screen.findByText(origin)).toBeOnTheScreen();
   });
 
+  test('links to its label on DailyMed', async () => {
+    const { device } = await openApp({ path: '/drugs/warfarin' });
+
+    await tap('See the label on the DailyMed website');
+
+    expect(device.browsed).toEqual([
+      expect.stringMatching(/^https:\/\/dailymed\.nlm\.nih\.gov\/.*\?setid=[\da-f-]{36}$/),
+    ]);
+  });
+
   test('warns of an interaction with what the person takes', async () => {
     await openTaking(['Warfarin'], '/drugs/ibuprofen');
 

@@ -96,7 +96,7 @@ export const drugs = {
     otherNames: 'Other names',
     brands: 'Brands',
     source: 'Source',
-    label: (setId: string): string => `US label on DailyMed, set ${setId}`,
+    openLabel: 'See the label on the DailyMed website',
     corrected: (date: string): string => `Corrected by a moderator on ${date}.`,
     origins: {
       summary: 'This is a summary of the US label. No pharmacist has reviewed it.',

@@ -29,6 +29,7 @@ export const previewDevice: Device = {
   randomId: () => crypto.randomUUID(),
   dial: async (phoneNumber) => alert(`A phone would now dial ${phoneNumber}.`),
   openSystemSettings: async () => alert("A phone would now open the app's settings."),
+  openInBrowser: async (url) => alert(`A phone would now open ${url}.`),
   vibrate: () => undefined,
   // A browser's dates follow a new zone by themselves.
   timeZone: { hasChanged: () => false, restartInIt: async () => window.location.reload() },

@@ -33,6 +33,7 @@ export const nativeDevice: Device = {
   randomId: randomUUID,
   dial: (phoneNumber) => Linking.openURL(`tel:${phoneNumber.replace(/[^\d+]/g, '')}`),
   openSystemSettings: () => Linking.openSettings(),
+  openInBrowser: (url) => Linking.openURL(url),
   vibrate: (feeling) => void notificationAsync(FEEDBACK[feeling]),
 
   watchConnection,

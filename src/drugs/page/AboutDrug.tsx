@@ -9,6 +9,7 @@ import { Card, Rows } from '@/src/ui/Card';
 import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
+import { LabelLink } from './LabelLink';
 
 const words = copy.drugs.page;
 
@@ -31,11 +32,7 @@ export function AboutDrug({ drug }: { drug: DrugPage }): ReactNode {
         </Text>
         <Text>{originOf(drug)}</Text>
         {correctedAt ? <Text>{words.corrected(formatDate(localDate(new Date(correctedAt))))}</Text> : null}
-        {setId ? (
-          <Text variant="caption" selectable>
-            {words.label(setId)}
-          </Text>
-        ) : null}
+        {setId ? <LabelLink setId={setId} /> : null}
       </Card>
       {drug.hasFullLabel && (
         <Rows>

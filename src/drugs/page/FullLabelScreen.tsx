@@ -8,11 +8,11 @@ import { useFullLabelQuery } from '@/src/api/drugs';
 import { copy } from '@/src/i18n/copy';
 import { formatDate, joinDetails } from '@/src/i18n/format';
 import { Rows } from '@/src/ui/Card';
-import { Hint } from '@/src/ui/Hint';
 import { Icon } from '@/src/ui/Icon';
 import { Page } from '@/src/ui/page/Page';
 import { QueryView } from '@/src/ui/QueryView';
 import { Row } from '@/src/ui/Row';
+import { LabelLink } from './LabelLink';
 import { Paragraphs } from './Paragraphs';
 
 const words = copy.drugs.fullLabel;
@@ -50,7 +50,7 @@ export function FullLabelScreen(): ReactNode {
                 <FoldedSection key={place} {...section} />
               ))}
             </Rows>
-            <Hint>{copy.drugs.page.label(setId)}</Hint>
+            <LabelLink setId={setId} />
           </>
         )}
       </QueryView>
