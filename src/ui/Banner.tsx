@@ -2,7 +2,8 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
-import { Icon, type Glyph } from './Icon';
+import { FirstLineIcon } from './FirstLineIcon';
+import type { Glyph } from './Icon';
 import { Text } from './Text';
 import { TextButton, type TextButtonProps } from './TextButton';
 import { TINT_CLASSES, type Tone } from './tokens';
@@ -26,7 +27,7 @@ export function Banner({ tone, title, message, age, icon, actions = [], onPress 
 
   const words = (
     <View className="flex-row gap-3">
-      <Icon icon={icon ?? (isAlert ? TriangleAlert : Info)} color={tone} />
+      <FirstLineIcon icon={icon ?? (isAlert ? TriangleAlert : Info)} color={tone} />
       <View className="flex-1 gap-0.5">
         <Text variant="strong" color={tone}>
           {title}

@@ -28,7 +28,9 @@ export interface RowProps {
 export function Row(props: RowProps): ReactNode {
   const { title, detail, icon, tone, leading, trailing, control, children, titleColor, onPress } = props;
   const isLargeText = useIsLargeText();
-  const layout = `min-h-[52px] shrink grow flex-row items-center gap-3 py-3 ${isLargeText ? 'basis-44' : 'basis-40'}`;
+  const mayWrap = isLargeText && Boolean(control);
+  const size = `${isLargeText ? 'basis-44' : 'basis-40'} ${mayWrap ? 'py-0' : 'py-3'}`;
+  const layout = `min-h-[52px] shrink grow flex-row items-center gap-3 ${size}`;
   const content = (
     <>
       {icon && !isLargeText ? <TintedIcon icon={icon} tone={tone} /> : leading}
@@ -46,7 +48,7 @@ export function Row(props: RowProps): ReactNode {
     </>
   );
   return (
-    <View className={`flex-row items-center gap-x-3 ${isLargeText && control ? 'flex-wrap pb-3' : 'flex-nowrap pb-0'}`}>
+    <View className={`flex-row items-center gap-3 ${mayWrap ? 'flex-wrap py-3' : 'flex-nowrap py-0'}`}>
       {onPress ? (
         <Pressable role="button" onPress={() => onPress()} className={`${layout} active:opacity-60`}>
           {content}

@@ -6,6 +6,9 @@ import { copy } from '@/src/i18n/copy';
 import { Icon } from './Icon';
 import { Input } from './Input';
 
+// Typed text scrolls when it is too long, but a placeholder is cut.
+const MAX_SCALE = { typed: 1.6, placeholder: 1.3 };
+
 interface SearchBoxProps {
   /** Also the placeholder. */
   label: string;
@@ -28,9 +31,9 @@ export function SearchBox({ label, value, onChange, autoFocus, className = '' }:
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={100}
-        maxFontSizeMultiplier={1.6}
+        maxFontSizeMultiplier={value === '' ? MAX_SCALE.placeholder : MAX_SCALE.typed}
         returnKeyType="search"
-        className="min-h-11 flex-1 py-2.5"
+        className="min-h-11 flex-1 py-1"
       />
       {value !== '' && (
         <Pressable

@@ -6,8 +6,9 @@ import { Text } from '../Text';
 import { useColors } from '../theme';
 import { useGlide } from '../use-glide';
 
-// The labels just fit a screen this wide, at the usual text size and with their full padding.
-const ROOMY_WIDTH = 320;
+// The pill grows with the text until it meets the screen's sides, and then the tabs give up their spare room.
+const WIDTH_PER_TAB = 73;
+const MAX_LABEL_SCALE = 1.3;
 
 function Highlight({ x, width, height }: LayoutRectangle): ReactNode {
   return (
@@ -20,8 +21,8 @@ function Highlight({ x, width, height }: LayoutRectangle): ReactNode {
 export function FloatingPill({ state, descriptors, navigation, insets }: BottomTabBarProps): ReactNode {
   const { page, shadow } = useColors();
   const [places, setPlaces] = useState<Record<number, LayoutRectangle>>({});
-  const { width, fontScale } = useWindowDimensions();
-  const tabPadding = width / fontScale < ROOMY_WIDTH ? 'px-1.5' : 'px-3';
+  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
+  const width = state.routes.length * WIDTH_PER_TAB * labelScale;
   const activePlace = places[state.index];
 
   return (
@@ -38,7 +39,7 @@ export function FloatingPill({ state, descriptors, navigation, insets }: BottomT
       />
       <View
         className="max-w-full rounded-full border border-line bg-card p-1"
-        style={{ boxShadow: `0 8px 20px ${shadow}` }}
+        style={{ width, boxShadow: `0 8px 20px ${shadow}` }}
       >
         {activePlace && (
           <View>
@@ -53,14 +54,14 @@ export function FloatingPill({ state, descriptors, navigation, insets }: BottomT
               aria-selected={index === state.index}
               onPress={() => navigation.navigate(route.name)}
               onLayout={({ nativeEvent: { layout } }) => setPlaces((known) => ({ ...known, [index]: layout }))}
-              className="min-h-11 shrink justify-center active:opacity-70"
+              className="min-h-11 shrink grow items-center justify-center active:opacity-70"
             >
               <Text
                 variant="label"
                 color={index === state.index ? 'on-action' : 'secondary'}
-                className={tabPadding}
+                className="px-1"
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.3}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
                 {descriptors[route.key]?.options.title}
               </Text>
