@@ -36,7 +36,8 @@ interface MapViewProps extends MapProps {
 }
 
 const UNCOVERED: Covered = { top: 0, bottom: 0 };
-const CREDIT_HEIGHT = 22;
+// The credit's height, and room for a marker that stands at the edge of the focus.
+const CREDIT_CLEARANCE = 38;
 
 export function useHasMap(): boolean {
   return useDevice().maps.Surface !== null;
@@ -72,7 +73,7 @@ export function MapView(props: MapViewProps): ReactNode {
       <Surface
         tileUrl={`${http.baseUrl}/tiles/${scheme}/{z}/{x}/{y}.png`}
         area={view.area}
-        covered={covered ? { ...covered, bottom: covered.bottom + CREDIT_HEIGHT } : UNCOVERED}
+        covered={covered ? { ...covered, bottom: covered.bottom + CREDIT_CLEARANCE } : UNCOVERED}
         pins={pins}
         isInteractive={!isStill}
         moveMs={isMotionReduced ? 0 : MOTION_MS}

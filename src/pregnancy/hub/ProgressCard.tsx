@@ -9,6 +9,7 @@ import { Card } from '@/src/ui/Card';
 import { Ring } from '@/src/ui/Ring';
 import { Text } from '@/src/ui/Text';
 import { useIsLargeText } from '@/src/ui/use-is-large-text';
+import { useIsNarrow } from '@/src/ui/use-is-narrow';
 import type { PregnancyProps } from '../for-pregnancy';
 
 const words = copy.pregnancy;
@@ -22,11 +23,12 @@ export function ProgressCard({ pregnancy, today }: PregnancyProps & { today: Cal
   const { id, dueDate, scanDueDate } = pregnancy;
   const age = gestationalAge(dueDate, today);
   const isUnsent = useIsUnsent(id);
+  const isNarrow = useIsNarrow();
   const wordsWidth = useIsLargeText() ? 'basis-full' : 'basis-28';
   return (
     <Card className="flex-row flex-wrap items-center gap-x-4">
       <View accessible role="img" aria-label={words.weekAndDay(age)}>
-        <Ring tone="rose" size={112} progress={shareOfTerm(dueDate, today)}>
+        <Ring tone="rose" size={isNarrow ? 100 : 112} progress={shareOfTerm(dueDate, today)}>
           <Text variant="caption" maxFontSizeMultiplier={1.1}>
             {words.weekLabel}
           </Text>
@@ -40,7 +42,7 @@ export function ProgressCard({ pregnancy, today }: PregnancyProps & { today: Cal
       </View>
       <View className={`shrink grow gap-0.5 ${wordsWidth}`}>
         <Text variant="caption">{scanDueDate ? words.dueDateByScan : words.dueDate}</Text>
-        <Text variant="heading">{formatDate(dueDate)}</Text>
+        <Text variant="heading">{formatDate(dueDate, isNarrow ? 'medium' : 'full')}</Text>
         <Text>{describeWait(daysBetween(today, dueDate))}</Text>
         {isUnsent && <Text variant="caption">{copy.common.waitingToSync}</Text>}
       </View>
