@@ -34,7 +34,7 @@ export const notifications = {
     title: 'Lock screen',
     hide: 'Hide health details',
     detail: 'No medicine names and no word of pregnancy',
-    example: 'How one looks',
+    example: 'An example',
     open: { title: 'Metformin is running low', body: 'About 7 days left. Ask for a refill.' },
     discreet: { title: 'A reminder from Halewise', body: 'Open the app to see it.' },
   },

@@ -16,11 +16,12 @@ export const reminders = {
   noticesOff: 'Your doses are listed here, but no reminder will ring.',
 
   adherence: {
-    title: (days: number): string => `Adherence, last ${days} days`,
+    title: (days: number): string => `Adherence, last\u00a0${days}\u00a0days`,
     none: 'No doses yet',
     explained: (days: number): string => `Each percentage is the share of doses taken in the last ${days} days.`,
     percent: (percent: number | null): string => (percent === null ? '–' : `${percent}%`),
-    counts: ({ taken, skipped, missed }: Adherence): string => `${taken} taken · ${skipped} skipped · ${missed} missed`,
+    counts: ({ taken, skipped, missed }: Adherence): string =>
+      `${taken}\u00a0taken · ${skipped}\u00a0skipped · ${missed}\u00a0missed`,
   },
 
   calendar: {

@@ -202,7 +202,7 @@ describe('a medicine that is changed', () => {
 
     await tap('Pause');
 
-    expect(reportOf(app)).toContain('<td>Paused</td><td>0 taken · 0 skipped · 4 missed</td>');
+    expect(reportOf(app)).toContain('<td>Paused</td><td>0\u00a0taken · 0\u00a0skipped · 4\u00a0missed</td>');
   });
 
   test('is gone once it is deleted', async () => {

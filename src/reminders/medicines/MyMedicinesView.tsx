@@ -1,8 +1,10 @@
 import { ADHERENCE_DAYS, adherenceOf } from '@halewise/core/reminders/adherence';
-import { byName, phaseOf } from '@halewise/core/reminders/current-medicines';
+import { byName, phaseOf, type Phase } from '@halewise/core/reminders/current-medicines';
 import type { DoseEvent } from '@halewise/core/reminders/doses';
 import { reminderLog, type Reminder } from '@halewise/core/reminders/reminder';
 import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import Pause from 'lucide-react-native/icons/pause';
 import Pill from 'lucide-react-native/icons/pill';
 import Tablets from 'lucide-react-native/icons/tablets';
 import { Fragment, type ReactNode } from 'react';
@@ -25,31 +27,27 @@ import { describeSchedule } from '../wording';
 
 const words = copy.reminders;
 const PHASES = ['current', 'paused', 'finished'] as const;
+// Green reads as done. A lower share is grey, which does not blame.
+const LOWEST_GREEN_PERCENT = 80;
 
 function AdherenceBadge({ doses }: { doses: DoseEvent[] }): ReactNode {
   const { percent } = adherenceOf(doses);
   return percent === null ? (
     <Badge tone="neutral" label={words.adherence.none} />
   ) : (
-    <Badge label={words.adherence.percent(percent)} />
+    <Badge tone={percent < LOWEST_GREEN_PERCENT ? 'neutral' : 'accent'} label={words.adherence.percent(percent)} />
   );
 }
 
-function MedicineRow({
-  reminder,
-  doses,
-  isCurrent,
-}: {
-  reminder: Reminder;
-  doses: DoseEvent[];
-  isCurrent: boolean;
-}): ReactNode {
+function MedicineRow({ reminder, doses, phase }: { reminder: Reminder; doses: DoseEvent[]; phase: Phase }): ReactNode {
   const { id, drugName, dose, dailyLimit } = reminder;
   const isUnsent = useIsUnsent(id);
   const stock = useStockLevel(id);
+  const isCurrent = phase === 'current';
+  const icons = { current: dailyLimit ? Tablets : Pill, paused: Pause, finished: Check };
   return (
     <PillRow
-      icon={dailyLimit ? Tablets : Pill}
+      icon={icons[phase]}
       title={drugName}
       detail={joinDetails(dose, describeSchedule(reminder), isUnsent && copy.common.waitingToSync)}
       trailing={!dailyLimit && (isCurrent || doses.length > 0) && <AdherenceBadge doses={doses} />}
@@ -82,12 +80,7 @@ export function MyMedicinesView(): ReactNode {
           <SectionLabel title={words.medicine.phases[phase]} />
           <Rows>
             {members.map((reminder) => (
-              <MedicineRow
-                key={reminder.id}
-                reminder={reminder}
-                doses={ofReminder(doses, reminder.id)}
-                isCurrent={phase === 'current'}
-              />
+              <MedicineRow key={reminder.id} reminder={reminder} doses={ofReminder(doses, reminder.id)} phase={phase} />
             ))}
           </Rows>
         </Fragment>
