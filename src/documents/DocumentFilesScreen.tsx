@@ -33,9 +33,11 @@ export function DocumentFilesScreen(): ReactNode {
       saveAs={files.length > 1 ? `${title} ${place + 1}` : title}
     >
       {files.length > 1 && (
-        <View className="flex-row items-center justify-between">
+        <View className="flex-row items-center gap-2">
+          <Text variant="label" color="accent" className="flex-1">
+            {words.fileOf(place + 1, files.length)}
+          </Text>
           <RoundButton icon={ArrowLeft} label={words.previousFile} onPress={() => turnBy(-1)} />
-          <Text variant="label">{words.fileOf(place + 1, files.length)}</Text>
           <RoundButton icon={ArrowRight} label={words.nextFile} onPress={() => turnBy(1)} />
         </View>
       )}

@@ -46,24 +46,18 @@ export function Attachments({ files, refusals, isBusy, add, remove }: Attaching)
   }
 
   return (
-    <>
-      <Labelled label={words.label} hint={isBusy ? words.preparing : words.limits}>
-        {files.length > 0 && (
-          <Grid columns={3}>
-            {files.map((file) => (
-              <View key={file.key}>
-                <FileTile file={file} />
-                {!isBusy && <CornerCross label={words.remove(nameOf(file))} onPress={() => remove(file)} />}
-              </View>
-            ))}
-          </Grid>
-        )}
+    <Labelled label={words.label} hint={isBusy ? words.preparing : words.limits}>
+      {files.length > 0 && (
         <Grid columns={3}>
-          <Tile icon={Camera} tone="accent" label={words.sources.camera} onPress={() => add(takePhoto)} />
-          <Tile icon={Images} tone="violet" label={words.sources.gallery} onPress={() => add(pickers.gallery)} />
-          <Tile icon={FolderOpen} tone="blue" label={words.sources.files} onPress={addFiles} />
+          {files.map((file) => (
+            <View key={file.key}>
+              <FileTile file={file} />
+              {!isBusy && <CornerCross label={words.remove(nameOf(file))} onPress={() => remove(file)} />}
+            </View>
+          ))}
         </Grid>
-      </Labelled>
+      )}
+      {/* Above the tiles, since a small screen may end just below the one that was tapped. */}
       {refusals.length > 0 && <Banner tone="danger" title={words.notAdded} message={refusals.join('\n')} />}
       {isCameraOff && (
         <CameraOffBanner
@@ -71,6 +65,11 @@ export function Attachments({ files, refusals, isBusy, add, remove }: Attaching)
           instead={{ label: words.cameraOff.action, onPress: addFiles }}
         />
       )}
-    </>
+      <Grid columns={3}>
+        <Tile icon={Camera} tone="accent" label={words.sources.camera} onPress={() => add(takePhoto)} />
+        <Tile icon={Images} tone="violet" label={words.sources.gallery} onPress={() => add(pickers.gallery)} />
+        <Tile icon={FolderOpen} tone="blue" label={words.sources.files} onPress={addFiles} />
+      </Grid>
+    </Labelled>
   );
 }

@@ -12,7 +12,7 @@ export const documents = {
   filters: { prescription: 'Prescriptions', history: 'History', other: 'Other' },
   fields: {
     title: 'Title',
-    titleExample: 'Such as “Antibiotic for my chest”',
+    titleExample: 'Such as “Eye test”',
     kind: 'Kind',
     date: 'Date',
     doctor: 'Doctor',

@@ -20,7 +20,7 @@ export const files = {
     tooMany: (name: string): string => `${name} does not fit: a document holds ${MAX_FILES} files.`,
   },
   cameraOff: {
-    title: 'Halewise may not use the camera',
+    title: 'Camera access is off',
     message: 'Pick a file instead, or allow the camera in your phone’s settings.',
     action: 'Pick a file',
   },
