@@ -58,6 +58,8 @@ export function formatClockTime(time: string): string {
   return dateFormat('time').format(new Date(`${ANY_DAY}T${time}:00Z`));
 }
 
+export const CLOCK_HAS_AM_PM = formatClockTime('10:00').length > '10:00'.length;
+
 export function formatTime(instant: string | Date): string {
   return formatClockTime(localTime(new Date(instant)));
 }

@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Fragment, useState, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { copy } from '@/src/i18n/copy';
-import { formatClockTime, formatDate } from '@/src/i18n/format';
+import { CLOCK_HAS_AM_PM, formatDate } from '@/src/i18n/format';
 import { ChipStrip } from '@/src/ui/Chip';
 import { Grid } from '@/src/ui/Grid';
 import { itemsOf, type ListQuery } from '@/src/ui/page/QueryListPage';
@@ -14,7 +14,7 @@ import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Text } from '@/src/ui/Text';
 
 // Four times with AM or PM do not fit across a small phone.
-const TIME_COLUMNS = formatClockTime('10:00').length > '10:00'.length ? 3 : 4;
+const TIME_COLUMNS = CLOCK_HAS_AM_PM ? 3 : 4;
 
 function DayButton({
   date,

@@ -12,7 +12,7 @@ import { KEPT_FRESH } from '@/src/care/appointments/polling';
 import { StatusBadge } from '@/src/care/appointments/StatusBadge';
 import { useToday } from '@/src/device/use-now';
 import { copy } from '@/src/i18n/copy';
-import { formatClockTime } from '@/src/i18n/format';
+import { CLOCK_HAS_AM_PM, formatClockTime } from '@/src/i18n/format';
 import { Rows } from '@/src/ui/Card';
 import { Empty } from '@/src/ui/Empty';
 import { QueryListPage } from '@/src/ui/page/QueryListPage';
@@ -21,24 +21,29 @@ import { Row } from '@/src/ui/Row';
 import { SectionLabel } from '@/src/ui/SectionLabel';
 import { SettingsButton } from '@/src/ui/SettingsButton';
 import { Text } from '@/src/ui/Text';
+import { useIsLargeText } from '@/src/ui/use-is-large-text';
 import { DayStepper } from './DayStepper';
 import { SoonestRequest } from './SoonestRequest';
 
 const words = copy.staff.today;
 
 function VisitRow({ visit }: { visit: Appointment }): ReactNode {
+  const isLargeText = useIsLargeText();
+  const time = (
+    <Text variant="strong" className={CLOCK_HAS_AM_PM ? 'min-w-[70px]' : 'min-w-11'}>
+      {formatClockTime(visit.time)}
+    </Text>
+  );
   return (
     <Row
-      leading={
-        <Text variant="strong" className="min-w-11">
-          {formatClockTime(visit.time)}
-        </Text>
-      }
+      leading={!isLargeText && time}
       title={visit.patientName}
       detail={visit.doctorName}
       trailing={<StatusBadge status={visit.status} />}
       onPress={() => router.push(`/staff/visits/${visit.id}`)}
-    />
+    >
+      {isLargeText && time}
+    </Row>
   );
 }
 
