@@ -13,6 +13,7 @@ import { Button } from '@/src/ui/Button';
 import { Empty } from '@/src/ui/Empty';
 import { QueryListPage } from '@/src/ui/page/QueryListPage';
 import { Row } from '@/src/ui/Row';
+import { SectionLabel } from '@/src/ui/SectionLabel';
 import { Disclaimer } from './result/Disclaimer';
 import { listNames, URGENCY_TONES } from './wording';
 
@@ -37,7 +38,6 @@ export function SymptomsScreen(): ReactNode {
       title={words.title}
       subtitle={words.subtitle}
       query={usePastChecksInfiniteQuery()}
-      sectionOf={() => words.history}
       renderItem={(check) => <CheckRow check={check} now={now} />}
       empty={<Empty icon={Stethoscope} {...words.noChecks} />}
       below={<Disclaimer />}
@@ -49,6 +49,7 @@ export function SymptomsScreen(): ReactNode {
         {...words.dontWait}
         actions={[{ label: copy.common.callAmbulance, onPress: () => router.push('/ambulance') }]}
       />
+      <SectionLabel title={words.history} />
     </QueryListPage>
   );
 }
