@@ -25,7 +25,7 @@ const words = copy.crew;
 
 function Work({ board, now }: { board: DispatchBoard; now: Date }): ReactNode {
   const { job, offers, isOnDuty, position } = board;
-  if (job) return <CurrentJobCard job={job} />;
+  if (job) return <CurrentJobCard job={job} me={position} />;
   if (offers.length === 0) return <Empty icon={Ambulance} {...(isOnDuty ? words.quiet : words.offDuty)} />;
   return (
     <>
