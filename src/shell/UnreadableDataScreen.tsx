@@ -1,11 +1,11 @@
+import FolderLock from 'lucide-react-native/icons/folder-lock';
 import type { ReactNode } from 'react';
-import { PhoneEmergencyButton } from '@/src/emergency/PhoneEmergencyButton';
 import { copy } from '@/src/i18n/copy';
 import { useServices } from '@/src/store/hooks';
 import { Button } from '@/src/ui/Button';
 import { useConfirm } from '@/src/ui/overlay/use-confirm';
-import { Page } from '@/src/ui/page/Page';
 import { useAction } from '@/src/ui/use-action';
+import { TroublePage } from './TroublePage';
 
 export function UnreadableDataScreen(): ReactNode {
   const services = useServices();
@@ -15,16 +15,11 @@ export function UnreadableDataScreen(): ReactNode {
   const startAfresh = useAction(async () => {
     if (await confirm(unreadable.question)) await services.discardUnreadableData();
   });
+  const tryAgain = { label: copy.common.tryAgain, isBusy: retry.isBusy, onPress: retry.run };
 
   return (
-    <Page
-      isRoot
-      title={unreadable.title}
-      subtitle={unreadable.message}
-      footer={<PhoneEmergencyButton variant="secondary" />}
-    >
-      <Button label={copy.common.tryAgain} isBusy={retry.isBusy} onPress={retry.run} />
+    <TroublePage icon={FolderLock} title={unreadable.title} message={unreadable.message} action={tryAgain}>
       <Button variant="destructive" label={unreadable.startAfresh} onPress={startAfresh.run} />
-    </Page>
+    </TroublePage>
   );
 }
