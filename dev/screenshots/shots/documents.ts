@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 import { pdfSaying, pickFiles } from '../../browser/files';
-import { tap, type } from '../../browser/phone';
+import { control, tap, type } from '../../browser/phone';
 import type { Shot } from '../shot';
 
 const tapThrough =
@@ -8,6 +8,14 @@ const tapThrough =
   async (page: Page) => {
     for (const name of ['My documents', ...names]) await tap(page, name);
   };
+
+async function addTwoLetters(page: Page): Promise<void> {
+  await tapThrough(/Add a document/)(page);
+  await type(page, 'Title', 'Letters from the cardiology clinic');
+  await pickFiles(page, 'Files', { 'March.pdf': await pdfSaying('March'), 'June.pdf': await pdfSaying('June') });
+  await control(page, 'Remove June.pdf').waitFor();
+  await tap(page, 'Save document');
+}
 
 export const shots: Shot[] = [
   { name: 'list', as: 'chronic', path: '/records', act: tapThrough() },
@@ -27,6 +35,29 @@ export const shots: Shot[] = [
         'Notes.txt': Buffer.from('Three a day'),
       });
       await page.getByText('Not added').waitFor();
+    },
+  },
+  {
+    name: 'uploading',
+    as: 'new patient',
+    path: '/records',
+    async act(page, apiUrl) {
+      // The later route answers first: one file goes up, and the next one hangs.
+      await page.route(`${apiUrl}/files*`, () => undefined);
+      await page.route(`${apiUrl}/files*`, (route) => route.continue(), { times: 1 });
+      await addTwoLetters(page);
+      await page.getByRole('progressbar', { name: 'Uploading' }).waitFor();
+    },
+  },
+  {
+    name: 'several-files',
+    as: 'new patient',
+    path: '/records',
+    async act(page) {
+      await addTwoLetters(page);
+      await tap(page, /Letters from/);
+      await tap(page, 'Open March.pdf');
+      await page.getByText(/^Page 1 of/).waitFor();
     },
   },
 ];

@@ -63,4 +63,17 @@ export const shots: Shot[] = [
   },
   { name: 'notification-settings', as: 'chronic', path: '/settings/notifications' },
   { name: 'home', as: 'chronic', path: '/home' },
+  {
+    name: 'paused',
+    as: 'mother',
+    path: '/reminders/new?drugId=labetalol&name=Labetalol',
+    async act(page) {
+      await type(page, 'Dose', '100 mg');
+      await tap(page, 'Save reminder');
+      await tap(page, 'My medicines');
+      await tap(page, /^Labetalol/);
+      await tap(page, 'Pause');
+      await tap(page, 'Back');
+    },
+  },
 ];

@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test';
-import { tap, type } from '../../browser/phone';
+import { control, tap, type } from '../../browser/phone';
 import { demoCheckId } from '../../demo/symptoms';
 import type { Shot } from '../shot';
 
@@ -52,6 +52,16 @@ function offline(shot: Shot): Shot {
 export const shots: Shot[] = [
   { name: 'history', as: 'chronic', path: '/symptoms' },
   { name: 'history-empty', as: 'empty', path: '/symptoms' },
+  {
+    name: 'history-failed',
+    as: 'chronic',
+    path: '/symptoms',
+    async act(page, apiUrl) {
+      await page.route(`${apiUrl}/symptom-checks*`, (route) => route.abort());
+      await page.reload();
+      await control(page, 'Try again').waitFor();
+    },
+  },
   { name: 'who', as: 'new patient', path: '/symptoms/new' },
   { name: 'who-else', as: 'empty', path: '/symptoms/new', act: (page) => tap(page, 'Someone else') },
   {
@@ -89,5 +99,6 @@ export const shots: Shot[] = [
     act: (page) => page.getByText('Strep throat').click(),
   },
   { name: 'see-doctor', as: 'mother', path: `/symptoms/${demoCheckId('throat')}` },
+  { name: 'delete', as: 'mother', path: `/symptoms/${demoCheckId('throat')}`, act: (page) => tap(page, /^Delete/) },
   { name: 'personal', as: 'chronic', path: `/symptoms/${demoCheckId('dizzy')}` },
 ];
