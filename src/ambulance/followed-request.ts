@@ -4,7 +4,6 @@ import { isAwaitingArrival } from '@halewise/core/ambulance/waiting';
 import { id as requestId } from '@halewise/core/contracts/fields';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect } from 'react';
-import { z } from 'zod';
 import { ambulanceApi, useAmbulanceRequestQuery, useOpenAmbulanceRequestQuery } from '@/src/api/ambulance';
 import { useKeepAwake } from '@/src/device/use-keep-awake';
 import { useLocalValue, useServices } from '@/src/store/hooks';
@@ -13,12 +12,6 @@ import type { TimedQuery } from './use-server-now';
 
 /** Kept until the person has learnt how the request ended, so that neither a restart nor a lost signal hides it. */
 export const followedRequest = defineLocalValue('followedAmbulanceRequest', requestId.nullable(), null);
-
-/** Whether the last request took the emergency card, so that "Request again" keeps to that choice. */
-export const wasCardSent = defineLocalValue('wasEmergencyCardSent', z.boolean(), true);
-
-/** Whether the last request's pin may be far off. Its coordinates would then mislead an emergency operator. */
-export const wasPinRough = defineLocalValue('wasAmbulancePinRough', z.boolean(), false);
 
 /** Also finds a request that was made on another phone, or whose answer never arrived. */
 export function useFollowedRequestId(): string | null {

@@ -93,6 +93,22 @@ describe('a request', () => {
     expect(await screen.findByRole('switch', { name: 'Send my emergency card' })).not.toBeChecked();
   });
 
+  test('made again carries no warning about the earlier pin', async () => {
+    const { crew, device } = await givenACrewNearby({ path: '/home' });
+    device.location.marginM.set(2000);
+    await tap('Ambulance');
+    await screen.findByText('Roughly where you are');
+    await send();
+    await tap('Cancel request');
+    await tap('Yes, cancel it');
+    device.location.marginM.set(10);
+
+    await tap('Request again');
+    await send();
+
+    expect((await crew.board()).offers).toMatchObject([{ note: '' }]);
+  });
+
   test('whose answer was lost is found without a second tap', async () => {
     const { services } = await givenACrewNearby();
     interceptCalls(services, '/ambulance', (call) => call().then(lostOnTheWay));

@@ -14,7 +14,8 @@ import { defineLocalValue } from '@/src/store/local-values';
 import { useNewId } from '@/src/store/logs/hooks';
 import { useSubmit } from '@/src/ui/form/use-submit';
 import { useEmergencyCard } from '../card/use-emergency-card';
-import { followedRequest, wasCardSent, wasPinRough } from '../followed-request';
+import { followedRequest } from '../followed-request';
+import { lastSent } from '../last-sent';
 
 const lastCallBackNumber = defineLocalValue('callBackNumber', z.string(), '');
 
@@ -43,8 +44,7 @@ export function useRequestForm(point: Point | null, pinWarning: string | null): 
   const card = useEmergencyCard();
   const [lastNumber, rememberNumber] = useLocalValue(lastCallBackNumber);
   const [, follow] = useLocalValue(followedRequest);
-  const [, rememberCardSent] = useLocalValue(wasCardSent);
-  const [, rememberPinRough] = useLocalValue(wasPinRough);
+  const [, rememberSent] = useLocalValue(lastSent);
   const [requestAmbulance, { data, error, isLoading }] = useRequestAmbulanceMutation();
   const form = useForm({
     resolver: zodResolver(requestForm),
@@ -58,8 +58,7 @@ export function useRequestForm(point: Point | null, pinWarning: string | null): 
   const send = useSubmit(form, async ({ note, callBackNumber, sendsCard }) => {
     if (!point) return;
     rememberNumber(callBackNumber ?? '');
-    rememberCardSent(sendsCard);
-    rememberPinRough(pinWarning !== null);
+    rememberSent({ id, note, sendsCard, isPinRough: pinWarning !== null });
     const sent = await requestAmbulance({
       id,
       ...point,

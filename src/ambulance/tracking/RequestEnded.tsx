@@ -1,35 +1,29 @@
 import type { Point } from '@halewise/core/geo/point';
-import { router, useFocusEffect } from 'expo-router';
+import { router, useFocusEffect, type Href } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { ambulanceLink } from '@/src/emergency/ambulance-link';
 import { PhoneEmergencyButton } from '@/src/emergency/PhoneEmergencyButton';
 import { copy } from '@/src/i18n/copy';
-import { useLocalValue } from '@/src/store/hooks';
 import { Button } from '@/src/ui/Button';
 import { Empty } from '@/src/ui/Empty';
 import { goBack } from '@/src/ui/go-back';
 import { Hint } from '@/src/ui/Hint';
 import { Page } from '@/src/ui/page/Page';
-import { useStopFollowing, wasCardSent } from '../followed-request';
+import { useStopFollowing } from '../followed-request';
 import { PhoneNowScreen } from '../PhoneNowScreen';
 import type { Failure } from './failure';
 
 const words = copy.ambulance.ended;
 
 interface RequestEndedProps {
-  note?: string;
+  againLink: Href;
   point?: Point;
   outcome: Failure | 'done' | 'cancelled';
 }
 
-export function RequestEnded({ note = '', point, outcome }: RequestEndedProps): ReactNode {
+export function RequestEnded({ againLink, point, outcome }: RequestEndedProps): ReactNode {
   useFocusEffect(useStopFollowing());
-  const [sendsCard] = useLocalValue(wasCardSent);
-  const again = {
-    label: words.again,
-    onPress: () => router.replace(ambulanceLink(note, { sendsCard })),
-  };
+  const again = { label: words.again, onPress: () => router.replace(againLink) };
 
   if (outcome !== 'done' && outcome !== 'cancelled') {
     return (

@@ -1,13 +1,15 @@
 import { reasonToPhone } from '@halewise/core/ambulance/waiting';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { ambulanceLink } from '@/src/emergency/ambulance-link';
 import { PhoneEmergencyButton } from '@/src/emergency/PhoneEmergencyButton';
 import { copy } from '@/src/i18n/copy';
-import { useIsOnline, useLocalValue } from '@/src/store/hooks';
+import { useIsOnline } from '@/src/store/hooks';
 import { Button } from '@/src/ui/Button';
 import { Page } from '@/src/ui/page/Page';
 import { Skeleton } from '@/src/ui/Skeleton';
-import { usePolledRequest, wasPinRough } from '../followed-request';
+import { usePolledRequest } from '../followed-request';
+import { useAsSent } from '../last-sent';
 import { PhoneNowScreen } from '../PhoneNowScreen';
 import { useServerNow } from '../use-server-now';
 import { CancelButton } from './CancelButton';
@@ -22,11 +24,12 @@ export function TrackingScreen(): ReactNode {
   const now = useServerNow(query);
   const isCutOff = !useIsOnline() || Boolean(query.error);
   const request = query.currentData;
-  const [isPinRough] = useLocalValue(wasPinRough);
-  const surePoint = isPinRough ? undefined : request;
+  const asSent = useAsSent(id);
+  const surePoint = asSent?.isPinRough ? undefined : request;
+  const againLink = asSent ? ambulanceLink(asSent.note, asSent) : ambulanceLink(request?.note ?? '');
   const failure = failureOf(query);
 
-  if (failure) return <RequestEnded note={request?.note} point={surePoint} outcome={failure} />;
+  if (failure) return <RequestEnded againLink={againLink} point={surePoint} outcome={failure} />;
   if (isCutOff && (!request || request.status === 'requested')) {
     return (
       <PhoneNowScreen reason="cutOff" point={surePoint}>
@@ -44,7 +47,7 @@ export function TrackingScreen(): ReactNode {
 
   const { status } = request;
   if (status === 'done' || status === 'cancelled') {
-    return <RequestEnded note={request.note} point={surePoint} outcome={status} />;
+    return <RequestEnded againLink={againLink} point={surePoint} outcome={status} />;
   }
   if (status !== 'requested') return <CrewComing request={request} status={status} now={now} isCutOff={isCutOff} />;
 
