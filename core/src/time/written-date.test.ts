@@ -26,6 +26,7 @@ test.each([
   '1772644800000',
   '1772644800',
   '46085.597222',
+  '46085 0.597222',
 ])('%s is 4 March 2026 at 14:20 in Montevideo', (written) => {
   expect(readWrittenMoment(written, 'day-first')).toEqual(new Date('2026-03-04T17:20:00Z'));
 });
@@ -37,6 +38,10 @@ test.each([
   ['', 12],
 ])('a time of %j is in hour %i', (time, hour) => {
   expect(readWrittenMoment(`2026-03-04 ${time}`, 'day-first').getHours()).toBe(hour);
+});
+
+test("beside a spreadsheet's day count, 0.25 is a quarter of the day", () => {
+  expect(readWrittenMoment('46085 0.25', 'day-first').getHours()).toBe(6);
 });
 
 test.each([

@@ -21,6 +21,8 @@ const MONTHS = [
 // "14.20" and "14h20", then "2 pm".
 const CLOCK_WITHOUT_COLON = / (\d\d?)[.h](\d\d)(?= |$)/;
 const CLOCK_WITHOUT_MINUTES = / \d\d?(?= ?[ap]\.? ?m\.?$)/;
+// A spreadsheet's bare numbers from two cells: the day, then the time as a fraction of it.
+const DAY_COUNT_AND_FRACTION = /^(\d{5}) 0([.,]\d+)$/;
 const CLOCK =
   /t?(\d{1,2}):(\d\d)(?::(\d\d)(?:[.,](\d+))?)? ?(?:([ap])\.? ?m\.?)? ?(z|utc|gmt)?(?:([+-]\d\d):?(\d\d)?)?$/;
 const SPREADSHEET_EPOCH = Date.UTC(1899, 11, 30);
@@ -69,6 +71,7 @@ function spelledOut(serial: string): string {
 /** Reads a date and time as apps and spreadsheets write them. Without a zone it is the phone's wall clock. */
 export function readWrittenMoment(written: string, order: DateOrder, isUtc = false): Date | null {
   const text = foldText(written)
+    .replace(DAY_COUNT_AND_FRACTION, '$1$2')
     .replace(CLOCK_WITHOUT_COLON, ' $1:$2')
     .replace(CLOCK_WITHOUT_MINUTES, '$&:00')
     .replace(/^\d{5}([.,]\d+)?(?= |$)/, spelledOut);
