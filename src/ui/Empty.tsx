@@ -20,7 +20,7 @@ export function Empty({ icon, tone, title, message, action }: EmptyProps): React
     <View className="items-center gap-3 rounded-card border border-line bg-card px-6 py-8">
       <TintedIcon icon={icon} tone={tone} />
       <View className="gap-1">
-        <Text variant="heading" className="text-center">
+        <Text role="heading" variant="heading" className="text-center">
           {title}
         </Text>
         <Text className="text-center">{message}</Text>
