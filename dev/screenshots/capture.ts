@@ -7,7 +7,7 @@ const TALLEST = 2000;
 const SETTLE_MS = 250;
 
 async function settle(page: Page): Promise<void> {
-  await page.getByRole('progressbar', { name: 'Loading' }).first().waitFor({ state: 'hidden' });
+  await page.getByRole('progressbar', { name: 'Loading', exact: true }).first().waitFor({ state: 'hidden' });
   await page.waitForTimeout(SETTLE_MS);
   await page.waitForFunction('[...document.images].every((image) => image.complete)');
 }

@@ -1,5 +1,6 @@
 import { del, get, keys, set } from 'idb-keyval';
 import { DownloadRefused, type Files, type OutgoingFile, type PickedFile } from '@/src/device/files';
+import { REFUSING_KEY } from '../keys';
 import { chooseFiles, offerDownload } from './browser-files';
 import { PastedScanner } from './PastedScanner';
 import { PdfPages } from './PdfPages';
@@ -29,7 +30,7 @@ async function download({ uri, name }: OutgoingFile): Promise<void> {
 
 export const files: Files = {
   pickers: {
-    mayUseCamera: async () => true,
+    mayUseCamera: async () => !sessionStorage.getItem(REFUSING_KEY),
     camera: () => pick('image/*', false),
     gallery: () => pick('image/*', true),
     files: ({ types, multiple }) => pick(types.join(), multiple),

@@ -64,6 +64,12 @@ export const shots: Shot[] = [
       await control(page, /Riverside/).waitFor();
     },
   },
+  {
+    name: 'where-coordinates',
+    as: 'pregnant',
+    path: '/care',
+    act: (page) => openPlacePicker(page).then(() => tap(page, 'Coordinates')),
+  },
   { name: 'doctor', as: 'pregnant', path: FERREIRA },
   { name: 'facility', as: 'pregnant', path: `/care/facilities/${facilityId('riverside')}` },
   {
@@ -79,6 +85,7 @@ export const shots: Shot[] = [
   { name: 'appointments', as: 'pregnant', path: '/appointments' },
   { name: 'appointments-empty', as: 'empty', path: '/appointments' },
   { name: 'appointment', as: 'pregnant', path: '/appointments', act: (page) => tap(page, /Ferreira/) },
+  { name: 'appointment-confirmed', as: 'pregnant', path: '/appointments', act: (page) => tap(page, /Benítez/) },
   {
     name: 'appointment-completed',
     as: 'pregnant',

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { pdfSaying, pickFiles } from '../../browser/files';
 import { control, tap, type } from '../../browser/phone';
+import { refusePermissions } from '../refuse-permissions';
 import type { Shot } from '../shot';
 
 const tapThrough =
@@ -38,6 +39,12 @@ export const shots: Shot[] = [
     },
   },
   {
+    name: 'camera-off',
+    as: 'new patient',
+    path: '/documents/new',
+    act: (page) => refusePermissions(page).then(() => tap(page, 'Camera')),
+  },
+  {
     name: 'uploading',
     as: 'new patient',
     path: '/records',
@@ -58,6 +65,7 @@ export const shots: Shot[] = [
       await tap(page, /Letters from/);
       await tap(page, 'Open March.pdf');
       await page.getByText(/^Page 1 of/).waitFor();
+      await page.getByText('Document saved').waitFor({ state: 'hidden' });
     },
   },
 ];

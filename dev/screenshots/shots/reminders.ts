@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { pick, tap, type } from '../../browser/phone';
+import { refusePermissions } from '../refuse-permissions';
 import type { Shot } from '../shot';
 
 async function openWarfarin(page: Page): Promise<void> {
@@ -9,6 +10,15 @@ async function openWarfarin(page: Page): Promise<void> {
 export const shots: Shot[] = [
   { name: 'doses', as: 'chronic', path: '/medicines' },
   { name: 'empty', as: 'empty', path: '/medicines' },
+  {
+    name: 'notifications-off',
+    as: 'new patient',
+    path: '/medicines',
+    async act(page) {
+      await refusePermissions(page);
+      await page.getByText('Notifications are off').waitFor();
+    },
+  },
   { name: 'menu', as: 'chronic', path: '/medicines', act: openWarfarin },
   { name: 'my-medicines', as: 'chronic', path: '/medicines?view=medicines' },
   { name: 'medicine', as: 'chronic', path: '/medicines?view=medicines', act: openWarfarin },
