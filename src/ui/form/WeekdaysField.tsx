@@ -34,7 +34,8 @@ export function WeekdaysField<Values extends FieldValues, Parsed>(props: FieldPr
 
   return (
     <Labelled {...labels} error={fieldState.error?.message}>
-      <View className="-mx-0.5 flex-row">
+      {/* Seven thumbs need 308 points, so on the narrowest phones the row borrows from the page's margins. */}
+      <View className="w-full min-w-[308px] flex-row self-center">
         {MONDAY_FIRST.map((weekday) => (
           <Weekday
             key={weekday}
