@@ -1,3 +1,4 @@
+import { globalAgent } from 'node:http';
 import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -17,3 +18,6 @@ Error.stackTraceLimit = 10;
 beforeEach(() => {
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// A connection that stayed open for the next test file would keep this one's whole app in memory.
+afterAll(() => globalAgent.destroy());
