@@ -17,6 +17,4 @@ export interface Feature {
   jobs?: Job[];
   commands?: AdminCommand[];
   loadBundledData?(db: Database): Promise<void>;
-  /** Reads what the feature holds in memory before the server listens, so that no request waits for it. */
-  warmUp?(db: Database): Promise<void>;
 }

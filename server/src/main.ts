@@ -4,7 +4,6 @@ import { prepareInOwnProcess } from './admin/prepare';
 import { randomCode } from './auth/one-time-codes';
 import { buildServer } from './build-server';
 import { connectDatabase } from './database/connect';
-import { features } from './features';
 import { openFileStore } from './files/file-store';
 import { startWorker } from './jobs/worker';
 import { createLogger } from './logger';
@@ -35,7 +34,6 @@ async function serve(): Promise<void> {
   };
 
   await prepareInOwnProcess();
-  for (const feature of features) await feature.warmUp?.(parts.db);
   const app = await buildServer(parts, { https, trustProxy: settings.TRUST_PROXY });
   const worker = await startWorker(parts);
 

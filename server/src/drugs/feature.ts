@@ -1,7 +1,5 @@
 import type { Feature } from '../feature';
 import { loadBundledDrugs } from './bundle/load';
-import { latestDirectory } from './directory/current';
-import { ruleIngredients } from './directory/ingredients';
 import { editorRoutes } from './editor/routes';
 import { importLabelsCommand } from './labels/import-labels';
 import { drugRoutes } from './routes';
@@ -13,8 +11,4 @@ export const drugsFeature: Feature = {
   },
   commands: [importLabelsCommand],
   loadBundledData: loadBundledDrugs,
-  async warmUp(db) {
-    ruleIngredients();
-    await latestDirectory(db);
-  },
 };
