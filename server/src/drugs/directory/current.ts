@@ -36,11 +36,6 @@ async function followRevision(db: Database): Promise<Held> {
   return held;
 }
 
-/** Waits until every import is in, which takes seconds after a large one. */
-export async function latestDirectory(db: Database): Promise<Directory> {
-  return (await followRevision(db)).latest;
-}
-
 /**
  * The directory to answer a request from. While an import is being read, it is the one from before, unless that
  * lacks one of `drugIds`: another server process may have offered the new medicine already.

@@ -6,7 +6,7 @@ import { gzipSync } from 'node:zlib';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { ZipFile } from 'yazl';
 import { startTestServer } from '@/tests/support/test-server';
-import { latestDirectory } from '../directory/current';
+import { currentDirectory } from '../directory/current';
 import { labelIdOf } from '../directory/drug';
 import { drugLabels } from '../tables';
 import { importLabelsCommand } from './import-labels';
@@ -46,7 +46,8 @@ async function importFile(name, content, showProgress = vi.fn()) {
 
 async function importRecords(...records) {
   const summary = await importFile('labels.json', asDownload(records));
-  await latestDirectory(server.db);
+  // Asking for a medicine that the server has not seen waits until the import has been read.
+  await currentDirectory(server.db, ['unseen']);
   return summary;
 }
 
